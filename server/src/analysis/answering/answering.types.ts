@@ -1,0 +1,34 @@
+import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
+import type { Quote, TextRange } from "../quote.types.ts";
+
+export const VERDICTS = ["covered", "excluded", "conditional"] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+/** An occurrence in a quote of a term that the policy defines. */
+export interface DefinedTerm extends TextRange {
+  term: string;
+  definition: Quote;
+}
+
+export interface AnswerCitation {
+  policyId: string;
+  quote: Quote;
+  role: ClauseRole;
+  /** The words of `quote.text` that match the question, ascending and not overlapping. */
+  highlights: TextRange[];
+  /** Ranges are relative to `quote.text`, ascending and not overlapping. */
+  definedTerms: DefinedTerm[];
+  /** True when the quote is from an earlier version's booklet, because the renewal has none. */
+  isFromPreviousVersion: boolean;
+}
+
+export interface Answer {
+  /** Ends with the no-advice notice. */
+  text: string;
+  verdict: Verdict | null;
+  /** Best first. Empty only for the "couldn't find" reply. */
+  citations: AnswerCitation[];
+  followUpQuestions: string[];
+  /** What the question was about, which a short follow-up question inherits. */
+  subject: string | null;
+}
