@@ -18,6 +18,10 @@ export interface CoverageItem {
   currency: string | null;
   /** Identifier of a coverage category, which names the subject and the peril: "phone_theft". */
   category: string | null;
+  /** The further categories that the item names, such as flood in "Storm or flood". */
+  otherCategories: string[];
+  /** True for an exclusion that only narrows its category, such as theft from an unlocked car. */
+  isPartial: boolean;
   /** The plain heading that groups the item in a long list. */
   topic: string;
   /** True for about ten items of each kind that matter most. */
