@@ -1,0 +1,19 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+
+import { useTheme } from "@/hooks/use-theme";
+import type { ColorToken } from "@/libs/theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** A decorative glyph. The control or text beside it carries the accessible name. */
+export function Icon({ name, size = 20, color = "textPrimary" }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ColorToken } from "@/libs/theme";
+
+import { AppText } from "./app-text";
+import { Icon } from "./icon";
+import { Touchable } from "./touchable";
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** Muted text before the chevron. */
+  value?: string;
+  titleColor?: ColorToken;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined && !trailing,
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(", "),
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant={subtitle ? "row" : "body"} color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? <AppText color="textMuted">{value}</AppText> : null}
+      {trailing ? <View>{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-forward" size={17} color="iconMuted" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 11 },
+  text: { flex: 1, gap: 1 },
+});

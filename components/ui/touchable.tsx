@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+
+const PRESSED_OPACITY = 0.6;
+
+interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a `Pressable` with the button role that dims while it is held. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && { opacity: PRESSED_OPACITY }]}
+      {...pressableProps}
+    />
+  );
+}
