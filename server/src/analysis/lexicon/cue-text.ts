@@ -1,0 +1,27 @@
+const CONTRACTION =
+  /\b(?:won't|can't|cannot)|n't\b|'(?:ll|re|ve)\b|(?<=\b(?:what|there|that|it|who))'s\b/g;
+const CURLY_APOSTROPHE = /[’‘`]/g;
+
+const EXPANSIONS: Record<string, string> = {
+  "won't": "will not",
+  "can't": "can not",
+  cannot: "can not",
+  "n't": " not",
+  "'ll": " will",
+  "'re": " are",
+  "'ve": " have",
+  "'s": " is",
+};
+
+/** Returns the form that cue patterns are written for: lower case, with contractions expanded. */
+export function normalizeCueText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(CURLY_APOSTROPHE, "'")
+    .replace(CONTRACTION, (contraction) => EXPANSIONS[contraction] ?? contraction);
+}
+
+/** Compiles a table of regular expression sources into one pattern that matches whole words. */
+export function compileCues(sources: string[], flags = ""): RegExp {
+  return new RegExp(`\\b(?:${sources.join("|")})(?![a-z])`, flags);
+}

@@ -1,0 +1,179 @@
+import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
+import { compileCues, normalizeCueText } from "./cue-text.ts";
+
+/** The first matching entry wins, so a negative form precedes its positive one. */
+const HEADING_CUES: [ClauseRole, RegExp][] = [
+  [
+    "other",
+    compileCues([
+      "complain(?:t|ts)?",
+      "privacy",
+      "data protection",
+      "personal (?:information|data)",
+      "(?:use|share|protect) your (?:information|data)",
+      "compensation scheme",
+      "financial (?:claims scheme|services guide|hardship)",
+      "ombudsman",
+      "code of practice",
+      "dispute resolution",
+      "^(?:about|contact(?:ing)?) (?:us|the insurer)",
+      "^welcome",
+      "table of contents",
+      "^discounts?",
+      "grievance",
+      "language access",
+      "remuneration",
+      "how (?:we|they) are paid",
+      "what is this type of insurance",
+      "did you know",
+      "how to (?:read|use) (?:this|your)",
+    ]),
+  ],
+  [
+    "cover",
+    compileCues([
+      "^other covered services",
+      "(?:critical illness|trauma|medical) (?:event )?definitions",
+    ]),
+  ],
+  [
+    "exclusion",
+    compileCues([
+      "not (?:be )?(?:covered|insured|included|payable)",
+      "not (?:cover|insure|pay|include)",
+      "exclusions?",
+      "exceptions",
+      "excluded",
+      "no cover",
+      "uninsured (?:risks|perils|events)",
+    ]),
+  ],
+  [
+    "definition",
+    compileCues([
+      "definitions?",
+      "meanings? of (?:words|terms)",
+      "(?:special|specific|particular) meanings?",
+      "glossary",
+      "defined (?:terms|words)",
+      "(?:words|terms) (?:mean|we use)",
+    ]),
+  ],
+  [
+    "excess",
+    compileCues([
+      "(?<!(?:vehicle|car|hire|rental|insurance) )excess(?:es)?(?! (?:waiver|protect|cover|reimburse|buy))",
+      "deductibles?",
+      "what you (?:will )?pay when",
+    ]),
+  ],
+  [
+    "claims",
+    compileCues([
+      "(?:make|making|makes|report|reporting|submit|submitting|lodge|lodging|file|filing) (?:a |your )?claims?",
+      "how (?:to|do i|do you|can i) claim",
+      "claims? (?:procedures?|process|conditions|settlement|evidence|notification|provisions?)",
+      "(?:settle|settling|settlement of|handle|pay) (?:a |your |the )?(?:\\w+ )?claims?",
+      "basis of (?:claims? )?settlement",
+      "loss (?:settlement|payment)",
+      "duties after",
+      "(?:notice|proof) of (?:claim|loss)",
+      "relating to claims",
+      "^claim(?:s|ing)$",
+    ]),
+  ],
+  [
+    "condition",
+    compileCues([
+      "(?<!(?:medical|existing|health|chronic|covered|congenital|hereditary|weather|terms and|terms &) )conditions",
+      "(?:general|special|other|policy|contract) (?:provisions|terms$)",
+      "obligations",
+      "your (?:duty|duties|responsibilit(?:y|ies))",
+      "you (?:must|need to|have to)",
+      "duty (?:of|to)",
+      "eligib(?:le|ility)",
+      "cooling.off",
+      "free.look",
+      "cancel\\w* (?:of )?(?:the|your|this|my) (?:policy|contract|cover|insurance|plan)",
+      "(?:right to|how to|if you|if we|we can|we may) cancel",
+      "cancellation (?:rights|by|period)",
+      "renew(?:al|als|ing)",
+      "^(?:paying |payment of )?(?:your |the )?premiums?$",
+      "how do i pay",
+      "where am i covered",
+      "when does (?:the|my|your) cover",
+      "how long",
+      "subrogation",
+      "termination",
+    ]),
+  ],
+  [
+    "limit",
+    compileCues([
+      "restrictions?",
+      "limitations?",
+      "(?:sub.?)?limits?",
+      "sums? insured",
+      "most we (?:will )?pay",
+      "how much we (?:will )?pay",
+      "maximum (?:benefits?|amounts?)",
+      "(?:schedule|table|summary) of (?:benefits|cover|coverages?)$",
+      "benefits? (?:schedule|table)",
+    ]),
+  ],
+  [
+    "cover",
+    compileCues([
+      "(?:what|when) (?:is|you are|am i|are you) (?:also |partially )?(?:covered|insured|included)",
+      "(?:we|policy|plan) (?:will |do |does )?(?:also )?(?:covers?|pays?|insures?)",
+      "you are (?:covered|insured)",
+      "you can claim",
+      "^(?:the |your |basic |standard )?(?:cover|coverages?|benefits?|covered|included)$",
+      "your (?:cover|coverage) includes",
+      "your coverage$",
+      "(?:insured|covered|defined|listed) (?:events|perils|services|risks|conditions)",
+      "perils insured",
+      "insuring (?:agreement|clause)",
+      "(?:additional|extra|extended|optional|other|key|main|policy|included|built.in) (?:covers?|coverages?|benefits?|extras)",
+      "extensions?(?: of cover| to)?$",
+      "(?:scope|description) of (?:cover|coverage|benefits)",
+      "coverage summary",
+      "features and benefits",
+    ]),
+  ],
+];
+
+/** Headings of cover that applies only when bought. */
+export const OPTIONAL_HEADING = compileCues(
+  [
+    "optional",
+    "add.ons?",
+    "(?:cover|extra) options",
+    "upgrades?",
+    "options you can add",
+    "if (?:selected|chosen|purchased)",
+  ],
+  "i",
+);
+
+/** Headings over figures that are not the policyholder's current ones. */
+export const ILLUSTRATION_HEADING = compileCues(
+  [
+    "examples?",
+    "illustrations?",
+    "scenarios?",
+    "case study",
+    "works like this",
+    "^changes to your policy$",
+    "^discounts?$",
+    "(?:our|admin\\w*) (?:fees|charges)",
+    "fees and charges",
+  ],
+  "i",
+);
+
+/** Returns the role of the text under a heading, or null for a heading that only names a subject. */
+export function findHeadingRole(text: string): ClauseRole | null {
+  const cueText = normalizeCueText(text).replace(/[:?.\s]+$/, "");
+  return HEADING_CUES.find(([, pattern]) => pattern.test(cueText))?.[0] ?? null;
+}

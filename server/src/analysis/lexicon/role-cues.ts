@@ -1,0 +1,107 @@
+import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
+import { compileCues, normalizeCueText } from "./cue-text.ts";
+
+const INSURER = "(?:we|(?:the|your) (?:company|insurers?|underwriters?))";
+const CONTRACT =
+  "(?:this|the|your) (?:policy|insurance|section|plan|contract|cover|coverage|benefit|extension|option)";
+const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate)";
+/** "If we pay a claim" and "the amount we will pay" promise nothing. */
+const NOT_SUBORDINATE =
+  "(?<!\\b(?:if|when|before|after|once|until|unless|whether|that|which|what|how|much|amounts?|claims?|anything|car|vehicle|property|benefits?|costs?) )";
+
+/** The cue that starts earliest in a sentence gives its role. A tie goes to the earlier entry. */
+const SENTENCE_CUES: [ClauseRole, RegExp][] = [
+  [
+    "excess",
+    compileCues([
+      "the first (?:[a-z]{0,3} ?[$£€₹]|[a-z]{1,3} ?)\\d[\\d,.]*(?= (?:of|for|in|on|per)\\b|\\.?$)",
+      "^(?:the|any|an|your|a)? ?(?:\\S+ ){0,2}(?<!\\bin )(?:excess(?:es)?|deductibles?)(?=[.;]?$| (?:of|is|appl|will|shown|stated|as |which|that|amount|for each|may))",
+      "subject to (?:an?|the) (?:\\S+ ){0,2}(?:excess|deductible)",
+      "(?:have|has|pay) (?:an?|the|your|any) (?:\\S+ ){0,2}(?:excess|deductible)",
+    ]),
+  ],
+  [
+    "limit",
+    compileCues([
+      `the (?:most|maximum|total|limit)(?: \\w+){0,2} ${INSURER} (?:will |shall |would )?pay`,
+      `(?:${INSURER} )?(?:will|shall|do) not pay (?:any )?more than`,
+      "(?:is|are|be) (?:limited|restricted|capped) (?:to|at)",
+      "(?:will|shall|must) not exceed",
+      "(?:maximum|total) (?:amount|benefit|liability|limit|sum)",
+      "(?:the|a|our) (?:cover )?limit (?:of|is|for)",
+    ]),
+  ],
+  [
+    "exclusion",
+    compileCues([
+      `${NOT_SUBORDINATE}${INSURER} (?:also )?(?:will|shall|do|does|can|would) (?:also )?not,? (?:however,? )?(?:${PAYING_VERB}|provide (?:any )?(?:cover|coverage|benefits?)|make any payment|accept (?:any |a )?claims?)`,
+      `${INSURER} (?:(?:will|shall) not be|are not|is not) (?:liable|responsible)`,
+      "(?<!\\b(?:that|which|who|if you|if they|if it|what) )(?:is|are|will|shall) (?:also )?not (?:be )?(?:covered|insured|payable|paid|reimbursed|included)",
+      "(?<!\\b(?:that|which|you) )(?:does|do|will|shall) not (?:cover|insure|pay for|provide (?:any )?(?:cover|coverage))",
+      "(?:cover|coverages?(?: [a-f](?: and [a-f])?)?|insurance|policy|section|benefit|peril) (?:does|do|will|shall) not (?:apply|include|extend|operate|pay)",
+      "no (?:cover|coverage)",
+      "no (?:\\w+ ){0,2}(?:benefits?|claims?|payments?|compensation) (?:is|are|will|shall|can)",
+      "(?<!\\b(?:that|which) )(?:is|are) (?:also |specifically |expressly )?excluded",
+      `(?:^|${CONTRACT} |this |it |we )exclud(?:es?|ing)`,
+      "^(?:but )?not (?:covered|insured|included)",
+      "^but not",
+    ]),
+  ],
+  [
+    "condition",
+    compileCues([
+      "(?:this|these|the above|the) (?:exclusions?|exceptions?)(?: \\S+){0,2} (?:does|do|will|shall) not apply",
+      `${INSURER} (?:will |shall )?only ${PAYING_VERB}`,
+      "(?:only (?:applies|apply|available|covered|payable)|applies only)",
+      "(?:you|the insured(?: person)?|the policyholder) (?:must|should|shall|will need to|are required to)",
+      "it is a condition",
+    ]),
+  ],
+  [
+    "cover",
+    compileCues([
+      `${NOT_SUBORDINATE}${INSURER} (?:(?:will|shall|do|agrees? to) )?(?:also |still |then )?${PAYING_VERB}s?`,
+      `${NOT_SUBORDINATE}${INSURER} (?:will|shall) (?:also |either )?(?:repair|replace|arrange|contribute|provide (?:cover|coverage|you with|an? )|extend|put things right)`,
+      `${NOT_SUBORDINATE}${CONTRACT} (?:also |will )?(?:covers?|insures|pays|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
+      `${NOT_SUBORDINATE}you (?:are|will be) (?:also |automatically |still )?(?:covered|insured)`,
+      "you can (?:also )?claim",
+      "(?:cover|coverage) (?:is provided|extends|includes)",
+      "^(?:covers|pays|cover for|reimbursement of)",
+    ]),
+  ],
+];
+
+/** A lead-in whose list undoes it: "We cover X except:", "We won't pay unless:". */
+export const EXCEPTION_LEAD_IN =
+  /\b(?:unless|except|but not|excluding|other than|apart from)(?: (?:for|to|if|when|where|you|your \w+|it|they|is|are|have|the following|caused by|in|as|all of|of|apply))*\s*[:–-]?$/i;
+
+/** A lead-in whose list states what must be true for the cover to apply. */
+export const CONDITION_LEAD_IN =
+  /\b(?:provided|providing|as long as|so long as|on condition|only if|subject to)(?: \w+){0,3}\s*[:–-]?$/i;
+
+/** Wording that makes cover depend on having bought it. */
+export const OPTIONAL_WORDING = compileCues(
+  [
+    "optional (?:cover|extra|benefit|section|add.on|upgrade|extension)(?!s)",
+    "^optional",
+    "optional(?=\\))",
+    "(?:is|are) optional",
+    "if (?:selected|chosen|purchased|added)",
+    "if you(?: have|['’]ve)? (?:chosen|selected|purchased|bought|added|picked) (?:this|the|our)",
+    "(?:additional|extra|appropriate) premium (?:has been|is) paid",
+    "(?:paid|pay|for|payment of) (?:an|the) (?:additional|extra|appropriate) premium",
+    "only (?:applies|apply|operative|applicable|included|in force) if (?:it is |this is )?(?:shown|stated|indicated|noted|listed)",
+  ],
+  "i",
+);
+
+/** Returns the role that a sentence's own wording states, or null when it has no cue. */
+export function findSentenceRole(sentence: string): ClauseRole | null {
+  const cueText = normalizeCueText(sentence);
+  let earliest: { role: ClauseRole; offset: number } | null = null;
+  for (const [role, pattern] of SENTENCE_CUES) {
+    const offset = cueText.search(pattern);
+    if (offset >= 0 && (!earliest || offset < earliest.offset)) earliest = { role, offset };
+  }
+  return earliest?.role ?? null;
+}
