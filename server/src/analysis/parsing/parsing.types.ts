@@ -3,7 +3,10 @@ import type { Box } from "../quote.types.ts";
 export const DOCUMENT_MIME_TYPES = ["application/pdf", "image/jpeg", "image/png"] as const;
 export type DocumentMimeType = (typeof DOCUMENT_MIME_TYPES)[number];
 
-/** A word without whitespace. Ligatures are expanded and control characters removed. */
+/**
+ * A word without whitespace. Ligatures are expanded and control characters removed. Its box is one
+ * `fontHeight` high whatever the font, with the baseline at 80% of that height.
+ */
 export interface Word extends Box {
   text: string;
   /** In points. Words set in one size on one line have the same value, also after OCR. */
@@ -22,9 +25,19 @@ export interface Shape extends Box {
   color: string | null;
 }
 
-/** How a scan or photo was straightened before OCR. Rendering repeats it so that boxes line up. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export type Quad = [topLeft: Point, topRight: Point, bottomRight: Point, bottomLeft: Point];
+
+/** How a page was cropped, straightened and turned upright. Rendering repeats it so that boxes line up. */
 export interface ImageCorrection {
-  rotationDegrees: number;
+  /** The upright page's corners, as fractions of the width and height of the source image or PDF page. */
+  corners: Quad;
+  /** The upright page's width divided by its height. */
+  aspectRatio: number;
 }
 
 /** One upright page. Coordinates are points; an image is scaled to the size of an A4 page. */
@@ -33,12 +46,12 @@ export interface ParsedPage {
   page: number;
   width: number;
   height: number;
-  /** In the order of the content stream or the OCR result, which may not be the reading order. */
+  /** Not in reading order. Text that is not upright, such as a watermark, is left out. */
   words: Word[];
   shapes: Shape[];
   /** False when the page has content that could not be read. A blank page is readable. */
   isReadable: boolean;
-  /** Null when the page was read from its text layer. */
+  /** Null when the page was read from an upright text layer. */
   correction: ImageCorrection | null;
 }
 

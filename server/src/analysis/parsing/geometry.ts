@@ -1,0 +1,60 @@
+import type { Box } from "../quote.types.ts";
+import type { Quad } from "./parsing.types.ts";
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The share of a word's box that lies above its baseline. */
+const ASCENT_SHARE = 0.8;
+
+export const FULL_FRAME: Quad = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+export function scaleBox(box: Box, scale: number): Box {
+  return {
+    x: roundCoordinate(box.x * scale),
+    y: roundCoordinate(box.y * scale),
+    width: roundCoordinate(box.width * scale),
+    height: roundCoordinate(box.height * scale),
+  };
+}
+
+export function getWordTop(baseline: number, fontHeight: number): number {
+  return baseline - ASCENT_SHARE * fontHeight;
+}
+
+export function containsCenter(outer: Box, inner: Box): boolean {
+  const x = inner.x + inner.width / 2;
+  const y = inner.y + inner.height / 2;
+  return x >= outer.x && x <= outer.x + outer.width && y >= outer.y && y <= outer.y + outer.height;
+}
+
+/** Relabels the corners of a page whose content appears turned clockwise by `quarterTurns`. */
+export function rotateQuad(quad: Quad, quarterTurns: number): Quad {
+  if (quarterTurns === 0) return quad;
+  return rotateQuad([quad[1], quad[2], quad[3], quad[0]], quarterTurns - 1);
+}
+
+/** Moves a box to the upright page from one whose content appears turned clockwise by `quarterTurns`. */
+export function rotateBox(box: Box, page: Size, quarterTurns: number): Box {
+  if (quarterTurns === 0) return box;
+  return rotateBox(
+    { x: box.y, y: page.width - box.x - box.width, width: box.height, height: box.width },
+    rotateSize(page, 1),
+    quarterTurns - 1,
+  );
+}
+
+export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
+  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}

@@ -1,0 +1,86 @@
+import type { ParsedPage as PdfPage, TextItem } from "@llamaindex/liteparse";
+import { getWordTop, rotateBox, roundCoordinate } from "../geometry.ts";
+import type { Word } from "../parsing.types.ts";
+import { findDominantKey } from "../statistics.ts";
+import { normalizeWordText } from "../word-text.ts";
+import { getOpacity, toHexColor } from "./colors.ts";
+import { getFontName } from "./fonts.ts";
+
+/** PDFium reports the slant of a synthetic italic as a rotation of up to 20 degrees. */
+const MAX_SLANT_DEGREES = 21;
+const MIN_TEXT_OPACITY = 0.3;
+const MIN_FONT_HEIGHT_PT = 2;
+const DEFAULT_DESCENT_SHARE = 0.2;
+/** A reported font height is wrong when the line box is outside these multiples of it. */
+const MIN_LINE_BOX_EM = 0.6;
+const MAX_LINE_BOX_EM = 2.5;
+const TYPICAL_LINE_BOX_EM = 1.15;
+
+/** Words that PDFium read as one piece of a line. All have the style of the run's first glyph. */
+export interface TextRun {
+  words: Word[];
+  /** For each word, the distance from ascent to descent of the font that it is really set in. */
+  lineBoxHeights: number[];
+}
+
+/** Returns by how many clockwise quarter turns most of the page's text appears turned. */
+export function getQuarterTurns(page: PdfPage): number {
+  return findDominantKey(page.textItems, (item) => Math.round((item.rotation ?? 0) / 90) % 4) ?? 0;
+}
+
+/** Returns the upright, visible text of the page, in the coordinates of the upright page. */
+export function readTextRuns(page: PdfPage, quarterTurns: number): TextRun[] {
+  return page.textItems
+    .filter((item) => getSlantDegrees(item, quarterTurns) <= MAX_SLANT_DEGREES)
+    .filter((item) => getOpacity(item.fillColor) >= MIN_TEXT_OPACITY)
+    .map((item) => readTextRun(item, page, quarterTurns));
+}
+
+function getSlantDegrees(item: TextItem, quarterTurns: number): number {
+  const degrees = Math.abs((item.rotation ?? 0) - quarterTurns * 90);
+  return Math.min(degrees, 360 - degrees);
+}
+
+function readTextRun(item: TextItem, page: PdfPage, quarterTurns: number): TextRun {
+  const run: TextRun = { words: [], lineBoxHeights: [] };
+  const wordBoxes = item.words?.length ? item.words : [item];
+  const fontHeight = getFontHeight(
+    item,
+    rotateBox(wordBoxes[0] ?? item, page, quarterTurns).height,
+  );
+  if (fontHeight < MIN_FONT_HEIGHT_PT) return run;
+
+  const fontName = getFontName(item);
+  const color = toHexColor(item.fillColor);
+  const ascentShare = 1 - getDescentShare(item);
+  for (const wordBox of wordBoxes) {
+    const text = normalizeWordText(wordBox.text);
+    if (text === "") continue;
+    const box = rotateBox(wordBox, page, quarterTurns);
+    run.lineBoxHeights.push(box.height);
+    run.words.push({
+      text,
+      x: roundCoordinate(box.x),
+      y: roundCoordinate(getWordTop(box.y + box.height * ascentShare, fontHeight)),
+      width: roundCoordinate(box.width),
+      height: fontHeight,
+      fontHeight,
+      isBold: false,
+      fontName,
+      color,
+    });
+  }
+  return run;
+}
+
+/** Type 3 fonts have their own glyph space, so their reported size can be off by any factor. */
+function getFontHeight({ fontHeight = 0 }: TextItem, lineBoxHeight: number): number {
+  const isPlausible =
+    lineBoxHeight >= fontHeight * MIN_LINE_BOX_EM && lineBoxHeight <= fontHeight * MAX_LINE_BOX_EM;
+  return roundCoordinate(isPlausible ? fontHeight : lineBoxHeight / TYPICAL_LINE_BOX_EM);
+}
+
+function getDescentShare({ fontAscent = 0, fontDescent = 0 }: TextItem): number {
+  const descent = Math.abs(fontDescent);
+  return fontAscent > 0 ? descent / (fontAscent + descent) : DEFAULT_DESCENT_SHARE;
+}

@@ -1,0 +1,128 @@
+import { fork, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import { createRequire } from "node:module";
+import { pathToFileURL } from "node:url";
+import pLimit from "p-limit";
+import { DocumentRejectedError } from "../document-rejected-error.ts";
+import type { TaskRequest, TaskResponse, TaskTable } from "./pool.types.ts";
+
+interface ProcessPoolOptions {
+  /** A module that calls `serveTasks`. */
+  moduleUrl: URL;
+  maxProcessCount: number;
+  /** Counts from the moment that a task gets a process, so time in the queue is excluded. */
+  taskTimeoutMs: number;
+  idleTimeoutMs: number;
+}
+
+export interface ProcessPool<Tasks extends TaskTable> {
+  /** A task that crashes, times out or is aborted ends only its own process. */
+  runTask<Name extends keyof Tasks & string>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+    signal?: AbortSignal,
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  /** Fails running and queued tasks, and resolves when every process has exited. */
+  close(): Promise<void>;
+}
+
+/** Runs tasks first in, first out, in child processes that start on demand. */
+export function createProcessPool<Tasks extends TaskTable>(
+  options: ProcessPoolOptions,
+): ProcessPool<Tasks> {
+  const limitConcurrency = pLimit(options.maxProcessCount);
+  const children = new Set<ChildProcess>();
+  const idleTimers = new Map<ChildProcess, NodeJS.Timeout>();
+  let isClosed = false;
+
+  function acquireChild(): ChildProcess {
+    if (isClosed) throw new Error("The process pool is closed");
+    const [child = startChild()] = idleTimers.keys();
+    clearIdleTimer(child);
+    return child;
+  }
+
+  function startChild(): ChildProcess {
+    const child = forkModule(options.moduleUrl);
+    children.add(child);
+    child.once("close", () => {
+      children.delete(child);
+      clearIdleTimer(child);
+    });
+    return child;
+  }
+
+  function clearIdleTimer(child: ChildProcess): void {
+    clearTimeout(idleTimers.get(child));
+    idleTimers.delete(child);
+  }
+
+  function killChild(child: ChildProcess): void {
+    clearIdleTimer(child);
+    child.kill("SIGKILL");
+  }
+
+  async function runRequest<Output>(request: TaskRequest, signal?: AbortSignal): Promise<Output> {
+    signal?.throwIfAborted();
+    const child = acquireChild();
+    const response = await sendRequest<Output>(child, request, options.taskTimeoutMs, signal).catch(
+      (error: unknown) => {
+        killChild(child);
+        throw error;
+      },
+    );
+    idleTimers.set(child, setTimeout(killChild, options.idleTimeoutMs, child).unref());
+
+    if (response.status === "completed") return response.output;
+    throw response.status === "rejected"
+      ? new DocumentRejectedError(response.code, response.message)
+      : new Error(`Task ${request.name} failed: ${response.message}`);
+  }
+
+  return {
+    runTask: (name, input, signal) => limitConcurrency(() => runRequest({ name, input }, signal)),
+    async close() {
+      isClosed = true;
+      const exits = [...children].map((child) => once(child, "close"));
+      children.forEach(killChild);
+      await Promise.all(exits);
+    },
+  };
+}
+
+function forkModule(moduleUrl: URL): ChildProcess {
+  // A child inherits no loader from the test runner, so TypeScript source needs its own.
+  const execArgv = moduleUrl.pathname.endsWith(".ts")
+    ? ["--import", pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href]
+    : [];
+  return fork(moduleUrl, {
+    execArgv,
+    serialization: "advanced",
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
+}
+
+function sendRequest<Output>(
+  child: ChildProcess,
+  request: TaskRequest,
+  timeoutMs: number,
+  signal?: AbortSignal,
+): Promise<TaskResponse<Output>> {
+  const settlement = new AbortController();
+  const untilSettled = { signal: settlement.signal };
+  let timer: NodeJS.Timeout;
+  return new Promise<TaskResponse<Output>>((resolve, reject) => {
+    const failTask = (cause: string): void => reject(new Error(`Task ${request.name} ${cause}`));
+    timer = setTimeout(failTask, timeoutMs, `timed out after ${timeoutMs} ms`);
+    signal?.addEventListener("abort", () => reject(signal.reason), untilSettled);
+    once(child, "message", untilSettled).then(([response]) => resolve(response), reject);
+    once(child, "exit", untilSettled).then(
+      ([exitCode, signalName]) => failTask(`ended its process (${signalName ?? exitCode})`),
+      reject,
+    );
+    child.send(request, (error) => error && reject(error));
+  }).finally(() => {
+    clearTimeout(timer);
+    settlement.abort();
+  });
+}
