@@ -13,10 +13,19 @@ export const CLAUSE_ROLES = [
 ] as const;
 export type ClauseRole = (typeof CLAUSE_ROLES)[number];
 
+/** What settled a clause's role. A heading alone is the weakest evidence. */
+export type RoleSource = "wording" | "table" | "marker" | "lead_in" | "heading";
+
+/** `other` is a figure that is not the user's cover: a price, a threshold or a worked example. */
+export type AmountMeaning = "limit" | "excess" | "other";
+
 /** An amount whose range is relative to its clause's quote. */
 export interface ClauseAmount extends Amount {
+  meaning: AmountMeaning;
   /** The cover levels that the amount applies to; empty when it applies to all. */
   tiers: string[];
+  /** The text of the table cell that holds the amount, and its column's header. */
+  cell: { text: string; header: string } | null;
 }
 
 /** One statement of the policy. Every block except boilerplate and headings is in a clause. */
@@ -24,18 +33,37 @@ export interface Clause {
   /** Index in `PolicyExtraction.clauses`, in reading order. */
   index: number;
   quote: Quote;
+  /** A `continuation` is the rest of a sentence, after a page break or the longest quote. */
+  form: "paragraph" | "list_item" | "table_row" | "continuation";
   /** Outermost first. */
   headingPath: string[];
   /** Equal for the clauses of one benefit, such as Baggage: its cover, limits, exclusions and conditions. */
   sectionIndex: number;
-  /** Index of the clause that introduces this list item. */
+  /** Index of the clause that introduces this list item, or that this continuation completes. */
   parentIndex: number | null;
+  /** The clause's own row header or run-in heading. */
+  label: string | null;
+  /** The nearest heading or label that names what the clause is about, without its numbering. */
+  subject: string | null;
+  /** An exception to an exclusion ("unless it is in a safe") has the role `condition`. */
   role: ClauseRole;
-  /** Identifiers of the lexicon's concepts that the quote mentions. */
-  concepts: string[];
+  roleSource: RoleSource;
   amounts: ClauseAmount[];
+  /** The cover levels that include a table row's cover; empty when all do. */
+  tiers: string[];
+  /** The cover levels that a table row marks as not covered, when others are. */
+  excludedTiers: string[];
   /** True for optional cover that the documents don't show as bought. */
   isOptional: boolean;
   /** The term that a clause with the role "definition" defines. */
   definedTerm: string | null;
 }
+
+/** The part of a clause that its own block settles. */
+export type Statement = Pick<
+  Clause,
+  "quote" | "form" | "label" | "role" | "roleSource" | "amounts"
+> &
+  Partial<Pick<Clause, "subject" | "tiers" | "excludedTiers" | "isOptional">>;
+
+export type RoleEvidence = Pick<Clause, "role" | "roleSource">;

@@ -1,0 +1,69 @@
+import type { Block } from "../../layout/layout.types.ts";
+import { findHeadingRole } from "../../lexicon/heading-cues.ts";
+import { findSentenceRole } from "../../lexicon/role-cues.ts";
+
+const MAX_LABEL_LENGTH = 70;
+
+const NUMBERING =
+  /^(?:(?:(?:sub-?)?section|part|coverage|cover|benefit|module|chapter|step|item|option|extension|endorsement) (?:[A-Z]?\d+(?:\.\d+)*[A-Za-z]?|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)\b[.:)]?|\d+(?:\.\d+)+\.?|\d{1,2}[.)]|\d{1,2}(?= [A-Z])|\(?[A-Za-z][.)](?= ))\s*[–—:-]?\s*/i;
+const SECTION_HEADING =
+  /^(?:section|part|coverage|benefit|module) (?:\d|[IVX]{1,4}\b|[A-Z]\d*\b|one|two|three|four|five|six|seven|eight|nine|ten)/i;
+const NON_LATIN_TEXT = /[\u2e80-\u9fff\uff00-\uffef][^A-Za-z$£€]*/g;
+const LABEL_SUFFIX = /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?|[\s*^†#:.,;–—-]+)+$/i;
+/** A heading that names the document or a part of it, and no benefit. */
+const GENERIC_HEADING =
+  /\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details)\b|^(?:what|how|when|where|why|who|this|these|we|you|the following)\b|\?$/i;
+const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;
+const LABEL_END = /[:.–—-]$/;
+const TEXT_AFTER_LABEL = /^(?:$|\s*[:–—(-]|\s+[A-Z“"])/;
+const SENTENCE_WORD =
+  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|note|includ(?:es?|ing))\b/i;
+const DEFINITION_OPENING =
+  /^[“"‘']{0,2}([A-Z][^“”".:;]{1,50}?)[”"’']{0,2}:? (?:means|shall mean|refers? to|is defined as)\b|^[“"‘]{1,2}([A-Z][^“”"]{1,50})[”"] (?:is|are)\b/;
+
+/** Removes numbering, a translation, footnote marks and "continued". */
+export function cleanLabel(text: string): string {
+  return text
+    .replace(NON_LATIN_TEXT, "")
+    .replace(NUMBERING, "")
+    .replace(NUMBERING, "")
+    .replace(LABEL_SUFFIX, "")
+    .trim();
+}
+
+export function isSectionHeading(text: string): boolean {
+  return SECTION_HEADING.test(text);
+}
+
+/** Returns the benefit or peril that a heading or label names, or null when it names none. */
+export function readSubject(text: string): string | null {
+  const subject = cleanLabel(text);
+  const isSubject =
+    subject.length > 2 &&
+    subject.length <= MAX_LABEL_LENGTH &&
+    !GENERIC_HEADING.test(subject) &&
+    findHeadingRole(subject) === null;
+  return isSubject ? subject : null;
+}
+
+/** Returns the run-in heading that opens a block: "Debris removal: The cost of…". */
+export function findRunInLabel({
+  span,
+  boldPrefix,
+}: Pick<Block, "span" | "boldPrefix">): string | null {
+  const boldText = boldPrefix?.text ?? "";
+  const isBoldLabel =
+    boldText.length > 2 &&
+    boldText.length <= MAX_LABEL_LENGTH &&
+    (LABEL_END.test(boldText) || TEXT_AFTER_LABEL.test(span.text.slice(boldText.length)));
+  const label = isBoldLabel ? boldText : RUN_IN_LABEL.exec(span.text)?.[1];
+  if (!label || SENTENCE_WORD.test(label) || findSentenceRole(label) === "exclusion") return null;
+  return cleanLabel(label) || null;
+}
+
+/** Returns the term of a sentence in the form `"Baggage" means…`. */
+export function findDefinedTerm(text: string): string | null {
+  const match = DEFINITION_OPENING.exec(text);
+  const term = match?.[1] ?? match?.[2];
+  return term && !/^(?:This|That|It|Which|If)\b/.test(term) ? term : null;
+}

@@ -1,0 +1,77 @@
+import { sliceSpan } from "../../layout/spans.ts";
+import type { Span } from "../../quote.types.ts";
+import { readProseAmounts } from "./amount-meanings.ts";
+import type { ClauseAmount, RoleEvidence, Statement } from "./clauses.types.ts";
+import { type InheritedRole, resolveRole } from "./resolve-role.ts";
+import { type Sentence, splitSentences } from "./sentences.ts";
+
+/** Sentences of one role share a quote up to this length. */
+const MAX_MERGED_LENGTH = 480;
+
+interface SentenceGroup extends RoleEvidence {
+  first: Sentence;
+  sentences: Sentence[];
+}
+
+function groupSentences(span: Span, inherited: InheritedRole): SentenceGroup[] {
+  const groups: SentenceGroup[] = [];
+  for (const sentence of splitSentences(span)) {
+    const group = groups.at(-1);
+    const evidence =
+      group && sentence.isContinuation
+        ? group
+        : resolveRole(sentence.span.text, group ? { ...inherited, ...group } : inherited);
+    const narrowsCover = group?.role === "cover" && evidence.role === "limit";
+    const canMerge =
+      group &&
+      !sentence.isContinuation &&
+      !group.first.isContinuation &&
+      (group.role === evidence.role || (narrowsCover && !sentence.span.text.endsWith(":"))) &&
+      sentence.span.endOffset - group.first.span.startOffset <= MAX_MERGED_LENGTH;
+    if (canMerge) {
+      group.sentences.push(sentence);
+      if (group.role === evidence.role) group.roleSource = evidence.roleSource;
+    } else {
+      const { role, roleSource } = evidence;
+      groups.push({ role, roleSource, first: sentence, sentences: [sentence] });
+    }
+  }
+  return groups;
+}
+
+/** Moves amounts that were found in `part` to their offsets in `whole`. */
+export function shiftAmounts(amounts: ClauseAmount[], part: Span, whole: Span): ClauseAmount[] {
+  const shift = part.startOffset - whole.startOffset;
+  return amounts.map((amount) => ({
+    ...amount,
+    startOffset: amount.startOffset + shift,
+    endOffset: amount.endOffset + shift,
+  }));
+}
+
+/** Splits running text into statements where its role changes or a quote would be too long. */
+export function readProseStatements(
+  span: Span,
+  inherited: InheritedRole,
+  opening: Pick<Statement, "form" | "label">,
+): Statement[] {
+  return groupSentences(span, inherited).map(({ role, roleSource, first, sentences }, index) => {
+    const endOffset = Math.max(...sentences.map((sentence) => sentence.span.endOffset));
+    const quoteSpan = sliceSpan(
+      span,
+      first.span.startOffset - span.startOffset,
+      endOffset - span.startOffset,
+    );
+    const laterForm = first.isContinuation ? "continuation" : "paragraph";
+    return {
+      quote: { ...quoteSpan, context: [] },
+      form: index === 0 ? opening.form : laterForm,
+      label: index === 0 ? opening.label : null,
+      role,
+      roleSource,
+      amounts: sentences.flatMap((sentence) =>
+        shiftAmounts(readProseAmounts(sentence.span.text, role), sentence.span, quoteSpan),
+      ),
+    };
+  });
+}

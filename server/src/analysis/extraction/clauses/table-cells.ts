@@ -1,0 +1,110 @@
+import type { TableCell } from "../../layout/layout.types.ts";
+import { EXCESS_BENEFIT, EXCESS_WORD, LIMIT_WORD, PRICE_WORD } from "../../lexicon/amount-cues.ts";
+import {
+  type CellStatus,
+  DESCRIPTIVE_HEADER,
+  findCellStatus,
+  NON_COVER_LABEL,
+  TIER_WORD,
+} from "../../lexicon/table-cues.ts";
+import type { Amount } from "../amount.types.ts";
+import { findAmounts } from "../amounts.ts";
+import { findAmountMeaning } from "./amount-meanings.ts";
+import type { AmountMeaning, ClauseAmount, ClauseRole } from "./clauses.types.ts";
+import { cleanLabel } from "./labels.ts";
+
+const MAX_TIER_NAME_LENGTH = 40;
+
+/** A figure whose currency stands in the column's header. */
+const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| per\b)/;
+const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\().*$/i;
+
+/** What a cell's row and the headings above it say. */
+export interface RowContext {
+  label: string;
+  headingRole: ClauseRole | null;
+}
+
+export interface CellReading {
+  cell: TableCell;
+  status: CellStatus | null;
+  tiers: string[];
+  /** Ranges are relative to the cell. */
+  amounts: ClauseAmount[];
+}
+
+export function getHeaderText(cell: TableCell): string {
+  return cell.columnHeaders.map(({ text }) => text).join(" ");
+}
+
+function readTierNames(cell: TableCell): string[] {
+  return cell.columnHeaders
+    .map(({ text }) => cleanLabel(text).replace(TIER_NAME_SUFFIX, ""))
+    .filter(
+      (name) =>
+        name.length <= MAX_TIER_NAME_LENGTH &&
+        TIER_WORD.test(name) &&
+        !DESCRIPTIVE_HEADER.test(name),
+    );
+}
+
+function findCellAmounts(cell: TableCell): Amount[] {
+  const amounts = findAmounts(cell.span.text);
+  const figure = cell.columnHeaders.length > 0 && BARE_FIGURE.exec(cell.span.text)?.[0];
+  if (amounts.length > 0 || !figure) return amounts;
+  const isMoneyColumn =
+    LIMIT_WORD.test(getHeaderText(cell)) ||
+    EXCESS_WORD.test(getHeaderText(cell)) ||
+    readTierNames(cell).length > 0;
+  if (!isMoneyColumn) return [];
+  const value = Number(figure.replaceAll(",", ""));
+  return [
+    {
+      kind: "money",
+      value,
+      currency: null,
+      text: figure,
+      startOffset: 0,
+      endOffset: figure.length,
+    },
+  ];
+}
+
+function getCellAmountMeaning(amount: Amount, cell: TableCell, row: RowContext): AmountMeaning {
+  const header = getHeaderText(cell);
+  const isExcessRow =
+    EXCESS_WORD.test(row.label) &&
+    !EXCESS_BENEFIT.test(row.label) &&
+    findAmounts(row.label).length === 0;
+  const isLimitColumn = LIMIT_WORD.test(header);
+  const isExcessColumn = EXCESS_WORD.test(header) && !isLimitColumn;
+  if (PRICE_WORD.test(header) && !isLimitColumn && !isExcessColumn) return "other";
+  if (isExcessRow || isExcessColumn) return "excess";
+  const isUnderExcessHeading = row.headingRole === "excess" && !isLimitColumn;
+  if (NON_COVER_LABEL.test(row.label) && !isUnderExcessHeading) return "other";
+  const statedMeaning = findAmountMeaning(cell.span.text, amount);
+  if (statedMeaning) return statedMeaning;
+  // Limits and excesses are round sums, so a figure with cents is a price.
+  if (amount.kind === "money" && !Number.isInteger(amount.value)) return "other";
+  return isUnderExcessHeading ? "excess" : "limit";
+}
+
+export function readCell(cell: TableCell, row: RowContext): CellReading {
+  const tiers = readTierNames(cell);
+  const amounts = findCellAmounts(cell).map((amount) => ({
+    ...amount,
+    meaning: getCellAmountMeaning(amount, cell, row),
+    tiers,
+    cell: { text: cell.span.text, header: cleanLabel(getHeaderText(cell)) },
+  }));
+  return { cell, tiers, amounts, status: getCellStatus(cell, amounts) };
+}
+
+function getCellStatus(cell: TableCell, amounts: ClauseAmount[]): CellStatus | null {
+  if (cell.mark === "cross") return "not_included";
+  const statedStatus = findCellStatus(cell.span.text);
+  if (statedStatus) return statedStatus;
+  const limits = amounts.filter(({ meaning }) => meaning === "limit");
+  if (limits.length > 0 && limits.every(({ value }) => value === 0)) return "not_included";
+  return cell.mark === "tick" || limits.length > 0 ? "included" : null;
+}

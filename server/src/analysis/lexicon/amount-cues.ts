@@ -1,0 +1,81 @@
+import type { AmountMeaning } from "../extraction/clauses/clauses.types.ts";
+
+export interface AmountCue {
+  meaning: AmountMeaning;
+  /** Tested on the lower-case text of the sentence before or after the figure. */
+  side: "before" | "after";
+  pattern: RegExp;
+}
+
+/** A benefit whose name ends in "excess" pays someone else's excess. */
+export const EXCESS_BENEFIT =
+  /\b(?:vehicle|car|hire|rental|rental vehicle insurance) excess|\bexcess (?:waiver|protect\w*|cover|reimburs\w*|buy.?(?:back|out))/i;
+
+export const EXCESS_WORD =
+  /(?<!\bin )\b(?:excess(?:es)?|deductibles?|ded|compulsory|voluntary|co-?insurance|co-?pay(?:ment)?s?|first amount payable)\b/i;
+
+export const LIMIT_WORD =
+  /\b(?:limits?|limited|max(?:imum)?|sums? (?:insured|assured)|up to|(?:cover(?:age)?|benefit|insured) amount|amount of (?:cover|insurance)|most we)\b/i;
+
+export const PRICE_WORD = /\b(?:premiums?|cost|price|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
+
+/** The first matching cue gives a figure its meaning. */
+export const AMOUNT_CUES: AmountCue[] = [
+  {
+    meaning: "other",
+    side: "before",
+    pattern:
+      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|(?:increased|reduced|decreased) from) (?:\S+\d\/)?$/,
+  },
+  {
+    meaning: "other",
+    side: "after",
+    pattern:
+      /^ (?:(?:admin\w*|cancellation) )?(?:fee|charge|discount|premium|apr|interest|commission|chance)\b/,
+  },
+  {
+    meaning: "excess",
+    side: "after",
+    pattern:
+      /^ (?:(?!for|of|on|less|in|the|and|or|after|with|per)[a-z]+ )?(?:excess|deductible|ded|co-?pay(?:ment)?|co-?insurance)\b(?!:| of\b| \W?\d)/,
+  },
+  {
+    meaning: "excess",
+    side: "before",
+    pattern:
+      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|\bthe first |\byou pay:? )$/,
+  },
+  {
+    meaning: "limit",
+    side: "before",
+    pattern:
+      /\b(?:up ?to|maximum|max\.?|limit(?:ed)?|capped|restricted|(?:not|no|never|nor)\b[^.;]{0,40}\b(?:more than|exceed(?:ing)?))(?: (?:of|to|at|is|a|an|the|total|value|amount|sum|limit|overall|in|aggregate|benefit))*:? \(?$/,
+  },
+  {
+    meaning: "limit",
+    side: "before",
+    pattern: /\b(?:most|maximum|limits?|liability)\b.{0,260}(?:\bis|\bare|\bbe|:) $/,
+  },
+  {
+    meaning: "limit",
+    side: "before",
+    pattern:
+      /(?:(?<!\byou (?:must |will |have to )?)\b(?:pay|pays|contribute|reimburse|cover|covered for|insured for|benefit of|payment of|lump sum of|allowance of)(?: you| your estate| the sum of)?|\bsum (?:insured|assured)(?: of| is)?:?|\bany amount (?:over|above|exceeding|in excess of|more than)) $/,
+  },
+  {
+    meaning: "limit",
+    side: "after",
+    pattern: /^ (?:limit|maximum|max|in total|in all|cover|sub-?limit)\b/,
+  },
+  {
+    meaning: "other",
+    side: "before",
+    pattern:
+      /\b(?:more than|less than|greater than|over|under|above|below|at least|exceed(?:s|ing)?|in excess of|worth|valued at|costs?|between|minimum(?: of)?) $/,
+  },
+  {
+    meaning: "other",
+    side: "after",
+    pattern: /^ or (?:more|less|higher|over|above|under|greater)\b/,
+  },
+];

@@ -1,0 +1,102 @@
+import { compileCues } from "./cue-text.ts";
+
+export type CellStatus = "included" | "not_included" | "optional";
+
+const CELL_STATUS_CUES: [CellStatus, RegExp][] = [
+  [
+    "not_included",
+    compileCues(
+      [
+        "^(?:no|off|x)\\.?$",
+        "^not (?:covered|included|insured|selected|purchased|taken|chosen|added|available|applicable|operative|in force|required|requested|elected|provided)",
+        "^(?:insured )?(?:rejects?|rejected|declined)",
+        "^excluded$",
+        "^no (?:cover|coverage|benefit)\\.?$",
+      ],
+      "i",
+    ),
+  ],
+  [
+    "optional",
+    compileCues(["^optional", "^add.on", "^available\\b(?! market)", "^extra cost"], "i"),
+  ],
+  [
+    "included",
+    compileCues(
+      [
+        "^yes",
+        "^(?:on|insured|standard|in force|operative)$",
+        "^(?:included|covered|selected|purchased|added|chosen)",
+        "^(?:paid in full|full (?:cover|refund)|no charge|as charged|actual cash value|acv|market value|agreed value|replacement cost|actual loss sustained|reasonable costs?|non.ded)",
+        "co-?insurance",
+        "co-?pay(?:ment)?",
+      ],
+      "i",
+    ),
+  ],
+];
+
+/** Words that insurers use to name a cover level. */
+export const TIER_WORD = compileCues(
+  [
+    "bronze|silver|gold|platinum|diamond",
+    "basics?|budget|economy|essentials?|lite|value|saver|starter|core|classic|standard|select",
+    "plus|extra|premier|prestige|deluxe|elite|superior|supreme|ultimate|top|advanced|enhanced|executive|complete|signature",
+    "comprehensive|third party|tpft|medical only|domestic|frequent travell?er|backpacker",
+    "(?:single|multi).trip",
+    "(?:plan|level|tier|option) (?:[a-f]|[1-9]|i{1,3})",
+  ],
+  "i",
+);
+
+/** Column headers that say what a column holds, and so are not the name of a cover level. */
+export const DESCRIPTIVE_HEADER = compileCues(
+  [
+    "excess(?:es)?",
+    "deductibles?",
+    "^limits?$",
+    "premiums?$",
+    "costs?",
+    "(?:insured|market|item|cash|new) value",
+    "^value$",
+    "hours?",
+    "sum insured",
+    "description",
+    "page",
+  ],
+  "i",
+);
+
+/** Row headers of a schedule that state a fact about the policy, not its cover. */
+export const NON_COVER_LABEL = compileCues(
+  [
+    "premiums?",
+    "price",
+    "tax(?:es)?",
+    "levy",
+    "stamp duty",
+    "gst",
+    "discounts?(?! protect)",
+    "savings?",
+    "instal?lments?",
+    "deposit$",
+    "apr",
+    "interest",
+    "commission",
+    "(?:admin\\w*|policy|broker|arrangement|cancellation|renewal|service|set.?up|adjustment) (?:fees?|charges?)$",
+    "^fees?",
+    "^(?:sub.?|grand )?total(?! (?:sum|limit|cover|loss|and permanent|permanent|disab|excess|value))",
+    "amount (?:due|payable|paid)",
+    "(?:monthly|annual|first|next|last) (?:payments?|cost)",
+    "balance",
+    "(?:last|this) year",
+    "(?:auto\\w*).renew\\w*",
+    "paperless",
+    "(?:home ?owner|smoker|convictions?|modifi(?:ed|cations)|garaged|alarm|immobiliser|tracker|neutered|microchipped|vaccinated|imported)\\??$",
+  ],
+  "i",
+);
+
+export function findCellStatus(text: string): CellStatus | null {
+  return CELL_STATUS_CUES.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
