@@ -1,0 +1,36 @@
+import { ACTIVITY_CONCEPTS } from "./activities.ts";
+import { ADMINISTRATION_CONCEPTS } from "./administration.ts";
+import { AILMENT_CONCEPTS } from "./ailments.ts";
+import { BELONGINGS_CONCEPTS } from "./belongings.ts";
+import type { Concept } from "./concepts.types.ts";
+import { HEALTH_CONCEPTS } from "./health.ts";
+import { HOME_CONCEPTS } from "./home.ts";
+import { LIABILITY_CONCEPTS } from "./liability.ts";
+import { LIFE_CONCEPTS } from "./life.ts";
+import { MOTOR_CONCEPTS } from "./motor.ts";
+import { PERIL_CONCEPTS } from "./perils.ts";
+import { PET_CONCEPTS } from "./pets.ts";
+import { TRAVEL_CONCEPTS } from "./travel.ts";
+
+export const CONCEPTS: ReadonlyMap<string, Concept> = new Map(
+  [
+    ACTIVITY_CONCEPTS,
+    ADMINISTRATION_CONCEPTS,
+    AILMENT_CONCEPTS,
+    BELONGINGS_CONCEPTS,
+    HEALTH_CONCEPTS,
+    HOME_CONCEPTS,
+    LIABILITY_CONCEPTS,
+    LIFE_CONCEPTS,
+    MOTOR_CONCEPTS,
+    PERIL_CONCEPTS,
+    PET_CONCEPTS,
+    TRAVEL_CONCEPTS,
+  ].flatMap((table) => Object.entries(table)),
+);
+
+export function getConcept(conceptId: string): Concept {
+  const concept = CONCEPTS.get(conceptId);
+  if (!concept) throw new Error(`Unknown conceptId "${conceptId}"`);
+  return concept;
+}
