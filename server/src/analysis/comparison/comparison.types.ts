@@ -1,3 +1,4 @@
+import type { Clause } from "../extraction/clauses/clauses.types.ts";
 import type { PolicyFacts } from "../extraction/fields/fields.types.ts";
 import type { CoverageItem } from "../extraction/items/items.types.ts";
 import type { PolicyProfile } from "../policy.types.ts";
@@ -10,6 +11,11 @@ export interface ComparablePolicy extends PolicyProfile {
   facts: PolicyFacts;
   /** The items of every tier. */
   items: CoverageItem[];
+}
+
+/** One version of a chain. Its clauses confirm that wording is really new or gone. */
+export interface PolicyVersion extends ComparablePolicy {
+  clauses: Clause[];
 }
 
 export const CHANGE_KINDS = ["added", "removed", "changed"] as const;
