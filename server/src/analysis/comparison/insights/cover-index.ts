@@ -1,0 +1,130 @@
+import type { CoverageItem } from "../../extraction/items/items.types.ts";
+import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
+import { type Peril, PERIL_PHRASES } from "../../lexicon/category-inclusions.ts";
+import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
+import { tokenizeText } from "../../lexicon/tokens.ts";
+import { appliesToTier, getAnnualPremium } from "../../policy-rules.ts";
+import type { ComparablePolicy } from "../comparison.types.ts";
+import { groupBy } from "../group-by.ts";
+import { getItemCategories } from "../item-categories.ts";
+
+const PERIL_MATCHER = createPhraseMatcher(PERIL_PHRASES);
+
+/** A category that a policy's owner certainly has. */
+export interface Cover {
+  category: CoverageCategory;
+  item: CoverageItem;
+  /** The item that states the most that the policy pays. */
+  limit: CoverageItem | undefined;
+  /** The category's own excess, which replaces the general one. */
+  excess: CoverageItem | undefined;
+  /** The perils to which cover for belongings is confined; empty when it names none. */
+  perils: Peril[];
+}
+
+/** A policy with its items resolved by category. Maps and sets are keyed by category identifier. */
+export interface IndexedPolicy extends ComparablePolicy {
+  product: Product;
+  annualPremium: number | null;
+  /** Highest weight first. */
+  covers: Map<string, Cover>;
+  /** The categories that are excluded outright. */
+  exclusions: Map<string, CoverageItem>;
+  /** Optional cover that was not bought, and cover that depends on a tier not yet chosen. */
+  unconfirmedIds: Set<string>;
+}
+
+export function indexPolicy(policy: ComparablePolicy): IndexedPolicy {
+  const indexed: IndexedPolicy = {
+    ...policy,
+    product: policy.subtype ?? policy.type,
+    annualPremium: getAnnualPremium(policy),
+    covers: new Map(),
+    exclusions: new Map(),
+    unconfirmedIds: new Set(),
+  };
+  const possibleTiers = getPossibleTiers(policy);
+  for (const [category, items] of groupItemsByCategory(policy)) {
+    const cover = findCover(category, items, possibleTiers);
+    if (cover) {
+      indexed.covers.set(category.id, cover);
+    } else if (items.some((item) => item.isOptional || isTierCover(item))) {
+      indexed.unconfirmedIds.add(category.id);
+    } else if (!items.some((item) => item.kind === "limit")) {
+      const exclusion = items.find(
+        (item) => isFullExclusion(item) && item.category === category.id,
+      );
+      if (exclusion) indexed.exclusions.set(category.id, exclusion);
+    }
+  }
+  return indexed;
+}
+
+function getPossibleTiers({ selectedTier, items }: ComparablePolicy): string[] {
+  return selectedTier === null ? [...new Set(items.flatMap((item) => item.tiers))] : [selectedTier];
+}
+
+function groupItemsByCategory(policy: ComparablePolicy): [CoverageCategory, CoverageItem[]][] {
+  const entries = policy.items
+    .filter((item) => appliesToTier(item.tiers, policy.selectedTier))
+    .flatMap((item) => getItemCategories(item).map((category) => ({ category, item })))
+    .filter(({ category }) => category.subject !== "general")
+    .sort((first, second) => second.category.weight - first.category.weight);
+  return [...groupBy(entries, ({ category }) => category)].map(([category, group]) => [
+    category,
+    group.map(({ item }) => item),
+  ]);
+}
+
+function findCover(
+  category: CoverageCategory,
+  items: CoverageItem[],
+  possibleTiers: string[],
+): Cover | undefined {
+  const boughtItems = items.filter((item) => !item.isOptional);
+  const coveredItems = boughtItems.filter((item) => item.kind === "covered");
+  const item = coveredItems.find((item) => item.category === category.id) ?? coveredItems[0];
+  if (!item || !possibleTiers.every((tier) => isOfferedInTier(boughtItems, tier))) return undefined;
+
+  const figures = boughtItems.filter(
+    ({ amountText, tiers }) =>
+      amountText !== null && possibleTiers.every((tier) => appliesToTier(tiers, tier)),
+  );
+  const ownFigures = figures.filter((figure) => figure.category === category.id || figure === item);
+  return {
+    category,
+    item,
+    limit:
+      ownFigures.find(({ kind }) => kind === "covered") ??
+      findLargest(ownFigures.filter(({ kind }) => kind === "limit")),
+    excess: figures.find(({ kind }) => kind === "excess"),
+    perils: category.subject === "possessions" ? coveredItems.flatMap(findPerils) : [],
+  };
+}
+
+/** A tier table outranks wording that describes the cover without naming a tier. */
+function isOfferedInTier(items: CoverageItem[], tier: string): boolean {
+  const tableItems = items.filter((item) => item.tiers.length > 0 && !item.isPartial);
+  return (
+    tableItems.length === 0 ||
+    tableItems.some((item) => isTierCover(item) && item.tiers.includes(tier))
+  );
+}
+
+function isTierCover(item: CoverageItem): boolean {
+  return item.tiers.length > 0 && item.kind !== "excluded";
+}
+
+function isFullExclusion(item: CoverageItem): boolean {
+  return item.kind === "excluded" && !item.isPartial;
+}
+
+/** Smaller limits of one category are sub-limits, such as a limit for one item. */
+function findLargest(limits: CoverageItem[]): CoverageItem | undefined {
+  return limits.toSorted((first, second) => (second.amount ?? 0) - (first.amount ?? 0))[0];
+}
+
+function findPerils({ quote }: CoverageItem): Peril[] {
+  const text = [...quote.context, quote].map((span) => span.text).join(" ");
+  return PERIL_MATCHER.findMatches(tokenizeText(text)).map((match) => match.value);
+}

@@ -1,0 +1,17 @@
+const LIST_FORMAT = new Intl.ListFormat("en-GB");
+
+/** Prepares a title for use inside a sentence. */
+export function lowerFirst(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+export function upperFirst(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins `phrases` as "a, b and c". Those beyond `maxCount` become "2 more". */
+export function formatList(phrases: string[], maxCount = phrases.length): string {
+  const remainingCount = phrases.length - maxCount;
+  if (remainingCount <= 1) return LIST_FORMAT.format(phrases);
+  return LIST_FORMAT.format([...phrases.slice(0, maxCount), `${remainingCount} more`]);
+}
