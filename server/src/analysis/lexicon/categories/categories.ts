@@ -10,6 +10,7 @@ import { VEHICLE_CATEGORY_GROUPS } from "./vehicle.ts";
 function expandGroup({
   rows,
   isFixedBenefit = false,
+  isCircumstance = false,
   ...shared
 }: CategoryGroup): CoverageCategory[] {
   return rows.map(([id, title, weight, phrases]) => ({
@@ -18,6 +19,7 @@ function expandGroup({
     title,
     weight,
     isFixedBenefit,
+    isCircumstance,
     phrases: phrases.split(", "),
   }));
 }

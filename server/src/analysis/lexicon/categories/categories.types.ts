@@ -29,6 +29,8 @@ export interface CoverageCategory {
   subject: CoverageSubject;
   /** True when the benefit pays a set sum on top of any other policy. */
   isFixedBenefit: boolean;
+  /** True for a circumstance that policies exclude, such as war, as opposed to a benefit. */
+  isCircumstance: boolean;
   /** The products in which `phrases` denote this category. */
   products: readonly Product[];
   /** Policy wording, matched on stems. */
@@ -44,5 +46,6 @@ export interface CategoryGroup {
   topic: string;
   products: readonly Product[];
   isFixedBenefit?: boolean;
+  isCircumstance?: boolean;
   rows: CategoryRow[];
 }

@@ -140,6 +140,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
     subject: "general",
     topic: "Health and conduct",
     products: ALL_PRODUCTS,
+    isCircumstance: true,
     rows: [
       [
         "pre_existing_conditions",
@@ -245,6 +246,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
     subject: "general",
     topic: "Wear, faults and care",
     products: ALL_PRODUCTS,
+    isCircumstance: true,
     rows: [
       ["wear_and_tear", "Wear and tear", 9, "wear and tear, wear tear, wear or tear"],
       ["gradual_damage", "Gradual damage", 7, "gradual, rust, corrosion, seepage, deterioration"],
@@ -291,6 +293,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
     subject: "general",
     topic: "General",
     products: ALL_PRODUCTS,
+    isCircumstance: true,
     rows: [
       ["war", "War", 3, "war, invasion, hostilities, rebellion, insurrection"],
       ["terrorism", "Terrorism", 3, "terrorism, terrorist"],

@@ -181,37 +181,6 @@ export const HOME_CATEGORY_GROUPS: CategoryGroup[] = [
         5,
         "water backup, sewers or drains, sewer backup, sump",
       ],
-      [
-        "sea_damage",
-        "Damage by the sea",
-        5,
-        "actions of the sea, storm surge, high tide, coastal erosion",
-      ],
-      [
-        "unoccupied_home",
-        "When the home is empty",
-        8,
-        "unoccupied, unfurnished, vacant, left empty, not lived in",
-      ],
-      [
-        "let_home",
-        "When the home is let",
-        5,
-        "lent or let, sublet, paying guests, home sharing, rented to others, short term rental",
-      ],
-      ["pet_damage", "Damage by pets", 6, "chewing, fouling, domestic pets, domestic animals"],
-      [
-        "tree_damage",
-        "Tree roots and felling",
-        4,
-        "tree roots, tree felling, tree lopping, felling, lopping",
-      ],
-      [
-        "building_work",
-        "Building work",
-        4,
-        "building work, renovation, structural alteration, under construction",
-      ],
     ],
   },
   {
@@ -277,6 +246,45 @@ export const HOME_CATEGORY_GROUPS: CategoryGroup[] = [
       ],
       ["emergency_roof", "Roof damage", 6, "roof"],
       ["emergency_pests", "Pests", 5, "pest, vermin, infestation, wasp, rats"],
+    ],
+  },
+  {
+    subject: "general",
+    topic: "Use of your home",
+    products: ["home", "contents", "home_emergency"],
+    isCircumstance: true,
+    rows: [
+      [
+        "sea_damage",
+        "Damage by the sea",
+        5,
+        "actions of the sea, storm surge, high tide, coastal erosion",
+      ],
+      [
+        "unoccupied_home",
+        "When the home is empty",
+        8,
+        "unoccupied, unfurnished, vacant, left empty, not lived in",
+      ],
+      [
+        "let_home",
+        "When the home is let",
+        5,
+        "lent or let, sublet, paying guests, home sharing, rented to others, short term rental",
+      ],
+      ["pet_damage", "Damage by pets", 6, "chewing, fouling, domestic pets, domestic animals"],
+      [
+        "tree_damage",
+        "Tree roots and felling",
+        4,
+        "tree roots, tree felling, tree lopping, felling, lopping",
+      ],
+      [
+        "building_work",
+        "Building work",
+        4,
+        "building work, renovation, structural alteration, under construction",
+      ],
     ],
   },
 ];

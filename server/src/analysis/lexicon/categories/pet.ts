@@ -34,16 +34,6 @@ export const PET_CATEGORY_GROUPS: CategoryGroup[] = [
         3,
         "complementary, hydrotherapy, physiotherapy, acupuncture, alternative therapies",
       ],
-      ["pet_behaviour", "Behaviour problems", 4, "behavioural, behavioral, training"],
-      [
-        "pet_routine_care",
-        "Routine care",
-        8,
-        "vaccinations, spaying, neutering, castration, flea, worming, grooming, routine, preventive, preventative",
-      ],
-      ["pet_hereditary", "Inherited conditions", 7, "congenital, hereditary, hip dysplasia"],
-      ["pet_breeding", "Breeding and pregnancy", 5, "breeding, whelping, giving birth"],
-      ["pet_food", "Food and supplements", 4, "diet, pet food, supplements, vitamins"],
     ],
   },
   {
@@ -73,7 +63,25 @@ export const PET_CATEGORY_GROUPS: CategoryGroup[] = [
         "holiday cancellation, trip cancellation",
       ],
       ["pet_travel", "Cover abroad", 3, "overseas, abroad, quarantine"],
+    ],
+  },
+  {
+    subject: "pet",
+    topic: "Vet care",
+    products: ["pet"],
+    isCircumstance: true,
+    rows: [
+      [
+        "pet_routine_care",
+        "Routine care",
+        8,
+        "vaccinations, spaying, neutering, castration, flea, worming, grooming, routine, preventive, preventative",
+      ],
+      ["pet_hereditary", "Inherited conditions", 7, "congenital, hereditary, hip dysplasia"],
+      ["pet_breeding", "Breeding and pregnancy", 5, "breeding, whelping, giving birth"],
+      ["pet_food", "Food and supplements", 4, "diet, pet food, supplements, vitamins"],
       ["dangerous_dogs", "Dangerous dogs", 5, "dangerous dog, fighting dog, pit bull"],
+      ["pet_behaviour", "Behaviour problems", 4, "behavioural, behavioral, training"],
     ],
   },
 ];

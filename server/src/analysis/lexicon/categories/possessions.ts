@@ -84,6 +84,14 @@ export const POSSESSION_CATEGORY_GROUPS: CategoryGroup[] = [
       ["bicycle_rescue", "Roadside rescue", 3, "cycle rescue, roadside, cycle breakdown"],
       ["bicycle_abroad", "Cover abroad", 4, "worldwide, abroad, european"],
       ["bicycle_family", "Family members", 3, "family"],
+    ],
+  },
+  {
+    subject: "general",
+    topic: "Your bike",
+    products: ["bicycle"],
+    isCircumstance: true,
+    rows: [
       [
         "bicycle_security",
         "Bike not locked as required",

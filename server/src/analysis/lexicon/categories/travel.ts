@@ -15,12 +15,6 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
       ["repatriation", "Getting you home", 8, "repatriation, evacuation, air ambulance"],
       ["travel_dental", "Emergency dental care", 5, "dental, emergency dental"],
       ["travel_funeral", "Funeral costs abroad", 3, "funeral, burial, cremation, mortal remains"],
-      [
-        "travel_against_medical_advice",
-        "Travelling against medical advice",
-        7,
-        "against medical advice, against the advice of a medical, unfit to travel, purpose of obtaining medical",
-      ],
     ],
   },
   {
@@ -72,12 +66,6 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "insolvency, financial collapse, financial failure, airline failure, supplier failure, bankruptcy",
       ],
       ["travel_catastrophe", "Natural disasters", 3, "catastrophe, natural disaster, volcanic ash"],
-      [
-        "travel_warning",
-        "Travelling against official advice",
-        8,
-        "travel advice, travel warning, do not travel, not to travel, fcdo, advised against, essential travel, travel advisory",
-      ],
     ],
   },
   {
@@ -134,7 +122,6 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         5,
         "rental vehicle excess, rental vehicle, car hire excess, rental car, hire car excess, collision damage waiver",
       ],
-      ["motorcycling", "Motorbikes and mopeds", 5, "motorcycle, moped, scooter, quad bike"],
       ["travel_pet_care", "Extra kennel fees", 1, "kennel, cattery, pet care, domestic pets"],
     ],
   },
@@ -146,6 +133,27 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
     rows: [
       ["hijack", "Hijack or mugging", 2, "hijack, kidnap, mugging"],
       ["travel_income", "Lost income", 3, "loss of income"],
+    ],
+  },
+  {
+    subject: "general",
+    topic: "Health and conduct",
+    products: ["travel"],
+    isCircumstance: true,
+    rows: [
+      [
+        "travel_against_medical_advice",
+        "Travelling against medical advice",
+        7,
+        "against medical advice, against the advice of a medical, unfit to travel, purpose of obtaining medical",
+      ],
+      [
+        "travel_warning",
+        "Travelling against official advice",
+        8,
+        "travel advice, travel warning, do not travel, not to travel, fcdo, advised against, essential travel, travel advisory",
+      ],
+      ["motorcycling", "Motorbikes and mopeds", 5, "motorcycle, moped, scooter, quad bike"],
     ],
   },
 ];

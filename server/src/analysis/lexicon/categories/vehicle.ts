@@ -79,13 +79,6 @@ export const VEHICLE_CATEGORY_GROUPS: CategoryGroup[] = [
         "loan lease, gap cover, finance gap, lease payoff",
       ],
       ["tyres", "Tyres", 4, "tyres, tires, punctures"],
-      [
-        "vehicle_unlocked",
-        "Vehicle left unlocked",
-        8,
-        "unlocked, keys in, ignition, engine running",
-      ],
-      ["vehicle_modifications", "Modifications", 4, "modifications, custom options, non standard"],
     ],
   },
   {
@@ -138,24 +131,6 @@ export const VEHICLE_CATEGORY_GROUPS: CategoryGroup[] = [
         "driving other cars, driving other vehicles, drive other cars, driving another car",
       ],
       ["no_claims_discount", "No-claims discount", 3, "no claim discount, no claim bonus, ncd"],
-      [
-        "unnamed_driver",
-        "Drivers not on the policy",
-        9,
-        "not named, isn't named, other than those named, unlisted driver, excluded driver, unauthorised driver, not listed as a driver",
-      ],
-      [
-        "unlicensed_driver",
-        "Driving without a licence",
-        7,
-        "unlicensed, driving licence, valid licence, driver's license, disqualified",
-      ],
-      [
-        "hire_use",
-        "Carrying people or goods for pay",
-        6,
-        "hire or reward, ride sharing, rideshare, taxi, livery, fare paying",
-      ],
     ],
   },
   {
@@ -192,6 +167,39 @@ export const VEHICLE_CATEGORY_GROUPS: CategoryGroup[] = [
         "Courtesy or hire car",
         6,
         "courtesy car, hire car, rental reimbursement, replacement vehicle, rental car, car hire, courtesy vehicle, transportation expenses",
+      ],
+    ],
+  },
+  {
+    subject: "general",
+    topic: "Drivers and driving",
+    products: ["car", "breakdown"],
+    isCircumstance: true,
+    rows: [
+      [
+        "vehicle_unlocked",
+        "Vehicle left unlocked",
+        8,
+        "unlocked, keys in, ignition, engine running",
+      ],
+      ["vehicle_modifications", "Modifications", 4, "modifications, custom options, non standard"],
+      [
+        "unnamed_driver",
+        "Drivers not on the policy",
+        9,
+        "not named, isn't named, other than those named, unlisted driver, excluded driver, unauthorised driver, not listed as a driver",
+      ],
+      [
+        "unlicensed_driver",
+        "Driving without a licence",
+        7,
+        "unlicensed, driving licence, valid licence, driver's license, disqualified",
+      ],
+      [
+        "hire_use",
+        "Carrying people or goods for pay",
+        6,
+        "hire or reward, ride sharing, rideshare, taxi, livery, fare paying",
       ],
       [
         "unroadworthy_vehicle",

@@ -1,0 +1,112 @@
+import type { PageText } from "../../layout/layout.types.ts";
+import { MAX_QUOTE_LENGTH, type Quote } from "../../quote.types.ts";
+import type { Clause } from "../clauses/clauses.types.ts";
+import { splitSentenceTexts } from "../clauses/sentences.ts";
+import { countContentWords, removePromise, trimListEnding } from "./plain-text.ts";
+
+/** A lead-in whose list items are each a peril, a benefit or an exclusion of their own. */
+const OPEN_LEAD_IN =
+  /\b(?:caused by|(?:arising|resulting)(?: \w+){0,3} (?:from|out of)|result of|due to|event of|the following|these|below|as follows|towards|plus)\b[^,;]{0,40}$/i;
+/** A list item that can't be read without its lead-in: "to gates, fences or hedges". */
+const DEPENDENT_OPENING =
+  /^(?:to|by|from|of|in|on|at|for|while|whilst|if|when|where|that|which|caused|arising|resulting|due|incurred|as a|unless|after|during|because|occurring)\b/i;
+
+/** A statement as the summary reads it: a clause, or a lead-in together with its list. */
+export interface Passage {
+  clause: Clause;
+  quote: Quote;
+  /** The whole statement, with the lead-in, list or continuation that completes it. */
+  text: string;
+  /** True when the list under the clause gives passages of its own. */
+  isListOpener: boolean;
+  /** True when an earlier passage's quote and text already hold this clause. */
+  isAbsorbed: boolean;
+}
+
+function getLastSentence({ quote }: Clause): string {
+  return splitSentenceTexts(quote.text).at(-1) ?? "";
+}
+
+function opensList(clause: Clause): boolean {
+  const leadIn = getLastSentence(clause);
+  return countContentWords(leadIn) <= 1
+    ? clause.label === null || leadIn !== clause.quote.text || countContentWords(leadIn) === 0
+    : OPEN_LEAD_IN.test(leadIn);
+}
+
+function groupByParent(clauses: Clause[]): Map<number | null, Clause[]> {
+  const children = new Map<number | null, Clause[]>();
+  for (const clause of clauses) {
+    const siblings = children.get(clause.parentIndex) ?? [];
+    siblings.push(clause);
+    children.set(clause.parentIndex, siblings);
+  }
+  return children;
+}
+
+/** Returns the clauses right after `clause` that depend on it and fit into one quote with it. */
+function findQuotableDependents(clause: Clause, clauses: Clause[]): Clause[] {
+  const dependents: Clause[] = [];
+  for (let next = clauses[clause.index + 1]; next; next = clauses[next.index + 1]) {
+    const fits =
+      (next.parentIndex ?? -1) >= clause.index &&
+      next.role === clause.role &&
+      next.quote.page === clause.quote.page &&
+      next.quote.documentId === clause.quote.documentId &&
+      next.quote.endOffset - clause.quote.startOffset <= MAX_QUOTE_LENGTH;
+    if (!fits) break;
+    dependents.push(next);
+  }
+  return dependents;
+}
+
+function extendQuote(quote: Quote, endOffset: number, pages: PageText[]): Quote {
+  const page = pages.find(
+    ({ documentId, page }) => documentId === quote.documentId && page === quote.page,
+  );
+  if (!page) return quote;
+  const context = quote.context.filter(
+    (span) =>
+      span.role !== "continuation" || span.page !== quote.page || span.endOffset > endOffset,
+  );
+  return { ...quote, endOffset, context, text: page.text.slice(quote.startOffset, endOffset) };
+}
+
+/** Returns one passage per clause, in reading order. */
+export function buildPassages(clauses: Clause[], pages: PageText[]): Passage[] {
+  const childrenByParent = groupByParent(clauses);
+  const absorbedIndexes = new Set<number>();
+
+  function readWithDependents(clause: Clause): string {
+    const children = childrenByParent.get(clause.index) ?? [];
+    const dependents = children.filter(({ form }) => form === "continuation" || !opensList(clause));
+    const list = dependents.map((child) => trimListEnding(readWithDependents(child))).join("; ");
+    return list ? `${clause.quote.text} ${list}` : clause.quote.text;
+  }
+
+  function readLeadIn(clause: Clause): string {
+    const parent = clauses[clause.parentIndex ?? -1];
+    if (!parent || clause.form !== "list_item" || !DEPENDENT_OPENING.test(clause.quote.text))
+      return "";
+    const leadIn = getLastSentence(parent);
+    return leadIn.endsWith(".")
+      ? ""
+      : `${readLeadIn(parent)}${trimListEnding(removePromise(leadIn))} `.trimStart();
+  }
+
+  return clauses.map((clause) => {
+    const hasList = childrenByParent.get(clause.index)?.some(({ form }) => form === "list_item");
+    const isListOpener = hasList === true && opensList(clause);
+    const isAbsorbed = absorbedIndexes.has(clause.index) || clause.form === "continuation";
+    const dependents = isListOpener || isAbsorbed ? [] : findQuotableDependents(clause, clauses);
+    for (const { index } of dependents) absorbedIndexes.add(index);
+    const endOffset = dependents.at(-1)?.quote.endOffset;
+    return {
+      clause,
+      quote: endOffset ? extendQuote(clause.quote, endOffset, pages) : clause.quote,
+      text: readLeadIn(clause) + readWithDependents(clause),
+      isListOpener,
+      isAbsorbed,
+    };
+  });
+}
