@@ -25,6 +25,16 @@ describe("createPhraseMatcher", () => {
     expect(matches.map((match) => match.value)).toEqual(["rental"]);
   });
 
+  it.each(["cancel the trip", "cancel trip"])("ignores skipped words inside %j", (text) => {
+    const entries = [{ phrases: ["cancel your trip"], value: "cancellation" }];
+
+    const matches = createPhraseMatcher(entries, new Set(["the", "your"])).findMatches(
+      tokenizeText(text),
+    );
+
+    expect(matches).toHaveLength(1);
+  });
+
   it("returns every value that shares a phrase", () => {
     const matches = matcher.findLongestMatches(tokenizeText("We won't pay"));
 

@@ -24,12 +24,17 @@ interface TrieNode<Value> {
   values: Value[];
 }
 
-function buildTrie<Value>(entries: Iterable<PhraseEntry<Value>>): TrieNode<Value> {
+function buildTrie<Value>(
+  entries: Iterable<PhraseEntry<Value>>,
+  skippedWords: ReadonlySet<string>,
+): TrieNode<Value> {
   const root: TrieNode<Value> = { children: new Map(), values: [] };
   for (const { phrases, value } of entries) {
     for (const phrase of phrases) {
       let node = root;
-      for (const { stem } of tokenizeText(phrase)) {
+      const tokens = tokenizeText(phrase);
+      for (const [index, { word, stem }] of tokens.entries()) {
+        if (index > 0 && index < tokens.length - 1 && skippedWords.has(word)) continue;
         const child = node.children.get(stem) ?? { children: new Map(), values: [] };
         node.children.set(stem, child);
         node = child;
@@ -53,19 +58,25 @@ function removeNestedMatches<Value>(matches: PhraseMatch<Value>[]): PhraseMatch<
   return outerMatches;
 }
 
-/** Builds a matcher that compares stems, so case, punctuation and inflection don't matter. */
+/**
+ * Builds a matcher that compares stems, so case, punctuation and inflection don't matter.
+ * `skippedWords` are ignored between a phrase's first and last word, in phrases and in text.
+ */
 export function createPhraseMatcher<Value>(
   entries: Iterable<PhraseEntry<Value>>,
+  skippedWords: ReadonlySet<string> = new Set(),
 ): PhraseMatcher<Value> {
-  const root = buildTrie(entries);
+  const root = buildTrie(entries, skippedWords);
 
   function findMatches(tokens: readonly Token[]): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
     for (let startIndex = 0; startIndex < tokens.length; startIndex += 1) {
-      let node: TrieNode<Value> | undefined = root;
+      let node = root;
       for (let index = startIndex; index < tokens.length; index += 1) {
-        node = node.children.get(tokens[index]?.stem ?? "");
-        if (!node) break;
+        const child = node.children.get(tokens[index]?.stem ?? "");
+        if (!child && node !== root && skippedWords.has(tokens[index]?.word ?? "")) continue;
+        if (!child) break;
+        node = child;
         for (const value of node.values) matches.push({ value, startIndex, endIndex: index + 1 });
       }
     }

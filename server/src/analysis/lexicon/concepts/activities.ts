@@ -5,7 +5,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   sport: {
     kind: "circumstance",
     label: "sports and activities",
-    terms: `sport, sports and activities, activities, leisure activities, sporting activities,
+    terms: `sport, sports and activities, =activities, leisure activities, sporting activities,
       recreational`,
     triggers: "exercise, hobby",
   },
@@ -21,16 +21,16 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   professional_sport: {
     kind: "circumstance",
     label: "professional sport",
-    terms: `professional sport, professionally, semi professional, professional capacity,
+    terms: `professional sport, =professionally, semi professional, professional capacity,
       prize money`,
-    triggers: "paid to play, pro athlete, sponsored",
+    triggers: "paid to play, pro athlete, =sponsored",
     broader: ["sport"],
   },
   winter_sports: {
     kind: "circumstance",
     label: "winter sports",
     terms: "winter sports, snow sports, ski, snowboard, wintersports",
-    triggers: "slopes, sledging, tobogganing, snowmobile, ice skating, chalet, skier",
+    triggers: "=slopes, sledging, tobogganing, snowmobile, ice skating, chalet, skier",
     broader: ["hazardous_activity"],
   },
   off_piste: {
@@ -112,7 +112,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "rafting and kayaking",
     terms: "rafting, white water, canoeing, kayaking, canyoning",
-    triggers: "rapids",
+    triggers: "=rapids",
     broader: ["water_sports", "hazardous_activity"],
   },
   sailing: {
@@ -182,7 +182,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   cycling: {
     kind: "circumstance",
     label: "cycling",
-    terms: "cycling, mountain biking",
+    terms: "=cycling, mountain biking",
     triggers: "bike ride, biking, riding my bike",
     broader: ["sport"],
   },
@@ -210,7 +210,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   hunting: {
     kind: "circumstance",
     label: "hunting and shooting",
-    terms: "hunting, shooting, safari",
+    terms: "hunting, =shooting, safari",
     triggers: "big game",
     broader: ["hazardous_activity"],
   },

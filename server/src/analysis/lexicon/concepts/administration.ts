@@ -5,7 +5,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   excess: {
     kind: "administration",
     label: "the excess",
-    terms: "excess, deductible, first amount, first part of",
+    terms: "excess, =deductible, first amount, first part of",
     triggers: `pay myself, pay towards, pay toward, my share, my part, own pocket, chip in,
       contribute, my contribution, cough up, fork out, stump up, before insurance kicks in,
       before it kicks in, before the plan pays, before they pay, before cover starts paying,
@@ -88,7 +88,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   discount: {
     kind: "administration",
     label: "discounts",
-    terms: "discount, rebate, savings",
+    terms: "discount, rebate, =savings",
     triggers: "money off, cheaper",
   },
   no_claims_bonus: {
@@ -102,7 +102,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     label: "fees",
     terms: `administration fee, admin fee, cancellation fee, fee, administration charge,
       cancellation charge`,
-    triggers: "penalty, charge me, charged",
+    triggers: "penalty, charge me, =charged",
   },
   cancelling: {
     kind: "setting",
@@ -197,7 +197,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "proof for a claim",
     terms: `receipts, proof of purchase, proof of ownership, evidence, proof, valuation,
-      documentation, invoices, original bills, supporting documents, proof of loss`,
+      =documentation, invoices, original bills, supporting documents, proof of loss`,
     triggers: `prove, paperwork, what documents, which documents, what do I need to send,
       need to show`,
   },
@@ -210,7 +210,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   claim_settlement: {
     kind: "administration",
     label: "how claims are paid",
-    terms: `settle, settlement, basis of settlement, repair or replace, loss settlement,
+    terms: `settle, =settlement, basis of settlement, repair or replace, loss settlement,
       how we settle, cash settlement, our option`,
     triggers: "cash instead, get cash, voucher, how will I be paid, how do you pay",
   },
@@ -247,7 +247,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "setting",
     label: "repairs",
     terms: "repair",
-    triggers: "fix, mend, fixed, fixing",
+    triggers: "fix, mend, =fixed, fixing",
   },
   replacement: {
     kind: "setting",
@@ -283,7 +283,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "complaints",
     terms: `complaint, complain, ombudsman, dispute resolution, grievance, appeal, afca,
-      dissatisfied, not satisfied`,
+      =dissatisfied, not satisfied`,
     triggers: `unhappy, not happy, disagree, turned down, rejected, denied, refused my claim,
       refuse my claim, challenge, escalate, unfair, bad service, knocked back`,
   },
@@ -308,7 +308,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "what you must tell the insurer",
     terms: `tell us, disclose, disclosure, misrepresentation, inform us, change in circumstances,
-      changes, accurate, let us know, material fact, misstatement`,
+      =changes, accurate, let us know, material fact, misstatement`,
     triggers: `need to tell, have to tell, should I tell, forgot to mention, did not mention,
       did not tell, did not declare, declare, let them know, let you know, wrong information,
       left out, keep quiet`,
@@ -316,9 +316,9 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   fraud: {
     kind: "circumstance",
     label: "false claims",
-    terms: "fraud, fraudulent, dishonest, false, exaggerated, concealment",
-    triggers: `lie, lied, lying, fib, exaggerate, made up, make up, fake, inflate, bend the truth,
-      pad`,
+    terms: "fraud, fraudulent, dishonest, false, exaggerated, =concealment",
+    triggers: `lie, =lied, =lying, fib, exaggerate, made up, make up, fake, =inflate,
+      bend the truth, pad`,
   },
   policy_change: {
     kind: "administration",
@@ -350,13 +350,13 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   eligibility: {
     kind: "administration",
     label: "who can have the policy",
-    terms: "eligible, eligibility, resident, qualify, permanent resident, registered with",
+    terms: "eligible, eligibility, =resident, qualify, permanent resident, registered with",
     triggers: "who can buy, who can apply, who can get, expat, can I get this",
   },
   insurer: {
     kind: "administration",
     label: "the insurer",
-    terms: "underwritten by, underwriter, insurer, issued by, insurance company",
+    terms: "underwritten by, underwriter, =insurer, issued by, insurance company",
     triggers: `who insures, who am I insured with, who is behind, which company, who provides,
       who underwrites`,
   },
@@ -395,14 +395,14 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   portability: {
     kind: "administration",
     label: "moving to another insurer",
-    terms: "portability, migration, continuity, continuation, port",
+    terms: "=portability, =migration, =continuity, =continuation, port",
     triggers: "keep my benefits, carry over, cobra",
   },
   optional_cover: {
     kind: "administration",
     label: "optional extras",
-    terms: "optional, add on, additional premium, optional extra, rider, extra premium",
-    triggers: "extras, bolt on, pay extra, addon",
+    terms: "=optional, add on, additional premium, optional extra, rider, extra premium",
+    triggers: "=extras, bolt on, pay extra, addon",
   },
   warranty: {
     kind: "circumstance",

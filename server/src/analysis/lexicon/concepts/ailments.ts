@@ -14,9 +14,9 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "injuries",
     terms: "injury, bodily injury, accidental injury",
-    triggers: `hurt, hurts, wounded, sprain, sprained, twisted, bruised, concussion, stitches, gash,
-      dislocated, pulled a muscle, bleeding, cut myself, scalded, fell over, slipped, tripped,
-      limping`,
+    triggers: `hurt, hurts, wounded, sprain, sprained, twisted, bruised, concussion, =stitches,
+      gash, dislocated, pulled a muscle, bleeding, cut myself, scalded, fell over, slipped,
+      =tripped, limping`,
     broader: ["medical_expenses", "vet_fees"],
   },
   fracture: {
@@ -72,7 +72,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
   piles: {
     kind: "event",
     label: "piles",
-    terms: "haemorrhoids, piles, fistula, fissure",
+    terms: "haemorrhoids, =piles, fistula, fissure",
     triggers: "hemorrhoids",
     broader: ["illness"],
   },

@@ -13,13 +13,13 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   contents: {
     kind: "object",
     label: "contents",
-    terms: "contents, household goods, home contents, household contents, personal property",
+    terms: "=contents, household goods, home contents, household contents, personal property",
     triggers: "everything I own, everything in my house, everything inside",
   },
   valuables: {
     kind: "object",
     label: "valuables",
-    terms: "valuables, valuable, high risk item, high value item, precious",
+    terms: "=valuables, =valuable, high risk item, high value item, precious",
     triggers: "expensive items, expensive things, expensive stuff, pricey, heirloom",
     broader: ["belongings"],
   },
@@ -34,7 +34,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   watch: {
     kind: "object",
     label: "watches",
-    terms: "watches, wristwatch",
+    terms: "=watches, wristwatch",
     triggers: "rolex, omega, timepiece",
     broader: ["jewellery"],
   },
@@ -57,7 +57,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   computer: {
     kind: "object",
     label: "computers",
-    terms: "computer, laptop, notebook computer, computer equipment, desktop",
+    terms: "=computer, laptop, notebook computer, computer equipment, desktop",
     triggers: "macbook, imac, pc, chromebook, thinkpad, notebook, monitor, printer",
     broader: ["electronics"],
   },
@@ -122,7 +122,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "data and downloads",
     terms: "data, software, downloads, digital content, digital assets, electronic files",
-    triggers: "photos, pictures on, apps, music files, contacts, files, backup",
+    triggers: "photos, pictures on, apps, music files, =contacts, =files, backup",
   },
   screen: {
     kind: "object",
@@ -144,14 +144,14 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: `unauthorised use, unauthorised calls, unauthorised usage, fraudulent use, airtime abuse,
       unauthorised transactions, unauthorised network charges`,
     triggers: `ran up a bill, runs up a bill, run up, racks up, rack up, made calls, makes calls,
-      used my card, uses my card, spending spree, cloned`,
+      used my card, uses my card, spending spree, =cloned`,
   },
   cash: {
     kind: "object",
     label: "cash",
     terms: `cash, money, personal money, bank notes, banknotes, currency, coins,
       travellers cheques`,
-    triggers: "euros, spending money, holiday money, notes",
+    triggers: "euros, spending money, holiday money, =notes",
     broader: ["valuables"],
   },
   wallet: {
@@ -169,14 +169,14 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   documents: {
     kind: "object",
     label: "documents",
-    terms: "documents, deeds, manuscripts, certificates, securities, title deeds",
-    triggers: "paperwork, papers",
+    terms: "documents, deeds, manuscripts, certificates, =securities, title deeds",
+    triggers: "paperwork, =papers",
   },
   clothing: {
     kind: "object",
     label: "clothes",
     terms: "clothing, clothes, garments, footwear, apparel",
-    triggers: `coat, jacket, dress, suit, shoes, trainers, sneakers, boots, jeans, shirt, outfit,
+    triggers: `coat, jacket, dress, suit, shoes, =trainers, sneakers, =boots, jeans, shirt, outfit,
       underwear, wardrobe`,
     broader: ["belongings"],
   },
@@ -197,9 +197,9 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   glasses: {
     kind: "object",
     label: "glasses",
-    terms: `glasses, spectacles, eyeglasses, sunglasses, contact lenses, corneal lenses, lenses,
+    terms: `glasses, spectacles, eyeglasses, sunglasses, contact lenses, corneal lenses, =lenses,
       eyewear`,
-    triggers: "specs, shades, ray bans, contacts lenses, frames, sunnies",
+    triggers: "=specs, =shades, ray bans, contacts lenses, =frames, sunnies",
     broader: ["optical", "belongings"],
   },
   hearing_aid: {
@@ -226,7 +226,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   art: {
     kind: "object",
     label: "art and antiques",
-    terms: `works of art, work of art, paintings, pictures, antiques, fine art, sculpture, artwork,
+    terms: `works of art, work of art, =paintings, pictures, antiques, fine art, sculpture, artwork,
       curios, art`,
     triggers: "print, canvas, statue, vase",
     broader: ["valuables"],
@@ -234,8 +234,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   collection: {
     kind: "object",
     label: "collections",
-    terms: "collection, stamp, medals, collectibles, collectables, memorabilia, trading cards",
-    triggers: "vinyl, records, comics, pokemon, lego, figurines",
+    terms: "=collection, stamp, medals, =collectibles, =collectables, memorabilia, trading cards",
+    triggers: "vinyl, =records, comics, pokemon, lego, figurines",
     broader: ["valuables"],
   },
   musical_instrument: {
@@ -286,7 +286,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   furniture: {
     kind: "object",
     label: "furniture",
-    terms: "furniture, furnishings",
+    terms: "furniture, =furnishings",
     triggers: `sofa, couch, settee, armchair, dining table, coffee table, chair, bed, mattress,
       bookcase, dresser, desk`,
     broader: ["contents"],
@@ -301,7 +301,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   curtains: {
     kind: "object",
     label: "curtains and blinds",
-    terms: "curtains, blinds, window coverings",
+    terms: "curtains, =blinds, window coverings",
     triggers: "drapes",
     broader: ["furniture"],
   },
@@ -333,7 +333,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "fragile items",
     terms: "fragile, brittle, china, glassware, porcelain, crockery, ceramics",
-    triggers: "ornament, plates, wine glasses",
+    triggers: "ornament, =plates, wine glasses",
     broader: ["belongings"],
   },
   silverware: {
@@ -375,7 +375,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   gifts: {
     kind: "object",
     label: "gifts",
-    terms: `gifts, presents, special events, religious festival, celebration, wedding gifts,
+    terms: `gifts, =presents, special events, religious festival, celebration, wedding gifts,
       seasonal increase`,
     triggers: "christmas, xmas, birthday, diwali, eid, hanukkah",
   },
@@ -388,7 +388,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   books: {
     kind: "object",
     label: "books",
-    terms: "books",
+    terms: "=books",
     triggers: "textbooks, novels",
     broader: ["contents"],
   },
@@ -396,7 +396,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "borrowed things",
     terms: `borrowed, in your care, custody or control, held in trust, property of others,
-      belonging to others, loaned, entrusted`,
+      belonging to others, =loaned, =entrusted`,
     triggers: "lent me, on loan, not mine, does not belong to me",
   },
   pair_or_set: {
@@ -416,13 +416,13 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   specified_item: {
     kind: "administration",
     label: "items listed on the policy",
-    terms: "specified item, specified, scheduled personal property, listed item, itemised",
+    terms: "specified item, =specified, scheduled personal property, listed item, itemised",
     triggers: "list separately, listed separately, declare it, named item",
   },
   keys: {
     kind: "object",
     label: "keys and locks",
-    terms: `keys, locks, locksmith, key fob, lock replacement, replacement locks, ignition device,
+    terms: `keys, =locks, locksmith, key fob, lock replacement, replacement locks, ignition device,
       transmitter`,
     triggers: "fob, house key, car key, keycard, change the locks",
   },
@@ -453,13 +453,13 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   storage: {
     kind: "circumstance",
     label: "things in storage",
-    terms: "storage, storage facility, furniture depository, self storage, in store",
+    terms: "=storage, storage facility, furniture depository, self storage, in store",
     triggers: "storage unit, lock up, warehouse",
   },
   moving_home: {
     kind: "circumstance",
     label: "moving home",
-    terms: `household removal, removal, moving house, moving home, in transit, new home,
+    terms: `household removal, =removal, moving house, moving home, in transit, new home,
       new address, change of address, newly acquired principal residence, removalist,
       change address`,
     triggers: `move house, move home, moving out, move out, movers, removal van, relocate,
@@ -469,6 +469,6 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "things sent by post",
     terms: "by post, in the post, courier, freight, shipped, mailed, consignment",
-    triggers: "parcel, package, delivery, posted, amazon, porch pirate",
+    triggers: "parcel, package, =delivery, posted, amazon, porch pirate",
   },
 };

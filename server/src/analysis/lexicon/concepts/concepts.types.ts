@@ -8,6 +8,10 @@ import type { PolicyType } from "../../policy.types.ts";
 export type ConceptKind =
   "event" | "object" | "benefit" | "circumstance" | "setting" | "administration";
 
+/**
+ * Phrases match in any inflection. A word with the prefix "=" matches only as written or with a
+ * plural "s", because its stem has another meaning: "=keyed" must not match "key".
+ */
 export interface Concept {
   kind: ConceptKind;
   /** A plain noun phrase that completes "Your policy covers …" or "what it says about …". */

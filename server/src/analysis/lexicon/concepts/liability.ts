@@ -62,7 +62,7 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "disputes at work",
     terms: `employment dispute, employment tribunal, unfair dismissal, contract of employment,
-      employment`,
+      =employment`,
     triggers: "my employer, discrimination, unfairly sacked, wrongful dismissal",
     broader: ["legal_expenses"],
   },
@@ -168,7 +168,7 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
   family: {
     kind: "setting",
     label: "family members",
-    terms: "family, relative, close relative, immediate family, family member",
+    terms: "family, =relative, close relative, immediate family, family member",
     triggers: "brother, sister, sibling, aunt, uncle, cousin, niece, nephew, in law, loved one",
   },
   partner: {
@@ -181,7 +181,7 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
   child: {
     kind: "setting",
     label: "children",
-    terms: "child, dependant, dependent, son, daughter, minor, infant",
+    terms: "child, =dependant, =dependent, son, daughter, minor, infant",
     triggers: `kid, kids, toddler, baby, little one, boy, girl, stepchild, grandchild, grandson,
       granddaughter, teenager`,
     broader: ["family"],
@@ -197,7 +197,7 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
   household: {
     kind: "setting",
     label: "people who live with you",
-    terms: "household, living with you, live with you, resident, reside with",
+    terms: "household, living with you, live with you, =resident, reside with",
     triggers: "lives with me, live with me, living with me, moved in",
     broader: ["family"],
   },

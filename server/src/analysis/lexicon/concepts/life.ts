@@ -56,7 +56,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     terms: `loss of limb, loss of sight, limb, loss of an eye, amputation, loss of hearing,
       loss of speech, sight`,
     triggers: `lose a leg, lose an arm, lose an eye, lose a hand, lose a foot, lose a finger,
-      go blind, blinded, blind, amputated, lose my sight`,
+      go blind, =blinded, blind, amputated, lose my sight`,
     broader: ["personal_accident", "disability"],
   },
   disability: {
@@ -96,8 +96,8 @@ export const LIFE_CONCEPTS: ConceptTable = {
   beneficiary: {
     kind: "administration",
     label: "who gets the money",
-    terms: `beneficiary, nominee, nomination, estate, legal representative, personal representative,
-      trustee, next of kin, nominate`,
+    terms: `beneficiary, nominee, nomination, =estate, legal representative,
+      personal representative, trustee, next of kin, nominate`,
     triggers: `who gets, who receives, who will get, who will receive, who is paid, goes to,
       inherit, leave the money, heirs`,
   },
@@ -135,7 +135,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
   indexation: {
     kind: "administration",
     label: "keeping up with inflation",
-    terms: "indexation, index linked, inflation, retail prices index, rpi, cpi, increasing cover",
+    terms: "indexation, index linked, =inflation, retail prices index, rpi, cpi, increasing cover",
     triggers: "cost of living, rising prices",
   },
   decreasing_cover: {
@@ -161,7 +161,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
   conversion: {
     kind: "administration",
     label: "converting the policy",
-    terms: "convert, conversion, convertible",
+    terms: "convert, =conversion, convertible",
     triggers: "switch to whole life, make it permanent",
     policyTypes: ["life"],
   },

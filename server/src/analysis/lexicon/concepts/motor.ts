@@ -7,7 +7,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     label: "cars",
     terms: "car, vehicle, motor vehicle, auto, automobile",
     triggers: `motor, ute, suv, truck, pickup, van, ford, toyota, honda, bmw, audi, volkswagen,
-      nissan, wheels`,
+      nissan, =wheels`,
   },
   motorcycle: {
     kind: "object",
@@ -53,7 +53,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       car accident, upset, overturn`,
     triggers: `prang, bump, bumped, fender bender, smash, bingle, rear ended, shunt, hit a,
       hit another, ran into, backed into, reversed into, reverse into, drove into, went into,
-      skidded, rolled, pile up, t boned, sideswiped, wreck, clipped`,
+      skidded, =rolled, pile up, t boned, sideswiped, wreck, clipped`,
     broader: ["own_damage", "accident"],
   },
   own_damage: {
@@ -92,7 +92,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "windscreens",
     terms: "windscreen, windshield, glass, window, sunroof",
-    triggers: "chip, chipped, stone chip, rock chip, screen, autoglass",
+    triggers: "chip, =chipped, stone chip, rock chip, screen, autoglass",
     policyTypes: ["car"],
   },
   tyres: {
@@ -112,7 +112,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   engine: {
     kind: "object",
     label: "the engine",
-    terms: "engine, gearbox, transmission, clutch, mechanical",
+    terms: "=engine, gearbox, transmission, clutch, =mechanical",
     triggers: "cambelt, timing belt, alternator, brakes, exhaust, head gasket",
     broader: ["breakdown"],
     policyTypes: ["car", "other"],
@@ -143,7 +143,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   electric_vehicle: {
     kind: "object",
     label: "electric cars",
-    terms: `electric vehicle, electric car, charging cable, charging, wall box, hybrid,
+    terms: `electric vehicle, electric car, charging cable, =charging, wall box, hybrid,
       charge point`,
     triggers: "ev, tesla, wallbox, home charger",
     policyTypes: ["car", "other"],
@@ -225,7 +225,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     label: "a write-off",
     terms: `total loss, write off, beyond economic repair, beyond economical repair,
       uneconomical to repair, constructive total loss`,
-    triggers: `totaled, totalled, writeoff, beyond repair, can not be fixed, can not be repaired,
+    triggers: `=totaled, =totalled, writeoff, beyond repair, can not be fixed, can not be repaired,
       scrapped`,
     broader: ["market_value"],
   },
@@ -238,10 +238,10 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   approved_repairer: {
     kind: "administration",
     label: "choosing a repairer",
-    terms: `approved repairer, authorised repairer, choice of repairer, own repairer, repairer,
+    terms: `approved repairer, authorised repairer, choice of repairer, own repairer, =repairer,
       network garage, repair network, recommended repairer, workshop`,
     triggers: `own garage, own mechanic, local garage, my mechanic, body shop, bodyshop,
-      panel beater, any garage, which garage, garage of my choice, mechanic, repair shop, garage`,
+      panel beater, any garage, which garage, garage of my choice, =mechanic, repair shop, garage`,
     broader: ["repair"],
     policyTypes: ["car", "other"],
   },
@@ -290,7 +290,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   learner_driver: {
     kind: "circumstance",
     label: "learner drivers",
-    terms: "learner, provisional licence, learner permit, provisional",
+    terms: "learner, provisional licence, learner permit, =provisional",
     triggers: "l plates, learning to drive, driving lessons",
     broader: ["young_driver"],
   },
@@ -298,14 +298,14 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "driving licences",
     terms: "licence, driving licence, unlicensed, disqualified, valid licence",
-    triggers: "banned, suspended licence, no licence, ban",
+    triggers: "=banned, suspended licence, no licence, ban",
   },
   convictions: {
     kind: "circumstance",
     label: "convictions and points",
     terms: `conviction, penalty points, motoring offence, fixed penalty, convicted,
       criminal record`,
-    triggers: "speeding, points on, speeding ticket, caught speeding",
+    triggers: "=speeding, points on, speeding ticket, caught speeding",
     broader: ["disclosure"],
   },
   commuting: {
@@ -326,7 +326,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   hire_and_reward: {
     kind: "circumstance",
     label: "carrying people or goods for pay",
-    terms: `hire or reward, hire and reward, rideshare, ride sharing, taxi, delivery, courier,
+    terms: `hire or reward, hire and reward, rideshare, ride sharing, taxi, =delivery, courier,
       livery, carrying passengers for, for a fee, fare paying, transportation network`,
     triggers: `uber, lyft, deliveroo, doordash, uber eats, just eat, amazon flex, grab, minicab,
       deliver, delivering, pizza, takeaways, paying passengers`,
@@ -342,7 +342,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   racing: {
     kind: "circumstance",
     label: "racing",
-    terms: `racing, race, rally, speed test, track day, competition, pace making, motor sport,
+    terms: `racing, race, rally, speed test, track day, =competition, pace making, motor sport,
       motorsport, speed contest, time trial, racetrack, nurburgring`,
     triggers: `trackday, on a track, circuit, drag, drifting, sportive, triathlon, go karting,
       karting`,
@@ -360,8 +360,8 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     label: "modifications",
     terms: `modification, modified, modify, non standard, customised, custom parts,
       custom equipment, alterations`,
-    triggers: `mods, modded, tuned, remap, remapped, spoiler, body kit, tinted, lowered, new alloys,
-      tow bar, wrap, jailbroken, souped up`,
+    triggers: `=mods, modded, =tuned, remap, remapped, spoiler, body kit, tinted, =lowered,
+      new alloys, tow bar, wrap, jailbroken, souped up`,
   },
   roadworthiness: {
     kind: "circumstance",
@@ -415,7 +415,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   passengers: {
     kind: "setting",
     label: "passengers",
-    terms: "passenger, occupant",
+    terms: "passenger, =occupant",
     triggers: "people in my car, people in the car, riding with me",
   },
   parking: {
@@ -428,8 +428,8 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   fines: {
     kind: "benefit",
     label: "fines",
-    terms: "fines, penalties, punitive, exemplary damages",
-    triggers: "parking ticket, fined, ticket for",
+    terms: "=fines, penalties, punitive, exemplary damages",
+    triggers: "parking ticket, =fined, ticket for",
   },
   driving_abroad: {
     kind: "benefit",
@@ -461,7 +461,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   telematics: {
     kind: "administration",
     label: "driving monitors",
-    terms: "telematics, black box, tracker, tracking device",
+    terms: "telematics, black box, =tracker, tracking device",
     triggers: "driving app, driving score",
   },
   mileage: {

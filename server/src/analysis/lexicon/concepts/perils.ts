@@ -6,10 +6,10 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "theft",
     terms: "theft, steal, thief, larceny",
-    triggers: `nicked, pinched, swiped, snatched, nabbed, pilfered, lifted, someone took,
+    triggers: `nicked, pinched, swiped, snatched, nabbed, pilfered, =lifted, someone took,
       somebody took, someone has taken, was taken, were taken, got taken, gets taken, is taken,
       been taken, ran off with, walked off with, walks off with, made off with, rode off with,
-      goes walkies, jacked, looted, grabbed, ripped off, crook, shoplifter`,
+      goes walkies, =jacked, looted, grabbed, ripped off, crook, shoplifter`,
   },
   burglary: {
     kind: "event",
@@ -85,7 +85,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "liquid damage",
     terms: "liquid damage, liquid, water damage",
     triggers: `down the toilet, down the loo, in the toilet, in the loo, in the bath, in the sink,
-      got wet, gets wet, soaked, drenched, submerged, through the wash, spilled coffee,
+      got wet, gets wet, =soaked, drenched, submerged, through the wash, spilled coffee,
       spilled water, spilled tea`,
     broader: ["accidental_damage"],
     impliedBy: [["electronics", "swimming"]],
@@ -93,8 +93,9 @@ export const PERIL_CONCEPTS: ConceptTable = {
   cosmetic_damage: {
     kind: "event",
     label: "scratches and dents",
-    terms: "cosmetic damage, scratch, dent, scuff, chipping, marring, cosmetic, superficial damage",
-    triggers: "scraped, ding, dinged, marks, paintwork, still works",
+    terms: `cosmetic damage, scratch, dent, scuff, chipping, =marring, cosmetic,
+      superficial damage`,
+    triggers: "scraped, ding, dinged, =marks, paintwork, still works",
     broader: ["damage"],
     policyTypes: ["home", "contents", "car", "other", "liability", "travel"],
   },
@@ -103,7 +104,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "fire",
     terms: "fire, flame",
     triggers: `blaze, burn down, burnt out, caught fire, catches fire, went up in flames,
-      goes up in smoke, alight, torched, set light, burn, chip pan, candle`,
+      goes up in smoke, alight, =torched, set light, burn, chip pan, candle`,
   },
   arson: {
     kind: "event",
@@ -170,7 +171,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "rain",
     terms: "rain, rainwater, run off, runoff",
-    triggers: "rained, rainy, pouring",
+    triggers: "=rained, rainy, pouring",
     broader: ["storm"],
   },
   snow: {
@@ -205,7 +206,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "damage by the sea",
     terms: `actions of the sea, action of the sea, storm surge, tidal wave, tidal water, high tide,
       king tide, tsunami, sea water`,
-    triggers: "waves, sea level",
+    triggers: "=waves, sea level",
     broader: ["flood", "natural_disaster"],
   },
   groundwater: {
@@ -264,7 +265,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "vandalism",
     terms: `vandalism, vandal, malicious damage, malicious act, malicious mischief,
       malicious person, malicious, maliciously`,
-    triggers: `keyed, graffiti, spray painted, slashed, egged, defaced, yobs, hooligans,
+    triggers: `=keyed, graffiti, spray painted, slashed, =egged, defaced, yobs, hooligans,
       threw a brick, brick through, vandalised, vandalized`,
   },
   riot: {
@@ -324,8 +325,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
   wear_and_tear: {
     kind: "circumstance",
     label: "wear and tear",
-    terms: "wear and tear, wear, depreciation, deterioration, deteriorate, gradually operating",
-    triggers: `worn out, wears out, wore out, old age, getting old, just old, ageing, aging,
+    terms: "wear and tear, =wear, depreciation, deterioration, deteriorate, gradually operating",
+    triggers: `worn out, wears out, wore out, old age, getting old, just old, =ageing, =aging,
       past it, falling apart, tatty, threadbare, perished, faded, bald`,
     broader: ["gradual_damage"],
   },
@@ -391,7 +392,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     triggers: `stopped working, stops working, not working, packed up, packs up, packed in,
       packs in, conked out, conks out, died on me, gave up, gives up, on the blink, kaput,
       will not start, will not turn on, will not switch on, will not charge, playing up, faulty,
-      seized, blown engine, engine blows, engine fails, engine dies`,
+      =seized, blown engine, engine blows, engine fails, engine dies`,
   },
   defect: {
     kind: "circumstance",
@@ -404,7 +405,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
   maintenance: {
     kind: "circumstance",
     label: "maintenance",
-    terms: `maintenance, maintain, servicing, upkeep, good condition, good repair, state of repair,
+    terms: `maintenance, maintain, =servicing, upkeep, good condition, good repair, state of repair,
       neglect`,
     triggers: "service, serviced, tune up, oil change, run down, disrepair, looked after",
   },
@@ -447,14 +448,14 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "confiscation",
     terms: `confiscation, confiscate, seizure, requisition, detention by customs, nationalisation,
-      customs, impound, government action, public authority`,
+      =customs, impound, government action, public authority`,
     triggers: "seized by, taken by police, border force, towed away, clamped",
   },
   assault: {
     kind: "event",
     label: "assault",
     terms: "assault, violent crime, physical attack",
-    triggers: "attacked, beaten up, punched, stabbed, jumped",
+    triggers: "=attacked, beaten up, punched, stabbed, =jumped",
     broader: ["injury"],
   },
   accident: {
@@ -466,7 +467,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
   deliberate_act: {
     kind: "circumstance",
     label: "deliberate acts",
-    terms: `deliberate, deliberately, intentional, intentionally, wilful, willful,
+    terms: `deliberate, deliberately, =intentional, =intentionally, wilful, willful,
       expected or intended, on purpose`,
     triggers: "purposely, meant to, in a rage, in anger, lost my temper",
   },
@@ -494,8 +495,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "drinking alcohol",
     terms: `alcohol, intoxicated, intoxication, intoxicating, under the influence, drink driving,
       drink or drugs, drink and drugs, liquor, drunk, over the legal limit, breath, alcoholism`,
-    triggers: `drinking, drinks, a few drinks, few too many, tipsy, pissed, hammered, wasted,
-      plastered, smashed drunk, booze, boozy, beers, pints, cocktails, shots of, night out,
+    triggers: `drinking, =drinks, a few drinks, few too many, tipsy, pissed, =hammered, =wasted,
+      =plastered, smashed drunk, booze, boozy, beers, pints, cocktails, shots of, night out,
       over the limit, dui, dwi, breathalyser, hungover`,
   },
   drugs: {
@@ -503,7 +504,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "drug use",
     terms: `drug abuse, drug use, drugs, narcotic, controlled substance, substance abuse, solvent,
       illegal substance`,
-    triggers: "stoned, high on, weed, cannabis, marijuana, cocaine, ecstasy, meth, overdose",
+    triggers: "=stoned, high on, weed, cannabis, marijuana, cocaine, ecstasy, meth, overdose",
   },
   unattended: {
     kind: "circumstance",
@@ -528,7 +529,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
   unsecured: {
     kind: "circumstance",
     label: "things left unlocked",
-    terms: `unlocked, unsecured, not locked, left open, locked, securely locked, secured,
+    terms: `unlocked, unsecured, not locked, left open, =locked, securely locked, =secured,
       security devices`,
     triggers: `forgot to lock, forget to lock, did not lock, do not lock, without locking,
       door open, window open, wide open, on the latch, ajar, not chained`,

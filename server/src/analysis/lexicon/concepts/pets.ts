@@ -46,7 +46,8 @@ export const PET_CONCEPTS: ConceptTable = {
   working_animal: {
     kind: "circumstance",
     label: "working animals",
-    terms: "working dog, guarding, guard dog, security, racing, hunting, coursing, commercial use",
+    terms: `working dog, =guarding, guard dog, =security, racing, hunting, coursing,
+      commercial use`,
     triggers: "sheepdog, gun dog, farm dog",
     broader: ["business_use"],
     policyTypes: ["pet"],
@@ -55,7 +56,7 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "neutering",
     terms: "neutering, spaying, castration, desexing, spay, neuter, sterilisation",
-    triggers: "the snip, fixed, spayed, desexed, done",
+    triggers: "the snip, =fixed, spayed, desexed",
     broader: ["preventive_care", "elective_treatment"],
     policyTypes: ["pet"],
   },
@@ -70,7 +71,7 @@ export const PET_CONCEPTS: ConceptTable = {
   grooming: {
     kind: "benefit",
     label: "grooming",
-    terms: "grooming, nail clipping, bathing, nail trim, claw clipping, dematting",
+    terms: "grooming, nail clipping, =bathing, nail trim, claw clipping, dematting",
     triggers: "haircut, groomer, nails, claws, shampoo",
     broader: ["preventive_care"],
     policyTypes: ["pet"],
@@ -93,8 +94,8 @@ export const PET_CONCEPTS: ConceptTable = {
   behavioural_problem: {
     kind: "event",
     label: "behaviour problems",
-    terms: "behaviour, behavioural, training, aggression, aggressive, behaviourist, vicious",
-    triggers: "separation anxiety, barking, obedience, trainer, anxious, destructive",
+    terms: "behaviour, behavioural, =training, aggression, aggressive, behaviourist, vicious",
+    triggers: "separation anxiety, barking, obedience, =trainer, anxious, destructive",
     policyTypes: ["pet"],
   },
   cruciate_ligament: {
@@ -191,7 +192,7 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "microchipping",
     terms: "microchip, microchipping",
-    triggers: "chipped, chip",
+    triggers: "=chipped, chip",
     policyTypes: ["pet"],
   },
   cloning: {

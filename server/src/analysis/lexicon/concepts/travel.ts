@@ -13,7 +13,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     label: "being abroad",
     terms: `abroad, overseas, outside the uk, outside the united kingdom, foreign,
       outside australia, outside the u s, outside the united states, outside the country,
-      another country, international, outside india, outside singapore, outside hong kong,
+      another country, =international, outside india, outside singapore, outside hong kong,
       out of country, outside canada, outside ireland`,
     triggers: "out of the country, other countries, different country",
     broader: ["territory"],
@@ -114,7 +114,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     label: "delays",
     terms: "delay",
     triggers: `late, held up, hold up, stuck, stranded, postponed, pushed back, hours waiting,
-      waiting for hours, behind schedule, took days, grounded`,
+      waiting for hours, behind schedule, took days, =grounded`,
   },
   travel_delay: {
     kind: "benefit",
@@ -160,7 +160,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   diversion: {
     kind: "event",
     label: "diverted flights",
-    terms: "diversion, diverted, rerouted",
+    terms: "=diversion, diverted, rerouted",
     triggers: "landed somewhere else",
     broader: ["travel_delay"],
   },
@@ -176,7 +176,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     terms: `insolvency, insolvent, financial failure, bankruptcy, financial collapse,
       financial default, liquidation, supplier failure`,
     triggers: `goes bust, went bust, gone bust, go bust, goes under, went under, bankrupt,
-      out of business, ceases trading, stops trading, folds, goes broke`,
+      out of business, ceases trading, stops trading, =folds, goes broke`,
   },
   travel_provider: {
     kind: "setting",
@@ -210,7 +210,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   quarantine: {
     kind: "event",
     label: "quarantine",
-    terms: "quarantine, self isolate, isolation",
+    terms: "quarantine, self isolate, =isolation",
     triggers: "isolate, isolating",
     broader: ["pandemic"],
   },
@@ -258,7 +258,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   return_of_remains: {
     kind: "benefit",
     label: "bringing a body home",
-    terms: "mortal remains, remains, ashes, your body, funeral expenses abroad",
+    terms: "mortal remains, =remains, ashes, your body, funeral expenses abroad",
     triggers: "body home, body back, coffin",
     broader: ["funeral"],
     impliedBy: [["death", "abroad"]],
@@ -362,7 +362,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     label: "losing your job",
     terms: `redundancy, redundant, unemployment, retrenchment, retrenched, involuntary termination,
       unemployed`,
-    triggers: "lose my job, laid off, sacked, let go, job loss, out of work, get fired, got fired",
+    triggers: "lose my job, laid off, =sacked, let go, job loss, out of work, get fired, got fired",
   },
   leave_cancelled: {
     kind: "event",
@@ -390,7 +390,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "air miles",
     terms: "frequent flyer, air miles, loyalty points, reward points, avios",
-    triggers: "airmiles, points",
+    triggers: "airmiles, =points",
   },
   phone_calls: {
     kind: "benefit",
@@ -407,7 +407,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   manual_work: {
     kind: "circumstance",
     label: "manual work",
-    terms: "manual work, manual labour, working at height, hazardous occupation, occupation",
+    terms: "manual work, manual labour, working at height, hazardous occupation, =occupation",
     triggers: `fruit picking, bar work, building site, volunteering, farm work, working abroad,
       working holiday, offshore, mining`,
   },
