@@ -23,7 +23,7 @@ export interface PageText {
 interface BlockBase {
   /** Index in `DocumentLayout.blocks`. */
   index: number;
-  /** Excludes a list item's marker. */
+  /** Excludes the marker or number of a list item, heading or row. */
   span: Span;
   box: Box;
   fontHeight: number;
@@ -33,6 +33,11 @@ interface BlockBase {
   headingIndexes: number[];
   /** Index of the block whose unfinished sentence this one completes after a column or page break. */
   continuesIndex: number | null;
+  /**
+   * In a table whose cells hold running text: index of the first block of this row's first cell,
+   * such as the peril that an exclusion stands beside. Null in that cell and outside such tables.
+   */
+  rowHeaderIndex: number | null;
 }
 
 export interface HeadingBlock extends BlockBase {
@@ -53,7 +58,7 @@ export interface ListItemBlock extends BlockBase {
 }
 
 export interface TableCell {
-  /** Empty when the cell holds only a drawn mark. */
+  /** Excludes the mark, so it is empty when the cell holds only that. The row's span has "✓" or "✗". */
   span: Span;
   box: Box;
   mark: "tick" | "cross" | null;
@@ -68,7 +73,7 @@ export interface TableRowBlock extends BlockBase {
   cells: TableCell[];
 }
 
-/** A running header or footer, a page number or a table of contents entry. It states no cover. */
+/** A running header or footer, a page number, a contents entry or a translation. It is in no clause. */
 export interface BoilerplateBlock extends BlockBase {
   kind: "boilerplate";
 }

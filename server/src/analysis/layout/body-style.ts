@@ -1,0 +1,35 @@
+import type { TextLine } from "./text-line.ts";
+
+/** A page with fewer words, such as a cover, shows no body text of its own. */
+const MIN_PAGE_WORD_COUNT = 80;
+
+/** The style of ordinary text, which headings stand out from. */
+export type BodyStyle = Pick<TextLine, "fontHeight" | "fontName" | "color">;
+
+export function measureBodyStyle(lines: TextLine[]): BodyStyle {
+  return {
+    fontHeight: findMostFrequent(lines, (line) => Math.round(line.fontHeight * 2) / 2) ?? 0,
+    fontName: findMostFrequent(lines, (line) => line.fontName) ?? "",
+    color: findMostFrequent(lines, (line) => line.color) ?? null,
+  };
+}
+
+/** A page of small print doesn't turn text of the document's usual size into headings. */
+export function measurePageBodyStyle(lines: TextLine[], documentStyle: BodyStyle): BodyStyle {
+  const wordCount = lines.reduce((count, line) => count + line.words.length, 0);
+  if (wordCount < MIN_PAGE_WORD_COUNT) return documentStyle;
+  const pageStyle = measureBodyStyle(lines);
+  return { ...pageStyle, fontHeight: Math.max(pageStyle.fontHeight, documentStyle.fontHeight) };
+}
+
+function findMostFrequent<Value>(
+  lines: TextLine[],
+  getValue: (line: TextLine) => Value,
+): Value | undefined {
+  const wordCounts = new Map<Value, number>();
+  for (const line of lines) {
+    const value = getValue(line);
+    wordCounts.set(value, (wordCounts.get(value) ?? 0) + line.words.length);
+  }
+  return [...wordCounts].sort((first, second) => second[1] - first[1])[0]?.[0];
+}

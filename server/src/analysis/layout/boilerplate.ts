@@ -1,0 +1,84 @@
+import { getBottom, getCenterY, getHorizontalOverlap, getVerticalOverlap } from "./geometry.ts";
+import { findGenericRole } from "./heading-text.ts";
+import { groupIntoStrips, type Strip, type TextLine } from "./text-line.ts";
+import { containsMoney } from "./text-patterns.ts";
+
+const MARGIN_HEIGHT_RATIO = 0.12;
+const POSITION_TOLERANCE_PT = 6;
+const MIN_REPEAT_COUNT = 3;
+const MIN_WATERMARK_SIZE_RATIO = 3;
+const PAGE_NUMBER =
+  /^(?:(?:page|p\.) ?)?[-–|( ]*\d{1,3}(?: ?(?:of|\/) ?\d{1,3})?[-–|) ]*$|\bpage \d{1,3} of \d{1,3}\b/i;
+const NON_LETTERS = /\P{L}+/gu;
+
+export interface PageLines {
+  height: number;
+  lines: TextLine[];
+}
+
+/** Returns the running headers and footers, page numbers and watermarks of a document's pages. */
+export function findBoilerplateLines(pages: PageLines[], bodyFontHeight: number): Set<TextLine> {
+  const positionsByKey = new Map<string, number[]>();
+  for (const page of pages) {
+    for (const line of page.lines.filter((candidate) => isInMargin(candidate, page))) {
+      const key = getRepeatKey(line);
+      const positions = positionsByKey.get(key) ?? [];
+      positions.push(line.y);
+      positionsByKey.set(key, positions);
+    }
+  }
+  const minRepeatCount = Math.max(2, Math.min(MIN_REPEAT_COUNT, pages.length));
+  const isRunningLine = (line: TextLine): boolean => {
+    if (PAGE_NUMBER.test(line.text)) return true;
+    const key = getRepeatKey(line);
+    if (key === "" || containsMoney(line.text) || findGenericRole(line.text)) return false;
+    const positions = positionsByKey.get(key) ?? [];
+    const repeats = positions.filter((y) => Math.abs(y - line.y) <= POSITION_TOLERANCE_PT);
+    return repeats.length >= minRepeatCount;
+  };
+  return new Set(
+    pages.flatMap((page, pageIndex) => {
+      const strips = groupIntoStrips(page.lines);
+      const isBoilerplate = (line: TextLine): boolean =>
+        isInMargin(line, page) && isRunningLine(line);
+      return [
+        // The first page's header is the letterhead, which may hold the policy's details.
+        ...(pageIndex === 0 ? [] : takeOuterLines(strips, isBoilerplate)),
+        ...takeOuterLines(strips.toReversed(), isBoilerplate),
+        ...page.lines.filter((line) => isWatermark(line, page, bodyFontHeight)),
+      ];
+    }),
+  );
+}
+
+function isInMargin(line: TextLine, page: PageLines): boolean {
+  const marginHeight = MARGIN_HEIGHT_RATIO * page.height;
+  return getCenterY(line) < marginHeight || getBottom(line) > page.height - marginHeight;
+}
+
+function getRepeatKey(line: TextLine): string {
+  return line.text.replace(NON_LETTERS, "").toLowerCase();
+}
+
+/** Takes matching lines from the page's edge inwards, up to the first strip with other text. */
+function takeOuterLines(strips: Strip[], isMatch: (line: TextLine) => boolean): TextLine[] {
+  const outerLines: TextLine[] = [];
+  for (const strip of strips) {
+    const matches = strip.lines.filter(isMatch);
+    if (matches.length === 0) break;
+    outerLines.push(...matches);
+  }
+  return outerLines;
+}
+
+function isWatermark(line: TextLine, page: PageLines, bodyFontHeight: number): boolean {
+  return (
+    line.fontHeight >= MIN_WATERMARK_SIZE_RATIO * bodyFontHeight &&
+    page.lines.some(
+      (other) =>
+        other.fontHeight * MIN_WATERMARK_SIZE_RATIO <= line.fontHeight &&
+        getHorizontalOverlap(line, other) > 0 &&
+        getVerticalOverlap(line, other) >= other.height,
+    )
+  );
+}

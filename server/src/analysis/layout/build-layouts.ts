@@ -1,0 +1,79 @@
+import type { ParsedDocument, ParsedPage } from "../parsing/parsing.types.ts";
+import { attachMarkers } from "./attach-markers.ts";
+import { measureBodyStyle, measurePageBodyStyle } from "./body-style.ts";
+import { findBoilerplateLines, type PageLines } from "./boilerplate.ts";
+import { buildLines } from "./build-lines.ts";
+import { createDraftBlock, type DraftBlock } from "./draft-block.ts";
+import { finalizeBlocks } from "./finalize-blocks.ts";
+import { createHyphenResolver } from "./hyphenation.ts";
+import type { DocumentLayout } from "./layout.types.ts";
+import { linkRunningText } from "./lead-ins.ts";
+import { markNavigationBlocks } from "./navigation.ts";
+import { assignHeadings } from "./outline.ts";
+import { createPageWriter } from "./page-writer.ts";
+import { joinFragments } from "./paragraphs.ts";
+import { buildRegionBlocks, createOpenTable } from "./region-blocks.ts";
+import { findSeparators, type Separators } from "./separators.ts";
+import type { TextLine } from "./text-line.ts";
+import { separateTranslations } from "./translations.ts";
+
+interface PreparedPage extends PageLines {
+  separators: Separators;
+  translations: TextLine[];
+}
+
+/** Returns one layout per PDF and one per run of consecutive photos, in the order of `documents`. */
+export function buildLayouts(documents: ParsedDocument[]): DocumentLayout[] {
+  const groups: ParsedDocument[][] = [];
+  for (const document of documents) {
+    const group = groups.at(-1);
+    if (group?.every(isPhoto) && isPhoto(document)) group.push(document);
+    else groups.push([document]);
+  }
+  return groups.map(buildLayout);
+}
+
+function isPhoto(document: ParsedDocument): boolean {
+  return document.mimeType !== "application/pdf";
+}
+
+function buildLayout(documents: ParsedDocument[]): DocumentLayout {
+  const pages = documents.flatMap((document) => document.pages);
+  const drafts = buildDraftBlocks(pages.map(preparePage));
+  const contentDrafts = drafts.filter((draft) => draft.kind !== "boilerplate");
+  assignHeadings(contentDrafts);
+  linkRunningText(contentDrafts);
+
+  const resolveHyphen = createHyphenResolver(pages);
+  const writers = documents.flatMap(({ documentId, pages: documentPages }) =>
+    documentPages.map(({ page, width, height }) =>
+      createPageWriter({ documentId, page, width, height }, resolveHyphen),
+    ),
+  );
+  const blocks = finalizeBlocks(drafts, writers);
+  return { pages: writers.map((writer) => writer.getPageText()), blocks };
+}
+
+function preparePage({ words, shapes, height }: ParsedPage): PreparedPage {
+  const separators = findSeparators(shapes);
+  const lines = attachMarkers(buildLines(words, separators), shapes, separators);
+  const { english, translations } = separateTranslations(lines);
+  return { height, lines: english, translations, separators };
+}
+
+/** Boilerplate goes to the end of its page, so that it never interrupts the content. */
+function buildDraftBlocks(pages: PreparedPage[]): DraftBlock[] {
+  const documentStyle = measureBodyStyle(pages.flatMap((page) => page.lines));
+  const boilerplateLines = findBoilerplateLines(pages, documentStyle.fontHeight);
+  const table = createOpenTable();
+  return pages.flatMap(({ lines, translations, separators }, pageIndex) => {
+    const contentLines = lines.filter((line) => !boilerplateLines.has(line));
+    const body = measurePageBodyStyle(contentLines, documentStyle);
+    const blocks = buildRegionBlocks(contentLines, { pageIndex, separators, body }, table);
+    markNavigationBlocks(blocks);
+    const boilerplateBlocks = [translations, lines.filter((line) => boilerplateLines.has(line))]
+      .flatMap(joinFragments)
+      .map((line) => createDraftBlock("boilerplate", [line], pageIndex));
+    return [...blocks, ...boilerplateBlocks];
+  });
+}

@@ -1,0 +1,82 @@
+import type { Word } from "../parsing/parsing.types.ts";
+import type { ListMarker } from "./layout.types.ts";
+
+export type SymbolKind = Exclude<ListMarker, "number">;
+
+const UNICODE_SYMBOLS: [SymbolKind, string][] = [
+  ["tick", "✓✔☑✅√🗸"],
+  ["cross", "✗✘✕✖☒❌×🗴🗶"],
+  ["warning", "!⚠❗"],
+  ["bullet", "•●◦○▪▫■□◆◇♦❖‣▶►▸➢➤➔→›»>·∙⁃‐-–—−"],
+];
+
+/** The characters under which symbol fonts encode ticks and crosses. Their other glyphs are bullets. */
+const WINGDINGS = { fontName: /wingdings/i, ticks: "üþ", crosses: "ûý" };
+const SYMBOL_FONTS = [
+  { fontName: /wingdings.?2/i, ticks: "PR", crosses: "OQSTÍÎÏÐÑÒÓ" },
+  WINGDINGS,
+  { fontName: /dingbats/i, ticks: "34", crosses: "5678" },
+  { fontName: /webdings/i, ticks: "a", crosses: "r" },
+  { fontName: /awesome/i, ticks: "\fX]", crosses: "\rW\\^" },
+];
+/** Symbol fonts without a Unicode map yield their character code plus this offset. */
+const SYMBOL_CODE_OFFSET = 0xf000;
+const UNMAPPED_GLYPH = /^[\p{Co}\uFFFD]$/u;
+
+/** What OCR makes of a symbol. None of these is a word that starts a sentence. */
+const OCR_SYMBOLS: [SymbolKind, RegExp][] = [
+  ["tick", /^(?:[vVY¥][/'’"”v]?|[/\\<«&]?\/|J)$/],
+  ["cross", /^(?:[xX%®]{1,2}|[¥>}]?K)$/],
+  ["bullet", /^[«»*+=°©¢§~|eo.]$/],
+];
+
+const NUMBER_STYLES: [style: string, pattern: RegExp][] = [
+  ["1.1.1", /^[A-Z]?\d{1,2}(?:\.\d{1,2}){2,3}\.?$/],
+  ["1.1", /^[A-Z]?\d{1,2}\.[1-9]\d?\.?$/],
+  ["1.", /^\d{1,2}[a-z]?\.$/],
+  ["(1)", /^\(?\d{1,2}\)$/],
+  ["(i)", /^\(?[ivx]{1,5}\)$/],
+  ["i.", /^[ivx]{1,5}\.$/],
+  ["(a)", /^\(?([a-z])\1?\)\.?$/],
+  ["a.", /^[a-z]\.$/],
+  ["(A)", /^\(?[A-Z]\)$/],
+  ["A.", /^(?:[A-Z]|[IVX]{2,4})\.$/],
+];
+const MAX_NUMBER_LENGTH = 10;
+const MIN_COLOR_DOMINANCE = 40;
+const MAX_RED_GREEN_RATIO = 0.45;
+
+/** Returns the kind of list symbol that `word` is, or null for ordinary text. */
+export function findSymbolKind({ text, fontName }: Word): SymbolKind | null {
+  if (text.length > 2 || text === "") return null;
+  const unicodeKind = UNICODE_SYMBOLS.find(([, symbols]) => symbols.includes(text))?.[0];
+  if (unicodeKind) return unicodeKind;
+  if (fontName === "") return OCR_SYMBOLS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+  if (text.length > 1) return null;
+
+  const font = SYMBOL_FONTS.find((candidate) => candidate.fontName.test(fontName));
+  const code = text.charCodeAt(0);
+  const character =
+    code >= SYMBOL_CODE_OFFSET ? String.fromCharCode(code - SYMBOL_CODE_OFFSET) : text;
+  const { ticks, crosses } = font ?? WINGDINGS;
+  if (ticks.includes(character)) return "tick";
+  if (crosses.includes(character)) return "cross";
+  return font || UNMAPPED_GLYPH.test(text) ? "bullet" : null;
+}
+
+/** Returns the first number of the style that `text` is in ("(a)" for "(c)"), or null. */
+export function findNumberStyle(text: string): string | null {
+  if (text.length > MAX_NUMBER_LENGTH || !(text.includes(".") || text.includes(")"))) return null;
+  return NUMBER_STYLES.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
+
+/** Reads a drawn mark by the convention of policy summaries: green tick, red cross. */
+export function findKindByColor(color: string | null): "tick" | "cross" | null {
+  if (color === null) return null;
+  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((offset) =>
+    Number.parseInt(color.slice(offset, offset + 2), 16),
+  );
+  if (green - red > MIN_COLOR_DOMINANCE && green > blue) return "tick";
+  const isRed = red - blue > MIN_COLOR_DOMINANCE && green < red * MAX_RED_GREEN_RATIO;
+  return isRed ? "cross" : null;
+}
