@@ -15,3 +15,8 @@ export function formatList(phrases: string[], maxCount = phrases.length): string
   if (remainingCount <= 1) return LIST_FORMAT.format(phrases);
   return LIST_FORMAT.format([...phrases.slice(0, maxCount), `${remainingCount} more`]);
 }
+
+/** Returns "1 day" or "2 days". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}

@@ -1,0 +1,77 @@
+import type { PolicyVersion, RenewalChange, RenewalComparison } from "./comparison.types.ts";
+import { groupBy } from "./group-by.ts";
+import { formatCount, formatList, upperFirst } from "./phrasing.ts";
+import { alignProvisions } from "./renewal/align-provisions.ts";
+import { CHANGE_TYPES, type DetectedChange } from "./renewal/detected-change.ts";
+import { composeScopeNote } from "./renewal/document-scope.ts";
+import { findFieldChanges } from "./renewal/field-changes.ts";
+import { findPairedChanges } from "./renewal/paired-changes.ts";
+import { findUnpairedChanges } from "./renewal/unpaired-changes.ts";
+import { indexVersion } from "./renewal/version-index.ts";
+
+const MAX_SUMMARY_PHRASE_COUNT = 2;
+
+/** Lists what changed between two versions of a policy, most important first. */
+export function compareRenewal(
+  previousVersion: PolicyVersion,
+  currentVersion: PolicyVersion,
+): RenewalComparison {
+  const previous = indexVersion(inheritUnknowns(previousVersion, currentVersion), currentVersion);
+  const current = indexVersion(inheritUnknowns(currentVersion, previousVersion), previousVersion);
+  const { pairs, removed, added } = alignProvisions(previous.provisions, current.provisions);
+  const changes = removeDuplicates([
+    ...findFieldChanges(previous, current),
+    ...pairs.flatMap((pair) => findPairedChanges(pair, { previous, current })),
+    ...findUnpairedChanges("removed", removed, previous, current),
+    ...findUnpairedChanges("added", added, current, previous),
+  ]).sort(compareImportance);
+  const scopeNote = composeScopeNote(previous, current);
+  return {
+    summary: composeSummary(changes, scopeNote !== null),
+    scopeNote,
+    changes: changes.map(toRenewalChange),
+  };
+}
+
+/** A tier or currency that only one version states is taken to hold for both. */
+function inheritUnknowns(version: PolicyVersion, other: PolicyVersion): PolicyVersion {
+  const offeredTiers = version.items.flatMap((item) => item.tiers);
+  const inheritedTier = offeredTiers.find((tier) => tier === other.selectedTier) ?? null;
+  return {
+    ...version,
+    currency: version.currency ?? other.currency,
+    selectedTier: version.selectedTier ?? inheritedTier,
+  };
+}
+
+/** A schedule, a table of benefits and the wording often state the same change. */
+function removeDuplicates(changes: DetectedChange[]): DetectedChange[] {
+  return [...groupBy(changes, getChangeKey).values()].flatMap((group) => group.slice(0, 1));
+}
+
+function getChangeKey({ type, change, field, previous, current }: DetectedChange): string {
+  if (type === "cover") return field;
+  const sides = [previous, current].map((side) =>
+    type === "clause" ? side?.quote?.text : side?.value,
+  );
+  return [change, field, ...sides].join("|");
+}
+
+function compareImportance(first: DetectedChange, second: DetectedChange): number {
+  const typeOrder = CHANGE_TYPES.indexOf(first.type) - CHANGE_TYPES.indexOf(second.type);
+  return typeOrder || second.weight - first.weight;
+}
+
+function composeSummary(changes: DetectedChange[], isPartial: boolean): string {
+  if (changes.length === 0) {
+    return isPartial ? "Nothing changed in what could be compared." : "Nothing changed.";
+  }
+  const phrases = [...new Set(changes.flatMap((change) => change.summaryPhrase ?? []))];
+  if (phrases.length === 0) return `The terms changed in ${formatCount(changes.length, "place")}.`;
+  return `${upperFirst(formatList(phrases.slice(0, MAX_SUMMARY_PHRASE_COUNT)))}.`;
+}
+
+function toRenewalChange(detected: DetectedChange): RenewalChange {
+  const { change, field, difference, previous, current } = detected;
+  return { change, field, difference, previous, current };
+}

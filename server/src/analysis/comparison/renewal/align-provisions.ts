@@ -1,0 +1,86 @@
+import { groupBy } from "../group-by.ts";
+import type { Provision } from "./provisions.ts";
+
+/** The Dice coefficient of content words from which two provisions are versions of each other. */
+const MIN_SIMILARITY = 0.6;
+const SAME_CATEGORY_BONUS = 0.25;
+const DIFFERENT_CATEGORY_PENALTY = 0.15;
+
+export interface ProvisionPair {
+  previous: Provision;
+  current: Provision;
+}
+
+export interface Alignment {
+  pairs: ProvisionPair[];
+  /** The provisions that only the previous version has. */
+  removed: Set<Provision>;
+  /** The provisions that only the current version has. */
+  added: Set<Provision>;
+}
+
+/** Pairs the provisions of two versions whatever their order, from the surest evidence down. */
+export function alignProvisions(previous: Provision[], current: Provision[]): Alignment {
+  const alignment: Alignment = { pairs: [], removed: new Set(previous), added: new Set(current) };
+  pairByKey(alignment, ({ clause, wording, status }) => `${clause.subject}|${status}|${wording}`);
+  pairByKey(alignment, ({ clause, wording }) => `${clause.subject}|${wording}`);
+  pairByKey(alignment, ({ clause, template }) => `${clause.subject}|${template}`);
+  pairByKey(alignment, ({ wording }) => wording);
+  pairBySimilarity(alignment);
+  pairByKey(alignment, (provision) => getCategoryKey(provision, provision.item?.kind));
+  pairByKey(alignment, (provision) => provision.status && getCategoryKey(provision));
+  return alignment;
+}
+
+/** Two exclusions that each narrow one category in their own way are not the same provision. */
+function getCategoryKey({ category, item }: Provision, kind = ""): string | undefined {
+  return category && !item?.isPartial ? `${category.id}|${kind}` : undefined;
+}
+
+function addPair(alignment: Alignment, pair: ProvisionPair): void {
+  alignment.pairs.push(pair);
+  alignment.removed.delete(pair.previous);
+  alignment.added.delete(pair.current);
+}
+
+function pairByKey(
+  alignment: Alignment,
+  getKey: (provision: Provision) => string | undefined,
+): void {
+  const candidatesByKey = groupBy(alignment.added, getKey);
+  candidatesByKey.delete(undefined);
+  for (const previous of alignment.removed) {
+    const current = candidatesByKey.get(getKey(previous))?.shift();
+    if (current) addPair(alignment, { previous, current });
+  }
+}
+
+function pairBySimilarity(alignment: Alignment): void {
+  const postings = groupBy(
+    [...alignment.added].flatMap((current) =>
+      [...current.contentStems].map((stem) => ({ stem, current })),
+    ),
+    ({ stem }) => stem,
+  );
+  const candidates = [...alignment.removed].flatMap((previous) => {
+    const hits = [...previous.contentStems].flatMap((stem) => postings.get(stem) ?? []);
+    return [...groupBy(hits, ({ current }) => current)]
+      .map(([current, { length }]) => ({
+        pair: { previous, current },
+        similarity: getSimilarity(previous, current, length),
+      }))
+      .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+  });
+  for (const { pair } of candidates.sort((first, second) => second.similarity - first.similarity)) {
+    if (alignment.removed.has(pair.previous) && alignment.added.has(pair.current)) {
+      addPair(alignment, pair);
+    }
+  }
+}
+
+function getSimilarity(previous: Provision, current: Provision, sharedStemCount: number): number {
+  const dice = (2 * sharedStemCount) / (previous.contentStems.size + current.contentStems.size);
+  if (!previous.category || !current.category) return dice;
+  if (previous.category !== current.category) return dice - DIFFERENT_CATEGORY_PENALTY;
+  return previous.status === current.status ? dice + SAME_CATEGORY_BONUS : dice;
+}

@@ -1,0 +1,49 @@
+import type { TextRange } from "../../quote.types.ts";
+import type { ChangeSide, RenewalChange } from "../comparison.types.ts";
+import { lowerFirst } from "../phrasing.ts";
+import type { CoverStatus, Provision } from "./provisions.ts";
+
+/** What a change affects, most important first. */
+export const CHANGE_TYPES = ["summary_field", "cover", "figure", "clause", "wording"] as const;
+
+/** The category weight of a provision without a category. */
+const DEFAULT_WEIGHT = 3;
+
+const STATUS_LABELS: Record<CoverStatus, string> = {
+  covered: "Covered",
+  optional: "Only if you added it",
+  excluded: "Not covered",
+};
+
+export interface DetectedChange extends RenewalChange {
+  type: (typeof CHANGE_TYPES)[number];
+  /** Orders the changes of one type, highest first. */
+  weight: number;
+  /** The change as a clause of the summary sentence; null when it is too minor for it. */
+  summaryPhrase: string | null;
+}
+
+export function getWeight({ category }: Provision): number {
+  return category?.weight ?? DEFAULT_WEIGHT;
+}
+
+/** Marks an exclusion as one, since "War" beside "Removed" would read as lost cover. */
+export function getFieldName({ status, title }: Provision): string {
+  return status === "excluded" ? `Exclusion: ${title}` : title;
+}
+
+export function createSide(provision: Provision, value: string, ranges: TextRange[]): ChangeSide {
+  const highlights = ranges.map(({ startOffset, endOffset }) => ({ startOffset, endOffset }));
+  return { value, quote: provision.clause.quote, highlights };
+}
+
+/** Returns what the provision gives: "Up to £750", "£50", "Covered" or "Not covered". */
+export function describeProvision({ item, status }: Provision): string {
+  if (status === undefined) return item?.amountText ?? "Applies";
+  if (status !== "covered" || !item?.amountText) return STATUS_LABELS[status];
+  return item.amount === null ? item.amountText : `Up to ${item.amountText}`;
+}
+
+export function composeCoverPhrase({ title }: Provision, change: "added" | "removed"): string {
+  return `cover for ${lowerFirst(title)} was ${change}`;
+}

@@ -1,0 +1,88 @@
+import { EXCESS_WORD, LIMIT_WORD } from "../../lexicon/amount-cues.ts";
+import type { ChangeSide } from "../comparison.types.ts";
+import { groupBy } from "../group-by.ts";
+import { lowerFirst } from "../phrasing.ts";
+import type { ProvisionPair } from "./align-provisions.ts";
+import { createSide, type DetectedChange, getFieldName, getWeight } from "./detected-change.ts";
+import { describeDifference, type Figure } from "./figures.ts";
+import type { Provision } from "./provisions.ts";
+
+export interface FigurePair {
+  previous: Figure | undefined;
+  current: Figure | undefined;
+}
+
+/** Returns the figures of the previous provision that the current one replaces with another value. */
+export function findReplacedFigures({ previous, current }: ProvisionPair): FigurePair[] {
+  if (
+    previous.template === current.template &&
+    previous.figures.length === current.figures.length
+  ) {
+    return previous.figures
+      .map((figure, index) => ({ previous: figure, current: current.figures[index] }))
+      .filter((pair) => !isSameFigure(pair.previous, pair.current));
+  }
+  const candidatesByKey = groupBy(findOwnFigures(current, previous), getFigureKey);
+  return findOwnFigures(previous, current).flatMap((figure) => {
+    const replacement = candidatesByKey.get(getFigureKey(figure))?.shift();
+    return replacement ? { previous: figure, current: replacement } : [];
+  });
+}
+
+/** Returns the first limit of one provision when the other one states no figure. */
+export function findOneSidedLimit({ previous, current }: ProvisionPair): FigurePair | undefined {
+  if (previous.figures.length > 0 && current.figures.length > 0) return undefined;
+  const isLimit = ({ meaning }: Figure): boolean => meaning === "limit";
+  const pair = { previous: previous.figures.find(isLimit), current: current.figures.find(isLimit) };
+  return (pair.previous ?? pair.current) && pair;
+}
+
+export function describeFigureChange(
+  provisions: ProvisionPair,
+  figures: FigurePair,
+): DetectedChange {
+  const { previous, current } = figures;
+  const provision = provisions.current.item ? provisions.current : provisions.previous;
+  const figure = current ?? previous;
+  const field = getFigureName(provision, figure);
+  const difference = previous && current ? describeDifference(previous, current) : null;
+  const isNamedAmount = provision.category && figure && figure.meaning !== "other";
+  return {
+    type: "figure",
+    change: "changed",
+    field: figure?.tierLabel ? `${field} (${figure.tierLabel})` : field,
+    difference,
+    previous: createFigureSide(provisions.previous, previous),
+    current: createFigureSide(provisions.current, current),
+    weight: getWeight(provision),
+    summaryPhrase:
+      isNamedAmount && difference && provision.status !== "optional" && !figure.tierLabel
+        ? `the ${figure.meaning} for ${lowerFirst(provision.category?.title ?? field)} is ${difference}`
+        : null,
+  };
+}
+
+function isSameFigure(figure: Figure, other: Figure | undefined): boolean {
+  return figure.unit === other?.unit && figure.value === other.value;
+}
+
+function findOwnFigures(provision: Provision, other: Provision): Figure[] {
+  return provision.figures.filter(
+    (figure) => !other.figures.some((otherFigure) => isSameFigure(figure, otherFigure)),
+  );
+}
+
+function getFigureKey({ unit, meaning, tierLabel }: Figure): string {
+  return `${unit}|${meaning}|${tierLabel}`;
+}
+
+function getFigureName(provision: Provision, figure: Figure | undefined): string {
+  const { title } = provision;
+  if (figure?.meaning === "excess") return EXCESS_WORD.test(title) ? title : `${title}: excess`;
+  if (figure?.meaning === "limit") return LIMIT_WORD.test(title) ? title : `${title}: limit`;
+  return getFieldName(provision);
+}
+
+function createFigureSide(provision: Provision, figure: Figure | undefined): ChangeSide {
+  return createSide(provision, figure?.text ?? "None stated", figure ? [figure] : []);
+}

@@ -1,0 +1,156 @@
+import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
+import type { ChangeSide } from "../comparison.types.ts";
+import type { ProvisionPair } from "./align-provisions.ts";
+import {
+  composeCoverPhrase,
+  createSide,
+  describeProvision,
+  type DetectedChange,
+  getFieldName,
+  getWeight,
+} from "./detected-change.ts";
+import {
+  describeFigureChange,
+  type FigurePair,
+  findOneSidedLimit,
+  findReplacedFigures,
+} from "./figure-changes.ts";
+import type { Provision } from "./provisions.ts";
+import {
+  containsWording,
+  findMissingWords,
+  isComparable,
+  type VersionIndex,
+} from "./version-index.ts";
+import { diffTokens, getRunRange, isContentWord, joinStems } from "./wording.ts";
+
+const MAX_EXCERPT_TOKEN_COUNT = 5;
+
+export interface VersionPair {
+  previous: VersionIndex;
+  current: VersionIndex;
+}
+
+/** Describes how a provision changed: in its status, else in its figures, else in its wording. */
+export function findPairedChanges(pair: ProvisionPair, versions: VersionPair): DetectedChange[] {
+  if (hasStatusChanged(pair, versions)) return [describeStatusChange(pair)];
+  if (pair.previous.wording === pair.current.wording || isOnlyReflowed(pair, versions)) return [];
+
+  const replacedFigures = findReplacedFigures(pair);
+  if (replacedFigures.length > 0) {
+    return replacedFigures
+      .filter((figures) => isPolicyTerm(pair, figures) && !isGeneralExcess(pair, figures, versions))
+      .map((figures) => describeFigureChange(pair, figures));
+  }
+  if (!isReworded(pair, versions)) return [];
+  const limit = findOneSidedLimit(pair);
+  return [limit ? describeFigureChange(pair, limit) : describeRewording(pair)];
+}
+
+function hasStatusChanged({ previous, current }: ProvisionPair, versions: VersionPair): boolean {
+  if (!previous.status || !current.status || previous.status === current.status) return false;
+  if (previous.status !== "covered" && current.status !== "covered") return false;
+  const [cover, otherVersion] =
+    previous.status === "covered" ? [previous, versions.current] : [current, versions.previous];
+  if (cover.category && otherVersion.coveredCategoryIds.has(cover.category.id)) return false;
+  // The same words in the same context that read differently are a fault of extraction.
+  return (
+    versions.previous.selectedTier !== versions.current.selectedTier ||
+    getContextWording(previous) !== getContextWording(current)
+  );
+}
+
+function getContextWording({ clause: { quote } }: Provision): string {
+  return joinStems([...quote.context, quote].flatMap(({ text }) => tokenizeText(text)));
+}
+
+/** True when both versions have both texts, and only the clause boundaries differ. */
+function isOnlyReflowed({ previous, current }: ProvisionPair, versions: VersionPair): boolean {
+  const isSameSentence =
+    previous.template === current.template && previous.clause.subject === current.clause.subject;
+  return (
+    !isSameSentence &&
+    containsWording(versions.current, previous) &&
+    containsWording(versions.previous, current)
+  );
+}
+
+/** False for prices, taxes and the other figures of a schedule that don't govern a claim. */
+function isPolicyTerm({ current }: ProvisionPair, figures: FigurePair): boolean {
+  if (figures.current?.meaning !== "other") return true;
+  return current.clause.role !== "other" && !current.isSummaryField;
+}
+
+/** The general excess is a summary field, however many sections repeat it. */
+function isGeneralExcess(pair: ProvisionPair, figures: FigurePair, versions: VersionPair): boolean {
+  if (figures.current?.meaning !== "excess") return false;
+  return (
+    (pair.previous.isSummaryField && pair.current.isSummaryField) ||
+    (figures.previous?.value === versions.previous.excessAmount &&
+      figures.current.value === versions.current.excessAmount)
+  );
+}
+
+function isReworded({ previous, current }: ProvisionPair, versions: VersionPair): boolean {
+  if (!previous.item || !current.item || previous.isSummaryField) return false;
+  if (!isComparable(versions.previous, previous) || !isComparable(versions.current, current)) {
+    return false;
+  }
+  return (
+    hasOwnWords(previous, current, versions.current) ||
+    hasOwnWords(current, previous, versions.previous)
+  );
+}
+
+/** Letters are compared without spaces, because hyphenation joins and splits words. */
+function hasOwnWords(provision: Provision, other: Provision, otherVersion: VersionIndex): boolean {
+  const joinLetters = ({ tokens }: Provision): string => tokens.map(({ word }) => word).join("");
+  return (
+    joinLetters(provision) !== joinLetters(other) &&
+    findMissingWords(otherVersion, provision).some(
+      ({ stem }) => provision.contentStems.has(stem) && !other.contentStems.has(stem),
+    )
+  );
+}
+
+function describeStatusChange({ previous, current }: ProvisionPair): DetectedChange {
+  const { removed, added } = diffTokens(previous.tokens, current.tokens);
+  const cover = current.status === "covered" ? current : previous;
+  return {
+    type: "cover",
+    change: "changed",
+    field: cover.title,
+    difference: cover === current ? "now covered" : "no longer included",
+    previous: createSide(previous, describeProvision(previous), removed.map(getRunRange)),
+    current: createSide(current, describeProvision(current), added.map(getRunRange)),
+    weight: getWeight(cover),
+    summaryPhrase: composeCoverPhrase(cover, cover === current ? "added" : "removed"),
+  };
+}
+
+function describeRewording({ previous, current }: ProvisionPair): DetectedChange {
+  const { removed, added } = diffTokens(previous.tokens, current.tokens);
+  const edit = removed.length > 0 ? "words removed" : "words added";
+  return {
+    type: "wording",
+    change: "changed",
+    field: getFieldName(current),
+    difference: removed.length > 0 && added.length > 0 ? "reworded" : edit,
+    previous: createWordingSide(previous, removed),
+    current: createWordingSide(current, added),
+    weight: getWeight(current),
+    summaryPhrase: null,
+  };
+}
+
+/** The value is an excerpt of the changed run with the most content words. */
+function createWordingSide(provision: Provision, runs: Token[][]): ChangeSide {
+  const [mainRun] = runs.toSorted(
+    (first, second) => second.filter(isContentWord).length - first.filter(isContentWord).length,
+  );
+  if (!mainRun) return createSide(provision, "Not mentioned", []);
+  const { startOffset, endOffset } = getRunRange(mainRun.slice(0, MAX_EXCERPT_TOKEN_COUNT));
+  const excerpt = provision.clause.quote.text.slice(startOffset, endOffset);
+  const ellipsis = mainRun.length > MAX_EXCERPT_TOKEN_COUNT ? "…" : "";
+  return createSide(provision, `“${excerpt}${ellipsis}”`, runs.map(getRunRange));
+}
