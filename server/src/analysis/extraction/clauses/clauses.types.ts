@@ -55,6 +55,8 @@ export interface Clause {
   excludedTiers: string[];
   /** True for optional cover that the documents don't show as bought. */
   isOptional: boolean;
+  /** True for the terms of a benefit that the schedule shows as not bought. */
+  isDeclined: boolean;
   /** The term that a clause with the role "definition" defines. */
   definedTerm: string | null;
 }

@@ -2,6 +2,8 @@ import type { Block, DocumentLayout } from "../../layout/layout.types.ts";
 import { OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
 import type { ContextRole, ContextSpan, Span } from "../../quote.types.ts";
 import { findAmounts } from "../amounts.ts";
+import type { PolicyFacts } from "../fields/fields.types.ts";
+import { applySchedule } from "./apply-schedule.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
 import { findDefinedTerm, findRunInLabel, readSubject } from "./labels.ts";
 import { createScopeReader, type Scope } from "./outline.ts";
@@ -82,6 +84,7 @@ function buildClause(
   return {
     tiers: [],
     excludedTiers: [],
+    isDeclined: false,
     ...statement,
     quote: { ...quote, context: buildContext(statement, scope, parent) },
     headingPath: scope.headingPath,
@@ -138,8 +141,8 @@ function appendDocumentClauses({ blocks }: DocumentLayout, clauses: Clause[]): v
 }
 
 /** Splits a policy's documents into statements and gives each its role, context and amounts. */
-export function extractClauses(layouts: DocumentLayout[]): Clause[] {
+export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): Clause[] {
   const clauses: Clause[] = [];
   for (const layout of layouts) appendDocumentClauses(layout, clauses);
-  return clauses;
+  return applySchedule(clauses, facts);
 }

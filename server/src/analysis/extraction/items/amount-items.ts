@@ -5,7 +5,7 @@ import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { describeCellAmount, describeStatement } from "./details.ts";
 import { findHeadPhrase } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft, type ItemWording } from "./item-draft.ts";
-import { matchCategories } from "./match-categories.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 
 const OBJECT_OPENING =
   /^(?: in total| per \w+)?,? (?:for|on|towards|to cover|in respect of) (?!each|any one|every|all claims)/;

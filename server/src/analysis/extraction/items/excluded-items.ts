@@ -4,7 +4,7 @@ import { readSubject } from "../clauses/labels.ts";
 import { describeStatement } from "./details.ts";
 import { findHeadPhrase } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft, type ItemWording } from "./item-draft.ts";
-import { matchCategories } from "./match-categories.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import type { Passage } from "./passages.ts";
 import { countContentWords, formatDetail } from "./plain-text.ts";
 

@@ -1,7 +1,8 @@
-import { COVERAGE_CATEGORIES } from "../../lexicon/categories/categories.ts";
-import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
-import { createPhraseMatcher, type PhraseMatcher } from "../../lexicon/phrase-matcher.ts";
-import { tokenizeText } from "../../lexicon/tokens.ts";
+import { FORMULAIC_WORDS } from "../item-wording.ts";
+import { COVERAGE_CATEGORIES } from "./categories.ts";
+import type { CoverageCategory, Product } from "./categories.types.ts";
+import { createPhraseMatcher, type PhraseMatcher } from "../phrase-matcher.ts";
+import { tokenizeText } from "../tokens.ts";
 
 const BUILDINGS_WORD = /\b(?:buildings?|dwelling)\b/i;
 const CONTENTS_WORD = /\b(?:contents|personal property|belongings|possessions)\b/i;
@@ -49,4 +50,36 @@ export function matchCategories(
     (left, right) => left.startIndex - right.startIndex || right.value.weight - left.value.weight,
   );
   return [...new Set(relevantMatches.map(({ value }) => value))];
+}
+
+/**
+ * Returns the category that `name` denotes as a whole. "Baggage cover" names the category
+ * `baggage`, while "Baggage in a car" and "Storm or flood" name none.
+ */
+export function findNamedCategory(
+  name: string,
+  product: Product,
+  headingPath: string[] = [],
+): CoverageCategory | null {
+  const tokens = tokenizeText(name);
+  const matches = getMatcher(product).findLongestMatches(tokens);
+  const isFullyMatched = tokens.every(
+    ({ word }, index) =>
+      FORMULAIC_WORDS.has(word) ||
+      matches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex),
+  );
+  if (!isFullyMatched) return null;
+  const [category] = matchCategories(name, product, headingPath);
+  const isOnlyCategory = matches.every(({ startIndex }) =>
+    matches.some((match) => match.startIndex === startIndex && match.value === category),
+  );
+  return category && isOnlyCategory ? category : null;
+}
+
+/** Returns a key that is equal for two names of one benefit: "Luggage" and "Baggage cover". */
+export function getBenefitKey(name: string, product: Product): string {
+  const stems = tokenizeText(name).flatMap(({ word, stem }) =>
+    FORMULAIC_WORDS.has(word) ? [] : stem,
+  );
+  return findNamedCategory(name, product)?.id ?? stems.join(" ");
 }
