@@ -98,7 +98,8 @@ function getDuplicateFactor(policy: IndexedPolicy, match: SharedCover): number {
   return isWider ? PARTIAL_COVER_FACTOR : 1;
 }
 
-function getSharedPart(policy: IndexedPolicy, shared: SharedCover[]): number {
+/** Returns the weighted part of the cover of `policy` that is in `shared`, from 0 to 1. */
+export function getSharedPart(policy: IndexedPolicy, shared: SharedCover[]): number {
   const sharedCovers = new Set(shared.map((match) => getOwnCover(match, policy)));
   return getWeightedShare(policy, (cover) => Number(sharedCovers.has(cover)));
 }

@@ -9,7 +9,7 @@ import {
   createPeriodNotes,
   identifyFinding,
 } from "./finding-parts.ts";
-import { getOwnCover, type PolicyPair, type SharedCover } from "./match-cover.ts";
+import { getOwnCover, getSharedPart, type PolicyPair, type SharedCover } from "./match-cover.ts";
 import { type CountedAmounts, estimateOverlap } from "./overlap-estimate.ts";
 import { ACTIVITY_CONDITIONS, isNarrowerProduct } from "./pair-rules.ts";
 
@@ -78,13 +78,14 @@ function describeOverlap(pair: PolicyPair, mainMatch: SharedCover, today: IsoDat
   };
 }
 
-/** Names what only the narrower policy covers, since the other one's list is long and obvious. */
+/** Names the own cover of the policy that is more fully shared; the other's is long and obvious. */
 function composeBody(pair: PolicyPair): string {
   const sharedTitles = new Set(pair.shared.map(({ cover }) => lowerFirst(cover.category.title)));
   const verb = pair.shared.every(({ cover }) => cover.category.isFixedBenefit) ? "list" : "cover";
   const sharedSentence = `Both ${verb} ${formatList([...sharedTitles], MAX_SHARED_TITLE_COUNT)}.`;
   const [first, second] = pair.policies;
-  const narrower = first.covers.size <= second.covers.size ? first : second;
+  const narrower =
+    getSharedPart(first, pair.shared) >= getSharedPart(second, pair.shared) ? first : second;
   const uniqueTitles = getUniqueTitles(pair, narrower).map(lowerFirst);
   if (uniqueTitles.length === 0) return sharedSentence;
   return `${sharedSentence} Only ${narrower.name} covers ${formatList(uniqueTitles, MAX_UNIQUE_TITLE_COUNT)}.`;
