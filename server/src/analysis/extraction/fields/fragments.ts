@@ -1,0 +1,152 @@
+import {
+  getBottom,
+  getBoundingBox,
+  getHorizontalOverlap,
+  getRight,
+  getVerticalOverlap,
+  isOnSameLine,
+} from "../../layout/geometry.ts";
+import type { Block, PageText } from "../../layout/layout.types.ts";
+import { sliceSpan } from "../../layout/spans.ts";
+import type { Box, Span, TextRange } from "../../quote.types.ts";
+
+const MAX_WORD_GAP_LINES = 1.6;
+const MIN_ROW_OVERLAP_LINES = 0.4;
+
+/** A line that ends in a colon or a figure is a whole entry of a form. */
+const ENTRY_END_PATTERN = /(?::|\d\)?|\d ?[ap]\.?m\.?)$/i;
+const ENTRY_START_PATTERN = /^[A-Z\d£$€₹]/;
+const DATE_CONTINUATION_PATTERN =
+  /^(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*,? )?(?:19|20)\d\d\b(?![/-])/i;
+const LABEL_START_PATTERN = /^[A-Z][^:.\d]{0,40}: /;
+const FIGURE_START_PATTERN = /^[£$€₹]/;
+const SENTENCE_WORD_END_PATTERN =
+  /(?:^| )(?:is|be|of|to|was|or|and|an?|the|pay|paid|at|for|by|from|than|including)$|,$/;
+
+/** Text that reads as one unit on the page: a paragraph, a cell, a label or a value. */
+export interface Fragment {
+  span: Span;
+  box: Box;
+  lineHeight: number;
+  block: Block;
+  /** Filled by `findNeighbor`. */
+  neighbors: Partial<Record<Direction, Fragment | null>>;
+}
+
+export type Direction = "left" | "right" | "above" | "below";
+
+type Line = TextRange & { box: Box };
+
+/**
+ * Splits a page's blocks at cells, wide gaps and the line breaks between form entries. Schedules
+ * place labels freely, so a value is paired with its label by position and not by reading order.
+ */
+export function buildFragments(page: PageText, blocks: Block[]): Fragment[] {
+  return blocks.flatMap((block) => {
+    const spans = block.kind === "table_row" ? block.cells.map((cell) => cell.span) : [block.span];
+    return spans.flatMap((span) => joinWrappedLines(splitLines(page, span), span, block));
+  });
+}
+
+function splitLines(page: PageText, span: Span): Line[] {
+  const lines: Line[] = [];
+  for (let index = findWordIndex(page, span.startOffset); index < page.words.length; index += 1) {
+    const word = page.words[index];
+    if (!word || word[0] >= span.endOffset) break;
+    const [startOffset, endOffset, x, y, width, height] = word;
+    const box = { x, y, width, height };
+    const line = lines.at(-1);
+    if (line && isNextWord(line.box, box)) {
+      line.endOffset = endOffset;
+      line.box.width = getRight(box) - line.box.x;
+    } else {
+      lines.push({ startOffset, endOffset, box });
+    }
+  }
+  return lines;
+}
+
+/** Returns the index of the first word that ends after `offset`, by binary search. */
+function findWordIndex({ words }: PageText, offset: number): number {
+  let low = 0;
+  let high = words.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((words[middle]?.[1] ?? 0) <= offset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function isNextWord(line: Box, word: Box): boolean {
+  const maxGap = MAX_WORD_GAP_LINES * Math.max(line.height, word.height);
+  return word.x > line.x && word.x - getRight(line) <= maxGap && isOnSameLine(line, word);
+}
+
+function joinWrappedLines(lines: Line[], span: Span, block: Block): Fragment[] {
+  const slice = (start: number, end: number): Span =>
+    sliceSpan(span, start - span.startOffset, end - span.startOffset);
+  const fragments: Fragment[] = [];
+  let previousText = "";
+  for (const { box, startOffset, endOffset } of lines) {
+    const lineSpan = slice(startOffset, endOffset);
+    const fragment = fragments.at(-1);
+    if (
+      fragment &&
+      getHorizontalOverlap(fragment.box, box) > 0 &&
+      !isNewEntry(previousText, lineSpan.text)
+    ) {
+      fragment.span = slice(fragment.span.startOffset, endOffset);
+      fragment.box = getBoundingBox([fragment.box, box]);
+    } else {
+      fragments.push({ span: lineSpan, box, lineHeight: box.height, block, neighbors: {} });
+    }
+    previousText = lineSpan.text;
+  }
+  return fragments;
+}
+
+function isNewEntry(previousLine: string, line: string): boolean {
+  if (!ENTRY_START_PATTERN.test(line) || DATE_CONTINUATION_PATTERN.test(line)) return false;
+  if (ENTRY_END_PATTERN.test(previousLine)) return true;
+  const startsEntry = LABEL_START_PATTERN.test(line) || FIGURE_START_PATTERN.test(line);
+  return startsEntry && !SENTENCE_WORD_END_PATTERN.test(previousLine);
+}
+
+/** Returns the nearest of `fragments` in the same row or column as `origin`. */
+export function findNeighbor(
+  fragments: Fragment[],
+  origin: Fragment,
+  direction: Direction,
+): Fragment | null {
+  let nearest = origin.neighbors[direction];
+  if (nearest !== undefined) return nearest;
+  nearest = null;
+  let minDistance = Infinity;
+  for (const fragment of fragments) {
+    const distance = fragment === origin ? Infinity : getDistance(origin, fragment, direction);
+    if (distance >= minDistance) continue;
+    nearest = fragment;
+    minDistance = distance;
+  }
+  origin.neighbors[direction] = nearest;
+  return nearest;
+}
+
+/** Returns the gap in points, or Infinity when `target` is not in `direction` from `origin`. */
+export function getDistance(origin: Fragment, target: Fragment, direction: Direction): number {
+  const isForward = direction === "right" || direction === "below";
+  const first = isForward ? origin.box : target.box;
+  const second = isForward ? target.box : origin.box;
+  const tolerance = MIN_ROW_OVERLAP_LINES * Math.min(origin.lineHeight, target.lineHeight);
+  if (direction === "above" || direction === "below") {
+    const gap = second.y - getBottom(first);
+    return second.y > first.y && gap > -tolerance && getHorizontalOverlap(first, second) > 0
+      ? gap
+      : Infinity;
+  }
+  const gap = second.x - getRight(first);
+  return second.x > first.x && gap > -tolerance && getVerticalOverlap(first, second) > tolerance
+    ? gap
+    : Infinity;
+}

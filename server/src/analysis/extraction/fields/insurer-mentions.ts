@@ -1,0 +1,95 @@
+import type { Block } from "../../layout/layout.types.ts";
+import { INSURER_BRANDS } from "../../lexicon/insurer-brands.ts";
+import type { Span } from "../../quote.types.ts";
+import { buildAlternation } from "../../regular-expressions.ts";
+import { readLeadingName, readTrailingName } from "./company-names.ts";
+import { findTitleBlocks } from "./document-kinds.ts";
+import { findLabelledTexts } from "./labelled-text.ts";
+import type { SourceDocument } from "./source-document.types.ts";
+
+const MAX_NAME_LENGTH = 100;
+const MAX_QUALIFIER_LENGTH = 45;
+
+const INSURER_LABEL_PATTERN =
+  /^(?:(?:your |the |name of (?:the )?)?(?:insurer|underwriter|(?:insurance|insuring|issuing|underwriting) company|(?:insurance )?(?:provider|carrier))(?: name|\(s\))?|company(?: \(insurer\))?|(?:underwritten|insured|issued) by)(?= ?:|$)/i;
+const BRAND_PATTERN = new RegExp(
+  `\\b${buildAlternation(INSURER_BRANDS.flatMap((brand) => [brand, brand.toUpperCase()]))}(?![A-Za-z])`,
+  "g",
+);
+const COMPANY_PATTERN =
+  /\b(?:insurance|assurance|indemnity|casualty|mutual|underwriting|life|general)(?: \(?[a-z]+\)?){0,2}? (?:company|co|corporation|limited|ltd|plc|inc|pty|pte|dac|berhad|exchange|society|group)\b/gi;
+/** Phrases that a name follows. */
+const LEAD_IN_PATTERNS = {
+  underwriter:
+    /\b(?:underwritten|insured|(?:insurance|policy|product|cover(?:age)?|plan) (?:is )?(?:issued|provided|offered)) by:? |\binsurer (?:of [a-z ]{1,40} )?is |\b(?:we|us|our|insurer)["”’']?(?: means?| refers? to|:| [-–]) /gi,
+  greeting: /\b(?:welcome to|for (?:choosing|(?:insuring|staying|being) with)) /gi,
+};
+const TRADING_NAME_PATTERN = / is a (?:registered )?(?:trading|business|brand) (?:name|style)\b/gi;
+const OTHER_PARTY_PATTERN =
+  /\b(?:previous|prior|underlying|mortgagee|lienholder|loss payee|interested party|financ(?:e|ed|ier)|lender|hypothecat\w+|bank(?: name)?|employer|broker|agen(?:t|cy)|intermediary|producer)\b[^.]*$/i;
+const INSURANCE_NAME_PATTERN = /\b(?:insurance|assurance|insure|mutual|life|health)$/i;
+
+export type InsurerSignal =
+  "label" | "underwriter" | "greeting" | "tradingName" | "company" | "brand" | "title" | "masthead";
+
+export interface InsurerMention {
+  name: string;
+  signal: InsurerSignal;
+  /** The block or entry that holds the name. */
+  span: Span;
+}
+
+export function findInsurerMentions({
+  pages,
+  personalPages,
+  samplePages,
+}: SourceDocument): InsurerMention[] {
+  const formPages = samplePages.filter((page) => page === pages[0] || personalPages.includes(page));
+  return [
+    ...findLabelledTexts(formPages, INSURER_LABEL_PATTERN, readLeadingName).map(
+      ({ value, quote }): InsurerMention => ({ name: value, signal: "label", span: quote }),
+    ),
+    ...pages.slice(0, 1).flatMap(findTitleBlocks).flatMap(findTitleMentions),
+    ...samplePages.flatMap((page) => page.blocks).flatMap(({ span }) => findTextMentions(span)),
+  ];
+}
+
+/** A masthead is a title that is nothing but a name such as "Harbour Insurance". */
+function findTitleMentions(block: Block): InsurerMention[] {
+  const spans = block.kind === "table_row" ? block.cells.map((cell) => cell.span) : [block.span];
+  return spans.flatMap((span): InsurerMention[] => {
+    const name = readLeadingName(span.text);
+    return name
+      ? [{ name, signal: INSURANCE_NAME_PATTERN.test(name) ? "masthead" : "title", span }]
+      : [];
+  });
+}
+
+function findTextMentions(span: Span): InsurerMention[] {
+  const { text } = span;
+  const mentions: InsurerMention[] = [];
+  const collect = (
+    signal: InsurerSignal,
+    pattern: RegExp,
+    readName: (match: RegExpExecArray) => string | null,
+  ): void => {
+    for (const match of text.matchAll(pattern)) {
+      const name = readName(match);
+      const qualifier = text.slice(Math.max(0, match.index - MAX_QUALIFIER_LENGTH), match.index);
+      if (name && !OTHER_PARTY_PATTERN.test(qualifier)) mentions.push({ name, signal, span });
+    }
+  };
+  const readNameBefore = (offset: number): string | null =>
+    readTrailingName(text.slice(Math.max(0, offset - MAX_NAME_LENGTH), offset));
+  const readNameAfter = ({ 0: leadIn, index }: RegExpExecArray): string | null =>
+    readLeadingName(text.slice(index + leadIn.length));
+
+  collect("underwriter", LEAD_IN_PATTERNS.underwriter, readNameAfter);
+  collect("greeting", LEAD_IN_PATTERNS.greeting, readNameAfter);
+  collect("tradingName", TRADING_NAME_PATTERN, (match) => readNameBefore(match.index));
+  collect("company", COMPANY_PATTERN, (match) =>
+    readNameBefore(match.index + match[0].lastIndexOf(" ")),
+  );
+  collect("brand", BRAND_PATTERN, (match) => match[0]);
+  return mentions;
+}

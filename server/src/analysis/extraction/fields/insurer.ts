@@ -1,0 +1,88 @@
+import { INSURER_BRANDS } from "../../lexicon/insurer-brands.ts";
+import { splitSentences } from "../clauses/sentences.ts";
+import { getNameKey } from "./company-names.ts";
+import type { ExtractedValue } from "./fields.types.ts";
+import {
+  findInsurerMentions,
+  type InsurerMention,
+  type InsurerSignal,
+} from "./insurer-mentions.ts";
+import { filterHighest } from "./ranking.ts";
+import type { SourceDocument } from "./source-document.types.ts";
+
+const SIGNAL_SCORES: Record<InsurerSignal, number> = {
+  label: 6,
+  underwriter: 4,
+  greeting: 4,
+  tradingName: 3,
+  company: 3,
+  masthead: 3,
+  title: 2,
+  brand: 2,
+};
+const DOMAIN_SCORE = 3;
+const MIN_INSURER_SCORE = 3;
+/** A shorter key is inside too many unrelated domains. */
+const MIN_PARTIAL_KEY_LENGTH = 5;
+/** A word in capitals up to this length is taken to be an abbreviation. */
+const CAPITALISED_WORD_PATTERN = /\b(?:[A-Z]{5,}|LIFE|FIRE|AUTO|HOME)\b/g;
+const DOMAIN_PATTERN =
+  /(?<![a-z\d-])[a-z\d-]{2,40}(?=\.(?:com?|net|ie|ca|in|sg|hk|my|eu|insure)\b)/g;
+
+const BRANDS_BY_KEY = new Map(
+  INSURER_BRANDS.toReversed().map((brand) => [getNameKey(brand), brand]),
+);
+
+/** Returns the name that most kinds of signal agree on, which is the brand or else the underwriter. */
+export function extractInsurer(documents: SourceDocument[]): ExtractedValue<string> | null {
+  const mentionsByKey = new Map<string, InsurerMention[]>();
+  for (const mention of documents.flatMap(findInsurerMentions)) {
+    const key = getNameKey(mention.name);
+    const mentions = mentionsByKey.get(key) ?? [];
+    mentions.push(mention);
+    mentionsByKey.set(key, mentions);
+  }
+  const domains = documents
+    .flatMap((document) => document.samplePages)
+    .flatMap((page) => page.span.text.toLowerCase().match(DOMAIN_PATTERN) ?? []);
+  const candidates = [...mentionsByKey].map(([key, mentions]) => ({
+    key,
+    mentions,
+    score: scoreName(key, mentions, domains),
+  }));
+  const [best] = filterHighest(candidates, (candidate) => candidate.score);
+  const [mention] = filterHighest(best?.mentions ?? [], ({ signal }) => SIGNAL_SCORES[signal]);
+  if (!best || !mention || best.score < MIN_INSURER_SCORE) return null;
+
+  const sentences = splitSentences(mention.span).filter(({ span }) =>
+    span.text.includes(mention.name),
+  );
+  const quotes = sentences.slice(0, 1).map(({ span }) => ({ ...span, context: [] }));
+  return { value: getDisplayName(best.key, best.mentions), quotes, needsCheck: false };
+}
+
+function scoreName(key: string, mentions: InsurerMention[], domains: string[]): number {
+  const signals = new Set(mentions.map((mention) => mention.signal));
+  const hasDomain = domains.some((domain) =>
+    key.length < MIN_PARTIAL_KEY_LENGTH
+      ? domain === key || domain === `${key}insurance`
+      : domain.includes(key),
+  );
+  const signalScore = [...signals].reduce((sum, signal) => sum + SIGNAL_SCORES[signal], 0);
+  return signalScore + Number(hasDomain) * DOMAIN_SCORE + Math.log(mentions.length);
+}
+
+/** Returns the listed spelling of a brand, else the shortest printed form of the name. */
+function getDisplayName(key: string, mentions: InsurerMention[]): string {
+  const brand = mentions.some((mention) => mention.signal === "brand")
+    ? BRANDS_BY_KEY.get(key)
+    : undefined;
+  const [name = ""] = filterHighest(
+    mentions.map((mention) => mention.name),
+    (candidate) => -candidate.length,
+  );
+  return (
+    brand ??
+    name.replace(CAPITALISED_WORD_PATTERN, (word) => word.charAt(0) + word.slice(1).toLowerCase())
+  );
+}

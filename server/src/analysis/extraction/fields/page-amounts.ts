@@ -1,0 +1,49 @@
+import type { Amount } from "../amount.types.ts";
+import { findAmounts } from "../amounts.ts";
+import { type LabelledValue, labelValues } from "./labelled-values.ts";
+import type { SourcePage } from "./source-pages.ts";
+
+/** A figure that fills its cell or follows a colon. A short or year-like integer is a count or a year. */
+const BARE_FIGURE_PATTERN =
+  /(?<=^|: )(?!20(?!00)\d\d$)(?:\d{1,3}(?:,\d\d\d?){1,3}(?:\.\d\d)?|\d{1,7}\.\d\d|[1-9]\d{2,4}|0)(?=(?: ?\/-)?$)/;
+
+export type Money = Amount & { value: number };
+
+/** `includesBareFigures` adds figures without a currency sign, which schedules print under a header that names it. */
+export function findLabelledMoney(
+  page: SourcePage,
+  { includesBareFigures }: { includesBareFigures: boolean },
+): LabelledValue<Money>[] {
+  const amounts = findAmounts(page.span.text).filter(
+    (amount): amount is Money => amount.kind === "money" && amount.value !== null,
+  );
+  const bareFigures = includesBareFigures ? findBareFigures(page, amounts) : [];
+  return labelValues(
+    page,
+    [...amounts, ...bareFigures].sort((left, right) => left.startOffset - right.startOffset),
+  );
+}
+
+function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
+  return page.getFragments().flatMap(({ span }): Money[] => {
+    const match = BARE_FIGURE_PATTERN.exec(span.text);
+    if (!match) return [];
+    const [text] = match;
+    const startOffset = span.startOffset + match.index;
+    if (
+      amounts.some((amount) => amount.startOffset <= startOffset && startOffset < amount.endOffset)
+    )
+      return [];
+    const value = Number(text.replaceAll(",", ""));
+    return [
+      {
+        kind: "money",
+        value,
+        currency: null,
+        text,
+        startOffset,
+        endOffset: startOffset + text.length,
+      },
+    ];
+  });
+}

@@ -1,0 +1,120 @@
+import { PRICE_LABELS } from "../../lexicon/field-labels.ts";
+import type { PremiumPeriod } from "../../policy.types.ts";
+import type { Quote } from "../../quote.types.ts";
+import { createLabelReader, type LabelMeanings } from "./label-meanings.ts";
+import { buildFieldQuote, type LabelledValue, type QuoteLabels } from "./labelled-values.ts";
+import { findLabelledMoney, type Money } from "./page-amounts.ts";
+import type { SourcePage } from "./source-pages.ts";
+
+const MAX_SUFFIX_WORD_COUNT = 5;
+const MAX_HEADING_LENGTH = 60;
+
+/** "including tax at 12%" says what a price holds and not what it is. */
+const INCLUSION_PATTERN =
+  /\b(?:incl?(?:\b\.?|ud(?:ing|es)|usive)|after (?:all )?(?:\w+ )?(?=discount|rebate)|(?:and|with|plus|&) (?=fees|tax|charges|gst|vat|surcharges))(?:(?! is | per | a month| a year| will be )[^):])*/gi;
+const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|so|because|compared|including) /;
+const INSTALMENT_COUNT_PATTERN =
+  /\b(\d\d?) ?(?:[x×](?![a-z])|(?:(?:further|equal|monthly|subsequent|remaining) )*(?:instal?lments|(?:re)?payments|direct debits))/i;
+const SUPERSEDED_PATTERN = /\bfrom\s*$/i;
+const REPLACEMENT_PATTERN = /^\s*to\s*$/i;
+const YEAR_PATTERN = /\b20\d\d\b/;
+
+const readLabel = createLabelReader(PRICE_LABELS);
+
+export type PriceLabel = LabelMeanings<keyof typeof PRICE_LABELS>;
+export type PriceFrequency = PremiumPeriod | "otherFrequency";
+
+/** A figure that the customer pays for this term's insurance, or a part of it. */
+export interface Price {
+  amount: Money;
+  label: PriceLabel;
+  /** What the heading above the figure says, such as "Pay monthly". */
+  heading: PriceLabel;
+  frequency: PriceFrequency | null;
+  includesTax: boolean;
+  /** The 11 of "11 monthly payments of £40". */
+  instalmentCount: number | null;
+  /** The year that the label names, as in "2025 premium". */
+  year: number | null;
+  quote: Quote;
+}
+
+/** Finds the prices on `pages`, without last year's, taxes, fees, discounts, limits and examples. */
+export function findPrices(pages: SourcePage[]): Price[] {
+  const prices = pages
+    .flatMap((page) => findLabelledMoney(page, { includesBareFigures: true }))
+    .flatMap((money) => readPrice(money) ?? []);
+  const latestYear = prices.reduce((latest, price) => Math.max(latest, price.year ?? 0), 0);
+  return prices.filter((price) => price.year === null || price.year === latestYear);
+}
+
+/** Returns how often `text` says that something is paid. */
+export function findFrequency(text: string): PriceFrequency | null {
+  const label = readLabel(text);
+  return (
+    (["otherFrequency", "half_year", "month", "once", "year"] as const).find((frequency) =>
+      label.has(frequency),
+    ) ?? null
+  );
+}
+
+function readPrice(money: LabelledValue<Money>): Price | null {
+  if (money.value.value === 0 || SUPERSEDED_PATTERN.test(money.prefix)) return null;
+  const { texts: printedTexts, labels } = selectLabels(money);
+  const texts = printedTexts.map((text) => text.replace(INCLUSION_PATTERN, ""));
+  const label = readLabel(...texts);
+  const headingText = money.page.getHeading(money.fragment.block)?.text ?? "";
+  const heading = readLabel(headingText.slice(0, MAX_HEADING_LENGTH));
+  const isUnderPreviousHeading =
+    heading.has("previous") && !heading.has("current") && !label.has("current");
+  if (label.has("unrelated", "charge", "previous") || isUnderPreviousHeading) return null;
+
+  const frequency = texts.map(findFrequency).find(Boolean) ?? null;
+  const instalmentCount = Number(INSTALMENT_COUNT_PATTERN.exec(texts.join("\n"))?.[1]) || null;
+  const isPriceUnit = (frequency ?? instalmentCount) !== null && label.unknownWordCount === 0;
+  if (!namesPrice(label) && !isPriceUnit) return null;
+  return {
+    amount: money.value,
+    label,
+    heading,
+    frequency,
+    instalmentCount,
+    includesTax: texts.some((text, index) => text !== printedTexts[index]),
+    year:
+      Number(YEAR_PATTERN.exec([labels.row?.span.text, labels.column?.span.text].join(" "))?.[0]) ||
+      null,
+    quote: buildFieldQuote(money.page, money.sentence, labels),
+  };
+}
+
+/** Chooses the texts that describe a figure, nearest first. */
+function selectLabels({ prefix, suffix, leadIn, row, column }: LabelledValue<Money>): {
+  texts: string[];
+  labels: QuoteLabels;
+} {
+  const [suffixPhrase = ""] = suffix.split(SUFFIX_END_PATTERN);
+  const texts = [suffixPhrase.trim().split(" ").slice(0, MAX_SUFFIX_WORD_COUNT).join(" "), prefix];
+  const ownLabel = readLabel(...texts);
+  if (REPLACEMENT_PATTERN.test(prefix) && readLabel(leadIn).has("premium"))
+    texts.push("new premium", findFrequency(leadIn) ?? "");
+  else if (!namesPrice(ownLabel) && !ownLabel.has("current")) texts.push(leadIn);
+
+  const labels: QuoteLabels = {};
+  const isSelfContained = readLabel(prefix).has("premium", "total");
+  const rowLabel = readLabel(row.label?.span.text);
+  const columnLabel = readLabel(column.label?.span.text);
+  // In a grid of labels over values, the text to the left is another label's value.
+  const isGridCell =
+    namesPrice(columnLabel) &&
+    !column.hasSiblings &&
+    !namesPrice(rowLabel) &&
+    !rowLabel.has("charge", "unrelated", "previous");
+  if (!isSelfContained && !isGridCell) labels.row = row.label;
+  if (!isSelfContained && (row.hasSiblings || !rowLabel.has("premium", "payable")))
+    labels.column = column.label;
+  return { texts: [...texts, labels.row?.span.text ?? "", labels.column?.span.text ?? ""], labels };
+}
+
+function namesPrice(label: PriceLabel): boolean {
+  return label.has("premium", "payable", "total", "instalment", "deposit", "once", "inFull");
+}

@@ -1,0 +1,99 @@
+import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
+import { GENERIC_PRODUCT, type Product, PRODUCT_NOUNS, PRODUCTS } from "../../lexicon/products.ts";
+import { tokenizeText } from "../../lexicon/tokens.ts";
+import type { PolicyType, PremiumPeriod } from "../../policy.types.ts";
+import { findTitleBlocks } from "./document-kinds.ts";
+import { countValues, filterHighest } from "./ranking.ts";
+import type { SourceDocument } from "./source-document.types.ts";
+
+const CUE_SCORES = { title: 14, firstName: 5, name: 2, vocabulary: 1 };
+const MIN_PRODUCT_SCORE = 2;
+
+const CONTENTS_ONLY_PATTERN =
+  /\bcontents only\b|\bbuildings?(?: cover| insurance| sum insured)?:? (?:not (?:insured|included|covered|selected|taken)|no cover)\b/i;
+const BUILDINGS_PATTERN =
+  /\b(?:buildings?|dwelling|rebuild|house|home sum insured|home (?:and|&) contents)\b/i;
+const CONTENTS_PATTERN = /\bcontents\b/i;
+
+const nameMatcher = createPhraseMatcher(
+  PRODUCTS.map((product) => ({
+    phrases: product.titleCues.flatMap((cue) => PRODUCT_NOUNS.map((noun) => `${cue} ${noun}`)),
+    value: product,
+  })),
+);
+const vocabularyMatcher = createPhraseMatcher(
+  PRODUCTS.flatMap((product) =>
+    product.bodyCues.map((cue) => ({ phrases: [cue], value: { product } })),
+  ),
+);
+/** "Life Insurance Company" names the insurer, whatever it sells. */
+const COMPANY_WORDS = new Set(["company", "co", "limited", "ltd", "plc", "corporation", "pty"]);
+
+/** `correctedType` limits the choice to the products of that type. */
+export function detectProduct(
+  documents: SourceDocument[],
+  correctedType: PolicyType | null,
+): Product {
+  const scores = documents.flatMap(scoreCues);
+  const getScore = (product: Product): number =>
+    scores.reduce((sum, cue) => sum + (cue.product === product ? cue.score : 0), 0);
+  const [best] = filterHighest(PRODUCTS, getScore);
+  const product = best && getScore(best) >= MIN_PRODUCT_SCORE ? best : GENERIC_PRODUCT;
+  const type =
+    correctedType ??
+    (product.type === "home" && isContentsOnly(documents) ? "contents" : product.type);
+  return type === product.type
+    ? product
+    : (PRODUCTS.find((candidate) => candidate.type === type) ?? product);
+}
+
+export function suggestName(product: Product, termPeriod: PremiumPeriod | null): string {
+  return product.type === "travel" && termPeriod === "year" ? "Annual travel" : product.name;
+}
+
+function scoreCues({ pages, sampleTokens }: SourceDocument): { product: Product; score: number }[] {
+  const titleTexts = pages
+    .slice(0, 1)
+    .flatMap(findTitleBlocks)
+    .map((block) => block.span.text);
+  const titleProducts = new Set(titleTexts.flatMap((text) => findProductNames(tokenizeText(text))));
+  const namedProducts = findProductNames(sampleTokens);
+  const vocabulary = countValues(
+    vocabularyMatcher.findLongestMatches(sampleTokens).map((match) => match.value),
+  );
+  return [
+    ...[...titleProducts].map((product) => ({ product, score: CUE_SCORES.title })),
+    ...namedProducts.slice(0, 1).map((product) => ({ product, score: CUE_SCORES.firstName })),
+    ...countValues(namedProducts).map(({ value, count }) => ({
+      product: value,
+      score: CUE_SCORES.name * dampCount(count),
+    })),
+    ...vocabulary.map(({ value, count }) => ({
+      product: value.product,
+      score: CUE_SCORES.vocabulary * dampCount(count),
+    })),
+  ];
+}
+
+function findProductNames(tokens: SourceDocument["sampleTokens"]): Product[] {
+  return nameMatcher
+    .findLongestMatches(tokens)
+    .filter((match) => !COMPANY_WORDS.has(tokens[match.endIndex]?.word ?? ""))
+    .map((match) => match.value);
+}
+
+/** Repeats count for less than variety, so that one long section doesn't outweigh the title. */
+function dampCount(count: number): number {
+  return 1 + Math.log10(count);
+}
+
+/** A home insurance schedule can insure the contents and leave out the buildings. */
+function isContentsOnly(documents: SourceDocument[]): boolean {
+  const text = documents
+    .flatMap((document) => document.personalPages.map((page) => page.span.text))
+    .join("\n");
+  return (
+    CONTENTS_ONLY_PATTERN.test(text) ||
+    (CONTENTS_PATTERN.test(text) && !BUILDINGS_PATTERN.test(text))
+  );
+}

@@ -1,0 +1,59 @@
+import { splitPhrases } from "./phrase-list.ts";
+
+/** Phrases that give a document's kind when they are in its title. */
+export const DOCUMENT_TITLE_CUES = {
+  amendment:
+    splitPhrases(`amended, amendment, mid term adjustment, mid term change, policy change, change confirmation,
+    confirmation of change, change to your policy, changes to your insurance, changes to your cover, endorsement schedule,
+    revised schedule, revised declarations, revised policy schedule, updated schedule, updated policy schedule, updated certificate,
+    policy alteration, policy endorsement, we have changed your, we have updated your, we changed your, we updated your`),
+  renewal_notice: splitPhrases("renewal, renew"),
+  schedule:
+    splitPhrases(`schedule, declarations, certificate, confirmation of cover, confirmation of coverage, confirmation of insurance,
+    policy confirmation, statement of insurance, cover note, policy details, evidence of insurance, proof of insurance`),
+  summary:
+    splitPhrases(`product information document, key facts, keyfacts, summary of benefits, policy summary, summary of cover,
+    cover summary, product summary, product disclosure sheet, customer information sheet, key features, information statement`),
+};
+
+/** Phrases that an insurance document uses and a passing mention of insurance doesn't. */
+export const POLICY_CUES =
+  splitPhrases(`policy number, policy no, policyholder, policy holder, policy period, policy term,
+  period of insurance, period of cover, coverage period, policy schedule, schedule of insurance, certificate of insurance,
+  insurance certificate, insurance schedule, insurance policy, declarations page, named insured, the insured, insured person, sum insured,
+  sum assured, life assured, underwritten, the insurer, this policy, your policy, this insurance, your insurance, your cover,
+  your coverage, your premium, total premium, annual premium, monthly premium, policy premium, renewal premium, premium tax,
+  your excess, policy excess, compulsory excess, voluntary excess, basic excess, standard excess, deductible, coinsurance, make a claim,
+  file a claim, each claim, per claim, any claim, claims line, is covered, not covered, is insured, not insured, we will pay, we will not pay,
+  we cover, we will cover, exclusions, endorsement, limit of liability, bodily injury, accidental damage, loss or damage,
+  personal liability, no claims, pre existing, waiting period, product disclosure statement, product information document,
+  policy wording, policy document, cover starts, cover level, level of cover, renewal date`);
+
+export const INSURANCE_WORDS = splitPhrases(
+  "insurance, assurance, policy, policyholder, premium, cover, coverage, claim, excess, deductible",
+);
+
+/** Phrases of other household papers, which often mention insurance. */
+export const OTHER_DOCUMENT_CUES = Object.values({
+  bankStatement: `bank statement, account statement, card statement, opening balance, closing balance, balance brought forward,
+    balance carried forward, money in, money out, paid in, withdrawals, overdraft, credit limit, statement period`,
+  tenancy: `tenancy agreement, lease agreement, rental agreement, residential lease, assured shorthold, tenant shall, tenant must,
+    tenant agrees, landlord shall, landlord must, landlord agrees, security deposit, deposit protection, lessee, monthly rent`,
+  utilityBill: `electricity bill, gas bill, energy bill, water bill, phone bill, broadband bill, council tax, meter reading, kwh,
+    standing charge, unit rate, tariff, data allowance`,
+  resume: `curriculum vitae, cv, work experience, professional experience, employment history, education, skills,
+    references available, bachelor, bsc`,
+  employment: `payslip, pay slip, pay stub, gross pay, net pay, tax code, national insurance, contract of employment,
+    employment contract, annual leave, probationary period, tax return`,
+  loan: "loan agreement, mortgage offer, mortgage statement, borrower shall, borrower must, early repayment charge",
+  order:
+    "order number, order confirmation, delivery address, shipping address, boarding pass, unit price, qty, booking confirmation",
+}).flatMap(splitPhrases);
+
+/** Frequent English words of prose and of forms that other Latin-script languages don't share. */
+export const COMMON_ENGLISH_WORDS = new Set(
+  splitPhrases(`the, and, you, your, our, this, that, with, from, are, not, any, which, have, what, when, if, or, be, it, they, their,
+    please, about, each, other, than, only, must, number, address, policy, policyholder, insurance, insured, insurer, cover, covered,
+    coverage, claim, claims, excess, deductible, period, amount, payment, paid, year, month, monthly, annual, days, vehicle, damage,
+    loss, liability, schedule, effective, renewal, expiry, property, account, balance`),
+);
