@@ -272,6 +272,13 @@ describe("text that didn't change", () => {
     expect(compareItems([createItem("covered", "golf", texts.join(" "))], halves)).toEqual([]);
   });
 
+  it("ignores a neighbour's word that spilled into a clause", () => {
+    const footnote = createItem("covered", null, "Overleaf");
+    const merged = createItem("covered", "baggage", `Overleaf ${BAGGAGE.quote.text}`);
+
+    expect(compareItems([BAGGAGE, footnote], [merged])).toEqual([]);
+  });
+
   it("ignores an item that extraction missed while its words remain", () => {
     const clauses = [createClause(SKIING.quote, "other")];
 

@@ -49,12 +49,10 @@ function removeDuplicates(changes: DetectedChange[]): DetectedChange[] {
   return [...groupBy(changes, getChangeKey).values()].flatMap((group) => group.slice(0, 1));
 }
 
-function getChangeKey({ type, change, field, previous, current }: DetectedChange): string {
-  if (type === "cover") return field;
-  const sides = [previous, current].map((side) =>
-    type === "clause" ? side?.quote?.text : side?.value,
-  );
-  return [change, field, ...sides].join("|");
+function getChangeKey({ type, subject, field, previous, current }: DetectedChange): string {
+  if (type === "cover") return subject;
+  if (type === "figure") return [subject, previous?.value, current?.value].join("|");
+  return [field, previous?.quote?.text, current?.quote?.text].join("|");
 }
 
 function compareImportance(first: DetectedChange, second: DetectedChange): number {

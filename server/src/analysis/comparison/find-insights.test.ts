@@ -192,7 +192,10 @@ describe("an overlap card", () => {
   });
 
   it("shows each policy's limit and excess", () => {
-    const items = [createItem("covered", "phone_theft", "We pay up to £1,000 for theft.")];
+    const items = [
+      createItem("covered", "phone_theft"),
+      createItem("limit", "phone_theft", "Theft £1,000"),
+    ];
     const phone = createPhonePolicy({ items, excessAmount: 50 });
 
     const [overlap] = findOverlaps(phone, createContentsPolicy());

@@ -32,6 +32,8 @@ export interface IndexedPolicy extends ComparablePolicy {
   exclusions: Map<string, CoverageItem>;
   /** Optional cover that was not bought, and cover that depends on a tier not yet chosen. */
   unconfirmedIds: Set<string>;
+  /** Every category that an item names. */
+  mentionedIds: Set<string>;
 }
 
 export function indexPolicy(policy: ComparablePolicy): IndexedPolicy {
@@ -42,9 +44,11 @@ export function indexPolicy(policy: ComparablePolicy): IndexedPolicy {
     covers: new Map(),
     exclusions: new Map(),
     unconfirmedIds: new Set(),
+    mentionedIds: new Set(),
   };
   const possibleTiers = getPossibleTiers(policy);
   for (const [category, items] of groupItemsByCategory(policy)) {
+    indexed.mentionedIds.add(category.id);
     const cover = findCover(category, items, possibleTiers);
     if (cover) {
       indexed.covers.set(category.id, cover);
@@ -90,13 +94,11 @@ function findCover(
     ({ amountText, tiers }) =>
       amountText !== null && possibleTiers.every((tier) => appliesToTier(tiers, tier)),
   );
-  const ownFigures = figures.filter((figure) => figure.category === category.id || figure === item);
+
   return {
     category,
     item,
-    limit:
-      ownFigures.find(({ kind }) => kind === "covered") ??
-      findLargest(ownFigures.filter(({ kind }) => kind === "limit")),
+    limit: findMainLimit(figures, item, category),
     excess: figures.find(({ kind }) => kind === "excess"),
     perils: category.subject === "possessions" ? coveredItems.flatMap(findPerils) : [],
   };
@@ -119,9 +121,16 @@ function isFullExclusion(item: CoverageItem): boolean {
   return item.kind === "excluded" && !item.isPartial;
 }
 
-/** Smaller limits of one category are sub-limits, such as a limit for one item. */
-function findLargest(limits: CoverageItem[]): CoverageItem | undefined {
-  return limits.toSorted((first, second) => (second.amount ?? 0) - (first.amount ?? 0))[0];
+/** Prefers the clause that gives the cover. Smaller limits are sub-limits, such as for one item. */
+function findMainLimit(
+  figures: CoverageItem[],
+  coveredItem: CoverageItem,
+  category: CoverageCategory,
+): CoverageItem | undefined {
+  const limits = figures
+    .filter((figure) => figure.kind === "limit" && figure.category === category.id)
+    .sort((first, second) => (second.amount ?? 0) - (first.amount ?? 0));
+  return limits.find(({ quote }) => quote.text === coveredItem.quote.text) ?? limits[0];
 }
 
 function findPerils({ quote }: CoverageItem): Peril[] {

@@ -11,14 +11,16 @@ function findDifferences(annualOverrides, bankOverrides) {
 }
 
 function createCancellation(limit, overrides = {}) {
-  return createItem("covered", "trip_cancellation", `We pay up to ${limit}.`, overrides);
+  return ["covered", "limit"].map((kind) =>
+    createItem(kind, "trip_cancellation", `We pay up to ${limit}.`, overrides),
+  );
 }
 
 describe("differences", () => {
   it("reports different limits for one category", () => {
     const differences = findDifferences(
-      { items: [createCancellation("£3,000")] },
-      { items: [createCancellation("£5,000")] },
+      { items: createCancellation("£3,000") },
+      { items: createCancellation("£5,000") },
     );
 
     expect(differences).toMatchObject([
@@ -31,19 +33,19 @@ describe("differences", () => {
 
   it("compares the limit of the selected tier", () => {
     const items = [
-      createCancellation("£1,000", { tiers: ["Bronze"] }),
-      createCancellation("£5,000", { tiers: ["Gold"] }),
+      ...createCancellation("£1,000", { tiers: ["Bronze"] }),
+      ...createCancellation("£5,000", { tiers: ["Gold"] }),
     ];
 
     expect(
-      findDifferences({ items, selectedTier: "Gold" }, { items: [createCancellation("£5,000")] }),
+      findDifferences({ items, selectedTier: "Gold" }, { items: createCancellation("£5,000") }),
     ).toEqual([]);
   });
 
   it("doesn't compare limits in two currencies", () => {
     const differences = findDifferences(
-      { items: [createCancellation("£3,000")] },
-      { items: [createCancellation("€5,000")], currency: "EUR" },
+      { items: createCancellation("£3,000") },
+      { items: createCancellation("€5,000"), currency: "EUR" },
     );
 
     expect(differences).toEqual([]);

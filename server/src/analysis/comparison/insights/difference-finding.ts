@@ -107,9 +107,11 @@ function describeExclusion({ policy, cover, other, exclusion }: ExcludedCover): 
 
 function describeLimits({ match, figure, otherFigure }: FigureDifference): Difference {
   const { policy, cover, other, otherCover } = match;
+  const isWider = otherCover.category !== cover.category;
+  const otherScope = isWider ? ` for ${lowerFirst(otherCover.category.title)}` : "";
   return {
     title: `Different limits for ${lowerFirst(cover.category.title)}`,
-    sentence: `${policy.name} pays up to ${formatFigure(figure)}. ${other.name} pays up to ${formatFigure(otherFigure)}.`,
+    sentence: `${policy.name} pays up to ${formatFigure(figure)}. ${other.name} pays up to ${formatFigure(otherFigure)}${otherScope}.`,
     sides: createSides(match),
     evidence: {
       title: cover.category.title,

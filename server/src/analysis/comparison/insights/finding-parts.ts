@@ -22,13 +22,19 @@ export function identifyFinding(
 }
 
 export function createPeriodNotes(policies: IndexedPolicy[], today: IsoDate): string[] {
-  return policies.flatMap(({ name, startDate, endDate }) => {
-    if (endDate !== null && hasEnded({ endDate }, today)) {
+  if (policies.length > 1 && policies.every(hasNoDates)) {
+    return ["Neither policy has dates, so both count as current."];
+  }
+  return policies.flatMap((policy) => {
+    const { name, endDate } = policy;
+    if (endDate !== null && hasEnded(policy, today))
       return `${name} ended on ${formatDate(endDate)}.`;
-    }
-    const hasNoDates = startDate === null && endDate === null;
-    return hasNoDates ? `${name} has no dates, so it counts as current.` : [];
+    return hasNoDates(policy) ? `${name} has no dates, so it counts as current.` : [];
   });
+}
+
+function hasNoDates({ startDate, endDate }: IndexedPolicy): boolean {
+  return startDate === null && endDate === null;
 }
 
 export function createCoverSide(policy: IndexedPolicy, cover: Cover): FindingSide {

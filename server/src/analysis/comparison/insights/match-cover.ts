@@ -35,7 +35,7 @@ export interface PolicyPair {
 
 export function matchCover(first: IndexedPolicy, second: IndexedPolicy): PolicyPair {
   const matches = [...findMatches(first, second), ...findMatches(second, first)].sort(
-    (one, another) => getRank(another.cover.category) - getRank(one.cover.category),
+    (one, another) => compareImportance(one.cover.category, another.cover.category),
   );
   const shared = matches
     .filter((match) => "otherCover" in match)
@@ -54,8 +54,9 @@ export function matchCover(first: IndexedPolicy, second: IndexedPolicy): PolicyP
 }
 
 /** True for the extras that most policies bundle, which would link nearly every pair. */
-export function isIncidental({ subject, weight, isFixedBenefit }: CoverageCategory): boolean {
-  return isFixedBenefit || subject === "liability" || weight <= MAX_INCIDENTAL_WEIGHT;
+export function isIncidental({ id, subject, weight, isFixedBenefit }: CoverageCategory): boolean {
+  const isLegalCover = subject === "liability" || id === "legal_expenses";
+  return isFixedBenefit || isLegalCover || weight <= MAX_INCIDENTAL_WEIGHT;
 }
 
 /** Returns the side of `match` that belongs to `policy`. */
@@ -104,8 +105,8 @@ export function getSharedPart(policy: IndexedPolicy, shared: SharedCover[]): num
   return getWeightedShare(policy, (cover) => Number(sharedCovers.has(cover)));
 }
 
-function getRank(category: CoverageCategory): number {
-  return isIncidental(category) ? category.weight / 10 : category.weight;
+function compareImportance(first: CoverageCategory, second: CoverageCategory): number {
+  return Number(isIncidental(first)) - Number(isIncidental(second)) || second.weight - first.weight;
 }
 
 function findMatches(policy: IndexedPolicy, other: IndexedPolicy): (SharedCover | ExcludedCover)[] {

@@ -92,11 +92,12 @@ function composeBody(pair: PolicyPair): string {
 }
 
 function getUniqueTitles({ policies, shared }: PolicyPair, policy: IndexedPolicy): string[] {
+  const other = policies[0] === policy ? policies[1] : policies[0];
   const sharedCovers = new Set(shared.map((match) => getOwnCover(match, policy)));
   const titles = [...policy.covers.values()]
     .filter((cover) => !sharedCovers.has(cover))
-    // Both can have a category without sharing it, as with fire at two unknown addresses.
-    .filter(({ category }) => !policies.every(({ covers }) => covers.has(category.id)))
+    // A limit or partial exclusion for a category suggests that the other policy covers it too.
+    .filter(({ category: { id } }) => !other.mentionedIds.has(id) || other.exclusions.has(id))
     .map(({ category }) => category.title);
   return [...new Set(titles)];
 }

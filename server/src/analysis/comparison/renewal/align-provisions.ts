@@ -24,7 +24,7 @@ export function alignProvisions(previous: Provision[], current: Provision[]): Al
   const alignment: Alignment = { pairs: [], removed: new Set(previous), added: new Set(current) };
   pairByKey(alignment, ({ clause, wording, status }) => `${clause.subject}|${status}|${wording}`);
   pairByKey(alignment, ({ clause, wording }) => `${clause.subject}|${wording}`);
-  pairByKey(alignment, ({ clause, template }) => `${clause.subject}|${template}`);
+  pairByTemplate(alignment);
   pairByKey(alignment, ({ wording }) => wording);
   pairBySimilarity(alignment);
   pairByKey(alignment, (provision) => getCategoryKey(provision, provision.item?.kind));
@@ -53,6 +53,17 @@ function pairByKey(
     const current = candidatesByKey.get(getKey(previous))?.shift();
     if (current) addPair(alignment, { previous, current });
   }
+}
+
+/** Pairs sentences that differ only in figures, where both versions have equally many of them. */
+function pairByTemplate(alignment: Alignment): void {
+  const getKey = ({ clause, template }: Provision): string => `${clause.subject}|${template}`;
+  const previousGroups = groupBy(alignment.removed, getKey);
+  const currentGroups = groupBy(alignment.added, getKey);
+  pairByKey(alignment, (provision) => {
+    const key = getKey(provision);
+    return previousGroups.get(key)?.length === currentGroups.get(key)?.length ? key : undefined;
+  });
 }
 
 function pairBySimilarity(alignment: Alignment): void {

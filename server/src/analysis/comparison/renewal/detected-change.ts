@@ -17,14 +17,19 @@ const STATUS_LABELS: Record<CoverStatus, string> = {
 
 export interface DetectedChange extends RenewalChange {
   type: (typeof CHANGE_TYPES)[number];
+  /** What the change is about: a category identifier where there is one, else a title. */
+  subject: string;
   /** Orders the changes of one type, highest first. */
   weight: number;
   /** The change as a clause of the summary sentence; null when it is too minor for it. */
   summaryPhrase: string | null;
 }
 
-export function getWeight({ category }: Provision): number {
-  return category?.weight ?? DEFAULT_WEIGHT;
+export function classifyProvision({
+  category,
+  title,
+}: Provision): Pick<DetectedChange, "subject" | "weight"> {
+  return { subject: category?.id ?? title, weight: category?.weight ?? DEFAULT_WEIGHT };
 }
 
 /** Marks an exclusion as one, since "War" beside "Removed" would read as lost cover. */
@@ -38,10 +43,11 @@ export function createSide(provision: Provision, value: string, ranges: TextRang
 }
 
 /** Returns what the provision gives: "Up to £750", "£50", "Covered" or "Not covered". */
-export function describeProvision({ item, status }: Provision): string {
-  if (status === undefined) return item?.amountText ?? "Applies";
-  if (status !== "covered" || !item?.amountText) return STATUS_LABELS[status];
-  return item.amount === null ? item.amountText : `Up to ${item.amountText}`;
+export function describeProvision({ figures, status }: Provision): string {
+  if (status === undefined) return figures[0]?.text ?? "Applies";
+  const [limit, ...otherLimits] = figures.filter(({ meaning }) => meaning === "limit");
+  if (status !== "covered" || !limit || otherLimits.length > 0) return STATUS_LABELS[status];
+  return Number.isFinite(limit.value) ? `Up to ${limit.text}` : limit.text;
 }
 
 export function composeCoverPhrase({ title }: Provision, change: "added" | "removed"): string {

@@ -9,7 +9,12 @@ import type { DetectedChange } from "./detected-change.ts";
 import { describeDifference } from "./figures.ts";
 import { joinStems } from "./wording.ts";
 
-const FIELD_CHANGE = { type: "summary_field", change: "changed", weight: 0 } as const;
+const FIELD_CHANGE = {
+  type: "summary_field",
+  change: "changed",
+  subject: "policy",
+  weight: 0,
+} as const;
 
 /** Compares the premium, excess and insurer. A value that one version lacks is not a change. */
 export function findFieldChanges(

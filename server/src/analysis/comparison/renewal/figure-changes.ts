@@ -3,7 +3,12 @@ import type { ChangeSide } from "../comparison.types.ts";
 import { groupBy } from "../group-by.ts";
 import { lowerFirst } from "../phrasing.ts";
 import type { ProvisionPair } from "./align-provisions.ts";
-import { createSide, type DetectedChange, getFieldName, getWeight } from "./detected-change.ts";
+import {
+  createSide,
+  type DetectedChange,
+  getFieldName,
+  classifyProvision,
+} from "./detected-change.ts";
 import { describeDifference, type Figure } from "./figures.ts";
 import type { Provision } from "./provisions.ts";
 
@@ -54,7 +59,7 @@ export function describeFigureChange(
     difference,
     previous: createFigureSide(provisions.previous, previous),
     current: createFigureSide(provisions.current, current),
-    weight: getWeight(provision),
+    ...classifyProvision(provision),
     summaryPhrase:
       isNamedAmount && difference && provision.status !== "optional" && !figure.tierLabel
         ? `the ${figure.meaning} for ${lowerFirst(provision.category?.title ?? field)} is ${difference}`

@@ -8,7 +8,7 @@ import { formatMoney } from "../../format.ts";
 import { appliesToTier } from "../../policy-rules.ts";
 import type { TextRange } from "../../quote.types.ts";
 import type { PolicyVersion } from "../comparison.types.ts";
-import { formatCount } from "../phrasing.ts";
+import { formatCount, upperFirst } from "../phrasing.ts";
 
 const DURATION = /\b(\d{1,3})[ -](?:consecutive |working |full )?(hour|day|week|month|year)s?\b/gi;
 
@@ -69,7 +69,9 @@ function convertAmount(amount: ClauseAmount, version: PolicyVersion): Figure {
     value: value ?? Infinity,
     currency,
     text:
-      kind === "money" && value !== null && currency ? formatMoney(value, currency) : amount.text,
+      kind === "money" && value !== null && currency
+        ? formatMoney(value, currency)
+        : upperFirst(amount.text),
     tierLabel: version.selectedTier === null ? amount.tiers.join(", ") : "",
     startOffset,
     endOffset,

@@ -7,7 +7,7 @@ import {
   describeProvision,
   type DetectedChange,
   getFieldName,
-  getWeight,
+  classifyProvision,
 } from "./detected-change.ts";
 import {
   describeFigureChange,
@@ -18,6 +18,7 @@ import {
 import type { Provision } from "./provisions.ts";
 import {
   containsWording,
+  countStem,
   findMissingWords,
   isComparable,
   type VersionIndex,
@@ -93,24 +94,33 @@ function isGeneralExcess(pair: ProvisionPair, figures: FigurePair, versions: Ver
 
 function isReworded({ previous, current }: ProvisionPair, versions: VersionPair): boolean {
   if (!previous.item || !current.item || previous.isSummaryField) return false;
+  if (joinLetters(previous) === joinLetters(current)) return false;
   if (!isComparable(versions.previous, previous) || !isComparable(versions.current, current)) {
     return false;
   }
   return (
-    hasOwnWords(previous, current, versions.current) ||
-    hasOwnWords(current, previous, versions.previous)
+    hasOwnWords(previous, versions.previous, current, versions.current) ||
+    hasOwnWords(current, versions.current, previous, versions.previous)
   );
 }
 
-/** Letters are compared without spaces, because hyphenation joins and splits words. */
-function hasOwnWords(provision: Provision, other: Provision, otherVersion: VersionIndex): boolean {
-  const joinLetters = ({ tokens }: Provision): string => tokens.map(({ word }) => word).join("");
-  return (
-    joinLetters(provision) !== joinLetters(other) &&
-    findMissingWords(otherVersion, provision).some(
-      ({ stem }) => provision.contentStems.has(stem) && !other.contentStems.has(stem),
-    )
+/** Drops spaces, because hyphenation joins and splits words. */
+function joinLetters({ tokens }: Provision): string {
+  return tokens.map(({ word }) => word).join("");
+}
+
+function hasOwnWords(
+  provision: Provision,
+  version: VersionIndex,
+  other: Provision,
+  otherVersion: VersionIndex,
+): boolean {
+  const ownWords = findMissingWords(otherVersion, provision).filter(
+    ({ stem }) => provision.contentStems.has(stem) && !other.contentStems.has(stem),
   );
+  if (!containsWording(version, other)) return ownWords.length > 0;
+  // Words around an intact text may have spilled in from a neighbour, which leaves their count equal.
+  return ownWords.some(({ stem }) => countStem(version, stem) > countStem(otherVersion, stem));
 }
 
 function describeStatusChange({ previous, current }: ProvisionPair): DetectedChange {
@@ -123,7 +133,7 @@ function describeStatusChange({ previous, current }: ProvisionPair): DetectedCha
     difference: cover === current ? "now covered" : "no longer included",
     previous: createSide(previous, describeProvision(previous), removed.map(getRunRange)),
     current: createSide(current, describeProvision(current), added.map(getRunRange)),
-    weight: getWeight(cover),
+    ...classifyProvision(cover),
     summaryPhrase: composeCoverPhrase(cover, cover === current ? "added" : "removed"),
   };
 }
@@ -138,7 +148,7 @@ function describeRewording({ previous, current }: ProvisionPair): DetectedChange
     difference: removed.length > 0 && added.length > 0 ? "reworded" : edit,
     previous: createWordingSide(previous, removed),
     current: createWordingSide(current, added),
-    weight: getWeight(current),
+    ...classifyProvision(current),
     summaryPhrase: null,
   };
 }

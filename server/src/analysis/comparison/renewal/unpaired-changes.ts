@@ -4,10 +4,10 @@ import {
   describeProvision,
   type DetectedChange,
   getFieldName,
-  getWeight,
+  classifyProvision,
 } from "./detected-change.ts";
 import type { Provision } from "./provisions.ts";
-import { findMissingWords, isComparable, type VersionIndex } from "./version-index.ts";
+import { findMissingWords, isComparable, mayCover, type VersionIndex } from "./version-index.ts";
 import { isContentWord } from "./wording.ts";
 
 /** With a smaller part of its content words missing from the other version, a provision only moved. */
@@ -27,8 +27,9 @@ export function findUnpairedChanges(
       isMissingFrom(otherVersion, provision),
   );
   const benefits = confirmed.filter((provision) => isWholeBenefit(provision, otherVersion));
+  const otherSubjects = new Set(otherVersion.clauses.map(({ subject }) => subject));
   const terms = confirmed.filter(
-    (term) => !benefits.some((benefit) => belongsTo(term, benefit, otherVersion)),
+    (term) => !benefits.some((benefit) => belongsTo(term, benefit, otherSubjects)),
   );
   return [
     ...benefits.map((benefit) => describeBenefit(change, benefit)),
@@ -47,39 +48,41 @@ function isMissingFrom(version: VersionIndex, provision: Provision): boolean {
 }
 
 function isWholeBenefit({ item, category }: Provision, otherVersion: VersionIndex): boolean {
-  return (
-    item?.kind === "covered" && !(category && otherVersion.coveredCategoryIds.has(category.id))
-  );
+  return item?.kind === "covered" && category !== undefined && !mayCover(otherVersion, category);
 }
 
 /** A benefit's own limits and exclusions come and go with it, and are not changes of their own. */
-function belongsTo(term: Provision, benefit: Provision, otherVersion: VersionIndex): boolean {
-  if (term === benefit || (term.category && term.category === benefit.category)) return true;
-  const { sectionIndex, subject } = benefit.clause;
-  return (
-    subject !== null &&
-    term.clause.sectionIndex === sectionIndex &&
-    otherVersion.clauses.every((clause) => clause.subject !== subject)
-  );
+function belongsTo(
+  term: Provision,
+  benefit: Provision,
+  otherSubjects: Set<string | null>,
+): boolean {
+  if (term.category === benefit.category) return true;
+  const { subject } = term.clause;
+  const benefitNames = [benefit.clause.subject, benefit.clause.label];
+  return subject !== null && !otherSubjects.has(subject) && benefitNames.includes(subject);
 }
 
 function describeBenefit(change: "added" | "removed", provision: Provision): DetectedChange {
-  const term = { ...describeTerm(change, provision), field: provision.title };
-  if (!provision.category) return term;
-  return { ...term, type: "cover", summaryPhrase: composeCoverPhrase(provision, change) };
+  return {
+    ...describeTerm(change, provision),
+    type: "cover",
+    field: provision.title,
+    summaryPhrase: composeCoverPhrase(provision, change),
+  };
 }
 
 function describeTerm(change: "added" | "removed", provision: Provision): DetectedChange {
   const side = createSide(provision, describeProvision(provision), provision.figures);
-  const isCover = provision.item?.kind === "covered";
+  const isPartOfCover = provision.item?.kind === "covered" && provision.category !== undefined;
   return {
     type: "clause",
     change,
-    field: isCover ? `${provision.title}: part of the cover` : getFieldName(provision),
+    field: isPartOfCover ? `${provision.title}: part of the cover` : getFieldName(provision),
     difference: null,
     previous: change === "removed" ? side : null,
     current: change === "added" ? side : null,
-    weight: getWeight(provision),
+    ...classifyProvision(provision),
     summaryPhrase: null,
   };
 }

@@ -1,3 +1,5 @@
+import type { CoverageCategory } from "../../lexicon/categories/categories.types.ts";
+import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
 import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import type { PolicyVersion } from "../comparison.types.ts";
 import { getItemCategories } from "../item-categories.ts";
@@ -43,9 +45,25 @@ export function isComparable(version: VersionIndex, provision: Provision): boole
   return version.comparableDocumentIds.has(provision.clause.quote.documentId);
 }
 
+/** True when an item of `version` covers `category`, or a clause that gives cover names it. */
+export function mayCover(version: VersionIndex, category: CoverageCategory): boolean {
+  if (version.coveredCategoryIds.has(category.id)) return true;
+  // A single word such as "loss" is too common to be evidence.
+  const phrases = category.phrases.filter((phrase) => phrase.includes(" "));
+  const matcher = createPhraseMatcher([{ phrases, value: category }]);
+  return version.provisions.some(
+    ({ clause, tokens }) =>
+      clause.role === "cover" && !clause.isOptional && matcher.findMatches(tokens).length > 0,
+  );
+}
+
 /** True when `version` has the words of `provision` in one run, even across clause boundaries. */
 export function containsWording(version: VersionIndex, provision: Provision): boolean {
   return version.text.includes(` ${provision.wording} `);
+}
+
+export function countStem(version: VersionIndex, stem: string): number {
+  return version.text.split(` ${stem} `).length - 1;
 }
 
 /** Returns the content words of `provision` that `version` has nowhere among the same neighbours. */

@@ -23,12 +23,13 @@ export function diffTokens(
   previous: Token[],
   current: Token[],
 ): { removed: Token[][]; added: Token[][] } {
-  const parts = diffArrays(previous, current, {
+  // Matching from the end marks "car keys" in "car keys, car seats", and not "keys, car".
+  const parts = diffArrays(previous.toReversed(), current.toReversed(), {
     comparator: (first, second) => first.stem === second.stem,
-  });
+  }).reverse();
   return {
-    removed: parts.filter((part) => part.removed).map((part) => part.value),
-    added: parts.filter((part) => part.added).map((part) => part.value),
+    removed: parts.filter((part) => part.removed).map((part) => part.value.reverse()),
+    added: parts.filter((part) => part.added).map((part) => part.value.reverse()),
   };
 }
 
