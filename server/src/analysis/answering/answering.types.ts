@@ -1,5 +1,8 @@
 import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
+import type { IsoDate, PolicyProfile } from "../policy.types.ts";
 import type { Quote, TextRange } from "../quote.types.ts";
+import type { PolicyIndex } from "./policy-index.ts";
+import type { WordVectors } from "./word-vectors.ts";
 
 export const VERDICTS = ["covered", "excluded", "conditional"] as const;
 export type Verdict = (typeof VERDICTS)[number];
@@ -31,4 +34,24 @@ export interface Answer {
   followUpQuestions: string[];
   /** What the question was about, which a short follow-up question inherits. */
   subject: string | null;
+}
+
+export interface AnswerablePolicy {
+  profile: PolicyProfile;
+  index: PolicyIndex;
+  /** An earlier version, whose booklet is searched when this version has none. */
+  previousVersionIndex: PolicyIndex | null;
+}
+
+/** The policies that a question is put to. */
+export interface AnswerScope {
+  policies: AnswerablePolicy[];
+  today: IsoDate;
+  wordVectors: WordVectors;
+}
+
+export interface AnswerRequest extends AnswerScope {
+  question: string;
+  /** `Answer.subject` of the previous question in the thread. */
+  previousSubject: string | null;
 }

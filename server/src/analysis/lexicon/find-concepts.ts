@@ -1,5 +1,6 @@
 import type { PolicyType } from "../policy.types.ts";
 import { CONCEPTS } from "./concepts/concepts.ts";
+import { splitPhrases } from "./phrase-list.ts";
 import { createPhraseMatcher, type PhraseMatch, type PhraseMatcher } from "./phrase-matcher.ts";
 import { DETERMINERS } from "./stop-words.ts";
 import type { Token } from "./tokens.ts";
@@ -16,14 +17,6 @@ interface ConceptPhrase {
 const EXACT_WORD_PREFIX = "=";
 
 const matcherCache = new Map<string, PhraseMatcher<ConceptPhrase>>();
-
-/** Splits a comma-separated list of phrases. */
-export function splitPhrases(phrases: string): string[] {
-  return phrases
-    .split(",")
-    .map((phrase) => phrase.trim())
-    .filter(Boolean);
-}
 
 function buildMatcher(source: TextSource, policyType: PolicyType): PhraseMatcher<ConceptPhrase> {
   const entries = [...CONCEPTS]

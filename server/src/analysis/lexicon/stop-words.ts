@@ -26,3 +26,7 @@ export const QUESTION_FILLER_WORDS = createWordSet(`able actually allow allowed 
   really right said say says see somebody someone something sort still sure take taken takes taking
   tell terrible thank thanks thing things think till today told tomorrow took try trying turn turned
   use used using want wanted wants way well went wondering yes yesterday yet`);
+
+export function isSubjectWord(word: string): boolean {
+  return !STOP_WORDS.has(word) && !QUESTION_FILLER_WORDS.has(word);
+}

@@ -1,0 +1,34 @@
+import type { Clause } from "../extraction/clauses/clauses.types.ts";
+import type { TextRange } from "../quote.types.ts";
+import type { FigureKind } from "./question/question.types.ts";
+
+const NUMBER_WORD =
+  "(?:(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:[ -](?:one|two|four|five|six|eight))?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fourteen|fifteen|eighteen)";
+/** "14", "fourteen", "fourteen (14)" and "14 (fourteen)". */
+const NUMBER = `\\b(?:${NUMBER_WORD}(?: ?\\(\\d+\\))?|\\d[\\d,]*(?: ?\\(${NUMBER_WORD}\\))?)`;
+
+const FIGURE_PATTERNS: Record<Exclude<FigureKind, "money">, RegExp> = {
+  duration: new RegExp(
+    `${NUMBER}[ -]?(?:(?:full|complete|consecutive|continuous|calendar|working|business|clear) )*(?:hour|day|night|week|month|year)s?\\b(?! a (?:day|week|year)| old| of age)`,
+    "gi",
+  ),
+  age: /\b(?:\d+ years? (?:old|of age)|(?:aged?|age of|under|over)(?: of| under| over| is|:)? \d{1,3}\b(?! ?(?:%|hours?|days?|months?|met|[,.]\d))|\d+(?:st|nd|rd|th) birthday)/gi,
+  phone:
+    /(?<![\d$£€,.])(?:\+\d{1,3} ?(?:\(0\) ?)?\d|\(?0\d|1[ -]?[38]|\(\d{3}\)|\d{3}-)[\d() -]{4,14}\d\b/g,
+  count: new RegExp(
+    `(?<![$£€,.\\d])${NUMBER} ?(?:[a-z]+ )?(?:claims?|visits?|sessions?|times|call.?outs|treatments|trips|met(?:re|er)s?|miles|km|kilomet(?:re|er)s|feet)\\b`,
+    "gi",
+  ),
+};
+
+/** Returns the ranges of the clause's quote that state a figure of this kind. */
+export function findFigures(
+  clause: Pick<Clause, "quote" | "amounts">,
+  kind: FigureKind,
+): TextRange[] {
+  if (kind === "money") return clause.amounts;
+  return [...clause.quote.text.matchAll(FIGURE_PATTERNS[kind])].map((match) => ({
+    startOffset: match.index,
+    endOffset: match.index + match[0].length,
+  }));
+}

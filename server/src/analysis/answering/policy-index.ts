@@ -1,0 +1,94 @@
+import type { Clause } from "../extraction/clauses/clauses.types.ts";
+import type { PolicyExtraction } from "../extraction/extraction.types.ts";
+import { findConcepts } from "../lexicon/find-concepts.ts";
+import { STOP_WORDS } from "../lexicon/stop-words.ts";
+import { tokenizeText } from "../lexicon/tokens.ts";
+import type { PolicyType } from "../policy.types.ts";
+
+export const CLAUSE_FIELDS = ["body", "context", "heading"] as const;
+/** `body` is the quote. `context` is its lead-in, table headers and continuation. */
+export type ClauseField = (typeof CLAUSE_FIELDS)[number];
+
+export interface IndexedClause extends Clause {
+  /** The distinct stems and concept keys of each field. */
+  keys: Record<ClauseField, string[]>;
+}
+
+/** An inverted index of one policy's clauses. A key is a stem or the result of `getConceptKey`. */
+export interface PolicyIndex {
+  extraction: PolicyExtraction;
+  policyType: PolicyType;
+  clauses: IndexedClause[];
+  postings: Record<ClauseField, Map<string, IndexedClause[]>>;
+  /** One printed word for each stem. */
+  wordsByStem: Map<string, string>;
+}
+
+const CONCEPT_KEY_PREFIX = "#";
+
+export function getConceptKey(conceptId: string): string {
+  return CONCEPT_KEY_PREFIX + conceptId;
+}
+
+export function getConceptIds(keys: string[]): string[] {
+  return keys.filter((key) => key.startsWith(CONCEPT_KEY_PREFIX)).map((key) => key.slice(1));
+}
+
+function getFieldTexts({ quote, headingPath, subject }: Clause): Record<ClauseField, string> {
+  const contextSpans = quote.context.filter((span) => span.role !== "heading");
+  return {
+    body: quote.text,
+    context: contextSpans.map((span) => span.text).join("\n"),
+    heading: [...headingPath, subject ?? ""].join("\n"),
+  };
+}
+
+function buildPostings(clauses: IndexedClause[], field: ClauseField): Map<string, IndexedClause[]> {
+  const postings = new Map<string, IndexedClause[]>();
+  for (const clause of clauses) {
+    for (const key of clause.keys[field]) {
+      const posting = postings.get(key);
+      if (posting) posting.push(clause);
+      else postings.set(key, [clause]);
+    }
+  }
+  return postings;
+}
+
+export function buildPolicyIndex(extraction: PolicyExtraction): PolicyIndex {
+  const policyType = extraction.fields.type?.value ?? "other";
+  const wordsByStem = new Map<string, string>();
+  // Many clauses share their headings and lead-in, so each distinct text is analysed once.
+  const keysByText = new Map<string, string[]>();
+
+  function getKeys(text: string): string[] {
+    const cachedKeys = keysByText.get(text);
+    if (cachedKeys) return cachedKeys;
+    const tokens = tokenizeText(text);
+    const keys = new Set<string>();
+    for (const { word, stem } of tokens) {
+      if (STOP_WORDS.has(word)) continue;
+      keys.add(stem);
+      if (!wordsByStem.has(stem)) wordsByStem.set(stem, word);
+    }
+    for (const match of findConcepts(tokens, "policy", policyType))
+      keys.add(getConceptKey(match.value));
+    const distinctKeys = [...keys];
+    keysByText.set(text, distinctKeys);
+    return distinctKeys;
+  }
+
+  const clauses = extraction.clauses.map((clause) => {
+    const { body, context, heading } = getFieldTexts(clause);
+    return {
+      ...clause,
+      keys: { body: getKeys(body), context: getKeys(context), heading: getKeys(heading) },
+    };
+  });
+  const postings = {
+    body: buildPostings(clauses, "body"),
+    context: buildPostings(clauses, "context"),
+    heading: buildPostings(clauses, "heading"),
+  };
+  return { extraction, policyType, clauses, postings, wordsByStem };
+}

@@ -1,0 +1,20 @@
+import type { PolicySubtype, PolicyType } from "../../policy.types.ts";
+
+/** What a whole product is about. Its clauses take these for granted, so they identify no clause. */
+export const IMPLICIT_CONCEPTS: Record<PolicyType | PolicySubtype, string[]> = {
+  home: ["home"],
+  contents: ["home"],
+  car: ["vehicle", "driving"],
+  travel: ["trip", "abroad"],
+  health: ["treatment", "medical_expenses"],
+  life: [],
+  liability: [],
+  pet: ["pet", "dog", "cat"],
+  other: [],
+  phone: ["phone"],
+  gadget: ["electronics", "phone"],
+  bicycle: ["bicycle", "cycling"],
+  breakdown: ["vehicle", "driving"],
+  legal_expenses: [],
+  home_emergency: ["home"],
+};

@@ -1,0 +1,173 @@
+import type { FigureKind, Intent } from "../answering/question/question.types.ts";
+import { compileCues } from "./cue-text.ts";
+
+// Cues match a question's lower-case words, joined by spaces, with contractions expanded.
+
+const POLICY = "(?:policy|policies|insurance|cover|coverage|plan|contract|membership)";
+const THE_POLICY = `(?:it|this|(?:my|the|this|our) (?:\\w+ )?${POLICY})`;
+const WHAT_IS = "(?:whats|what(?: is| are)?)";
+const INSURER = "(?:you|they|it|(?:my|the|this) (?:\\w+ )?(?:policy|insurance|plan|insurer))";
+
+/** The first cue that matches gives the intent. A question without one asks about cover. */
+export const INTENT_CUES: [Intent, RegExp][] = [
+  [
+    "definition",
+    compileCues([
+      "what (?:does|do|is) .+ (?:mean|stand for)",
+      "what is meant by|meaning of|definition|defined?",
+      "(?:what|who) (?:counts|qualifies|is classed|is considered|is regarded|do (?:you|they) (?:count|class)) as",
+      "what is considered",
+    ]),
+  ],
+  [
+    "exclusions",
+    compileCues([
+      `${WHAT_IS} (?:not (?:covered|insured|included)|excluded)`,
+      "what (?:\\w+ ){1,4}not (?:\\w+ ){0,3}(?:cover|covered|insured|pay for|claim for)",
+      "exclusions",
+    ]),
+  ],
+  [
+    "overview",
+    compileCues([
+      `${WHAT_IS} (?:covered|insured|included)`,
+      "what (?:am i|are we) (?:covered|insured) (?:for|against)",
+      `what (?:does|do|will) ${THE_POLICY} (?:actually )?(?:cover|include|pay for)`,
+      `what (?:${POLICY}|benefits) (?:do i have|have i got|do i get)`,
+      "what can i claim for|summari[sz]e|summary|overview",
+    ]),
+  ],
+  ["policy_number", compileCues([`(?:${POLICY}|certificate) (?:number|no|reference)`])],
+  [
+    "insurer",
+    compileCues([
+      "whos?(?: is)? (?:my|the) (?:\\w+ )?(?:insurer|underwriter|insurance company|provider)",
+      "who (?:insures|underwrites)|who am i insured (?:with|by)",
+    ]),
+  ],
+  [
+    "excess",
+    compileCues([
+      "(?<!(?:rental|hire|vehicle|rental car|hire car) )(?:excess|excesses|deductibles?)(?! baggage| luggage)",
+      "copays?|copayments?|co pay|coinsurance",
+      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|own pocket|my share|chip in|cough up|fork out|kicks in)",
+      "(?:how much|what) (?:\\w+ ){1,4}(?:i|we) (?:have to |need to )?pay .*(?:claim|claims)",
+    ]),
+  ],
+  [
+    "price",
+    compileCues([
+      `(?:${WHAT_IS}|how much (?:is|are)) (?:my|the|our) (?:\\w+ ){0,3}(?:premiums?|price|payments?)$`,
+      `${WHAT_IS} the (?:\\w+ )?(?:cost|price|premium)`,
+      "^(?:and )?(?:my |the )?(?:premium|price)$",
+      "(?:how much|what) (?:do|am|are|did|will|would) (?:i|we) (?:have to |be )?(?:pay|paying|charged|spend|spending)",
+      `(?:how much|what) (?:does|do|is|did|will) ${THE_POLICY} (?:all )?(?:cost|costing)`,
+      `how much (?:is|was) ${THE_POLICY}(?: (?:a|per|each) (?:month|year))?$`,
+    ]),
+  ],
+  [
+    "dates",
+    compileCues([
+      `(?:when|what date|what day) (?:does|do|did|will|is) ${THE_POLICY} (?:\\w+ ){0,2}(?:start|begin|end|expire|finish|run out|renew|renewal|stop|kick in|take effect)`,
+      "(?:start|end|expiry|expiration|renewal|effective|commencement) dates?",
+      `${POLICY} (?:period|dates|term)|period of (?:insurance|cover)`,
+      `how long (?:does|is) ${THE_POLICY} (?:last|run|valid|good|for)`,
+      "(?:until|till) when|when am i (?:covered|insured) (?:until|till|from|to)|what dates",
+      `when(?: is)? (?:my|the) renewal|when (?:do|must) i (?:need to |have to )?renew`,
+      `is ${THE_POLICY} still (?:valid|active|in force)|has ${THE_POLICY} (?:expired|ended|started)`,
+    ]),
+  ],
+  [
+    "claiming",
+    compileCues([
+      "how (?:do|can|should|would) (?:i|we) (?:\\w+ ){0,4}claim(?:ing)?|how to (?:\\w+ ){0,2}claim",
+      "(?:how (?:long|soon|quickly|many days)|when) (?:do|have|must|should) (?:i|we) .*(?:claims?|report|notify|tell (?:you|them)|let (?:you|them) know|send|submit)",
+      "(?:deadline|time limit) .*(?:claims?|claiming|report|reporting)|claims? (?:deadline|process|procedure|line|number|form|phone)",
+      "(?:who|where|what number|which number|phone number) .*(?:claims?|report)",
+    ]),
+  ],
+  [
+    "limit",
+    compileCues([
+      "how much(?! (?:time|notice|warning|longer))",
+      `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge)(?! (?:age|trip|number|length|duration))`,
+      "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
+      "^(?:\\w+ ){0,3}(?<!age |time )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
+      `what (?:do|will|would) (?:i|we|my \\w+) get|what (?:does|do|will|would) ${INSURER} pay`,
+    ]),
+  ],
+  [
+    "coverage",
+    compileCues([
+      `(?:which|what) (?:one|of (?:my|our|these) ${POLICY}|${POLICY})`,
+      "what (?:happens|if)|(?:what|how) about",
+    ]),
+  ],
+  [
+    "general",
+    compileCues([
+      "^(?:and |so |but |up to |by |at |until |from |in |for )?(?:what|whats|who|whos|whose|where|when(?! (?:i|we|my) )|why|which|how)",
+      "(?:who|where|when|what|how) (?:do|does|should|must|can|will) (?:i|we|you|they|it)",
+      "how (?:long|many|soon|often|old|far|quickly|much)",
+      "do (?:i|we) (?:need|have to)|must (?:i|we)|should (?:i|we)",
+    ]),
+  ],
+];
+
+/** The kind of figure that a question asks for. The first cue that matches applies. */
+export const FIGURE_CUES: [FigureKind, RegExp][] = [
+  [
+    "age",
+    compileCues(["how old|what age|age limit|(?:maximum|minimum|max) age|too (?:old|young)"]),
+  ],
+  [
+    "duration",
+    compileCues([
+      "how (?:long|soon|quickly|fast|late|early)",
+      "how many (?:\\w+ )?(?:hours|days|nights|weeks|months|years)",
+      "how much (?:time|notice|warning|longer)",
+      "deadline|time limit|(?:waiting|cooling off|grace|notice|free look) period|by when|longest",
+      "(?:maximum|max) (?:trip|length|duration)|when (?:do|must) i (?:have|need) to",
+    ]),
+  ],
+  [
+    "phone",
+    compileCues([
+      "(?:what|which|phone|telephone|contact|emergency|claims?) number|number (?:to|for|do i|should i)|helpline|hotline",
+      "who (?:do|should|can) (?:i|we) (?:call|ring|phone|contact)|how (?:do|can) i (?:contact|reach|get in touch)",
+    ]),
+  ],
+  ["count", compileCues(["how (?:many|far|deep|high|often)"])],
+];
+
+/** A request for an opinion on buying, keeping or changing insurance. */
+export const ADVICE_CUE = compileCues([
+  `(?:should|shall|ought) (?:i|we) (?:\\w+ )?(?:cancel|switch|buy|renew|keep (?:it|this|paying|both|(?:my|the) (?:\\w+ )?${POLICY})|change|drop|ditch|get|take out|add|upgrade|downgrade|increase|raise|lower|reduce|move|stay|stick|shop|choose|pick|go (?:with|for)|insure)`,
+  "(?:i|we) should (?:cancel|switch|buy|renew|keep|drop|get)",
+  "(?:do|would|can|could) you (?:recommend|suggest|advise)|what would you do|your (?:advice|opinion)",
+  `worth (?:it|the money|keeping|buying|having|getting|adding|switching|renewing|cancelling|paying)`,
+  `(?:good|bad|better|best|cheaper|cheapest) (?:deal|value|insurer|provider|${POLICY})|better off|better to (?:cancel|switch|buy|renew)`,
+  `paying too much|overpaying|(?:need|have) (?:more|enough) ${POLICY}|is ${THE_POLICY} (?:any )?good$`,
+]);
+
+/** Wording that refers back to the previous question. */
+export const FOLLOW_UP_CUE = compileCues([
+  "^(?:and|but|also|so|(?:what|how) about|even if)",
+  "(?:for|on|about|of|to|with|claim|cover) (?:that|it|this|them|those)$",
+  "^is (?:that|it|this) (?:covered|included|excluded)|^what if (?:it|they)",
+]);
+
+/** Words that state an intent, so they are not the subject of a question with that intent. */
+export const INTENT_WORDS: Partial<Record<Intent, string>> = {
+  definition:
+    "meant meaning definition define defined counts count qualifies classed class considered regarded stand term word",
+  exclusions: "excluded exclusions main list key biggest",
+  overview: "benefits summarise summarize summary overview main",
+  policy_number: "number reference certificate",
+  insurer: "insurer insures underwriter underwrites company provider",
+  price:
+    "premium premiums price payment payments month monthly year yearly annual annually total altogether overall charged spend spending costing six months",
+  dates:
+    "date dates day start starts started begin end ends ended expire expires expired expiry expiration finish run renew renewal stop kick effect effective commencement period term valid active force due contract",
+  limit: "cap payout allowance highest total",
+};
