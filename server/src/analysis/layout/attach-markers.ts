@@ -1,12 +1,8 @@
 import type { Shape, Word } from "../parsing/parsing.types.ts";
 import type { Box } from "../quote.types.ts";
+import { findMarkByColor } from "./colors.ts";
 import { getHorizontalOverlap, getRight, getVerticalOverlap, isOnSameLine } from "./geometry.ts";
-import {
-  findKindByColor,
-  findNumberStyle,
-  findSymbolKind,
-  type SymbolKind,
-} from "./marker-glyphs.ts";
+import { findNumberStyle, findSymbolKind, type SymbolKind } from "./marker-glyphs.ts";
 import { areSeparated, type Separators } from "./separators.ts";
 import { createTextLine, type Marker, type TextLine } from "./text-line.ts";
 import { isValueText } from "./text-patterns.ts";
@@ -17,17 +13,20 @@ const SYMBOL_TEXTS: Record<SymbolKind, string> = {
   cross: "✗",
   warning: "!",
 };
-/** Letters that serve as markers only when a tab separates them from the text. */
+/** Letters that serve as markers only before a tab or a capital. */
 const LETTER_SYMBOLS = new Map<string, SymbolKind>([
   ["o", "bullet"],
   ["x", "cross"],
   ["X", "cross"],
 ]);
+const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}/u;
 const BARE_NUMBER = /^(?:\d{1,2}|[a-zA-Z])$/;
 const MAX_NUMBER_GAP_EM = 4;
 const MAX_SYMBOL_GAP_EM = 3;
 /** A drawn mark narrower than this is a bullet, whatever its colour. */
 const MIN_DRAWN_TICK_WIDTH_PT = 4.5;
+const MAX_CELL_MARK_HEIGHT_PT = 17;
+const MAX_MARK_SIZE_DIFFERENCE_PT = 0.5;
 /** More marks than this are an illustration or outlined text. */
 const MAX_MARK_COUNT = 300;
 
@@ -44,7 +43,7 @@ export function attachMarkers(
   };
   for (const line of lines) {
     const [firstWord, ...otherWords] = line.words;
-    const marker = firstWord && readMarker(firstWord, otherWords.length === 0);
+    const marker = firstWord && readMarker(firstWord, otherWords[0]);
     if (!marker || !markedLines.has(line)) continue;
     markedLines.delete(line);
     const target = otherWords.length === 0 && findMarkedLine(marker, markedLines, separators);
@@ -53,21 +52,24 @@ export function attachMarkers(
       markedLines.add(createTextLine(otherWords, marker));
     } else markedLines.add(line);
   }
-  for (const marker of readDrawnMarkers(shapes)) {
-    if (overlapsLine(marker, markedLines)) continue;
+  const loneMarkers: Marker[] = [];
+  for (const marker of readDrawnMarkers(shapes, lines)) {
     const target = findMarkedLine(marker, markedLines, separators);
     if (target) attach(marker, target);
-    else if (isTickOrCross(marker)) markedLines.add(createTextLine([], marker));
+    else if (isTickOrCross(marker)) loneMarkers.push(marker);
   }
-  return [...markedLines];
+  const cellMarkers = loneMarkers.filter((marker) => isCellMark(marker, loneMarkers, lines));
+  return [...markedLines, ...cellMarkers.map((marker) => createTextLine([], marker))];
 }
 
 export function isTickOrCross(marker: Marker): marker is Marker & { kind: "tick" | "cross" } {
   return marker.kind === "tick" || marker.kind === "cross";
 }
 
-function readMarker(word: Word, isAlone: boolean): Marker | null {
-  const kind = findSymbolKind(word) ?? (isAlone ? LETTER_SYMBOLS.get(word.text) : null);
+function readMarker(word: Word, nextWord: Word | undefined): Marker | null {
+  const isAlone = nextWord === undefined;
+  const canBeLetterSymbol = isAlone || CAPITALIZED_WORD.test(nextWord.text);
+  const kind = findSymbolKind(word) ?? (canBeLetterSymbol ? LETTER_SYMBOLS.get(word.text) : null);
   if (kind) return createSymbolMarker(kind, word);
   const style = findNumberStyle(
     isAlone && BARE_NUMBER.test(word.text) ? `${word.text}.` : word.text,
@@ -79,27 +81,35 @@ function readMarker(word: Word, isAlone: boolean): Marker | null {
 function createSymbolMarker(kind: SymbolKind, source: Box & { text?: string }): Marker {
   const { x, y, width, height } = source;
   const style = kind === "bullet" ? (source.text ?? kind) : kind;
-  return { x, y, width, height, kind, text: SYMBOL_TEXTS[kind], style };
+  // A dash stays as printed, since it may turn out to be punctuation.
+  const text = style === "-" ? style : SYMBOL_TEXTS[kind];
+  return { x, y, width, height, kind, text, style };
 }
 
-function readDrawnMarkers(shapes: Shape[]): Marker[] {
+function readDrawnMarkers(shapes: Shape[], lines: TextLine[]): Marker[] {
   const marks = shapes.filter((shape) => shape.kind === "mark");
   if (marks.length > MAX_MARK_COUNT) return [];
+  const markers: Marker[] = [];
   // An icon is several paths, and its largest one has the colour that carries the meaning.
-  return marks
-    .sort((first, second) => second.width - first.width)
-    .map((mark) => {
-      const kind = mark.width >= MIN_DRAWN_TICK_WIDTH_PT ? findKindByColor(mark.color) : null;
-      return createSymbolMarker(kind ?? "bullet", mark);
-    });
+  for (const mark of marks.sort((first, second) => second.width - first.width)) {
+    const isCovered = (box: Box): boolean =>
+      getVerticalOverlap(mark, box) > 0 && getHorizontalOverlap(mark, box) > mark.width / 2;
+    if (markers.some(isCovered) || lines.some(isCovered)) continue;
+    const kind = mark.width >= MIN_DRAWN_TICK_WIDTH_PT ? findMarkByColor(mark.color) : null;
+    markers.push(createSymbolMarker(kind ?? "bullet", mark));
+  }
+  return markers;
 }
 
-function overlapsLine(marker: Marker, lines: Set<TextLine>): boolean {
-  for (const line of lines) {
-    if (isOnSameLine(marker, line) && getHorizontalOverlap(marker, line) > marker.width / 2)
-      return true;
-  }
-  return false;
+/** The marks of a table repeat in one size to the right of their labels. Logos and icons don't. */
+function isCellMark(marker: Marker, markers: Marker[], lines: TextLine[]): boolean {
+  const isRepeated = markers.some(
+    (other) =>
+      other !== marker && Math.abs(other.height - marker.height) <= MAX_MARK_SIZE_DIFFERENCE_PT,
+  );
+  const isLabel = (line: TextLine): boolean =>
+    line.x < marker.x && getVerticalOverlap(marker, line) > -line.height;
+  return isRepeated && marker.height <= MAX_CELL_MARK_HEIGHT_PT && lines.some(isLabel);
 }
 
 /** Returns the line that `marker` introduces, or null when the marker is a table cell of its own. */

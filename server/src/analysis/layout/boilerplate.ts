@@ -1,14 +1,16 @@
 import { getBottom, getCenterY, getHorizontalOverlap, getVerticalOverlap } from "./geometry.ts";
 import { findGenericRole } from "./heading-text.ts";
-import { groupIntoStrips, type Strip, type TextLine } from "./text-line.ts";
+import { groupIntoColumns, groupIntoStrips, type Strip, type TextLine } from "./text-line.ts";
 import { containsMoney } from "./text-patterns.ts";
 
 const MARGIN_HEIGHT_RATIO = 0.12;
-const POSITION_TOLERANCE_PT = 6;
+const POSITION_TOLERANCE_PT = 15;
+const MIN_TABLE_COLUMN_COUNT = 3;
 const MIN_REPEAT_COUNT = 3;
 const MIN_WATERMARK_SIZE_RATIO = 3;
 const PAGE_NUMBER =
   /^(?:(?:page|p\.) ?)?[-–|( ]*\d{1,3}(?: ?(?:of|\/) ?\d{1,3})?[-–|) ]*$|\bpage \d{1,3} of \d{1,3}\b/i;
+const PAGE_TURN_NOTE = /^\(?(?:continued (?:on|over)|please turn over)/i;
 const NON_LETTERS = /\P{L}+/gu;
 
 export interface PageLines {
@@ -29,7 +31,7 @@ export function findBoilerplateLines(pages: PageLines[], bodyFontHeight: number)
   }
   const minRepeatCount = Math.max(2, Math.min(MIN_REPEAT_COUNT, pages.length));
   const isRunningLine = (line: TextLine): boolean => {
-    if (PAGE_NUMBER.test(line.text)) return true;
+    if (PAGE_NUMBER.test(line.text) || PAGE_TURN_NOTE.test(line.text)) return true;
     const key = getRepeatKey(line);
     if (key === "" || containsMoney(line.text) || findGenericRole(line.text)) return false;
     const positions = positionsByKey.get(key) ?? [];
@@ -38,13 +40,13 @@ export function findBoilerplateLines(pages: PageLines[], bodyFontHeight: number)
   };
   return new Set(
     pages.flatMap((page, pageIndex) => {
-      const strips = groupIntoStrips(page.lines);
-      const isBoilerplate = (line: TextLine): boolean =>
-        isInMargin(line, page) && isRunningLine(line);
+      const marginLines = page.lines.filter((line) => isInMargin(line, page));
+      const headerStrips = groupIntoStrips(marginLines.filter((line) => line.y < page.height / 2));
+      const footerStrips = groupIntoStrips(marginLines.filter((line) => line.y >= page.height / 2));
       return [
         // The first page's header is the letterhead, which may hold the policy's details.
-        ...(pageIndex === 0 ? [] : takeOuterLines(strips, isBoilerplate)),
-        ...takeOuterLines(strips.toReversed(), isBoilerplate),
+        ...(pageIndex === 0 ? [] : takeOuterLines(takeAboveTable(headerStrips), isRunningLine)),
+        ...takeOuterLines(footerStrips.toReversed(), isRunningLine),
         ...page.lines.filter((line) => isWatermark(line, page, bodyFontHeight)),
       ];
     }),
@@ -81,4 +83,14 @@ function isWatermark(line: TextLine, page: PageLines, bodyFontHeight: number): b
         getVerticalOverlap(line, other) >= other.height,
     )
   );
+}
+
+/** A table's header row also repeats at the top of each page, but is content. */
+function takeAboveTable(strips: Strip[]): Strip[] {
+  const tableIndex = strips.findIndex(
+    ({ lines }) =>
+      groupIntoColumns(lines).length >= MIN_TABLE_COLUMN_COUNT &&
+      !lines.some((line) => PAGE_NUMBER.test(line.text)),
+  );
+  return tableIndex === -1 ? strips : strips.slice(0, tableIndex);
 }

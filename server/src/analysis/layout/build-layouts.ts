@@ -1,18 +1,18 @@
 import type { ParsedDocument, ParsedPage } from "../parsing/parsing.types.ts";
 import { attachMarkers } from "./attach-markers.ts";
-import { measureBodyStyle, measurePageBodyStyle } from "./body-style.ts";
+import { type BodyStyle, measureBodyStyle, measurePageBodyStyle } from "./body-style.ts";
 import { findBoilerplateLines, type PageLines } from "./boilerplate.ts";
 import { buildLines } from "./build-lines.ts";
 import { createDraftBlock, type DraftBlock } from "./draft-block.ts";
 import { finalizeBlocks } from "./finalize-blocks.ts";
 import { createHyphenResolver } from "./hyphenation.ts";
 import type { DocumentLayout } from "./layout.types.ts";
-import { linkRunningText } from "./lead-ins.ts";
 import { markNavigationBlocks } from "./navigation.ts";
-import { assignHeadings } from "./outline.ts";
+import { createOpenTable } from "./open-table.ts";
+import { linkBlocks } from "./outline.ts";
 import { createPageWriter } from "./page-writer.ts";
 import { joinFragments } from "./paragraphs.ts";
-import { buildRegionBlocks, createOpenTable } from "./region-blocks.ts";
+import { buildRegionBlocks } from "./region-blocks.ts";
 import { findSeparators, type Separators } from "./separators.ts";
 import type { TextLine } from "./text-line.ts";
 import { separateTranslations } from "./translations.ts";
@@ -39,10 +39,13 @@ function isPhoto(document: ParsedDocument): boolean {
 
 function buildLayout(documents: ParsedDocument[]): DocumentLayout {
   const pages = documents.flatMap((document) => document.pages);
-  const drafts = buildDraftBlocks(pages.map(preparePage));
-  const contentDrafts = drafts.filter((draft) => draft.kind !== "boilerplate");
-  assignHeadings(contentDrafts);
-  linkRunningText(contentDrafts);
+  const preparedPages = pages.map(preparePage);
+  const documentStyle = measureBodyStyle(preparedPages.flatMap((page) => page.lines));
+  const draftsByPage = buildDraftBlocks(preparedPages, documentStyle);
+  const contentByPage = draftsByPage.map((drafts) =>
+    drafts.filter((draft) => draft.kind !== "boilerplate"),
+  );
+  linkBlocks(contentByPage, documentStyle.fontHeight);
 
   const resolveHyphen = createHyphenResolver(pages);
   const writers = documents.flatMap(({ documentId, pages: documentPages }) =>
@@ -50,7 +53,7 @@ function buildLayout(documents: ParsedDocument[]): DocumentLayout {
       createPageWriter({ documentId, page, width, height }, resolveHyphen),
     ),
   );
-  const blocks = finalizeBlocks(drafts, writers);
+  const blocks = finalizeBlocks(draftsByPage.flat(), writers);
   return { pages: writers.map((writer) => writer.getPageText()), blocks };
 }
 
@@ -62,11 +65,10 @@ function preparePage({ words, shapes, height }: ParsedPage): PreparedPage {
 }
 
 /** Boilerplate goes to the end of its page, so that it never interrupts the content. */
-function buildDraftBlocks(pages: PreparedPage[]): DraftBlock[] {
-  const documentStyle = measureBodyStyle(pages.flatMap((page) => page.lines));
+function buildDraftBlocks(pages: PreparedPage[], documentStyle: BodyStyle): DraftBlock[][] {
   const boilerplateLines = findBoilerplateLines(pages, documentStyle.fontHeight);
   const table = createOpenTable();
-  return pages.flatMap(({ lines, translations, separators }, pageIndex) => {
+  return pages.map(({ lines, translations, separators }, pageIndex) => {
     const contentLines = lines.filter((line) => !boilerplateLines.has(line));
     const body = measurePageBodyStyle(contentLines, documentStyle);
     const blocks = buildRegionBlocks(contentLines, { pageIndex, separators, body }, table);

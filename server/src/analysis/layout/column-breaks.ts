@@ -19,6 +19,9 @@ const MIN_PARAGRAPH_GAP_EM = 0.6;
 /** A gap this tall means that one cell waits for its neighbour to end. */
 const MIN_CELL_PADDING_EM = 2;
 const MIN_PADDED_ROW_COUNT = 2;
+const MIN_PROSE_WORD_COUNT = 4;
+const MIN_WRAPPED_LINE_COUNT = 4;
+const MIN_WRAPPED_RATIO = 0.2;
 
 /**
  * Decides how to read two adjacent columns. True: one after the other, as newspaper columns or the
@@ -32,12 +35,11 @@ export function isColumnBreak(
   if (hasSharedRule(left, right, separators)) return false;
   const leftLines = groupByBaseline(left).flatMap((group) => group.slice(-1));
   const rightLines = groupByBaseline(right).flatMap((group) => group.slice(0, 1));
+  if ([leftLines, rightLines].every((lines) => lines[0]?.marker?.kind === "bullet")) return true;
   if (Math.max(leftLines.length, rightLines.length) <= MAX_SINGLE_ROW_LINE_COUNT) return false;
-  return !(
-    hasValuesBesideLabels(leftLines, rightLines) ||
-    hasMarkedLabels(leftLines, rightLines) ||
-    hasAlignedParagraphs(leftLines, rightLines)
-  );
+  if (hasAlignedParagraphs(leftLines, rightLines) || hasValuesBesideLabels(leftLines, rightLines))
+    return false;
+  return isProse(leftLines) || !hasMarkedLabels(leftLines, rightLines);
 }
 
 function hasSharedRule(left: TextLine[], right: TextLine[], separators: Separators): boolean {
@@ -91,4 +93,12 @@ function findLinesAfterGap(lines: TextLine[], minGapEm: number): TextLine[] {
     const previous = lines[index - 1];
     return !previous || getLineGapEm(previous, line) >= minGapEm;
   });
+}
+
+/** True for many lines of which a good share continue a sentence. */
+export function isProse(lines: TextLine[]): boolean {
+  const wrappedLines = lines.filter(
+    (line) => line.words.length >= MIN_PROSE_WORD_COUNT && startsInLowercase(line.text),
+  );
+  return wrappedLines.length >= Math.max(MIN_WRAPPED_LINE_COUNT, MIN_WRAPPED_RATIO * lines.length);
 }

@@ -15,10 +15,16 @@ import {
 const MAX_HEADING_WORD_COUNT = 18;
 /** Applies to a heading that is no larger or bolder than the body text. */
 const MAX_PLAIN_HEADING_WORD_COUNT = 9;
+const MAX_LABEL_WORD_COUNT = 7;
+const MAX_CONSECUTIVE_HEADING_COUNT = 3;
+const ALPHANUMERIC = /[\p{L}\d]/u;
+const MAX_HEADING_LENGTH = 200;
+const TRAILING_PARENTHESIS = / \([^()]*\)$/;
+const STATEMENT = /^(?:we|you)\b|\D: /i;
 const WORD = /\p{L}{3}/u;
 const STATEMENT_END = /(?:[.,;]|[;,] (?:and|or))["”’)]?$/;
 const LABELLED_NUMBER = /: .*\d/;
-const CONTACT_DETAIL = /www\.|@|\d{3}[ -]\d{3}/;
+const CONTACT_OR_DATE = /www\.|@|\d{3}[ -]?\d{2}|\d[/-]\d\d?[/-]\d/;
 
 /** Turns the lines of one column into headings, paragraphs and list items. */
 export function buildFlowBlocks(
@@ -35,23 +41,50 @@ export function buildFlowBlocks(
       column,
     ),
   );
+  for (const run of groupHeadingCandidates(blocks, body)) {
+    if (run.length > MAX_CONSECUTIVE_HEADING_COUNT) continue;
+    for (const block of run) block.kind = "heading";
+  }
   for (const block of blocks) {
-    if (block.text === "") block.kind = "boilerplate";
-    else if (isHeading(block, body)) block.kind = "heading";
+    if (!ALPHANUMERIC.test(block.text)) block.kind = "boilerplate";
   }
   return blocks;
 }
 
+/** Groups adjacent candidates of one style. A long run of them is a list in large or bold type. */
+function groupHeadingCandidates(blocks: DraftBlock[], body: BodyStyle): DraftBlock[][] {
+  const runs: DraftBlock[][] = [];
+  let runStyle: string | null = null;
+  for (const block of blocks) {
+    const [line] = block.lines;
+    const style = isHeading(block, body)
+      ? [
+          block.fontHeight,
+          line?.isBold,
+          line?.color,
+          block.marker?.style,
+          isUppercase(block.text),
+          findGenericRole(block.text),
+        ].join()
+      : null;
+    if (style !== null && style !== runStyle) runs.push([]);
+    if (style !== null) runs.at(-1)?.push(block);
+    runStyle = style;
+  }
+  return runs;
+}
+
 /** A heading is in no clause, so text that states a figure or a sentence must not become one. */
 export function canBeHeading(text: string): boolean {
-  return (
-    countWords(text) <= MAX_HEADING_WORD_COUNT &&
-    WORD.test(text) &&
-    !STATEMENT_END.test(text) &&
-    !containsMoney(text) &&
-    !CONTACT_DETAIL.test(text) &&
-    (!LABELLED_NUMBER.test(text) || isSectionTitle(text))
-  );
+  if (text.length > MAX_HEADING_LENGTH || containsMoney(text)) return false;
+  const title = text.replace(TRAILING_PARENTHESIS, "");
+  const wordCount = countWords(title);
+  if (wordCount > MAX_HEADING_WORD_COUNT || !WORD.test(title)) return false;
+  if (STATEMENT_END.test(title) || CONTACT_OR_DATE.test(title)) return false;
+  if (isSectionTitle(title)) return true;
+  const isStatement =
+    wordCount > MAX_LABEL_WORD_COUNT && STATEMENT.test(title) && !findGenericRole(title);
+  return !isStatement && !LABELLED_NUMBER.test(title);
 }
 
 function isHeading({ text, lines, marker, fontHeight }: DraftBlock, body: BodyStyle): boolean {
@@ -70,6 +103,6 @@ function isHeading({ text, lines, marker, fontHeight }: DraftBlock, body: BodySt
     words.every((word) => word.color !== body.color) ||
     words.every((word) => word.fontName !== body.fontName) ||
     isUppercase(text);
-  if (isSetApart) return !isLargerFont(body.fontHeight, fontHeight);
+  if (isSetApart && !isLargerFont(body.fontHeight, fontHeight)) return true;
   return !marker && !text.endsWith(":") && (isSectionTitle(text) || findGenericRole(text) !== null);
 }

@@ -1,15 +1,27 @@
 import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
+import { findHeadingRole } from "../lexicon/heading-cues.ts";
+import { isAccentColor } from "./colors.ts";
 import type { DraftBlock } from "./draft-block.ts";
 import { findGenericRole, isSectionTitle } from "./heading-text.ts";
+import { isLargerFont } from "./text-line.ts";
 import { isUppercase } from "./text-patterns.ts";
 
 const MAX_SAME_LEVEL_SIZE_RATIO = 1.07;
+/** A section title that is much smaller than the open one only refers to that section. */
+const MAX_SECTION_SIZE_RATIO = 1.35;
+/** Chapter titles often have a colour each, which says nothing about their level. */
+const MIN_CHAPTER_FONT_HEIGHT_PT = 14;
 /** The fixed questions of an insurance product information document. They are all on one level. */
 const SUMMARY_QUESTION =
-  /^(?:what is this type of insurance|what is (?:not )?insured|are there any restrictions on cover(?:age)?|where am i covered|what are my obligations|when and how do i pay|when does the cover start and end|how do i cancel the (?:contract|policy)) ?\?/i;
+  /^(?:what is this type of insurance|what is (?:not )?insured|are there any restrictions on cover(?:age)?|where am i (?:covered|insured)|what are my obligations|when and how do i pay|when does (?:the )?cover start and end|how do i cancel[a-z ]*) ?\?/i;
+
+const GENERAL_TITLE =
+  /^general (?:policy )?(?:exclusions|exceptions|conditions|provisions)(?!.*section)/i;
 
 export interface OpenHeading {
   block: DraftBlock;
+  /** "section" for "Section 4: Baggage". */
+  sectionWord: string | null;
   /** Null for a heading that names a subject. */
   genericRole: ClauseRole | null;
   isSummaryQuestion: boolean;
@@ -19,17 +31,24 @@ export interface OpenHeading {
   prominence: number;
 }
 
-export function describeHeading(block: DraftBlock): OpenHeading {
-  const isSection = isSectionTitle(block.text);
-  const isCapitalized = isUppercase(block.text);
-  const { isBold = false, color = null } = block.lines[0] ?? {};
-  const numbering = isSection ? block.text.slice(0, 4).toLowerCase() : block.marker?.style;
+export function describeHeading(block: DraftBlock, bodyFontHeight: number): OpenHeading {
+  const { text, lines, marker, fontHeight } = block;
+  const sectionWord = isSectionTitle(text) ? text.slice(0, text.indexOf(" ")).toLowerCase() : null;
+  const isCapitalized = isUppercase(text);
+  const isBold = lines[0]?.isBold ?? false;
+  const isColored =
+    fontHeight < MIN_CHAPTER_FONT_HEIGHT_PT && isAccentColor(lines[0]?.color ?? null);
+  // In large type the size gives the level, so "Definitions" is a peer of "Section 6".
+  const rankedSectionWord =
+    isLargerFont(fontHeight, bodyFontHeight) && sectionWord === "section" ? null : sectionWord;
+  const traits = [rankedSectionWord !== null, isCapitalized, isColored, isBold];
   return {
     block,
-    genericRole: findGenericRole(block.text),
-    isSummaryQuestion: SUMMARY_QUESTION.test(block.text),
-    style: [numbering, isCapitalized && !isSection, isBold, color].join(),
-    prominence: Number(isSection) * 4 + Number(isCapitalized) * 2 + Number(isBold),
+    sectionWord,
+    genericRole: findGenericRole(text),
+    isSummaryQuestion: SUMMARY_QUESTION.test(text),
+    style: [rankedSectionWord, marker?.kind === "number" && marker.style, ...traits].join(),
+    prominence: traits.reduce((sum, hasTrait) => sum * 2 + Number(hasTrait), 0),
   };
 }
 
@@ -42,20 +61,21 @@ export function findParentHeadings(
   heading: OpenHeading,
   nextHeading: OpenHeading | undefined,
 ): OpenHeading[] {
-  const questionIndex = stack.findIndex((open) => open.isSummaryQuestion);
-  if (heading.isSummaryQuestion && questionIndex !== -1) return stack.slice(0, questionIndex);
+  const peerIndex = stack.findIndex((open) => areNamedPeers(open, heading));
+  const parents = (peerIndex === -1 ? stack : stack.slice(0, peerIndex)).filter(
+    (open) => !isLarger(heading, open),
+  );
+  if (peerIndex !== -1) return parents;
 
-  const parents = stack.filter((open) => !isLarger(heading, open));
   const roleIndex = parents.findLastIndex((open) => open.genericRole !== null);
   const openRole = parents[roleIndex];
   if (heading.genericRole) {
     if (openRole && !outranks(openRole, heading)) return parents.slice(0, roleIndex);
-    if (!isSectionTitle(heading.block.text)) {
-      return parents.filter((open) => !outranks(heading, open));
-    }
+    if (heading.genericRole === "cover" && namesBenefit(parents.at(-1), heading)) return parents;
   } else if (openRole && !isLarger(openRole, heading)) {
-    const startsBenefit = nextHeading?.genericRole === "cover";
-    if (startsBenefit) return closeByStyle(parents.slice(0, roleIndex), heading);
+    if (nextHeading?.genericRole === "cover" && !nextHeading.isSummaryQuestion) {
+      return closeByStyle(parents.slice(0, roleIndex), heading);
+    }
     if (openRole.isSummaryQuestion) {
       return [
         ...parents.slice(0, roleIndex + 1),
@@ -64,6 +84,23 @@ export function findParentHeadings(
     }
   }
   return closeByStyle(parents, heading);
+}
+
+/** True when the wording puts two headings on one level, whatever their style. */
+function areNamedPeers(open: OpenHeading, heading: OpenHeading): boolean {
+  if (open.isSummaryQuestion && heading.isSummaryQuestion) return true;
+  const sectionWord = GENERAL_TITLE.test(heading.block.text) ? "section" : heading.sectionWord;
+  return (
+    sectionWord !== null &&
+    open.sectionWord === sectionWord &&
+    open.block.fontHeight <= heading.block.fontHeight * MAX_SECTION_SIZE_RATIO
+  );
+}
+
+/** "Baggage" stays open above "What is covered", even when both have the same style. */
+function namesBenefit(open: OpenHeading | undefined, coverHeading: OpenHeading): boolean {
+  if (!open || outranks(coverHeading, open)) return false;
+  return !open.block.text.endsWith("?") && findHeadingRole(open.block.text) === null;
 }
 
 function closeByStyle(stack: OpenHeading[], heading: OpenHeading): OpenHeading[] {

@@ -1,4 +1,4 @@
-import { type CellScope, type DraftBlock, isRunningText } from "./draft-block.ts";
+import { type DraftBlock, isRunningText } from "./draft-block.ts";
 import { endsMidPhrase, endsSentence, startsInLowercase } from "./text-patterns.ts";
 
 const MIN_INDENT_EM = 0.5;
@@ -6,30 +6,19 @@ const LIST_INTRODUCTION = /[:–—-]$/;
 const FORWARD_REFERENCE = /\b(?:following|follows|below)\b/;
 
 /** A list item or paragraph that later items may be nested in. */
-interface OpenLevel {
+export interface OpenLevel {
   block: DraftBlock;
   /** The block's x, moved into the column that is being read. */
   x: number;
 }
 
-interface FlowState {
-  previous: DraftBlock | null;
-  levels: OpenLevel[];
-}
-
-/** Links each list item to its lead-in, and each broken sentence to the block where it starts. */
-export function linkRunningText(blocks: DraftBlock[]): void {
-  const stateByScope = new Map<CellScope | null, FlowState>();
-  for (const block of blocks) {
-    const { previous = null, levels = [] } = stateByScope.get(block.scope) ?? {};
-    stateByScope.set(block.scope, { previous: block, levels: linkBlock(block, previous, levels) });
-  }
-}
-
-/** Returns the levels that are open after `block`. */
-function linkBlock(
+/**
+ * Links a list item to its lead-in, and the rest of a broken sentence to `previous`. Returns the
+ * levels that are open after `block`.
+ */
+export function linkRunningText(
   block: DraftBlock,
-  previous: DraftBlock | null,
+  previous: DraftBlock | undefined,
   openLevels: OpenLevel[],
 ): OpenLevel[] {
   if (!isRunningText(block)) return [];

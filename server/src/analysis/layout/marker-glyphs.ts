@@ -43,8 +43,6 @@ const NUMBER_STYLES: [style: string, pattern: RegExp][] = [
   ["A.", /^(?:[A-Z]|[IVX]{2,4})\.$/],
 ];
 const MAX_NUMBER_LENGTH = 10;
-const MIN_COLOR_DOMINANCE = 40;
-const MAX_RED_GREEN_RATIO = 0.45;
 
 /** Returns the kind of list symbol that `word` is, or null for ordinary text. */
 export function findSymbolKind({ text, fontName }: Word): SymbolKind | null {
@@ -68,15 +66,4 @@ export function findSymbolKind({ text, fontName }: Word): SymbolKind | null {
 export function findNumberStyle(text: string): string | null {
   if (text.length > MAX_NUMBER_LENGTH || !(text.includes(".") || text.includes(")"))) return null;
   return NUMBER_STYLES.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
-}
-
-/** Reads a drawn mark by the convention of policy summaries: green tick, red cross. */
-export function findKindByColor(color: string | null): "tick" | "cross" | null {
-  if (color === null) return null;
-  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((offset) =>
-    Number.parseInt(color.slice(offset, offset + 2), 16),
-  );
-  if (green - red > MIN_COLOR_DOMINANCE && green > blue) return "tick";
-  const isRed = red - blue > MIN_COLOR_DOMINANCE && green < red * MAX_RED_GREEN_RATIO;
-  return isRed ? "cross" : null;
 }

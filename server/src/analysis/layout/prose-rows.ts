@@ -2,34 +2,69 @@ import { MAX_QUOTE_LENGTH } from "../quote.types.ts";
 import type { DraftBlock, DraftCell } from "./draft-block.ts";
 import { canBeHeading } from "./flow-blocks.ts";
 import { findGenericRole } from "./heading-text.ts";
-import { countWords } from "./text-patterns.ts";
+import { getLineGapEm, joinLineTexts, type TextLine } from "./text-line.ts";
+import { countWords, isValueText } from "./text-patterns.ts";
 
-const MIN_LIST_ITEM_COUNT = 2;
+const MAX_HEADER_LENGTH = 300;
 const MIN_PROSE_WORD_COUNT = 12;
+const MIN_PARAGRAPH_GAP_EM = 0.9;
 
-/** True for a row such as "What is insured | What is not insured". */
-export function isPairedHeaderRow(row: DraftBlock): boolean {
-  const roles = row.cells.map((cell) => findGenericRole(cell.text));
+/** True for a row such as "What is insured | What is not insured", unless ticks answer it. */
+export function isPairedHeaderRow(row: DraftBlock, nextCells: DraftCell[]): boolean {
+  if (row.text.length > MAX_HEADER_LENGTH) return false;
+  const roles = row.cells.map((cell) => findGenericRole(joinLineTexts(getTitleLines(cell))));
   const coverIndex = roles.indexOf("cover");
+  if (coverIndex === -1 || !roles.includes("exclusion")) return false;
   // "Flood | Covered | Not covered" is a row of a table of tiers.
-  const isTierRow = coverIndex > 0 && countWords(row.cells[coverIndex]?.text ?? "") === 1;
-  return coverIndex !== -1 && roles.includes("exclusion") && !isTierRow;
+  const isTierRow =
+    coverIndex > 0 && hasValueCell(row.cells) && !row.lines.every((line) => line.isBold);
+  return !isTierRow && !nextCells.some((cell) => cell.text === "");
+}
+
+/** Returns the lines of a header cell without the note that may follow its bold title. */
+export function getTitleLines({ lines }: DraftCell): TextLine[] {
+  const noteIndex = lines.findIndex((line) => !line.isBold);
+  return noteIndex > 0 ? lines.slice(0, noteIndex) : lines;
 }
 
 /** True when a row's cells hold lists or long text, and so read better as blocks of their own. */
-export function isProseRow(row: DraftBlock): boolean {
-  if (row.text.length > MAX_QUOTE_LENGTH) return true;
-  const [label, ...otherCells] = row.cells;
-  if (otherCells.some(containsList)) return true;
-  const role = findGenericRole(label?.text ?? "");
-  return (role === "cover" || role === "exclusion") && countWords(row.text) >= MIN_PROSE_WORD_COUNT;
+export function isProseRow({ cells, text }: DraftBlock): boolean {
+  if (hasValueCell(cells)) return false;
+  if (text.length > MAX_QUOTE_LENGTH && cells.length === 2) return true;
+  if (cells.every((cell) => isListItem(cell.lines[0]))) return true;
+  if (cells.slice(1).some(hasSeveralBlocks)) return true;
+  const role = findGenericRole(cells[0]?.text ?? "");
+  return (role === "cover" || role === "exclusion") && countWords(text) >= MIN_PROSE_WORD_COUNT;
+}
+
+/** Returns the cell of notes that makes `row` too long to quote. */
+export function findOverlongCell({ cells, text }: DraftBlock): DraftCell | undefined {
+  if (text.length <= MAX_QUOTE_LENGTH || cells.length <= 2) return undefined;
+  return cells.slice(1).sort((first, second) => second.text.length - first.text.length)[0];
 }
 
 /** True when `cell` only names the subject of its row. */
 export function isRowLabel(cell: DraftCell): boolean {
-  return canBeHeading(cell.text) && cell.lines.slice(1).every((line) => !line.marker);
+  const marker = cell.lines[0]?.marker;
+  return (
+    canBeHeading(cell.text) && !hasSeveralBlocks(cell) && (!marker || marker.kind === "number")
+  );
 }
 
-function containsList(cell: DraftCell): boolean {
-  return cell.lines.filter((line) => line.marker && line.text !== "").length >= MIN_LIST_ITEM_COUNT;
+function hasValueCell(cells: DraftCell[]): boolean {
+  return cells.slice(1).some((cell) => cell.text === "" || isValueText(cell.text));
+}
+
+function hasSeveralBlocks({ lines }: DraftCell): boolean {
+  const hasDashList = lines.filter((line) => line.marker).length > 1;
+  return lines.some((line, index) => {
+    const previous = lines[index - 1];
+    if (!previous) return false;
+    const startsItem = isListItem(line) && (hasDashList || line.marker?.text !== "-");
+    return startsItem || getLineGapEm(previous, line) >= MIN_PARAGRAPH_GAP_EM;
+  });
+}
+
+function isListItem(line: TextLine | undefined): boolean {
+  return Boolean(line?.marker) && line?.text !== "";
 }

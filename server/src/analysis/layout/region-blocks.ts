@@ -1,4 +1,3 @@
-import type { Box } from "../quote.types.ts";
 import type { BodyStyle } from "./body-style.ts";
 import {
   type CellScope,
@@ -7,36 +6,35 @@ import {
   type DraftCell,
 } from "./draft-block.ts";
 import { buildFlowBlocks } from "./flow-blocks.ts";
-import { getBoundingBox, getHorizontalOverlap } from "./geometry.ts";
-import { findGenericRole } from "./heading-text.ts";
-import { isPairedHeaderRow, isProseRow, isRowLabel } from "./prose-rows.ts";
-import { findRegions, type Region } from "./regions.ts";
-import { buildRowBlock } from "./row-blocks.ts";
+import { getBoundingBox, getCenterX } from "./geometry.ts";
+import {
+  createOpenTable,
+  createPairedColumns,
+  findContainingColumn,
+  isPairedTable,
+  type OpenTable,
+} from "./open-table.ts";
+import {
+  findOverlongCell,
+  getTitleLines,
+  isPairedHeaderRow,
+  isProseRow,
+  isRowLabel,
+} from "./prose-rows.ts";
+import { findRegions } from "./regions.ts";
+import { buildCells, createRowBlock } from "./row-blocks.ts";
 import type { Separators } from "./separators.ts";
 import { assignColumnHeaders, isHeaderRow, stackHeaders } from "./table-headers.ts";
-import type { TextLine } from "./text-line.ts";
+import { isLargerFont, type TextLine } from "./text-line.ts";
+import { startsInLowercase } from "./text-patterns.ts";
 
 /** More running text than this between two rows ends their table. */
 const MAX_TABLE_NOTE_LINE_COUNT = 4;
-const COLUMN_TOLERANCE_PT = 25;
 
 export interface PageContext {
   pageIndex: number;
   separators: Separators;
   body: BodyStyle;
-}
-
-/** What the table being read hands on to its later rows, also those on the next page. */
-export interface OpenTable {
-  headers: DraftCell[];
-  /** The headings of paired columns, such as "We cover" beside "We don't cover". */
-  pairedHeadings: DraftBlock[];
-  /** The cells of the last prose row after its first, whose text may run on. */
-  proseCells: { box: Box; scope: CellScope }[];
-}
-
-export function createOpenTable(): OpenTable {
-  return { headers: [], pairedHeadings: [], proseCells: [] };
 }
 
 /** Returns the blocks of `lines` in reading order, and updates `table`. */
@@ -46,88 +44,124 @@ export function buildRegionBlocks(
   table: OpenTable,
 ): DraftBlock[] {
   const regions = findRegions(lines, page.separators);
-  const rows = new Map<Region, DraftBlock>();
-  for (const region of regions) {
-    if (region.kind === "row")
-      rows.set(region, buildRowBlock(region.cells, page.pageIndex, page.separators));
+  const cellsByRegion = regions.map((region) =>
+    region.kind === "row" ? buildCells(region.cells, page.separators) : null,
+  );
+  const blocks: DraftBlock[] = [];
+  for (const [index, region] of regions.entries()) {
+    if (region.kind === "flow") {
+      blocks.push(...readFlow(region.lines, page, table));
+    } else {
+      const row = createRowBlock(cellsByRegion[index] ?? [], page.pageIndex);
+      // A section title may stand between the header row and the first values.
+      const nextCells = cellsByRegion[index + 1] ?? cellsByRegion[index + 2] ?? [];
+      blocks.push(...readRow(row, blocks.at(-1), nextCells, page, table));
+    }
   }
-  const getRow = (index: number): DraftBlock | undefined => {
-    const region = regions[index];
-    return region && rows.get(region);
-  };
-  return regions.flatMap((region, index) => {
-    const row = getRow(index);
-    if (row)
-      return readRow(row, getRow(index - 1), getRow(index + 1) ?? getRow(index + 2), page, table);
-    return region.kind === "flow" ? readFlow(region.lines, page, table) : [];
-  });
+  return blocks;
 }
 
 function readFlow(lines: TextLine[], page: PageContext, table: OpenTable): DraftBlock[] {
   const blocks = buildFlowBlocks(lines, page.pageIndex, page.body);
-  const box = getBoundingBox(lines);
-  const continuedCell = table.proseCells.findLast(
-    (cell) => box.x >= cell.box.x - COLUMN_TOLERANCE_PT,
+  const hasTitle = blocks.some(
+    (block) => block.kind === "heading" && isLargerFont(block.fontHeight, page.body.fontHeight),
   );
-  if (continuedCell && getHorizontalOverlap(continuedCell.box, box) > 0) {
-    return assignScope(blocks, continuedCell.scope);
-  }
-  table.proseCells = [];
-  if (lines.length > MAX_TABLE_NOTE_LINE_COUNT) Object.assign(table, createOpenTable());
+  const column = hasTitle ? undefined : findContainingColumn(table, getBoundingBox(lines));
+  if (column) return assignScope(blocks, column.scope);
+  if (hasTitle || lines.length > MAX_TABLE_NOTE_LINE_COUNT) Object.assign(table, createOpenTable());
+  else if (!isPairedTable(table)) table.proseColumns = [];
   return blocks;
 }
 
 function readRow(
   row: DraftBlock,
-  previousRow: DraftBlock | undefined,
-  nextRow: DraftBlock | undefined,
+  previous: DraftBlock | undefined,
+  nextCells: DraftCell[],
   page: PageContext,
   table: OpenTable,
 ): DraftBlock[] {
-  if (isPairedHeaderRow(row)) {
-    const headings = row.cells.map((cell) => createScopedHeading(cell, page));
-    table.headers = [];
-    table.pairedHeadings = headings.filter((heading) => findGenericRole(heading.text));
-    return headings;
+  if (isPairedHeaderRow(row, nextCells)) return openPairedTable(row, !previous, page, table);
+  if (isPairedTable(table) || isProseRow(row)) return expandProseRow(row, page, table);
+
+  table.proseColumns = [];
+  const overlongCell = findOverlongCell(row);
+  if (overlongCell) {
+    const shortRow = createRowBlock(
+      row.cells.filter((cell) => cell !== overlongCell),
+      page.pageIndex,
+    );
+    assignColumnHeaders(shortRow, table.headers);
+    return [
+      shortRow,
+      ...assignScope(readCell(overlongCell, page), { headings: [], rowHeader: shortRow }),
+    ];
   }
-  if (table.pairedHeadings.length > 0 || isProseRow(row)) return expandProseRow(row, page, table);
-  table.proseCells = [];
-  const followsHeader = previousRow?.isHeaderRow === true;
-  row.isHeaderRow = isHeaderRow(row.cells, nextRow?.cells ?? [], !previousRow);
-  if (row.isHeaderRow) table.headers = stackHeaders(followsHeader ? table.headers : [], row.cells);
+  row.isHeaderRow = isHeaderRow(
+    row.cells,
+    nextCells,
+    previous?.kind !== "table_row" || previous.isHeaderRow,
+  );
+  if (row.isHeaderRow)
+    table.headers = stackHeaders(previous?.isHeaderRow ? table.headers : [], row.cells);
   else if (!assignColumnHeaders(row, table.headers)) table.headers = [];
   return [row];
 }
 
+function openPairedTable(
+  row: DraftBlock,
+  isAtPageTop: boolean,
+  page: PageContext,
+  table: OpenTable,
+): DraftBlock[] {
+  const headings = row.cells.map((cell) => createCellHeading(getTitleLines(cell), cell, page));
+  table.headers = [];
+  table.proseColumns = createPairedColumns(headings, isAtPageTop ? table.proseColumns : []);
+  const notes = row.cells.flatMap((cell) =>
+    readFlow(cell.lines.slice(getTitleLines(cell).length), page, table),
+  );
+  return [...headings, ...notes];
+}
+
 /** Reads each cell as running text under its row's label and its column's paired heading. */
 function expandProseRow(row: DraftBlock, page: PageContext, table: OpenTable): DraftBlock[] {
+  const isPaired = isPairedTable(table);
+  const continuesRow = startsInLowercase(row.text) && !row.marker;
+  if (!isPaired) table.proseColumns = [];
   const blocks: DraftBlock[] = [];
-  table.proseCells = [];
   for (const [index, cell] of row.cells.entries()) {
-    const box = getBoundingBox(cell.lines);
-    const columnHeadings = table.pairedHeadings
-      .filter((heading) => getHorizontalOverlap(heading.column, cell.box) > 0)
-      .slice(0, 1);
-    if (index === 0 && columnHeadings.length === 0 && isRowLabel(cell)) {
-      blocks.push(createScopedHeading(cell, page));
+    const centerX = getCenterX(cell.box);
+    const column = table.proseColumns.find(({ start, end }) => start <= centerX && centerX < end);
+    if (index === 0 && !column && isRowLabel(cell)) {
+      blocks.push(createCellHeading(cell.lines, cell, page));
       continue;
     }
     const rowHeader = blocks[0]?.scope ? blocks[0] : null;
-    const rowHeadings = rowHeader?.kind === "heading" ? [rowHeader] : [];
-    const scope = { headings: [...rowHeadings, ...columnHeadings], rowHeader };
-    const cellBlocks = buildRegionBlocks(cell.fragments, page, createOpenTable());
+    const headings = [rowHeader, column?.heading].flatMap((block) =>
+      block?.kind === "heading" ? block : [],
+    );
+    const cellBlocks = readCell(cell, page);
     blocks.push(...cellBlocks);
-    // Without any heading the table is only a frame around the page's columns.
-    if (scope.headings.length === 0) continue;
+    // Two cells without a heading are only a frame around the page's columns.
+    if (headings.length === 0 && row.cells.length === 2) continue;
+
+    const scope = column && continuesRow ? column.scope : { headings, rowHeader };
     assignScope(cellBlocks, scope);
-    if (index > 0) table.proseCells.push({ box, scope });
+    if (column) column.scope = scope;
+    else if (index > 0 && !isPaired) {
+      const end = row.cells[index + 1]?.box.x ?? Infinity;
+      table.proseColumns.push({ start: cell.box.x, end, heading: null, scope });
+    }
   }
   return blocks;
 }
 
+function readCell(cell: DraftCell, page: PageContext): DraftBlock[] {
+  return buildRegionBlocks(cell.fragments, page, createOpenTable());
+}
+
 /** The heading governs only the cells that name it, not the text after the table. */
-function createScopedHeading(cell: DraftCell, page: PageContext): DraftBlock {
-  const heading = createDraftBlock("heading", cell.lines, page.pageIndex, cell.box);
+function createCellHeading(lines: TextLine[], cell: DraftCell, page: PageContext): DraftBlock {
+  const heading = createDraftBlock("heading", lines, page.pageIndex, cell.box);
   heading.scope = { headings: [], rowHeader: null };
   return heading;
 }

@@ -2,7 +2,14 @@ import { isColumnBreak } from "./column-breaks.ts";
 import { findTallestGutter } from "./gutters.ts";
 import type { Separators } from "./separators.ts";
 import { splitIntoRows } from "./table-rows.ts";
-import { groupIntoColumns, groupIntoStrips, type Strip, type TextLine } from "./text-line.ts";
+import {
+  groupByBaseline,
+  groupIntoColumns,
+  groupIntoStrips,
+  type Strip,
+  type TextLine,
+} from "./text-line.ts";
+import { startsInLowercase } from "./text-patterns.ts";
 
 /** Bounds the work on a page of scattered words. Real pages nest about ten deep. */
 const MAX_DEPTH = 40;
@@ -49,7 +56,7 @@ function findTableRegions(lines: TextLine[], separators: Separators, depth: numb
   for (const row of splitIntoRows(lines, separators)) {
     const cells = groupIntoColumns(row);
     const previous = regions.at(-1);
-    if (cells.length > 1) regions.push({ kind: "row", cells });
+    if (cells.length > 1) regions.push(...splitGroupTitles(cells));
     else if (previous?.kind === "flow" && isOneColumn([...previous.lines, ...row])) {
       previous.lines.push(...row);
     } else regions.push({ kind: "flow", lines: row });
@@ -61,4 +68,23 @@ function findTableRegions(lines: TextLine[], separators: Separators, depth: numb
 
 function isOneColumn(lines: TextLine[]): boolean {
   return groupIntoColumns(lines).length === 1;
+}
+
+/** A title such as "Maximum amount" above several column headers would merge them into one cell. */
+function splitGroupTitles(cells: TextLine[][]): Region[] {
+  const titles: Region[] = [];
+  const splitCells = cells.flatMap((cell) => {
+    const [title = [], ...lowerLines] = groupByBaseline(cell);
+    const columns = groupIntoColumns(lowerLines.flat());
+    const isGroup =
+      title.length === 1 &&
+      columns.length > 1 &&
+      columns.every((column) =>
+        column.some((line) => line.isBold && !startsInLowercase(line.text)),
+      );
+    if (!isGroup) return [cell];
+    titles.push({ kind: "flow", lines: title });
+    return columns;
+  });
+  return [...titles, { kind: "row", cells: splitCells }];
 }

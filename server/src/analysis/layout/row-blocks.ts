@@ -1,17 +1,13 @@
 import type { Box } from "../quote.types.ts";
-import { createDraftBlock, type DraftBlock } from "./draft-block.ts";
+import { createDraftBlock, type DraftBlock, type DraftCell } from "./draft-block.ts";
 import { getBoundingBox, getCenterY, getRight } from "./geometry.ts";
 import { joinFragments } from "./paragraphs.ts";
 import { coversCoordinate, type Separators, sliceSeparators } from "./separators.ts";
 import { joinLineTexts, type TextLine } from "./text-line.ts";
 
-export function buildRowBlock(
-  cellFragments: TextLine[][],
-  pageIndex: number,
-  separators: Separators,
-): DraftBlock {
+export function buildCells(cellFragments: TextLine[][], separators: Separators): DraftCell[] {
   const boxes = cellFragments.map(getBoundingBox);
-  const cells = cellFragments.map((fragments, index) => {
+  return cellFragments.map((fragments, index) => {
     const lines = joinFragments(fragments);
     const box = extendToBorders(
       getBoundingBox(lines),
@@ -21,11 +17,11 @@ export function buildRowBlock(
     );
     return { fragments, lines, text: joinLineTexts(lines), box, columnHeaders: [] };
   });
-  const row = createDraftBlock(
-    "table_row",
-    cells.flatMap((cell) => cell.lines),
-    pageIndex,
-  );
+}
+
+export function createRowBlock(cells: DraftCell[], pageIndex: number): DraftBlock {
+  const lines = cells.flatMap((cell) => cell.lines);
+  const row = createDraftBlock("table_row", lines, pageIndex);
   row.cells = cells;
   return row;
 }

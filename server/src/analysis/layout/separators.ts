@@ -1,11 +1,22 @@
 import type { Shape } from "../parsing/parsing.types.ts";
 import type { Box } from "../quote.types.ts";
-import { getBottom, getCenterX, getCenterY, getRight, type Interval } from "./geometry.ts";
+import {
+  getBottom,
+  getCenterX,
+  getCenterY,
+  getHorizontalOverlap,
+  getRight,
+  getVerticalOverlap,
+  type Interval,
+} from "./geometry.ts";
 
 const MAX_POSITION_DIFFERENCE_PT = 1.5;
 /** Tables often leave a hairline of white between the fills or rules of adjacent cells. */
 const MAX_JOINT_GAP_PT = 4;
 const MIN_LENGTH_PT = 7;
+const PAPER_COLOR = "#ffffff";
+/** The fill behind a panel is drawn shortly before it. */
+const MAX_BACKGROUND_DISTANCE = 100;
 
 /** A drawn edge. `position` is the y of a horizontal one and the x of a vertical one. */
 export interface Separator extends Interval {
@@ -22,7 +33,7 @@ export interface Separators {
 export function findSeparators(shapes: Shape[]): Separators {
   const horizontal: Separator[] = [];
   const vertical: Separator[] = [];
-  for (const shape of shapes) {
+  for (const shape of removeInvisiblePanels(shapes)) {
     const addHorizontal = (position: number): number =>
       horizontal.push({ position, start: shape.x, end: getRight(shape) });
     const addVertical = (position: number): number =>
@@ -91,4 +102,25 @@ function joinCollinear(pieces: Separator[]): Separator[] {
     }
   }
   return separators.filter(({ start, end }) => end - start >= MIN_LENGTH_PT);
+}
+
+/** Word processors shade each line of a shaded cell again, which draws no visible edge. */
+function removeInvisiblePanels(shapes: Shape[]): Shape[] {
+  const visibleShapes = shapes.filter((shape) => shape.kind !== "panel");
+  const visiblePanels: Shape[] = [];
+  for (const panel of shapes.filter((shape) => shape.kind === "panel")) {
+    const background = visiblePanels
+      .slice(-MAX_BACKGROUND_DISTANCE)
+      .findLast((other) => containsBox(other, panel));
+    const backgroundColor = background ? background.color : PAPER_COLOR;
+    if (panel.color === null || panel.color !== backgroundColor) visiblePanels.push(panel);
+  }
+  return [...visibleShapes, ...visiblePanels];
+}
+
+function containsBox(outer: Box, inner: Box): boolean {
+  return (
+    getHorizontalOverlap(outer, inner) >= inner.width - MAX_POSITION_DIFFERENCE_PT &&
+    getVerticalOverlap(outer, inner) >= inner.height - MAX_POSITION_DIFFERENCE_PT
+  );
 }

@@ -1,9 +1,12 @@
+import { isAccentColor } from "./colors.ts";
 import type { DraftBlock, DraftCell } from "./draft-block.ts";
 import { getBoundingBox, getCenterX, getHorizontalOverlap, getRight } from "./geometry.ts";
-import { isLargerFont, isValueLine } from "./text-line.ts";
+import { isValueLine } from "./text-line.ts";
 import { containsMoney, countWords, isUppercase } from "./text-patterns.ts";
 
 const MAX_MEAN_HEADER_WORD_COUNT = 12;
+const DIGIT = /\d/;
+const STATEMENT = /: |\p{Ll}{5}\.$/u;
 const COLUMN_NAME =
   /^(?:sections?|benefits?|cover(?:ages?)?|covered|not covered|description|items?|events?|limits?|sums? insured|excess(?:es)?|deductibles?|premiums?|amounts?|cost|(?:this|last|previous|next) year)\W*$/i;
 
@@ -13,7 +16,9 @@ export function isHeaderRow(
   nextCells: DraftCell[],
   isFirstRow: boolean,
 ): boolean {
-  if (nextCells.length === 0 || !cells.every(canBeHeaderCell)) return false;
+  const [firstCell, nextFirstCell] = [cells[0], nextCells[0]];
+  if (!firstCell || !nextFirstCell) return false;
+  if (firstCell.text.endsWith(":") || !cells.every(canBeHeaderCell)) return false;
   const wordCount = cells.reduce((count, cell) => count + countWords(cell.text), 0);
   if (wordCount > MAX_MEAN_HEADER_WORD_COUNT * cells.length) return false;
   if (cells.every((cell) => COLUMN_NAME.test(cell.text))) return true;
@@ -23,13 +28,19 @@ export function isHeaderRow(
     return cell ? { header, cell } : [];
   });
   if (columns.length === 0) return false;
-  if (columns.every(({ header, cell }) => isEmphasized(header, cell, isFirstRow))) return true;
-  if (!isFirstRow) return false;
-  if (cells.every(isBoldCell)) return true;
-  const hasCornerCell = getHorizontalOverlap(getFirstBox(cells), getFirstBox(nextCells)) > 0;
   const isAboveValues = columns.some(({ cell }) => cell.lines.some(isValueLine));
+  if (!isFirstRow) {
+    const hasBolderLabel = isBoldCell(firstCell) && !isBoldCell(nextFirstCell);
+    return cells.length > 2 && isAboveValues && (hasBolderLabel || cells.every(isBoldCell));
+  }
+  const hasOneStyle =
+    new Set(cells.map((cell) => isUppercase(cell.text) || isBoldCell(cell))).size === 1;
+  const isSetApart = columns.every(({ header, cell }) => isEmphasized(header, cell));
+  if (isSetApart && (cells.length > 2 || hasOneStyle)) return true;
+  const hasCornerCell = getHorizontalOverlap(firstCell.box, nextFirstCell.box) > 0;
+  if (cells.every(isBoldCell)) return isAboveValues || cells.length > 2;
   // Two plain cells are more often a label and its value.
-  return isAboveValues && (cells.length > 2 || !hasCornerCell) && !cells[0]?.text.endsWith(":");
+  return isAboveValues && (cells.length > 2 || !hasCornerCell);
 }
 
 /** Returns the headers in force below a second header row, which refines some of `upperHeaders`. */
@@ -42,55 +53,67 @@ export function stackHeaders(upperHeaders: DraftCell[], lowerHeaders: DraftCell[
 
 /** Links each cell to the headers above it. Returns false when `row` is of another table. */
 export function assignColumnHeaders(row: DraftBlock, headers: DraftCell[]): boolean {
-  const headersByCell = row.cells.map((cell) => findColumnHeaders(cell, headers));
-  const matchedHeaders = headersByCell.slice(1).flat();
-  const [firstHeaders = []] = headersByCell;
-  if (
-    matchedHeaders.length === 0 ||
-    matchedHeaders.every((header) => firstHeaders.includes(header))
-  ) {
-    return false;
-  }
+  const headersByCell = row.cells.map((cell, index) =>
+    findColumnHeaders(cell, headers, index === 0),
+  );
+  const [labelHeaders = [], ...valueHeaders] = headersByCell;
+  const hasOwnHeader = valueHeaders.flat().some((header) => !labelHeaders.includes(header));
+  if (!hasOwnHeader || (labelHeaders.length > 1 && row.cells.length === 2)) return false;
+  const usedHeaders = new Set(headersByCell.flat());
   row.cells.forEach((cell, index) => {
-    cell.columnHeaders = headersByCell[index] ?? [];
+    cell.columnHeaders = widenMergedCell(headersByCell[index] ?? [], headers, usedHeaders);
   });
   return true;
 }
 
-function findColumnHeaders(cell: DraftCell, headers: DraftCell[]): DraftCell[] {
+/** The centred text of a merged cell also stands for the empty columns on both sides of it. */
+function widenMergedCell(
+  spanned: DraftCell[],
+  headers: DraftCell[],
+  usedHeaders: Set<DraftCell>,
+): DraftCell[] {
+  if (spanned.length < 2) return spanned;
+  const isFree = (header: DraftCell | undefined): boolean =>
+    header !== undefined && !usedHeaders.has(header);
+  let startIndex = headers.findIndex((header) => header === spanned[0]);
+  let endIndex = startIndex + spanned.length;
+  while (isFree(headers[startIndex - 1]) && isFree(headers[endIndex])) {
+    startIndex--;
+    endIndex++;
+  }
+  return headers.slice(startIndex, endIndex);
+}
+
+function findColumnHeaders(cell: DraftCell, headers: DraftCell[], isLabel: boolean): DraftCell[] {
   const spannedHeaders = headers.filter((header) => {
     const centerX = getCenterX(getBoundingBox(header.lines));
     return cell.box.x <= centerX && centerX <= getRight(cell.box);
   });
   if (spannedHeaders.length > 0) return spannedHeaders;
   const getOverlap = (header: DraftCell): number => getHorizontalOverlap(header.box, cell.box);
+  // A right-aligned value may stand a little beside its left-aligned header.
   return headers
-    .filter((header) => getOverlap(header) > -header.box.width / 2)
+    .filter((header) => getOverlap(header) > (isLabel ? 0 : -header.box.width))
     .sort((first, second) => getOverlap(second) - getOverlap(first))
     .slice(0, 1);
 }
 
-function getFirstBox(cells: DraftCell[]): DraftCell["box"] {
-  return getBoundingBox(cells[0]?.lines ?? []);
-}
-
 function canBeHeaderCell({ text, lines }: DraftCell): boolean {
   if (COLUMN_NAME.test(text)) return true;
-  return !containsMoney(text) && !lines.every(isValueLine) && !text.includes(": ");
+  const hasSymbol = lines[0]?.marker && lines[0].marker.kind !== "number";
+  return !hasSymbol && !containsMoney(text) && !lines.every(isValueLine) && !STATEMENT.test(text);
 }
 
 function isBoldCell(cell: DraftCell): boolean {
   return cell.lines.every((line) => line.isBold);
 }
 
-function isEmphasized(header: DraftCell, cell: DraftCell, isFirstRow: boolean): boolean {
+function isEmphasized(header: DraftCell, cell: DraftCell): boolean {
   const [headerLine, cellLine] = [header.lines[0], cell.lines[0]];
   if (!headerLine || !cellLine) return false;
-  if (headerLine.isBold && !isBoldCell(cell)) return true;
   return (
-    isFirstRow &&
-    (headerLine.color !== cellLine.color ||
-      isLargerFont(headerLine.fontHeight, cellLine.fontHeight) ||
-      (isUppercase(header.text) && !/\d/.test(header.text) && !isUppercase(cell.text)))
+    (headerLine.isBold && !isBoldCell(cell)) ||
+    (headerLine.color !== cellLine.color && isAccentColor(headerLine.color)) ||
+    (isUppercase(header.text) && !DIGIT.test(header.text) && !isUppercase(cell.text))
   );
 }
