@@ -1,5 +1,5 @@
 import type { Box } from "../quote.types.ts";
-import { isColumnBreak } from "./column-breaks.ts";
+import { isColumnBreak, isProse } from "./column-breaks.ts";
 import {
   getBottom,
   getBoundingBox,
