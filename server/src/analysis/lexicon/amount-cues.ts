@@ -8,7 +8,7 @@ export interface AmountCue {
 }
 
 /** A benefit whose name ends in "excess" pays someone else's excess. */
-export const EXCESS_BENEFIT =
+const EXCESS_BENEFIT =
   /\b(?:vehicle|car|hire|rental|rental vehicle insurance) excess|\bexcess (?:waiver|protect\w*|cover|reimburs\w*|buy.?(?:back|out))/i;
 
 export const EXCESS_WORD =
@@ -79,3 +79,8 @@ export const AMOUNT_CUES: AmountCue[] = [
     pattern: /^ or (?:more|less|higher|over|above|under|greater)\b/,
   },
 ];
+
+/** Returns true for the name of an excess that the user pays, as opposed to "Rental car excess". */
+export function namesExcess(label: string): boolean {
+  return EXCESS_WORD.test(label) && !EXCESS_BENEFIT.test(label);
+}

@@ -6,50 +6,84 @@ const CONTRACT =
 const AUXILIARY =
   "(?:['’]ll| will| shall| do| does| can| agrees? to)?(?: also)?(?: not|n['’]t| won['’]t| cannot)?(?: also| still)?";
 const PAYING_VERB =
-  "(?:pays?|covers?|insures?|reimburses?|indemnify|compensate|includes?|excludes?|be liable|be responsible|provides? (?:any )?cover(?:age)?|make any payment|(?:is )?extend(?:s|ed) to(?: cover| include)?)";
-const LOSS_NOUN =
-  "(?:loss(?:es)?|damage|destruction|claims?|costs?|expenses?|charges|fees|(?:legal )?liability|(?:bodily )?injury|accident|consequences?|events?|benefits?|anything|incidents?)";
-const CAUSATION =
-  "(?:caused(?: or contributed to)? by|occasioned by|(?:aris(?:ing|es?)|result(?:ing|s)?)(?: in any way)?(?: directly or indirectly)? (?:from|out of|because of|as a result of)|(?:as )?(?:a|the) (?:direct )?(?:result|consequence) of|due to|because(?: of)?|relat(?:ed|ing|es) to|in respect of|(?:in connection|connected|associated) with|attributable to|contributed to by)";
+  "(?:pays?|covers?|insures?|reimburses?|indemnify|compensate|includes?|excludes?|apply to|be liable|be responsible|provides? (?:any )?cover(?:age)?|make any payment|(?:is )?extend(?:s|ed) to(?: cover| include)?)";
+const FIGURE = "\\S*\\d[\\d,.]*(?: ?(?:m|million)\\b)?";
 
 /** "We will not pay for", "You are covered for", "There is no cover for", "Excludes". */
 export const PROMISE_OPENING = new RegExp(
-  `^(?:(?:however|but|also|in addition|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you|the insured(?: person)?|the policyholder)\\b)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
+  `^(?:(?:however|but|also|in addition|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|the insured(?: person)?|the policyholder)\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
   "i",
 );
 
-/** "Any loss or damage caused directly or indirectly by". */
-export const CAUSE_OPENING = new RegExp(
-  `^(?:(?:any|all|the|a|your) )?(?:(?:direct |physical )*${LOSS_NOUN}(?:,? (?:or|and|and/or) |, |/| ))*(?:of (?:any|whatever) (?:kind|nature) )?(?:(?:that|which) )?(?:is |are |was )?(?:(?:directly or indirectly,? )?${CAUSATION.replace("caused(", "caused(?: directly or indirectly)?(")}\\b[:,]?\\s*(?:or |and )?)+`,
-  "i",
-);
+/** The words that lead from a loss to its cause. */
+export const CAUSATION =
+  /\b(?:(?:caused|occasioned|contributed to)(?: by)?,?(?: (?:directly|or|indirectly|contributed to|in any way),?)* by|(?:aris(?:ing|es?)|result(?:ing|s)?)(?: (?:directly|or|indirectly|in any way),?)* (?:from|out of|because of)|(?:result|consequence) of|due to|because of|relat(?:ed|ing|es) to|in respect of|(?:in connection|connected|associated) with|attributable to|involving|(?:claims?|damage|loss|cover) (?:for|from))\b[:,]?\s*/gi;
 
-/** "up to £500 for", "up to the limit shown in your schedule towards". */
-export const LIMIT_OPENING =
-  /^(?:up to|a maximum of) (?:(?:a |the )?(?:maximum|limit|total) of )?(?:\S*\d[\d,.]*(?: ?(?:m|million)\b)?|the (?:\w+ ){0,3}(?:amounts?|limits?|sums? insured)(?: \w+ (?:in|on) (?:the|your) (?:policy )?(?:schedule|certificate|table|summary)(?: of \w+)?)?)(?: in total| per \w+)?,? (?:for|towards|of|to cover|in respect of|on) /i;
-
-export const FILLER_OPENING =
-  /^(?:(?:and|or|for|any|all|the|an?)\s+|(?:(?:reasonable|necessary|actual|and|additional) )*(?:costs?|expenses)(?: and expenses)? (?:of|for) )+/i;
+/** Applied in order to the start of a statement to make a title of it. */
+export const TITLE_REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/^(?:under|in (?:respect of|relation to)|for) [^,:]{3,50}?(?::| -) /i, ""],
+  [
+    new RegExp(
+      `^(?:up to |a maximum of )(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|the (?:\\w+ ){0,3}(?:amounts?|limits?|sums? insured)(?: \\w+ (?:in|on) (?:the|your) (?:policy )?\\w+(?: of \\w+)?)?)(?: in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for|towards|of|to cover|in respect of|on) `,
+      "i",
+    ),
+    "",
+  ],
+  [/^(?:(?:and|or|for|any|all|the|an?|certain)\s+|(?:form|kind|type) of )+/i, ""],
+  [
+    /^(?:(?:reasonable|necessary|actual|and) )*(?:costs?|expenses)(?: and expenses)? (?:of|for) (?:any |the |an? )?/i,
+    "",
+  ],
+  [/^(?:(?:reasonable|necessary|actual)(?:,| and)? )+/i, ""],
+  [
+    /^(?:(?:claims?|loss(?:es)?|damage|costs?|expenses?|liability|or|and),? )+(?:where|if|when)\b/i,
+    "If",
+  ],
+  [/^(?:(?:claims?|loss(?:es)?|damage|caused|or|and),? )+(?=(?:while|whilst|after|during) )/i, ""],
+  [
+    /^(?:accidental )?loss(?: of)?,? theft(?: of)?,? (?:or|and) damage to\b/i,
+    "Lost, stolen or damaged",
+  ],
+  [/^loss(?: of)?,? (?:or|and) damage (?:to or of|to)\b/i, "Loss or damage to"],
+  [/^(lost, stolen or damaged) your(?: own)?\b/i, "$1"],
+  [
+    /^your? (?=(?:not |no longer )?(?!building|belonging|dwelling|travelling comp|wedding|clothing|driving lic)\w+ing\b)/i,
+    "",
+  ],
+  [/^you (?!will|may|can|must|should|need|won)(?=[a-z])/i, "If you "],
+  [
+    / (?:is|are|will|shall)(?: also)?(?: not|n['’]t)?(?: be)? (?:covered|excluded|insured|included|payable|paid)(?=[.;]|$| unless| except| under this)/i,
+    "",
+  ],
+];
 
 /** Where a title can end without changing what it says: examples, exceptions and new sentences. */
 export const SOFT_BOUNDARY =
-  /[.;:](?: |$)| [–—-] |,? (?:including|such as|for example|for instance|e\.?g\b|i\.?e\b|whether|unless|except|excluding|but|even (?:if|when|though)|regardless|provided|as long as|subject to|up to|(?:as )?(?:shown|stated|set out|specified|defined|described) (?:in|on|under|below|above))\b(?<!not \w+ \w+)/i;
+  /[.;:](?: |$)| [–—-] |(?<!\b(?:not|is|are|that's)),? (?:including|such as|for example|for instance|like|e\.?g\b|i\.?e\b|whether|unless|except|excluding|apart from|with the exception|but|even (?:if|when|though)|regardless|provided that|as long as|subject to|up to|of any (?:kind|nature|description)|howsoever|as (?:shown|stated|set out|specified|defined|described))\b|, other than\b/i;
 
-/** Where a phrase that narrows the words before it starts. */
-export const NARROWING_BOUNDARY =
-  /,? (?:if|when|whenever|where|while|whilst|that|which|who|whose|because|after|before|until|during|following|caused|arising|resulting|incurred|relating|related|due to|as a result|in respect of|in connection|in the event|other than|without|within|you|we|for|from|by|in|on|at|with|under)\b/gi;
+/** Where a clause that narrows the words before it starts. */
+export const CLAUSE_BOUNDARY =
+  /:|,? (?:(?:(?:in|for|to|with|from|of|by|on|under|at) )?(?:which|whom)|if|when|whenever|where|while|whilst|that|who|whose|because|after|before|until|following|(?:(?:directly|or|indirectly|necessarily|reasonably|not|being|\w+ly) )*(?:caused|arising|resulting|incurred|relating|related|sustained|received|contained|occurring|belonging|provided|required|carried out|made|used|owned)|due to|as a result|in respect of|in connection|in relation|in the event|other than|not|is|are|was|were|has|have|will|shall|must|may|can|does|do|(?<!\b(?:by|to|for|with|from|of|against|or|and) )(?:you|we))\b(?!-)/i;
+
+export const PREPOSITION_BOUNDARY =
+  /(?<!ed|ing|able|ly|\b(?:or|and|left|out|up|not|than|due|prior|made|taken|driven|kept|held|paid|lost|stolen)),? (?:or |and )?(?:for|from|by|in|on|at|with|without|within|under|during|outside|between)\b(?!-)/gi;
 
 /** Words that make an exception to, or set a condition on, what precedes them. */
 export const QUALIFIER =
-  /\b(?:unless|except|other than|excluding|but (?:not|only)|provided|providing|as long as|only (?:if|when|where)|however|does not apply)\b/i;
+  /\b(?:unless|except|other than|excluding|apart from|but (?:not(?! limited)|only)|provided that|providing|as long as|only (?:if|when|where)|however|does not apply)\b/i;
 
 /** Words that can't end a title. */
 export const DANGLING_ENDING =
-  /(?:[\s,;:./–—-]+|\s(?:a|an|the|any|all|and|or|and\/or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|it|you|we))+$/i;
+  /(?:[\s,;:(./–—-]|\b(?:a|an|the|any|all|and|or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|other|between|so|we))+$/i;
 
-/** Words that say nothing about what is or isn't covered. */
-export const FORMULAIC_WORDS: ReadonlySet<string> = new Set(
-  `a above accidental against all also amount amounts an and any anything applicable applies apply are arise arises arising as at attributable be because being below benefit benefits but by can case cases cause caused causes charges circumstances claim claims company connected connection consequence contributed cost costs cover coverage covered covers damage damaged definition described destruction direct directly do does due during each either event events exception exceptions exclude excluded excludes excluding exclusion exclusions expense expenses fees following follows for from happening has have however if in include included includes including incurred indirectly injury insurance insure insured insurer is it items liability liable limit limits listed loss losses maximum more most no not occasioned of on one only optional or other our out paid pay payable payment per period physical policy provide provided reasons reimburse related relating respect result resulting results schedule section sections shall shown specified stated such than that the there these this through to total treatment under up us we what when where which while will with you your`.split(
-    " ",
-  ),
-);
+/** A statement that only points to another part of the document. */
+export const CROSS_REFERENCE =
+  /^(?:please )?(?:see|refer|read|check)\b|\b(?:anything|exclusions?) (?:mentioned|listed|shown|set out|described|specified|contained)\b|\bgeneral (?:exclusions?|exceptions?|conditions)\b|^(?:this|the) (?:section|pds|document|booklet|table|part) (?:below )?(?:sets out|outlines|explains|shows|describes|tells)|^(?:otherwise )?excluded (?:under|elsewhere)/i;
+
+/** Benefit names that their category's plain title replaces. */
+export const JARGON_NAME =
+  /\b(?:escape of|curtailment|repatriation|loss of use|dwelling|ordinance|trace and access|fusion|alternative accommodation|additional living|fair rental|malicious (?:mischief|damage)|actions of the sea|(?:bodily injury|property damage) liability|medical payments to|other structures|foreign use|unoccupancy|consequential|earth movement|supplier failure|misfuelling|stealing|uninsured loss|away from insured|personal accident|governmental action|abandonment)\b/i;
+
+/** Everything up to the object of a refusal inside a sentence: "Breakdown cover doesn't include". */
+export const INNER_EXCLUSION =
+  /^[^.;:]{0,80}?\b(?:(?:will not|won['’]t|do(?:es)?(?: not|n['’]t)) (?:cover|include|pay for|pay|apply to)|there is no cover for)(?: loss)?(?: for)? (?=\S+ \S)/i;

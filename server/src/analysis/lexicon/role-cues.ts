@@ -9,13 +9,17 @@ const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate)";
 const NOT_SUBORDINATE =
   "(?<!\\b(?:if|when|before|after|once|until|unless|whether|that|which|what|how|much|amounts?|claims?|anything|car|vehicle|property|benefits?|costs?) )";
 
+/** "See 'What is not covered'" refers to a heading and excludes nothing. */
+const CITED_HEADING =
+  /\bwhat (?:is|you are|we(?: do| will)?)(?: and is)?(?: not)? (?:cover|insure|pay)(?:e?d)?(?: and (?:do|is) not(?: cover(?:ed)?)?)?/g;
+
 /** The cue that starts earliest in a sentence gives its role. A tie goes to the earlier entry. */
 const SENTENCE_CUES: [ClauseRole, RegExp][] = [
   [
     "excess",
     compileCues([
       "the first (?:[a-z]{0,3} ?[$£€₹]|[a-z]{1,3} ?)\\d[\\d,.]*(?= (?:of|for|in|on|per)\\b|\\.?$)",
-      "^(?:the|any|an|your|a)? ?(?:\\S+ ){0,2}(?<!\\bin )(?:excess(?:es)?|deductibles?)(?=[.;]?$| (?:of|is|appl|will|shown|stated|as |which|that|amount|for each|may))",
+      "^(?!no )(?:the|any|an|your|a)? ?(?:\\S+ ){0,2}(?<!\\bin )(?:excess(?:es)?|deductibles?)(?=[.;]?$| (?:of|is|appl|will|shown|stated|as |which|that|amount|for each|may))",
       "subject to (?:an?|the) (?:\\S+ ){0,2}(?:excess|deductible)",
       "(?:have|has|pay) (?:an?|the|your|any) (?:\\S+ ){0,2}(?:excess|deductible)",
     ]),
@@ -45,11 +49,14 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `(?:^|${CONTRACT} |this |it |we )exclud(?:es?|ing)`,
       "^(?:but )?not (?:covered|insured|included)",
       "^but not",
+      "^(?!general|the |this |an? )[a-z ,/-]{3,70} exclusion(?: endorsement)?$",
+      "^waiting periods?:? \\d+",
     ]),
   ],
   [
     "condition",
     compileCues([
+      "^no (?:excess|deductible)",
       "(?:this|these|the above|the) (?:exclusions?|exceptions?)(?: \\S+){0,2} (?:does|do|will|shall) not apply",
       `${INSURER} (?:will |shall )?only ${PAYING_VERB}`,
       "(?:only (?:applies|apply|available|covered|payable)|applies only)",
@@ -61,10 +68,14 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
     "cover",
     compileCues([
       `${NOT_SUBORDINATE}${INSURER} (?:(?:will|shall|do|agrees? to) )?(?:also |still |then )?${PAYING_VERB}s?`,
-      `${NOT_SUBORDINATE}${INSURER} (?:will|shall) (?:also |either )?(?:repair|replace|arrange|contribute|provide (?:cover|coverage|you with|an? )|extend|put things right)`,
+      `${NOT_SUBORDINATE}${INSURER} (?:will|shall) (?:also |either )?(?:repair|replace|arrange|contribute|provide (?:cover|coverage|you with|an? )|extend|put things right|meet|get you|take you|give you an? )`,
       `${NOT_SUBORDINATE}${CONTRACT} (?:also |will )?(?:covers?|insures|pays|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
       `${NOT_SUBORDINATE}you (?:are|will be) (?:also |automatically |still )?(?:covered|insured)`,
       "you can (?:also )?claim",
+      "you will (?:get|receive|be (?:given|paid|provided with|reimbursed))(?! (?:an? |your |the )?(?:\\w+ )?(?:refund|letter|notice|email|confirmation|renewal|discount|response|written))",
+      `${INSURER} (?:can|may|will) (?:choose|decide|elect) to(?=:| repair| replace)`,
+      "(?<!\\b(?:that|which|who|you|they|it|not|if \\w+|if \\w+ \\w+) )(?:is|are|will be) (?:also |automatically )?(?:covered|insured)(?= (?:for|against|up to|if|when|while|whilst|anywhere)\\b|\\.?$)",
+      "(?:benefit|lump sum|sum (?:insured|assured)) (?:is|will be|shall be) (?:paid|payable) (?:if|when|on|upon|in the event)",
       "(?:cover|coverage) (?:is provided|extends|includes)",
       "^(?:covers|pays|cover for|reimbursement of)",
     ]),
@@ -90,6 +101,7 @@ export const OPTIONAL_WORDING = compileCues(
     "if you(?: have|['’]ve)? (?:chosen|selected|purchased|bought|added|picked) (?:this|the|our)",
     "(?:additional|extra|appropriate) premium (?:has been|is) paid",
     "(?:paid|pay|for|payment of) (?:an|the) (?:additional|extra|appropriate) premium",
+    "applies only if your (?:policy )?(?:schedule|certificate)",
     "only (?:applies|apply|operative|applicable|included|in force) if (?:it is |this is )?(?:shown|stated|indicated|noted|listed)",
   ],
   "i",
@@ -97,7 +109,7 @@ export const OPTIONAL_WORDING = compileCues(
 
 /** Returns the role that a sentence's own wording states, or null when it has no cue. */
 export function findSentenceRole(sentence: string): ClauseRole | null {
-  const cueText = normalizeCueText(sentence);
+  const cueText = normalizeCueText(sentence).replace(CITED_HEADING, "");
   let earliest: { role: ClauseRole; offset: number } | null = null;
   for (const [role, pattern] of SENTENCE_CUES) {
     const offset = cueText.search(pattern);

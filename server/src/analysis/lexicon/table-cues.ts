@@ -100,3 +100,7 @@ export const NON_COVER_LABEL = compileCues(
 export function findCellStatus(text: string): CellStatus | null {
   return CELL_STATUS_CUES.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
+
+/** A heading that is only the name of a cover level. */
+export const TIER_NAME =
+  /^(?:(?:fully )?comprehensive(?: plus)?|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|plan|policy))?$/i;

@@ -19,13 +19,19 @@ export type RoleSource = "wording" | "table" | "marker" | "lead_in" | "heading";
 /** `other` is a figure that is not the user's cover: a price, a threshold or a worked example. */
 export type AmountMeaning = "limit" | "excess" | "other";
 
+/** A table cell's text with the header of its column. */
+export interface ClauseCell {
+  text: string;
+  header: string;
+}
+
 /** An amount whose range is relative to its clause's quote. */
 export interface ClauseAmount extends Amount {
   meaning: AmountMeaning;
   /** The cover levels that the amount applies to; empty when it applies to all. */
   tiers: string[];
-  /** The text of the table cell that holds the amount, and its column's header. */
-  cell: { text: string; header: string } | null;
+  /** The table cell that holds the amount. */
+  cell: ClauseCell | null;
 }
 
 /** One statement of the policy. Every block except boilerplate and headings is in a clause. */
@@ -49,6 +55,8 @@ export interface Clause {
   role: ClauseRole;
   roleSource: RoleSource;
   amounts: ClauseAmount[];
+  /** The row header and values of a `table_row`, else empty. */
+  cells: ClauseCell[];
   /** The cover levels that include a table row's cover; empty when all do. */
   tiers: string[];
   /** The cover levels that a table row marks as not covered, when others are. */
@@ -66,6 +74,6 @@ export type Statement = Pick<
   Clause,
   "quote" | "form" | "label" | "role" | "roleSource" | "amounts"
 > &
-  Partial<Pick<Clause, "subject" | "tiers" | "excludedTiers" | "isOptional">>;
+  Partial<Pick<Clause, "subject" | "cells" | "tiers" | "excludedTiers" | "isOptional">>;
 
 export type RoleEvidence = Pick<Clause, "role" | "roleSource">;

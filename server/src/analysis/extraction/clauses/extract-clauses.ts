@@ -1,95 +1,90 @@
 import type { Block, DocumentLayout } from "../../layout/layout.types.ts";
-import { OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
-import type { ContextRole, ContextSpan, Span } from "../../quote.types.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { findSentenceRole, OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
 import { findAmounts } from "../amounts.ts";
 import type { PolicyFacts } from "../fields/fields.types.ts";
 import { applySchedule } from "./apply-schedule.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
+import { type BlockContext, getInheritedRole } from "./inherited-role.ts";
 import { findDefinedTerm, findRunInLabel, readSubject } from "./labels.ts";
-import { createScopeReader, type Scope } from "./outline.ts";
+import { createScopeReader, type OutlineHeading, type Scope } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
-import { getListRole, type InheritedRole } from "./resolve-role.ts";
+import { buildQuoteContext, toContextSpan } from "./quote-context.ts";
+import { markOptionalSections, resolveConditionalLeadIns } from "./section-rules.ts";
 import { readTableStatements } from "./table-statements.ts";
 
-/** A block with what stands above it. */
-interface BlockContext {
-  block: Block;
+interface ClauseSurroundings {
   scope: Scope;
-  /** The clause that introduces the block, or whose sentence the block completes. */
   parent: Clause | null;
-}
-
-function toContextSpan(
-  { documentId, page, startOffset, endOffset, text }: Span,
-  role: ContextRole,
-): ContextSpan {
-  return { documentId, page, startOffset, endOffset, text, role };
-}
-
-function getInheritedRole({ block, scope, parent }: BlockContext): InheritedRole {
-  if (parent && block.continuesIndex !== null) {
-    return { role: parent.role, roleSource: parent.roleSource, isBinding: true };
-  }
-  const headingRole = scope.roleHeading?.role ?? null;
-  const marker = block.kind === "list_item" ? block.marker : null;
-  if (marker === "cross") return { role: "exclusion", roleSource: "marker", isBinding: true };
-  if (parent && (parent.role !== "other" || headingRole)) {
-    const role = getListRole(parent.role, parent.quote.text);
-    const isStated = parent.roleSource !== "heading" || role !== parent.role;
-    if (isStated) return { role, roleSource: "lead_in", isBinding: true };
-  }
-  if (marker === "tick" && (headingRole === null || headingRole === "cover")) {
-    return { role: "cover", roleSource: "marker", isBinding: true };
-  }
-  if (findDefinedTerm(block.span.text)) {
-    return { role: "definition", roleSource: "wording", isBinding: true };
-  }
-  const isBinding = headingRole !== null && !scope.isRoleIndirect;
-  return { role: headingRole ?? "other", roleSource: "heading", isBinding };
+  /** The first cell of the table row that holds the clause, such as the peril beside an exclusion. */
+  rowHeader: Clause | null;
+  /** The clause before this one under the same headings. */
+  previous: Clause | null;
 }
 
 function readStatements(context: BlockContext): Statement[] {
-  const { block } = context;
+  const { block, label } = context;
   const inherited = getInheritedRole(context);
   if (block.kind === "table_row") return readTableStatements(block, inherited);
-  if (block.continuesIndex !== null) {
-    return readProseStatements(block.span, inherited, { form: "continuation", label: null });
-  }
-  const form = block.kind === "list_item" ? "list_item" : "paragraph";
-  return readProseStatements(block.span, inherited, { form, label: findRunInLabel(block) });
+  const ownForm = block.kind === "list_item" ? "list_item" : "paragraph";
+  const form = block.continuesIndex === null ? ownForm : "continuation";
+  return readProseStatements(block.span, inherited, { form, label });
 }
 
-function buildContext(statement: Statement, scope: Scope, parent: Clause | null): ContextSpan[] {
-  const headings = [scope.subjectHeading, scope.roleHeading].flatMap((heading) =>
-    heading ? [toContextSpan(heading.span, "heading")] : [],
+/** Returns the subject that `clause` sets for the clauses that depend on it. */
+function getOwnSubject(clause: Clause | null): string | null {
+  if (!clause) return null;
+  return (
+    (clause.label && clause.role !== "exclusion" ? readSubject(clause.label) : null) ??
+    clause.subject
   );
-  headings.sort((left, right) => left.page - right.page || left.startOffset - right.startOffset);
-  const leadIns = parent
-    ? [
-        ...parent.quote.context.filter(({ role }) => role === "lead_in"),
-        toContextSpan(parent.quote, "lead_in"),
-      ]
-    : [];
-  return [...headings, ...leadIns, ...statement.quote.context];
+}
+
+function nameStatement(
+  statement: Statement,
+  surroundings: ClauseSurroundings,
+): Pick<Clause, "label" | "subject"> {
+  const { scope, parent, rowHeader, previous } = surroundings;
+  const innerSubject = scope.innerSubjectHeading?.subject ?? null;
+  // A heading under "Exclusions" names an exclusion, and any other names a benefit.
+  const namesExclusion = scope.roleHeading?.role === "exclusion" && statement.role !== "cover";
+  const isUnlabelledParagraph = statement.form === "paragraph" && statement.label === null;
+  const followsLabel = isUnlabelledParagraph && previous?.form !== "table_row";
+  return {
+    label:
+      statement.label ??
+      (namesExclusion && isUnlabelledParagraph && !previous ? innerSubject : null),
+    subject:
+      statement.subject ??
+      (rowHeader && readSubject(rowHeader.label ?? rowHeader.quote.text)) ??
+      getOwnSubject(parent ?? rowHeader ?? (followsLabel ? previous : null)) ??
+      (namesExclusion ? null : innerSubject) ??
+      scope.outerSubjectHeading?.subject ??
+      null,
+  };
 }
 
 function buildClause(
   statement: Statement,
-  scope: Scope,
-  parent: Clause | null,
+  surroundings: ClauseSurroundings,
 ): Omit<Clause, "index" | "sectionIndex"> {
-  const { quote, label, role, amounts } = statement;
-  const parentSubject = parent && ((parent.label && readSubject(parent.label)) ?? parent.subject);
-  const subject = statement.subject ?? parentSubject ?? scope.subjectHeading?.subject ?? null;
+  const { scope, parent, rowHeader } = surroundings;
+  const { quote, role, amounts } = statement;
+  const { label, subject } = nameStatement(statement, surroundings);
+  const isWordedOptional = role !== "exclusion" && OPTIONAL_WORDING.test(quote.text);
   return {
+    cells: [],
     tiers: [],
     excludedTiers: [],
-    isDeclined: false,
     ...statement,
-    quote: { ...quote, context: buildContext(statement, scope, parent) },
+    label,
+    subject,
+    quote: {
+      ...quote,
+      context: [...buildQuoteContext(scope, rowHeader, parent), ...quote.context],
+    },
     headingPath: scope.headingPath,
     parentIndex: parent?.index ?? null,
-    subject,
     role: scope.isIllustration ? "other" : role,
     amounts: scope.isIllustration
       ? amounts.map((amount) => ({ ...amount, meaning: "other" }))
@@ -98,51 +93,82 @@ function buildClause(
       statement.isOptional === true ||
       scope.isOptional ||
       parent?.isOptional === true ||
-      OPTIONAL_WORDING.test(quote.text),
+      isWordedOptional,
+    isDeclined: false,
     definedTerm:
       role === "definition"
-        ? (findDefinedTerm(quote.text) ?? parent?.definedTerm ?? label ?? subject)
+        ? (findDefinedTerm(quote.text) ??
+          parent?.definedTerm ??
+          label ??
+          statement.subject ??
+          findTermHeading(scope) ??
+          subject)
         : null,
   };
 }
 
-/** A heading is a statement too when it gives a figure: "Your deductible is $100". */
+function findTermHeading({ roleHeading, isRoleIndirect, headingPath }: Scope): string | null {
+  return roleHeading?.role === "definition" && isRoleIndirect ? (headingPath.at(-1) ?? null) : null;
+}
+
+/** A heading is a statement too when it gives a figure or a promise: "Your deductible is $100". */
 function isStatementBlock(block: Block): boolean {
-  if (block.kind === "heading") return findAmounts(block.span.text).length > 0;
+  const { text } = block.span;
+  if (block.kind === "heading") {
+    return (
+      findAmounts(text).length > 0 ||
+      (countContentWords(text) > 1 && findSentenceRole(text) === "cover")
+    );
+  }
   return block.kind !== "boilerplate" && !(block.kind === "table_row" && block.isHeaderRow);
 }
 
-function appendDocumentClauses({ blocks }: DocumentLayout, clauses: Clause[]): void {
-  const readScope = createScopeReader(blocks);
-  const lastClauseByBlock = new Map<number | null, Clause>();
-  let sectionHeading: Scope["sectionHeading"] | undefined;
-  let sectionIndex = clauses.at(-1)?.sectionIndex ?? -1;
+function extractDocumentClauses(
+  { blocks }: DocumentLayout,
+  precedingClause: Clause | undefined,
+): Clause[] {
+  const { readScope, closeRoleHeading } = createScopeReader(blocks);
+  const clausesByBlock = new Map<number | null, Clause[]>();
+  const clauses: Clause[] = [];
+  let sectionHeading: OutlineHeading | null | undefined;
+  let sectionIndex = precedingClause?.sectionIndex ?? -1;
+  let index = precedingClause?.index ?? -1;
   for (const block of blocks.filter(isStatementBlock)) {
     const scope = readScope(block);
     if (scope.sectionHeading !== sectionHeading) sectionIndex += 1;
     sectionHeading = scope.sectionHeading;
-    const parentBlockIndex =
+    const leadInIndex =
       block.continuesIndex ?? (block.kind === "list_item" ? block.leadInIndex : null);
-    const blockParent = lastClauseByBlock.get(parentBlockIndex) ?? null;
-    for (const statement of readStatements({ block, scope, parent: blockParent })) {
-      if (statement.quote.text === "") continue;
+    const leadIn = clausesByBlock.get(leadInIndex)?.at(-1) ?? null;
+    const rowHeader = clausesByBlock.get(block.rowHeaderIndex)?.[0] ?? null;
+    const label =
+      block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
+    const blockClauses: Clause[] = [];
+    for (const statement of readStatements({ block, scope, label, parent: leadIn })) {
       const isContinuation = statement.form === "continuation";
-      const parent = (isContinuation && lastClauseByBlock.get(block.index)) || blockParent;
+      const parent = (isContinuation ? blockClauses.at(-1) : null) ?? leadIn;
+      const last = clauses.at(-1);
+      const previous = last?.headingPath === scope.headingPath ? last : null;
+      index += 1;
       const clause = {
-        index: clauses.length,
+        index,
         sectionIndex,
-        ...buildClause(statement, scope, parent),
+        ...buildClause(statement, { scope, parent, rowHeader, previous }),
       };
       if (isContinuation) parent?.quote.context.push(toContextSpan(clause.quote, "continuation"));
+      if (clause.role === "cover" && !previous) closeRoleHeading(scope);
       clauses.push(clause);
-      lastClauseByBlock.set(block.index, clause);
+      blockClauses.push(clause);
     }
+    clausesByBlock.set(block.index, blockClauses);
   }
+  return clauses;
 }
 
 /** Splits a policy's documents into statements and gives each its role, context and amounts. */
 export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): Clause[] {
-  const clauses: Clause[] = [];
-  for (const layout of layouts) appendDocumentClauses(layout, clauses);
-  return applySchedule(clauses, facts);
+  let clauses: Clause[] = [];
+  for (const layout of layouts)
+    clauses = clauses.concat(extractDocumentClauses(layout, clauses.at(-1)));
+  return applySchedule(markOptionalSections(resolveConditionalLeadIns(clauses)), facts);
 }

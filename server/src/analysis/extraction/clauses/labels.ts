@@ -1,8 +1,10 @@
 import type { Block } from "../../layout/layout.types.ts";
+import type { Span } from "../../quote.types.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
+import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 
-const MAX_LABEL_LENGTH = 70;
+export const MAX_LABEL_LENGTH = 70;
 
 const NUMBERING =
   /^(?:(?:(?:sub-?)?section|part|coverage|cover|benefit|module|chapter|step|item|option|extension|endorsement) (?:[A-Z]?\d+(?:\.\d+)*[A-Za-z]?|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)\b[.:)]?|\d+(?:\.\d+)+\.?|\d{1,2}[.)]|\d{1,2}(?= [A-Z])|\(?[A-Za-z][.)](?= ))\s*[–—:-]?\s*/i;
@@ -12,12 +14,15 @@ const NON_LATIN_TEXT = /[\u2e80-\u9fff\uff00-\uffef][^A-Za-z$£€]*/g;
 const LABEL_SUFFIX = /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?|[\s*^†#:.,;–—-]+)+$/i;
 /** A heading that names the document or a part of it, and no benefit. */
 const GENERIC_HEADING =
-  /\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details)\b|^(?:what|how|when|where|why|who|this|these|we|you|the following)\b|\?$/i;
+  /\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details|things|options|types? of|guide)\b|\?$/i;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;
+/** A figure, its basis or an example after a row's name. */
+const ROW_LABEL_NOTE =
+  /^\S*[$£€]\S+ | \(?(?:[$£€]|up to\b|each (?:person|occurrence|accident)|state minimum|e\.?g\b|per (?:any|person|claim|item)\b).*$/gi;
 const LABEL_END = /[:.–—-]$/;
 const TEXT_AFTER_LABEL = /^(?:$|\s*[:–—(-]|\s+[A-Z“"])/;
 const SENTENCE_WORD =
-  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|note|includ(?:es?|ing))\b/i;
+  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|note|reminder|important|includ(?:es?|ing))\b/i;
 const DEFINITION_OPENING =
   /^[“"‘']{0,2}([A-Z][^“”".:;]{1,50}?)[”"’']{0,2}:? (?:means|shall mean|refers? to|is defined as)\b|^[“"‘]{1,2}([A-Z][^“”"]{1,50})[”"] (?:is|are)\b/;
 
@@ -42,6 +47,7 @@ export function readSubject(text: string): string | null {
     subject.length > 2 &&
     subject.length <= MAX_LABEL_LENGTH &&
     !GENERIC_HEADING.test(subject) &&
+    isNounPhrase(subject) &&
     findHeadingRole(subject) === null;
   return isSubject ? subject : null;
 }
@@ -57,7 +63,13 @@ export function findRunInLabel({
     boldText.length <= MAX_LABEL_LENGTH &&
     (LABEL_END.test(boldText) || TEXT_AFTER_LABEL.test(span.text.slice(boldText.length)));
   const label = isBoldLabel ? boldText : RUN_IN_LABEL.exec(span.text)?.[1];
-  if (!label || SENTENCE_WORD.test(label) || findSentenceRole(label) === "exclusion") return null;
+  if (
+    !label ||
+    SENTENCE_WORD.test(label) ||
+    isFullSentence(label) ||
+    findSentenceRole(label) === "exclusion"
+  )
+    return null;
   return cleanLabel(label) || null;
 }
 
@@ -66,4 +78,12 @@ export function findDefinedTerm(text: string): string | null {
   const match = DEFINITION_OPENING.exec(text);
   const term = match?.[1] ?? match?.[2];
   return term && !/^(?:This|That|It|Which|If)\b/.test(term) ? term : null;
+}
+
+/** Returns the name in a row's header cell, without the notes that follow it. */
+export function findRowLabel(cell: Span, boldPrefix: Span | null): string {
+  const isPartlyBold =
+    boldPrefix?.startOffset === cell.startOffset && boldPrefix.endOffset < cell.endOffset;
+  const boldLabel = isPartlyBold ? findRunInLabel({ span: cell, boldPrefix }) : null;
+  return cleanLabel((boldLabel ?? cell.text).replace(ROW_LABEL_NOTE, ""));
 }

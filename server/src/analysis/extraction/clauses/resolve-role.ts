@@ -1,6 +1,9 @@
 import { CONDITION_LEAD_IN, EXCEPTION_LEAD_IN, findSentenceRole } from "../../lexicon/role-cues.ts";
+import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 
+const ELABORATION =
+  /^(?:you|your|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
 const EXCEPTION_OPENING = /^(?:however|but|except|nevertheless)\b|\bwe (?:do|will still) /i;
 
 /** The role that a statement takes from its surroundings when its own wording states none. */
@@ -22,11 +25,22 @@ export function getListRole(role: ClauseRole, leadInText: string): ClauseRole {
 export function resolveRole(sentence: string, inherited: InheritedRole): RoleEvidence {
   const statedRole = findSentenceRole(sentence);
   const { role, roleSource, isBinding } = inherited;
-  if (statedRole === null) return { role, roleSource };
+  if (statedRole === null) {
+    // A heading lists exclusions, but "Call us with any questions" under it is not one of them.
+    const isAside =
+      role === "exclusion" &&
+      roleSource === "heading" &&
+      isFullSentence(sentence) &&
+      !ELABORATION.test(sentence);
+    return { role: isAside ? "condition" : role, roleSource };
+  }
   if (statedRole === "cover" && role === "exclusion") {
     const isException = isBinding || EXCEPTION_OPENING.test(sentence);
     return { role: isException ? "condition" : "cover", roleSource: "wording" };
   }
+  // "Trips where you must…" is still an entry of its list.
+  if (statedRole === "condition" && role === "exclusion" && !isFullSentence(sentence))
+    return { role, roleSource };
   // "We will pay by bank transfer" under "How to claim" describes a procedure, not cover.
   const isProcedure = statedRole === "cover" && role !== "cover" && role !== "limit";
   if (isBinding && (role === "other" || isProcedure)) return { role, roleSource };

@@ -1,5 +1,5 @@
 import type { TableCell } from "../../layout/layout.types.ts";
-import { EXCESS_BENEFIT, EXCESS_WORD, LIMIT_WORD, PRICE_WORD } from "../../lexicon/amount-cues.ts";
+import { EXCESS_WORD, LIMIT_WORD, namesExcess, PRICE_WORD } from "../../lexicon/amount-cues.ts";
 import {
   type CellStatus,
   DESCRIPTIVE_HEADER,
@@ -7,16 +7,19 @@ import {
   NON_COVER_LABEL,
   TIER_WORD,
 } from "../../lexicon/table-cues.ts";
+import type { ContextSpan } from "../../quote.types.ts";
 import type { Amount } from "../amount.types.ts";
 import { findAmounts } from "../amounts.ts";
 import { findAmountMeaning } from "./amount-meanings.ts";
 import type { AmountMeaning, ClauseAmount, ClauseRole } from "./clauses.types.ts";
 import { cleanLabel } from "./labels.ts";
+import { toContextSpan } from "./quote-context.ts";
 
 const MAX_TIER_NAME_LENGTH = 40;
 
 /** A figure whose currency stands in the column's header. */
 const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| per\b)/;
+const BLANK_VALUE = /^(?:[–—-]+|n\/a)$/i;
 const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\().*$/i;
 
 /** What a cell's row and the headings above it say. */
@@ -37,6 +40,13 @@ export function getHeaderText(cell: TableCell): string {
   return cell.columnHeaders.map(({ text }) => text).join(" ");
 }
 
+export function getHeaderContext(cells: TableCell[]): ContextSpan[] {
+  const headers = new Map(
+    cells.flatMap(({ columnHeaders }) => columnHeaders).map((span) => [span.startOffset, span]),
+  );
+  return [...headers.values()].map((span) => toContextSpan(span, "table_header"));
+}
+
 function readTierNames(cell: TableCell): string[] {
   return cell.columnHeaders
     .map(({ text }) => cleanLabel(text).replace(TIER_NAME_SUFFIX, ""))
@@ -48,7 +58,7 @@ function readTierNames(cell: TableCell): string[] {
     );
 }
 
-function findCellAmounts(cell: TableCell): Amount[] {
+export function findCellAmounts(cell: TableCell): Amount[] {
   const amounts = findAmounts(cell.span.text);
   const figure = cell.columnHeaders.length > 0 && BARE_FIGURE.exec(cell.span.text)?.[0];
   if (amounts.length > 0 || !figure) return amounts;
@@ -72,14 +82,11 @@ function findCellAmounts(cell: TableCell): Amount[] {
 
 function getCellAmountMeaning(amount: Amount, cell: TableCell, row: RowContext): AmountMeaning {
   const header = getHeaderText(cell);
-  const isExcessRow =
-    EXCESS_WORD.test(row.label) &&
-    !EXCESS_BENEFIT.test(row.label) &&
-    findAmounts(row.label).length === 0;
+
   const isLimitColumn = LIMIT_WORD.test(header);
   const isExcessColumn = EXCESS_WORD.test(header) && !isLimitColumn;
   if (PRICE_WORD.test(header) && !isLimitColumn && !isExcessColumn) return "other";
-  if (isExcessRow || isExcessColumn) return "excess";
+  if (namesExcess(row.label) || isExcessColumn) return "excess";
   const isUnderExcessHeading = row.headingRole === "excess" && !isLimitColumn;
   if (NON_COVER_LABEL.test(row.label) && !isUnderExcessHeading) return "other";
   const statedMeaning = findAmountMeaning(cell.span.text, amount);
@@ -97,7 +104,15 @@ export function readCell(cell: TableCell, row: RowContext): CellReading {
     tiers,
     cell: { text: cell.span.text, header: cleanLabel(getHeaderText(cell)) },
   }));
-  return { cell, tiers, amounts, status: getCellStatus(cell, amounts) };
+  return {
+    cell,
+    tiers,
+    amounts,
+    status:
+      tiers.length > 0 && BLANK_VALUE.test(cell.span.text)
+        ? "not_included"
+        : getCellStatus(cell, amounts),
+  };
 }
 
 function getCellStatus(cell: TableCell, amounts: ClauseAmount[]): CellStatus | null {

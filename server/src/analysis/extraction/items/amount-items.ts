@@ -1,57 +1,114 @@
 import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
-import type { Product } from "../../lexicon/categories/categories.types.ts";
+import { findAmountMeaning } from "../clauses/amount-meanings.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
-import { splitSentenceTexts } from "../clauses/sentences.ts";
-import { describeCellAmount, describeStatement } from "./details.ts";
-import { findHeadPhrase } from "./head-phrase.ts";
-import { createItemDraft, type ItemDraft, type ItemWording } from "./item-draft.ts";
-import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { findAmountSentence, findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
+import { describeCellAmount, getDescription } from "./details.ts";
+import { createItemDraft, type ItemDraft, type ItemTitle } from "./item-draft.ts";
+import type { Passage } from "./passages.ts";
+import { capitalize, formatDetail, toSentenceCase } from "./plain-text.ts";
 
-const OBJECT_OPENING =
-  /^(?: in total| per \w+)?,? (?:for|on|towards|to cover|in respect of) (?!each|any one|every|all claims)/;
+/** A longer run-up is dropped from a detail line, so that the figure stays visible. */
+const MAX_RUN_UP_LENGTH = 90;
 
-function findSentence(text: string, amount: ClauseAmount): { before: string; after: string } {
-  return {
-    before: splitSentenceTexts(text.slice(0, amount.startOffset)).at(-1) ?? "",
-    after: splitSentenceTexts(text.slice(amount.endOffset))[0] ?? "",
+const FIGURE_INTRODUCTION =
+  /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
+const TOTAL_COLUMN = /^total\b/i;
+const PLAIN_COLUMN =
+  /^$|\b(?:limits?|amount|sums? insured|cover(?:age)?|answers?|benefits?|we (?:will )?pay|on\/off|^excess|^deductible)\b/i;
+
+export interface AmountItemOptions {
+  /** The titles of the covered items, by clause index. */
+  benefitTitles: Map<number, ItemTitle>;
+  /** The documents' own word: "excess" or "deductible". */
+  excessTerm: string;
+}
+
+function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: string): string {
+  const header = amount.cell?.header ?? "";
+  if (TOTAL_COLUMN.test(header)) {
+    const parts = amounts.filter((part) => part !== amount && part.meaning === amount.meaning);
+    if (parts.length > 0)
+      return parts
+        .map(({ text, cell }) => `${text} ${cell?.header.toLowerCase() ?? ""}`)
+        .join(" + ");
+  }
+  const description = describeCellAmount(amount);
+  const isHeaderTelling =
+    amount.tiers.length === 0 &&
+    header.length <= 30 &&
+    !PLAIN_COLUMN.test(header) &&
+    toSentenceCase(header) !== title;
+  return isHeaderTelling ? `${toSentenceCase(header)}: ${description}` : description;
+}
+
+function describeProseAmount({ clause }: Passage, amount: ClauseAmount, title: string): string {
+  const text = clause.form === "table_row" ? (clause.cells[0]?.text ?? "") : clause.quote.text;
+  const { before, after } = findAmountSentence(text, amount);
+  const runUp =
+    before.length <= MAX_RUN_UP_LENGTH ? before : (FIGURE_INTRODUCTION.exec(before)?.[0] ?? "");
+  return formatDetail(getDescription(runUp + amount.text + after, clause.label ?? title));
+}
+
+/** In "£1,500 (£300 an item)" the later figure qualifies the first and is no item of its own. */
+function selectAmounts({ amounts, quote, role }: Clause): ClauseAmount[] {
+  const hasTotal = amounts.some(
+    ({ cell, meaning }) => meaning === "excess" && TOTAL_COLUMN.test(cell?.header ?? ""),
+  );
+  return amounts.filter((amount) => {
+    const { meaning, cell, kind, value } = amount;
+    if (meaning === "excess") {
+      // A health plan's cost share for one service is the detail of that service's cover.
+      const isCostShare = role === "cover" && /co-?insurance|co-?pay/i.test(cell?.text ?? "");
+      return !isCostShare && (!hasTotal || TOTAL_COLUMN.test(cell?.header ?? ""));
+    }
+    if (meaning === "other" || value === 0) return false;
+    const siblings = amounts.filter(
+      (other) =>
+        other.meaning === "limit" &&
+        (kind === "percentage" ||
+          (other.cell?.text === cell?.text && other.cell?.header === cell?.header)),
+    );
+    const main = siblings.find((other) => other.kind !== "percentage") ?? siblings[0];
+    return (
+      amount === main || (kind === "money" && findAmountMeaning(quote.text, amount) === "limit")
+    );
+  });
+}
+
+function buildAmountItem(
+  passage: Passage,
+  amount: ClauseAmount,
+  options: AmountItemOptions,
+): ItemDraft | null {
+  const { clause } = passage;
+  const kind = amount.meaning === "excess" ? "excess" : "limit";
+  const generalExcess: ItemTitle = {
+    title: capitalize(options.excessTerm),
+    titleSource: "name",
+    categories: [],
   };
-}
-
-function chooseTitle(clause: Clause, amount: ClauseAmount, product: Product): ItemWording | null {
-  const labelTitle = findHeadPhrase(clause.label ?? "")?.text;
-  if (labelTitle) return { title: labelTitle, titleSource: "label" };
-  const { before, after } = findSentence(clause.quote.text, amount);
-  const object = OBJECT_OPENING.test(after)
-    ? findHeadPhrase(after.replace(OBJECT_OPENING, ""))
-    : null;
-  if (object) return { title: object.text, titleSource: "phrase" };
-  const subjectTitle = findHeadPhrase(clause.subject ?? "")?.text;
-  if (subjectTitle) return { title: subjectTitle, titleSource: "subject" };
-  const [category] = matchCategories(before + after, product, clause.headingPath);
-  return category ? { title: category.title, titleSource: "category" } : null;
-}
-
-function buildAmountItem(clause: Clause, amount: ClauseAmount, product: Product): ItemDraft | null {
-  if (amount.meaning === "other") return null;
-  const isExcess = amount.meaning === "excess";
-  const wording =
-    chooseTitle(clause, amount, product) ??
-    (isExcess ? { title: "Excess", titleSource: "subject" as const } : null);
-  if (!wording) return null;
-  const { before, after } = findSentence(clause.quote.text, amount);
+  const ownTitle =
+    clause.form === "table_row"
+      ? findRowAmountTitle(passage, amount)
+      : findProseAmountTitle(passage, amount, options.benefitTitles.get(clause.index) ?? null);
+  const title = ownTitle ?? (kind === "excess" ? generalExcess : null);
+  if (!title) return null;
+  const detail = amount.cell
+    ? describeRowAmount(clause, amount, title.title)
+    : describeProseAmount(passage, amount, title.title);
   return createItemDraft(
     { clause, quote: clause.quote },
     {
-      ...wording,
+      kind,
       title:
-        isExcess && !EXCESS_WORD.test(wording.title) ? `${wording.title} excess` : wording.title,
-      kind: amount.meaning,
-      detail: amount.cell
-        ? describeCellAmount(amount)
-        : describeStatement(before + amount.text + after, wording.title),
-      categories: matchCategories(wording.title, product, clause.headingPath),
+        kind === "excess" && !EXCESS_WORD.test(title.title)
+          ? `${title.title} ${options.excessTerm}`
+          : title.title,
+      titleSource: title.titleSource,
+      categories: title.categories,
+      detail: detail.toLowerCase() === amount.text.toLowerCase() ? "" : detail,
       amount: amount.kind === "money" ? amount.value : null,
-      amountText: amount.text,
+      amountText: amount.kind === "unlimited" ? "Unlimited" : amount.text,
       currency: amount.currency,
       tiers: amount.tiers,
     },
@@ -59,8 +116,10 @@ function buildAmountItem(clause: Clause, amount: ClauseAmount, product: Product)
 }
 
 /** Returns the items of the kinds `limit` and `excess`. */
-export function buildAmountItems(clauses: Clause[], product: Product): ItemDraft[] {
-  return clauses.flatMap((clause) =>
-    clause.amounts.flatMap((amount) => buildAmountItem(clause, amount, product) ?? []),
+export function buildAmountItems(passages: Passage[], options: AmountItemOptions): ItemDraft[] {
+  return passages.flatMap((passage) =>
+    selectAmounts(passage.clause).flatMap(
+      (amount) => buildAmountItem(passage, amount, options) ?? [],
+    ),
   );
 }

@@ -1,90 +1,169 @@
-import { LIMIT_WORD } from "../../lexicon/amount-cues.ts";
-import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
-import { QUALIFIER } from "../../lexicon/item-wording.ts";
+import { LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
+import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { CROSS_REFERENCE, QUALIFIER } from "../../lexicon/item-wording.ts";
+import { isFullSentence } from "../../lexicon/sentence-shape.ts";
+import { findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { readSubject } from "../clauses/labels.ts";
-import { describeCellAmount, describeStatement } from "./details.ts";
-import { findHeadPhrase } from "./head-phrase.ts";
-import { createItemDraft, type ItemDraft, type ItemWording } from "./item-draft.ts";
-import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { describeCellAmount, getDescription } from "./details.ts";
+import { findHeadPhrase, formatName } from "./head-phrase.ts";
+import {
+  createCategoryTitle,
+  createItemDraft,
+  createTitle,
+  type ItemDraft,
+  type ItemTitle,
+} from "./item-draft.ts";
 import type { Passage } from "./passages.ts";
+import { formatDetail, toSentenceCase } from "./plain-text.ts";
 
-function matchBenefits(text: string, clause: Clause, product: Product): CoverageCategory[] {
-  const promise = text.split(QUALIFIER, 1)[0] ?? "";
-  return matchCategories(promise, product, clause.headingPath).filter(
-    ({ isCircumstance }) => !isCircumstance,
+const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
+const COST_SHARE = /co-?insurance|co-?pay/i;
+const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b/i;
+
+function describeRow({ amounts, cells }: Clause): string {
+  const limits = amounts.filter(
+    ({ meaning, cell, kind }) => meaning === "limit" && cell && kind !== "percentage",
+  );
+  const valueTexts = cells
+    .slice(1)
+    .map(({ text }) => text)
+    .filter((text) => findCellStatus(text));
+  const [ownShare = "", outOfNetworkShare = ""] = valueTexts;
+  if (COST_SHARE.test(ownShare)) {
+    const hasNetworks =
+      outOfNetworkShare !== "" && cells.some(({ header }) => /network/i.test(header));
+    return formatDetail(
+      hasNetworks
+        ? `In network: ${ownShare}. Out of network: ${outOfNetworkShare}`
+        : `You pay ${ownShare}`,
+    );
+  }
+  const [limit] = limits;
+  if (!limit) return BARE_STATUS.test(ownShare) ? "" : formatDetail(ownShare);
+  const dependsOnTier = limits.some(
+    ({ cell, tiers }) => tiers.length > 0 && cell?.text !== limit.cell?.text,
+  );
+  return dependsOnTier ? "The limit depends on your cover level" : describeCellAmount(limit);
+}
+
+function buildRowItem(passage: Passage): ItemDraft | null {
+  const { role, roleSource, label, amounts } = passage.clause;
+  // A declarations page shows bought cover by its deductible and its premium.
+  const hasPremium = amounts.some(({ meaning, cell }) => meaning === "other" && cell);
+  const isCover = role === "cover" || role === "limit" || (role === "excess" && hasPremium);
+  const name = isCover && roleSource === "table" ? formatName(label) : null;
+  if (!name || LIMIT_WORD.test(name) || namesExcess(name) || countContentWords(name) === 0)
+    return null;
+  return createItemDraft(passage, {
+    ...createTitle(name, "name", passage),
+    kind: "covered",
+    detail: describeRow(passage.clause),
+  });
+}
+
+function findOwnTitle(passage: Passage): ItemTitle | null {
+  const { clause, text, product } = passage;
+  const phrase = findHeadPhrase(text);
+  if (phrase?.isComplete && !SITUATION.test(phrase.text))
+    return createTitle(phrase.text, "phrase", passage);
+  const fragment =
+    phrase && !phrase.isComplete ? createTitle(phrase.text, "fragment", passage) : null;
+  if (fragment?.categories.some(({ isCircumstance }) => !isCircumstance)) return fragment;
+  const benefit = findMainBenefit(text.split(QUALIFIER, 1)[0] ?? "", product, clause.headingPath);
+  if (!benefit) return fragment;
+  return benefit.listText
+    ? createTitle(toSentenceCase(benefit.listText), "category", passage)
+    : createCategoryTitle(benefit.category);
+}
+
+/** Tells a statement of cover from the explanations that stand under the same heading. */
+function statesCover({ clause, text, isListOpener }: Passage): boolean {
+  const isExplanation =
+    clause.form === "paragraph" && clause.roleSource === "heading" && isFullSentence(text);
+  return !isListOpener && !isExplanation && !CROSS_REFERENCE.test(text);
+}
+
+function createProseItem(passage: Passage, title: ItemTitle): ItemDraft {
+  const { label, subject } = passage.clause;
+  const description = getDescription(passage.text, label ?? title.title);
+  const tierNote = subject && TIER_NAME.test(subject) ? `${toSentenceCase(subject)}: ` : "";
+  return createItemDraft(passage, {
+    ...title,
+    kind: "covered",
+    detail: formatDetail(tierNote + description),
+  });
+}
+
+function findLabelTitle(passage: Passage): ItemTitle | null {
+  const name = formatName(readSubject(passage.clause.label ?? ""));
+  return name && !TIER_NAME.test(name) ? createTitle(name, "name", passage) : null;
+}
+
+/**
+ * A benefit's heading titles its first promise. The later ones spell that benefit out, so they
+ * are items only when they have a name, a limit or a category of their own.
+ */
+function buildBenefitItems(passages: Passage[]): ItemDraft[] {
+  const [first] = passages;
+  const subject = first?.clause.subject ?? null;
+  const name = subject && !TIER_NAME.test(subject) ? formatName(subject) : null;
+  const benefitTitle = first && name ? createTitle(name, "name", first) : null;
+  const isBareList =
+    first?.clause.form === "list_item" &&
+    first.clause.roleSource !== "wording" &&
+    passages.length > 1;
+  const opening =
+    benefitTitle && (!isBareList || benefitTitle.categories.length > 0)
+      ? (passages.find(
+          ({ clause }) => !isBareList && !clause.label && clause.roleSource !== "heading",
+        ) ?? first)
+      : undefined;
+  return passages.flatMap((passage) => {
+    const { clause } = passage;
+    const title = findLabelTitle(passage) ?? (passage === opening ? benefitTitle : null);
+    if (title) return createProseItem(passage, title);
+    const ownTitle = statesCover(passage) ? findOwnTitle(passage) : null;
+    if (!ownTitle) return [];
+    const isBenefit =
+      ownTitle.categories.some(
+        (category) => !category.isCircumstance && !benefitTitle?.categories.includes(category),
+      ) || clause.amounts.some(({ meaning }) => meaning === "limit");
+    const isSummaryEntry =
+      clause.parentIndex === null
+        ? clause.roleSource !== "wording" || clause.form === "list_item"
+        : !opening;
+    return isBenefit || (isSummaryEntry && (!opening || isBareList))
+      ? createProseItem(passage, ownTitle)
+      : [];
+  });
+}
+
+/** A section that names a benefit covers it, even when its first paragraph has no promise. */
+function opensBenefitSection({ clause, product }: Passage, previous: Passage | undefined): boolean {
+  return (
+    clause.role === "other" &&
+    clause.sectionIndex !== previous?.clause.sectionIndex &&
+    clause.headingPath.some((heading) => /^section/i.test(heading)) &&
+    matchCategories(clause.subject ?? "", product).some(({ isCircumstance }) => !isCircumstance)
   );
 }
 
-function buildRowItem(passage: Passage, product: Product): ItemDraft | null {
-  const { clause } = passage;
-  const title = findHeadPhrase(clause.label ?? "")?.text;
-  if (!title || clause.roleSource !== "table" || LIMIT_WORD.test(title) || title.endsWith("?"))
-    return null;
-  const limits = clause.amounts.filter(({ meaning, cell }) => meaning === "limit" && cell);
-  const [limit] = limits;
-  const isTiered = limits.some(({ value, tiers }) => tiers.length > 0 && value !== limit?.value);
-  const limitDetail = isTiered
-    ? "The limit depends on your cover level"
-    : limit && describeCellAmount(limit);
-  return createItemDraft(passage, {
-    kind: "covered",
-    title,
-    titleSource: "label",
-    detail: limitDetail ?? describeStatement(passage.text, title),
-    categories: matchCategories(clause.label ?? "", product, clause.headingPath),
-  });
-}
-
-/** The first promise under a benefit's heading takes that heading as its title. */
-function chooseTitle(
-  passage: Passage,
-  benefits: CoverageCategory[],
-  isFirstOfSubject: boolean,
-): ItemWording | null {
-  const { label, subject, form, roleSource } = passage.clause;
-  const name = (label && readSubject(label)) ?? (isFirstOfSubject ? subject : null);
-  const nameTitle = name && findHeadPhrase(name)?.text;
-  if (nameTitle) return { title: nameTitle, titleSource: "label" };
-  if (passage.isListOpener || (form === "paragraph" && roleSource === "heading")) return null;
-  const phrase = findHeadPhrase(passage.text);
-  if (phrase?.isComplete) return { title: phrase.text, titleSource: "phrase" };
-  if (benefits[0]) return { title: benefits[0].title, titleSource: "category" };
-  return phrase && form === "list_item" ? { title: phrase.text, titleSource: "fragment" } : null;
-}
-
-function buildProseItem(
-  passage: Passage,
-  product: Product,
-  isFirstOfSubject: boolean,
-): ItemDraft | null {
-  const { clause, text } = passage;
-  const benefits = matchBenefits(text, clause, product);
-  const wording = chooseTitle(passage, benefits, isFirstOfSubject);
-  if (!wording) return null;
-  const titleCategories =
-    wording.titleSource === "category"
-      ? benefits.slice(0, 1)
-      : matchCategories(wording.title, product, clause.headingPath);
-  return createItemDraft(passage, {
-    ...wording,
-    kind: "covered",
-    detail: describeStatement(text, clause.label ?? wording.title),
-    categories: titleCategories,
-  });
-}
-
-export function buildCoveredItems(passages: Passage[], product: Product): ItemDraft[] {
-  const titledSubjects = new Set<string>();
-  return passages.flatMap((passage) => {
+export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
+  const rowItems: ItemDraft[] = [];
+  const passagesByBenefit = new Map<string, Passage[]>();
+  for (const [index, passage] of passages.entries()) {
     const { role, form, subject, sectionIndex } = passage.clause;
     if (form === "table_row") {
-      return role === "cover" || role === "limit" ? (buildRowItem(passage, product) ?? []) : [];
+      rowItems.push(...[buildRowItem(passage) ?? []].flat());
+    } else if (
+      (role === "cover" && !passage.isAbsorbed) ||
+      opensBenefitSection(passage, passages[index - 1])
+    ) {
+      const key = `${sectionIndex} ${subject}`;
+      passagesByBenefit.set(key, [...(passagesByBenefit.get(key) ?? []), passage]);
     }
-    if (role !== "cover" || passage.isAbsorbed) return [];
-    const subjectKey = `${sectionIndex} ${subject}`;
-    const isFirstOfSubject = !titledSubjects.has(subjectKey);
-    titledSubjects.add(subjectKey);
-    return buildProseItem(passage, product, isFirstOfSubject) ?? [];
-  });
+  }
+  return [...rowItems, ...[...passagesByBenefit.values()].flatMap(buildBenefitItems)];
 }

@@ -1,29 +1,45 @@
-import { buildAlternation } from "../../regular-expressions.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { QUALIFIER } from "../../lexicon/item-wording.ts";
 import type { ClauseAmount } from "../clauses/clauses.types.ts";
 import { cleanLabel } from "../clauses/labels.ts";
-import { countContentWords, formatDetail, removePromise } from "./plain-text.ts";
+import { splitSentenceTexts } from "../clauses/sentences.ts";
+import { formatDetail, removePromise } from "./plain-text.ts";
+
+const MIN_DESCRIPTION_LENGTH = 40;
 
 /** Text that reads on its own after the title that it follows. */
 const DETACHABLE_TAIL =
   /^(?:[\s.,;*]*$|\s*[:–—(.-]|\s+[A-Z$£€]|,?\s+(?:including|such as|for example|unless|except|excluding|but|provided|as long as|up to|if|when|while|whilst|where)\b)/;
+const LEADING_ARTICLE = /^(?:any|the|an?|all|for(?: any)?) /i;
 const LEADING_PUNCTUATION = /^[\s:;,.*–—-]+/;
-const WHOLE_PARENTHESIS = /^\(([^()]*)\)\.?$/;
+const LEADING_PARENTHESIS = /^\(([^()]*)\)(?:\.?$|:)/;
+const DIGIT = /\d/;
 
-/** Returns `text` without its promise, and without `title` when the rest reads on its own. */
-export function removeTitle(text: string, title: string): string {
+function removeTitle(text: string, title: string): string {
   const statement = removePromise(text);
-  const opening = new RegExp(`^(?:any |the |an? |all )?${buildAlternation([title])}`, "i").exec(
-    statement,
+  const titled = [statement, statement.replace(LEADING_ARTICLE, "")].find((candidate) =>
+    candidate.toLowerCase().startsWith(title.toLowerCase()),
   );
-  const tail = statement.slice(opening?.[0].length);
-  if (!opening || !DETACHABLE_TAIL.test(tail)) return statement;
-  return removePromise(tail.replace(LEADING_PUNCTUATION, "").replace(WHOLE_PARENTHESIS, "$1"));
+  const tail = titled?.slice(title.length);
+  if (tail === undefined || !DETACHABLE_TAIL.test(tail)) return statement;
+  return removePromise(tail.replace(LEADING_PUNCTUATION, "").replace(LEADING_PARENTHESIS, "$1:"));
 }
 
-/** Returns what `text` adds to `title`, on one line. It is empty when the title says it all. */
-export function describeStatement(text: string, title: string): string {
+/** Keeps the first sentence that says something, and the later ones that qualify it. */
+function selectSentences(text: string): string {
+  return splitSentenceTexts(text).reduce((kept, sentence) =>
+    kept.length < MIN_DESCRIPTION_LENGTH || QUALIFIER.test(sentence) ? `${kept} ${sentence}` : kept,
+  );
+}
+
+/** Returns what `text` adds to `title`. It is empty when the title says it all. */
+export function getDescription(text: string, title: string): string {
   const rest = removeTitle(text, title);
-  return countContentWords(rest) === 0 && !/\d/.test(rest) ? "" : formatDetail(rest);
+  const addsNothing =
+    countContentWords(rest) === 0 ||
+    (rest.toLowerCase().includes(title.toLowerCase()) &&
+      countContentWords(rest) === countContentWords(title));
+  return addsNothing && !DIGIT.test(rest) ? "" : selectSentences(rest);
 }
 
 /** Describes a table's figure: "Up to £300 per item". */

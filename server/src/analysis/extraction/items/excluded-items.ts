@@ -1,86 +1,112 @@
-import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
-import { QUALIFIER } from "../../lexicon/item-wording.ts";
+import { findNamedCategory, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { CROSS_REFERENCE, INNER_EXCLUSION, QUALIFIER } from "../../lexicon/item-wording.ts";
 import { readSubject } from "../clauses/labels.ts";
-import { describeStatement } from "./details.ts";
-import { findHeadPhrase } from "./head-phrase.ts";
-import { createItemDraft, type ItemDraft, type ItemWording } from "./item-draft.ts";
-import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { splitSentenceTexts } from "../clauses/sentences.ts";
+import { getDescription } from "./details.ts";
+import { findHeadPhrase, formatName } from "./head-phrase.ts";
+import {
+  createCategoryTitle,
+  createItemDraft,
+  createTitle,
+  type ItemDraft,
+  type ItemTitle,
+} from "./item-draft.ts";
 import type { Passage } from "./passages.ts";
-import { countContentWords, formatDetail } from "./plain-text.ts";
+import { formatDetail } from "./plain-text.ts";
 
 const PARTIAL_SUFFIX = ", in some cases";
+/** A circumstance that a long clause mentions later than this is not what the clause is about. */
+const MAX_CIRCUMSTANCE_OFFSET = 220;
+
+const DEFINITION_VERB = /\bmeans\b/;
 
 /** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
-function chooseTitle(
-  { clause, text }: Passage,
-  categories: CoverageCategory[],
-): ItemWording | null {
-  const labelTitle =
-    clause.label && readSubject(clause.label) && findHeadPhrase(clause.label)?.text;
-  if (labelTitle) return { title: labelTitle, titleSource: "label" };
-  const phrase = findHeadPhrase(text);
-  if (phrase?.isComplete) return { title: phrase.text, titleSource: "phrase" };
-  const circumstance = categories.find(({ isCircumstance }) => isCircumstance);
-  if (circumstance) return { title: circumstance.title, titleSource: "category" };
-  if (phrase) return { title: phrase.text + PARTIAL_SUFFIX, titleSource: "fragment" };
-  const subject = findHeadPhrase(clause.subject ?? "")?.text ?? categories[0]?.title;
-  return subject ? { title: subject + PARTIAL_SUFFIX, titleSource: "subject" } : null;
+function markAsPartial(title: ItemTitle): ItemTitle {
+  return { ...title, title: title.title + PARTIAL_SUFFIX };
 }
 
-function buildProseItem(passage: Passage, product: Product): ItemDraft | null {
+function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
+  const phrase = findHeadPhrase(statement.replace(INNER_EXCLUSION, ""));
+  if (phrase?.isComplete) return createTitle(phrase.text, "phrase", passage);
+  const [sentence = ""] = splitSentenceTexts(statement.slice(0, MAX_CIRCUMSTANCE_OFFSET));
+  const circumstances = matchCategories(
+    sentence.split(/\b(?:unless|except)\b/i, 1)[0] ?? "",
+    passage.product,
+  ).filter(({ isCircumstance }) => isCircumstance);
+  if (circumstances[0])
+    return { ...createCategoryTitle(circumstances[0]), categories: circumstances };
+  return phrase && markAsPartial(createTitle(phrase.text, "fragment", passage));
+}
+
+/** Returns the title, and the benefit that the exclusion is confined to. */
+function nameExclusion(passage: Passage): { title: ItemTitle; scope: string | null } {
   const { clause, text } = passage;
-  const categories = matchCategories(
-    text.split(QUALIFIER, 1)[0] || text,
-    product,
-    clause.headingPath,
+  const subject = formatName(clause.subject);
+  const name = formatName(readSubject(clause.label ?? ""));
+  const statement = clause.label ? getDescription(text, clause.label) : text;
+  const nameTitle = name ? createTitle(name, "name", passage) : null;
+  // In "Theft: theft by a lodger" the label names a benefit and the text what is excluded from it.
+  const namesBenefit =
+    statement !== "" &&
+    !DEFINITION_VERB.test(text) &&
+    nameTitle?.categories[0]?.isCircumstance === false;
+  if (nameTitle && !namesBenefit) return { title: nameTitle, scope: subject };
+  const scope = name ?? subject;
+  const ownTitle = findOwnTitle(passage, statement);
+  if (ownTitle) return { title: ownTitle, scope };
+  const title = scope
+    ? markAsPartial(createTitle(scope, "fallback", passage))
+    : createTitle("Certain claims", "fallback", passage);
+  return { title, scope: null };
+}
+
+function buildProseItem(passage: Passage): ItemDraft {
+  const { clause, text, product } = passage;
+  const { title, scope } = nameExclusion(passage);
+  const description = getDescription(
+    getDescription(text, clause.label ?? title.title),
+    title.title,
   );
-  const wording = chooseTitle(passage, categories);
-  if (!wording || countContentWords(text) === 0) return null;
-  const description = describeStatement(text, clause.label ?? wording.title);
-  const scope =
-    wording.titleSource === "subject" ? null : findHeadPhrase(clause.subject ?? "")?.text;
-  const scopedDescription = description ? `${scope}: ${description}` : `Applies to: ${scope}`;
+  const isScoped =
+    scope !== null && scope !== title.title && matchCategories(scope, product).length > 0;
+  const scopedDescription = description ? `${scope}: ${description}` : `Under ${scope}`;
+  const isWhole =
+    title.titleSource === "category" || findNamedCategory(title.title, product) !== null;
   return createItemDraft(passage, {
-    ...wording,
+    ...title,
     kind: "excluded",
-    detail: scope ? formatDetail(scopedDescription) : description,
-    categories:
-      wording.titleSource === "category"
-        ? categories.filter(({ isCircumstance }) => isCircumstance)
-        : matchCategories(wording.title, product, clause.headingPath),
-    isPartial:
-      clause.subject !== null ||
-      wording.title.endsWith(PARTIAL_SUFFIX) ||
-      QUALIFIER.test(text) ||
-      countContentWords(wording.title) > 3,
+    detail: formatDetail(isScoped ? scopedDescription : description),
+    isPartial: isScoped || !isWhole || QUALIFIER.test(text),
   });
 }
 
-function buildRowItem(passage: Passage, product: Product): ItemDraft | null {
-  const { label, excludedTiers, headingPath } = passage.clause;
-  const title = findHeadPhrase(label ?? "")?.text;
-  if (!title) return null;
+function buildRowItem(passage: Passage): ItemDraft | null {
+  const { label, excludedTiers } = passage.clause;
+  const name = formatName(label);
+  if (!name) return null;
   return createItemDraft(passage, {
+    ...createTitle(name, "name", passage),
     kind: "excluded",
-    title,
-    titleSource: "label",
     detail:
       excludedTiers.length > 0 ? "Not included at this cover level" : "Not included in this policy",
-    categories: matchCategories(title, product, headingPath),
     tiers: excludedTiers,
     isOptional: false,
   });
 }
 
-export function buildExcludedItems(passages: Passage[], product: Product): ItemDraft[] {
+export function buildExcludedItems(passages: Passage[]): ItemDraft[] {
   return passages.flatMap((passage) => {
-    const { role, roleSource, form, excludedTiers } = passage.clause;
-    if (form === "table_row" && roleSource === "table") {
-      return role === "exclusion" || excludedTiers.length > 0
-        ? (buildRowItem(passage, product) ?? [])
+    const { clause, text, isAbsorbed, isListOpener } = passage;
+    if (clause.form === "table_row" && clause.roleSource === "table") {
+      return clause.role === "exclusion" || clause.excludedTiers.length > 0
+        ? (buildRowItem(passage) ?? [])
         : [];
     }
-    const isExclusion = role === "exclusion" && !passage.isAbsorbed && !passage.isListOpener;
-    return isExclusion ? (buildProseItem(passage, product) ?? []) : [];
+    if (clause.role !== "exclusion" || isAbsorbed || isListOpener) return [];
+    const [firstSentence = ""] = splitSentenceTexts(text);
+    return countContentWords(text) > 0 && !CROSS_REFERENCE.test(firstSentence)
+      ? buildProseItem(passage)
+      : [];
   });
 }

@@ -11,6 +11,15 @@ import { buildPassages } from "./passages.ts";
 import { rankItems } from "./rank-items.ts";
 import { findScheduledTier, listTiers } from "./tiers.ts";
 
+function findExcessTerm(clauses: Clause[]): string {
+  const texts = clauses
+    .filter(({ role }) => role === "excess")
+    .map(({ quote }) => [quote, ...quote.context].map(({ text }) => text.toLowerCase()).join());
+  const countMentions = (term: string): number =>
+    texts.filter((text) => text.includes(term)).length;
+  return countMentions("deductible") > countMentions("excess") ? "deductible" : "excess";
+}
+
 /** Builds a policy's summary: what is and isn't covered, its limits and its excesses. */
 export function extractCoverage(
   layouts: DocumentLayout[],
@@ -19,18 +28,21 @@ export function extractCoverage(
 ): PolicyCoverage {
   const product = getProduct(facts);
   const pages = layouts.flatMap((layout) => layout.pages);
-  const passages = buildPassages(clauses, pages).filter(({ clause }) => !clause.isDeclined);
+  const passages = buildPassages(clauses, pages, product).filter(
+    ({ clause }) => !clause.isDeclined,
+  );
+  const coveredDrafts = buildCoveredItems(passages);
   const drafts = [
-    ...buildCoveredItems(passages, product),
-    ...buildExcludedItems(passages, product),
-    ...buildAmountItems(
-      passages.map(({ clause }) => clause),
-      product,
-    ),
+    ...coveredDrafts,
+    ...buildExcludedItems(passages),
+    ...buildAmountItems(passages, {
+      benefitTitles: new Map(coveredDrafts.map((draft) => [draft.clause.index, draft])),
+      excessTerm: findExcessTerm(clauses),
+    }),
   ];
   const tiers = listTiers(clauses);
   return {
-    items: rankItems(mergeDuplicates(drafts)),
+    items: rankItems(mergeDuplicates(drafts, facts), product),
     tiers,
     scheduledTier: findScheduledTier(tiers, clauses, facts),
   };

@@ -1,18 +1,22 @@
-import { DANGLING_ENDING, NARROWING_BOUNDARY, SOFT_BOUNDARY } from "../../lexicon/item-wording.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import {
-  countContentWords,
-  removeFormulaicOpening,
-  toSentenceCase,
-  trimListEnding,
-} from "./plain-text.ts";
+  CLAUSE_BOUNDARY,
+  DANGLING_ENDING,
+  PREPOSITION_BOUNDARY,
+  SOFT_BOUNDARY,
+} from "../../lexicon/item-wording.ts";
+import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
+import { removeFormulaicWording, toSentenceCase, trimListEnding } from "./plain-text.ts";
 
-export const MAX_TITLE_LENGTH = 64;
-const MAX_LIST_ENTRY_WORD_COUNT = 4;
-const MAX_LIST_TITLE_LENGTH = 48;
+const MAX_TITLE_LENGTH = 66;
+/** A shortened phrase leaves room for the words that mark it as shortened. */
+const MAX_SHORTENED_LENGTH = 48;
+const MAX_LIST_ENTRY_WORD_COUNT = 5;
 
 const PARENTHESIS_OR_QUOTE_MARK = / ?\([^()]*(?:\)|$)|["“”*]/g;
 const LIST_SEPARATOR = /, (?:and |or )?| (?:and\/or|and|or) /;
-const LOSS_OR_DAMAGE = /^loss(?: of)?,? (?:or|and) damage (?:to or of|to)\b/i;
+/** Openings that make a title without being a noun: "If you drive unlicensed", "Outside Europe". */
+const SITUATION_OPENING = /^(?:if|when|while|whilst|where|in|outside|during|after|as an?)\b/i;
 
 /** The opening words of a statement, cut where they still form a phrase. */
 export interface HeadPhrase {
@@ -21,46 +25,78 @@ export interface HeadPhrase {
   isComplete: boolean;
 }
 
-function createHeadPhrase(text: string, isComplete: boolean): HeadPhrase | null {
-  return countContentWords(text) > 0 ? { text: toSentenceCase(text), isComplete } : null;
+function countWords(text: string): number {
+  return text.split(" ").length;
 }
 
 /** Shortens "money, bank notes, bullion, gold, …" to its first entries. */
 function shortenEnumeration(phrase: string): HeadPhrase | null {
-  const entries = phrase.split(", ");
-  const longEntryIndex = entries.findIndex(
-    (entry) => entry.split(" ").length > MAX_LIST_ENTRY_WORD_COUNT,
-  );
-  const shortEntries = entries.slice(0, longEntryIndex < 0 ? entries.length : longEntryIndex);
-  while (shortEntries.join(", ").length > MAX_LIST_TITLE_LENGTH) shortEntries.pop();
-  const text = shortEntries.join(", ");
-  if (shortEntries.length < 2 || DANGLING_ENDING.test(text) || countContentWords(text) < 2)
-    return null;
-  const isPlainList = phrase
-    .split(LIST_SEPARATOR)
-    .every((entry) => entry.split(" ").length <= MAX_LIST_ENTRY_WORD_COUNT);
-  return createHeadPhrase(`${text} and more`, isPlainList);
-}
-
-function cutBeforeNarrowingPhrase(phrase: string): HeadPhrase | null {
-  const boundary = [...phrase.slice(0, 2 * MAX_TITLE_LENGTH).matchAll(NARROWING_BOUNDARY)].find(
-    ({ index }) => index <= MAX_TITLE_LENGTH && countContentWords(phrase.slice(0, index)) >= 2,
-  );
-  if (!boundary) return null;
-  return createHeadPhrase(phrase.slice(0, boundary.index).replace(DANGLING_ENDING, ""), false);
-}
-
-export function findHeadPhrase(statement: string): HeadPhrase | null {
-  const text = removeFormulaicOpening(
-    statement.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim(),
-  ).replace(LOSS_OR_DAMAGE, "Damage to");
-  const phrase = trimListEnding(text.split(SOFT_BOUNDARY, 1)[0] ?? "");
-  if (phrase.length <= MAX_TITLE_LENGTH) {
-    const trimmed = phrase.replace(DANGLING_ENDING, "");
-    const endsSentence = phrase.length === trimListEnding(text).length && !text.endsWith(":");
-    return endsSentence
-      ? createHeadPhrase(phrase, true)
-      : createHeadPhrase(trimmed, trimmed === phrase && text[phrase.length] !== ":");
+  const list = phrase.split(CLAUSE_BOUNDARY, 1)[0] ?? "";
+  const entries = list.split(", ").slice(0, -1);
+  const keptEntries: string[] = [];
+  for (const entry of entries) {
+    const isTooLong = [...keptEntries, entry].join(", ").length > MAX_SHORTENED_LENGTH;
+    if (
+      isTooLong ||
+      countWords(entry) > MAX_LIST_ENTRY_WORD_COUNT ||
+      DANGLING_ENDING.test(entry) ||
+      !isNounPhrase(entry)
+    )
+      break;
+    keptEntries.push(entry);
   }
-  return shortenEnumeration(phrase) ?? cutBeforeNarrowingPhrase(phrase);
+  const text = keptEntries.join(", ");
+  if (keptEntries.length < 2 || countContentWords(text) < 2) return null;
+  const nextEntry = phrase.slice(text.length).split(LIST_SEPARATOR)[1] ?? "";
+  const isComplete =
+    entries.length > keptEntries.length + 1 ||
+    (list === phrase && countWords(nextEntry) <= MAX_LIST_ENTRY_WORD_COUNT);
+  return { text: isComplete ? `${text} and more` : text, isComplete };
+}
+
+function isUsableHead(head: string): boolean {
+  return (
+    head.length <= MAX_SHORTENED_LENGTH &&
+    countContentWords(head) > 0 &&
+    !DANGLING_ENDING.test(head)
+  );
+}
+
+/** Cuts before the first subordinate clause, or else before the last preposition that fits. */
+function cutBeforeNarrowingPhrase(phrase: string): HeadPhrase | null {
+  const mainPart = trimListEnding(phrase.split(CLAUSE_BOUNDARY, 1)[0] ?? "");
+  const shorterHeads = [...mainPart.matchAll(PREPOSITION_BOUNDARY)].map(({ index }) =>
+    mainPart.slice(0, index),
+  );
+  const head = [...shorterHeads, mainPart].findLast(isUsableHead);
+  return head ? { text: head, isComplete: false } : null;
+}
+
+function readPhrase(text: string): HeadPhrase | null {
+  const phrase = trimListEnding(text.split(SOFT_BOUNDARY, 1)[0] ?? "");
+  const rest = trimListEnding(text.slice(phrase.length));
+  const isCutShort = text[phrase.length] === ":" || (rest !== "" && DANGLING_ENDING.test(phrase));
+  if (phrase.length <= MAX_TITLE_LENGTH && !isCutShort && countContentWords(phrase) > 0) {
+    const isSituation = SITUATION_OPENING.test(phrase) && !isFullSentence(phrase);
+    return isSituation || isNounPhrase(phrase) ? { text: phrase, isComplete: true } : null;
+  }
+  const head = shortenEnumeration(phrase) ?? cutBeforeNarrowingPhrase(phrase);
+  return head && isNounPhrase(head.text) ? head : null;
+}
+
+/** Returns the words of `statement` that can serve as its title, or null when none can. */
+export function findHeadPhrase(statement: string): HeadPhrase | null {
+  const phrase = readPhrase(
+    removeFormulaicWording(statement.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim()),
+  );
+  return phrase && { ...phrase, text: toSentenceCase(phrase.text) };
+}
+
+/** Turns a heading or a row header into a title. */
+export function formatName(name: string | null): string | null {
+  const text = name?.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim();
+  if (!text) return null;
+  return text.length <= MAX_SHORTENED_LENGTH && isNounPhrase(text)
+    ? toSentenceCase(text)
+    : (findHeadPhrase(text)?.text ?? null);
 }

@@ -1,25 +1,47 @@
-import type { CoverageCategory } from "../../lexicon/categories/categories.types.ts";
+import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
+import { findNamedCategory, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { JARGON_NAME } from "../../lexicon/item-wording.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import type { CoverageItem } from "./items.types.ts";
 import type { Passage } from "./passages.ts";
 
-/** An item before duplicates merge and the key items are chosen. */
-export interface ItemDraft extends Omit<
-  CoverageItem,
-  "category" | "otherCategories" | "topic" | "isKey"
-> {
-  clause: Clause;
-  /** The main category first. */
+export interface ItemTitle {
+  title: string;
+  /** Where the title's words come from, from the most to the least telling. */
+  titleSource: "name" | "phrase" | "category" | "fragment" | "fallback";
+  /** The categories that the title names, the main one first. */
   categories: CoverageCategory[];
-  /** Where the title's words come from. A label or a whole phrase reads best. */
-  titleSource: "label" | "phrase" | "category" | "fragment" | "subject";
 }
 
-export type ItemWording = Pick<ItemDraft, "title" | "titleSource">;
+/** An item before duplicates merge and the key items are chosen. */
+export interface ItemDraft
+  extends ItemTitle, Omit<CoverageItem, "category" | "otherCategories" | "topic" | "isKey"> {
+  clause: Clause;
+}
+
+/** Makes a title of the policy's own words, unless they are jargon with a plain equivalent. */
+export function createTitle(
+  text: string,
+  titleSource: ItemTitle["titleSource"],
+  { clause, product }: { clause: Clause; product: Product },
+): ItemTitle {
+  const plainTitle = JARGON_NAME.test(text)
+    ? findNamedCategory(text, product, clause.headingPath)?.title
+    : null;
+  return {
+    title: plainTitle ?? text,
+    titleSource,
+    categories: matchCategories(text, product, clause.headingPath),
+  };
+}
+
+export function createCategoryTitle(category: CoverageCategory): ItemTitle {
+  return { title: category.title, titleSource: "category", categories: [category] };
+}
 
 export function createItemDraft(
   { clause, quote }: Pick<Passage, "clause" | "quote">,
-  fields: ItemWording & Pick<ItemDraft, "kind" | "detail" | "categories"> & Partial<ItemDraft>,
+  fields: ItemTitle & Pick<ItemDraft, "kind" | "detail"> & Partial<ItemDraft>,
 ): ItemDraft {
   return {
     clause,

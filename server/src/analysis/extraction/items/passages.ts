@@ -1,8 +1,10 @@
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import type { PageText } from "../../layout/layout.types.ts";
+import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { MAX_QUOTE_LENGTH, type Quote } from "../../quote.types.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
-import { countContentWords, removePromise, trimListEnding } from "./plain-text.ts";
+import { removePromise, trimListEnding } from "./plain-text.ts";
 
 /** A lead-in whose list items are each a peril, a benefit or an exclusion of their own. */
 const OPEN_LEAD_IN =
@@ -14,6 +16,7 @@ const DEPENDENT_OPENING =
 /** A statement as the summary reads it: a clause, or a lead-in together with its list. */
 export interface Passage {
   clause: Clause;
+  product: Product;
   quote: Quote;
   /** The whole statement, with the lead-in, list or continuation that completes it. */
   text: string;
@@ -73,14 +76,13 @@ function extendQuote(quote: Quote, endOffset: number, pages: PageText[]): Quote 
 }
 
 /** Returns one passage per clause, in reading order. */
-export function buildPassages(clauses: Clause[], pages: PageText[]): Passage[] {
+export function buildPassages(clauses: Clause[], pages: PageText[], product: Product): Passage[] {
   const childrenByParent = groupByParent(clauses);
   const absorbedIndexes = new Set<number>();
 
   function readWithDependents(clause: Clause): string {
     const children = childrenByParent.get(clause.index) ?? [];
-    const dependents = children.filter(({ form }) => form === "continuation" || !opensList(clause));
-    const list = dependents.map((child) => trimListEnding(readWithDependents(child))).join("; ");
+    const list = children.map((child) => trimListEnding(readWithDependents(child))).join("; ");
     return list ? `${clause.quote.text} ${list}` : clause.quote.text;
   }
 
@@ -98,11 +100,12 @@ export function buildPassages(clauses: Clause[], pages: PageText[]): Passage[] {
     const hasList = childrenByParent.get(clause.index)?.some(({ form }) => form === "list_item");
     const isListOpener = hasList === true && opensList(clause);
     const isAbsorbed = absorbedIndexes.has(clause.index) || clause.form === "continuation";
-    const dependents = isListOpener || isAbsorbed ? [] : findQuotableDependents(clause, clauses);
-    for (const { index } of dependents) absorbedIndexes.add(index);
+    const dependents = isAbsorbed ? [] : findQuotableDependents(clause, clauses);
+    if (!isListOpener) for (const { index } of dependents) absorbedIndexes.add(index);
     const endOffset = dependents.at(-1)?.quote.endOffset;
     return {
       clause,
+      product,
       quote: endOffset ? extendQuote(clause.quote, endOffset, pages) : clause.quote,
       text: readLeadIn(clause) + readWithDependents(clause),
       isListOpener,

@@ -1,21 +1,19 @@
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import {
-  CAUSE_OPENING,
+  CAUSATION,
   DANGLING_ENDING,
-  FILLER_OPENING,
-  FORMULAIC_WORDS,
-  LIMIT_OPENING,
   PROMISE_OPENING,
   QUALIFIER,
+  TITLE_REWRITES,
 } from "../../lexicon/item-wording.ts";
+import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
 
 const MAX_DETAIL_LENGTH = 150;
 const MIN_QUALIFIER_LENGTH = 60;
+const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
-const WORD = /[A-Za-z][A-Za-z'’]*/g;
-const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Za-z])/g;
-const PROPER_NOUN =
-  /^(?:Europe(?:an)?|Australian?|Zealand|Ireland|Britain|United|Kingdom|States|Canada|Mexico|Hong|Kong|Singapore|Malaysia|India|Africa|China|Medicare|Christmas)$/;
-const LIST_ENDING = /(?:[\s,;:.]+|[,;] (?:and\/or|and|or)\b|\s(?:and|or)$)+$/;
+const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
+const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -26,23 +24,8 @@ export function toSentenceCase(text: string): string {
   const isUpperCase = text.length > 4 && text === text.toUpperCase();
   const lowerCased = isUpperCase
     ? text.toLowerCase()
-    : text.replace(CAPITALIZED_WORD, (word) =>
-        PROPER_NOUN.test(word) ? word : word.toLowerCase(),
-      );
-  return capitalize(
-    lowerCased.replace(
-      /\bnew(?= Zealand)|\bgreat(?= Britain)|\bnorthern(?= Ireland)|\bsouth(?= Africa)/g,
-      capitalize,
-    ),
-  );
-}
-
-/** Counts the words that say what is or isn't covered. */
-export function countContentWords(text: string): number {
-  const words = text.toLowerCase().match(WORD) ?? [];
-  return words.filter(
-    (word) => word.length > 2 && !/['’](?:t|ll|re|ve)$/.test(word) && !FORMULAIC_WORDS.has(word),
-  ).length;
+    : text.replace(CAPITALIZED_WORD, (word) => word.toLowerCase());
+  return capitalize(restoreProperNouns(lowerCased));
 }
 
 export function trimListEnding(text: string): string {
@@ -53,12 +36,23 @@ export function removePromise(text: string): string {
   return text.replace(PROMISE_OPENING, "");
 }
 
+/** Drops "Any loss or damage caused by" when no word before the cause says anything. */
+function removeCausation(text: string): string {
+  const causation = [...text.slice(0, MAX_FORMULAIC_OPENING_LENGTH).matchAll(CAUSATION)].findLast(
+    ({ index }) => countContentWords(text.slice(0, index).replace(HARM_WORD, "")) === 0,
+  );
+  return causation ? text.slice(causation.index + causation[0].length) : text;
+}
+
+const HARM_WORD =
+  /\b(?:accident|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|incidents?|whole|part|would)\b/gi;
+
 /** Reduces "We will not pay for any loss caused by frost" to "frost". */
-export function removeFormulaicOpening(text: string): string {
-  return removePromise(text)
-    .replace(LIMIT_OPENING, "")
-    .replace(CAUSE_OPENING, "")
-    .replace(FILLER_OPENING, "");
+export function removeFormulaicWording(text: string): string {
+  return TITLE_REWRITES.reduce(
+    (rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement),
+    removeCausation(removePromise(text)),
+  );
 }
 
 function truncateAtWord(text: string, maxLength: number): string {
@@ -74,6 +68,6 @@ export function formatDetail(text: string): string {
   if (detail.length <= MAX_DETAIL_LENGTH || qualifierOffset <= maxHeadLength) {
     return truncateAtWord(detail, MAX_DETAIL_LENGTH);
   }
-  const head = truncateAtWord(detail, maxHeadLength);
-  return `${head} ${truncateAtWord(detail.slice(qualifierOffset), MAX_DETAIL_LENGTH - head.length)}`;
+  const qualifier = truncateAtWord(detail.slice(qualifierOffset), MIN_QUALIFIER_LENGTH);
+  return `${truncateAtWord(detail.slice(0, qualifierOffset).trimEnd(), MAX_DETAIL_LENGTH - qualifier.length)} ${qualifier}`;
 }

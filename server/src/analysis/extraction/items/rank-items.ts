@@ -1,48 +1,123 @@
-import type { ItemDraft } from "./item-draft.ts";
+import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import type { ItemDraft, ItemTitle } from "./item-draft.ts";
 import { COVERAGE_ITEM_KINDS, type CoverageItem } from "./items.types.ts";
 
 const KEY_ITEM_COUNT = 10;
+/** A list that is barely longer than the key items is shown whole. */
+const MAX_UNSPLIT_ITEM_COUNT = 13;
+const UNCATEGORIZED_WEIGHT = 3.5;
+const GENERAL_EXCESS_WEIGHT = 12;
+const FALLBACK_TOPIC = "Other";
 
-function scoreDraft(draft: ItemDraft): number {
-  return draft.categories[0]?.weight ?? 3;
+const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
+  name: 1.5,
+  phrase: 0.5,
+  category: 0,
+  fragment: -1.5,
+  fallback: -2,
+};
+
+function getWeight({ kind, categories, isPartial, clause, title }: ItemDraft): number {
+  if (kind === "excess" && categories.length === 0 && clause.subject === null)
+    return GENERAL_EXCESS_WEIGHT;
+  const circumstances = categories.filter(({ isCircumstance }) => isCircumstance);
+  if (kind === "excluded" && circumstances.length > 0)
+    return Math.max(...circumstances.map(({ weight }) => weight));
+  const [category] = categories;
+  if (!category) return UNCATEGORIZED_WEIGHT;
+  // "Theft of keys" and "theft by a lodger" matter less than theft itself.
+  const isNarrow =
+    isPartial ||
+    (kind !== "excluded" && category.isCircumstance) ||
+    countContentWords(title) > categories.length + 2;
+  return isNarrow ? (category.weight + UNCATEGORIZED_WEIGHT) / 2.5 : category.weight;
 }
 
-export function rankItems(drafts: ItemDraft[]): CoverageItem[] {
-  return COVERAGE_ITEM_KINDS.flatMap((kind) =>
-    drafts
-      .filter((draft) => draft.kind === kind)
-      .sort((left, right) => scoreDraft(right) - scoreDraft(left))
-      .map(
-        (
-          {
-            title,
-            detail,
-            amount,
-            amountText,
-            currency,
-            isPartial,
-            isOptional,
-            tiers,
-            quote,
-            categories,
-          },
-          index,
-        ) => ({
-          kind,
-          title,
-          detail,
-          amount,
-          amountText,
-          currency,
-          isPartial,
-          isOptional,
-          tiers,
-          quote,
-          category: categories[0]?.id ?? null,
-          otherCategories: categories.slice(1).map(({ id }) => id),
-          topic: categories[0]?.topic ?? "Other",
-          isKey: index < KEY_ITEM_COUNT,
-        }),
-      ),
+function scoreDraft(draft: ItemDraft): number {
+  const { kind, clause, titleSource, isOptional, tiers } = draft;
+  const isPolicyWideExclusion =
+    kind === "excluded" && clause.subject === null && tiers.length === 0;
+  const isTabled = kind !== "excluded" && clause.form === "table_row";
+  return (
+    getWeight(draft) +
+    TITLE_BONUSES[titleSource] +
+    Number(isPolicyWideExclusion || isTabled) -
+    3 * Number(isOptional)
   );
+}
+
+/** Takes the best item of each category first, so that one subject doesn't fill the list. */
+function selectKeyDrafts(rankedDrafts: ItemDraft[]): Set<ItemDraft> {
+  if (rankedDrafts.length <= MAX_UNSPLIT_ITEM_COUNT) return new Set(rankedDrafts);
+  const getSubject = ({ categories, title }: ItemDraft): string => categories[0]?.title ?? title;
+  const leaders = new Map<string, ItemDraft>();
+  for (const draft of rankedDrafts) {
+    if (leaders.size < KEY_ITEM_COUNT && !leaders.has(getSubject(draft)))
+      leaders.set(getSubject(draft), draft);
+  }
+  // The same row's figures for the other cover levels are key too, since the user sees one level.
+  return new Set(
+    rankedDrafts.filter((draft) => {
+      const leader = leaders.get(getSubject(draft));
+      return draft === leader || (draft.tiers.length > 0 && draft.clause === leader?.clause);
+    }),
+  );
+}
+
+function findTopic({ categories, clause }: ItemDraft, product: Product): string {
+  const findBenefit = (text: string): CoverageCategory | undefined =>
+    matchCategories(text, product, clause.headingPath).find(
+      ({ isCircumstance }) => !isCircumstance,
+    );
+  const [category] = categories;
+  if (category && !category.isCircumstance && clause.role !== "exclusion") return category.topic;
+  const sectionBenefit =
+    clause.subject === null
+      ? undefined
+      : findBenefit([clause.subject, ...clause.headingPath.slice(1).toReversed()].join(". "));
+  return (sectionBenefit ?? category)?.topic ?? FALLBACK_TOPIC;
+}
+
+function toItem(draft: ItemDraft, isKey: boolean, product: Product): CoverageItem {
+  const { kind, title, detail, amount, amountText, currency, isPartial, isOptional, tiers, quote } =
+    draft;
+  const [category = null, ...otherCategories] = draft.categories.map(({ id }) => id);
+  const topic = findTopic(draft, product);
+  return {
+    kind,
+    title,
+    detail,
+    amount,
+    amountText,
+    currency,
+    category,
+    otherCategories,
+    isPartial,
+    topic,
+    isKey,
+    isOptional,
+    tiers,
+    quote,
+  };
+}
+
+/** Orders the items of each kind by importance, with the key items first. */
+export function rankItems(drafts: ItemDraft[], product: Product): CoverageItem[] {
+  return COVERAGE_ITEM_KINDS.flatMap((kind) => {
+    const rankedDrafts = drafts
+      .filter((draft) => draft.kind === kind)
+      .map((draft) => ({ draft, score: scoreDraft(draft) }))
+      .sort(
+        (left, right) =>
+          right.score - left.score || left.draft.clause.index - right.draft.clause.index,
+      )
+      .map(({ draft }) => draft);
+    const keyDrafts = selectKeyDrafts(rankedDrafts);
+    const otherDrafts = rankedDrafts.filter((draft) => !keyDrafts.has(draft));
+    return [...keyDrafts, ...otherDrafts].map((draft) =>
+      toItem(draft, keyDrafts.has(draft), product),
+    );
+  });
 }

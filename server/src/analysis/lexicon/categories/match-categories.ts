@@ -1,9 +1,13 @@
-import { FORMULAIC_WORDS } from "../item-wording.ts";
+import { FORMULAIC_WORDS } from "../formulaic-words.ts";
 import { COVERAGE_CATEGORIES } from "./categories.ts";
 import type { CoverageCategory, Product } from "./categories.types.ts";
-import { createPhraseMatcher, type PhraseMatcher } from "../phrase-matcher.ts";
-import { tokenizeText } from "../tokens.ts";
+import { createPhraseMatcher, type PhraseMatch, type PhraseMatcher } from "../phrase-matcher.ts";
+import { type Token, tokenizeText } from "../tokens.ts";
 
+const MAX_LIST_LENGTH = 60;
+
+const LIST_SEPARATOR = /^(?:, |,? (?:and|or) )$/;
+const INFLECTED_ENDING = /(?:ies|es|[sey])$/;
 const BUILDINGS_WORD = /\b(?:buildings?|dwelling)\b/i;
 const CONTENTS_WORD = /\b(?:contents|personal property|belongings|possessions)\b/i;
 
@@ -22,6 +26,19 @@ function getMatcher(product: Product): PhraseMatcher<CoverageCategory> {
   return matcher;
 }
 
+/** One stem is too little evidence: "willful" and "will", or "invasion" and "invasive", share one. */
+function findMatches(tokens: Token[], product: Product): PhraseMatch<CoverageCategory>[] {
+  return getMatcher(product)
+    .findLongestMatches(tokens)
+    .filter(
+      ({ value, startIndex, endIndex }) =>
+        endIndex - startIndex > 1 ||
+        value.phrases.some((phrase) =>
+          tokens[startIndex]?.word.startsWith(phrase.replace(INFLECTED_ENDING, "")),
+        ),
+    );
+}
+
 /** A home policy lists the same perils twice, and the headings say which list this is. */
 function findIrrelevantPrefix(product: Product, headingPath: string[]): string | null {
   if (product !== "home") return null;
@@ -38,7 +55,7 @@ export function matchCategories(
   product: Product,
   headingPath: string[] = [],
 ): CoverageCategory[] {
-  const matches = getMatcher(product).findLongestMatches(tokenizeText(text));
+  const matches = findMatches(tokenizeText(text), product);
   const irrelevantPrefix = findIrrelevantPrefix(product, headingPath);
   const relevantMatches = matches.filter(
     (match) =>
@@ -62,7 +79,7 @@ export function findNamedCategory(
   headingPath: string[] = [],
 ): CoverageCategory | null {
   const tokens = tokenizeText(name);
-  const matches = getMatcher(product).findLongestMatches(tokens);
+  const matches = findMatches(tokens, product);
   const isFullyMatched = tokens.every(
     ({ word }, index) =>
       FORMULAIC_WORDS.has(word) ||
@@ -77,9 +94,51 @@ export function findNamedCategory(
 }
 
 /** Returns a key that is equal for two names of one benefit: "Luggage" and "Baggage cover". */
-export function getBenefitKey(name: string, product: Product): string {
+export function getBenefitKey(name: string, product: Product, headingPath: string[] = []): string {
   const stems = tokenizeText(name).flatMap(({ word, stem }) =>
     FORMULAIC_WORDS.has(word) ? [] : stem,
   );
-  return findNamedCategory(name, product)?.id ?? stems.join(" ");
+  return findNamedCategory(name, product, headingPath)?.id ?? stems.join(" ");
+}
+
+export interface MainBenefit {
+  category: CoverageCategory;
+  /** The list that the benefit is part of, as printed: "fire, theft or vandalism". */
+  listText: string | null;
+}
+
+/** Returns the benefit that `text` names most specifically. */
+export function findMainBenefit(
+  text: string,
+  product: Product,
+  headingPath: string[],
+): MainBenefit | null {
+  const tokens = tokenizeText(text);
+  const categories = matchCategories(text, product, headingPath);
+  const matches = findMatches(tokens, product).filter(
+    ({ value }) => !value.isCircumstance && categories.includes(value),
+  );
+  const [main] = matches.toSorted(
+    (left, right) => right.endIndex - right.startIndex - (left.endIndex - left.startIndex),
+  );
+  if (!main) return null;
+  const getText = (startOffset?: number, endOffset?: number): string =>
+    text.slice(startOffset, endOffset);
+  let last = main;
+  for (const match of matches) {
+    const gap = getText(
+      tokens[last.endIndex - 1]?.endOffset,
+      tokens[match.startIndex]?.startOffset,
+    );
+    if (LIST_SEPARATOR.test(gap)) last = match;
+  }
+  const listText = getText(
+    tokens[main.startIndex]?.startOffset,
+    tokens[last.endIndex - 1]?.endOffset,
+  );
+  return {
+    category: main.value,
+    listText:
+      last.value.title !== main.value.title && listText.length <= MAX_LIST_LENGTH ? listText : null,
+  };
 }

@@ -1,0 +1,93 @@
+import type { TableCell } from "../../layout/layout.types.ts";
+import { namesExcess } from "../../lexicon/amount-cues.ts";
+import { NON_COVER_LABEL } from "../../lexicon/table-cues.ts";
+import type { Span } from "../../quote.types.ts";
+import { readProseAmounts } from "./amount-meanings.ts";
+import type { Clause, RoleEvidence, Statement } from "./clauses.types.ts";
+import { cleanLabel } from "./labels.ts";
+import { shiftAmounts } from "./prose-statements.ts";
+import { type CellReading, getHeaderContext, getHeaderText, readCell } from "./table-cells.ts";
+
+/** Columns of row headers beside which "Yes", "No" or "Covered" is not about cover. */
+const NON_COVER_COLUMN = /\b(?:names?|drivers?|questions?)\b/i;
+
+/** A row header with its values: "Baggage | ✓ £1,500 | ✗". */
+export interface ValueRow {
+  span: Span;
+  label: string;
+  headerCell: TableCell;
+  valueCells: TableCell[];
+}
+
+function getRowRole(
+  { label, headerCell }: ValueRow,
+  readings: CellReading[],
+  inherited: RoleEvidence,
+): RoleEvidence {
+  const statuses = new Set(readings.map(({ status }) => status));
+  const meanings = new Set(
+    readings.flatMap(({ amounts }) => amounts).map(({ meaning }) => meaning),
+  );
+  const roleSource = "table";
+  if (namesExcess(label) && !meanings.has("limit")) return { role: "excess", roleSource };
+  if (NON_COVER_LABEL.test(label) && !meanings.has("excess")) return { role: "other", roleSource };
+  if (label.endsWith("?") || NON_COVER_COLUMN.test(getHeaderText(headerCell))) {
+    return { role: meanings.has("limit") ? "limit" : "other", roleSource };
+  }
+  if (statuses.has("included") || statuses.has("optional")) {
+    return { role: meanings.has("limit") ? "limit" : "cover", roleSource };
+  }
+  if (statuses.has("not_included")) return { role: "exclusion", roleSource };
+  if (meanings.has("excess")) return { role: "excess", roleSource };
+  return { role: inherited.role, roleSource: inherited.roleSource };
+}
+
+function readRowTiers(readings: CellReading[]): Pick<Clause, "tiers" | "excludedTiers"> {
+  const getTiers = (statuses: CellReading["status"][]): string[] =>
+    readings.flatMap(({ status, tiers }) => (statuses.includes(status) ? tiers : []));
+  const excludedTiers = getTiers(["not_included"]);
+  const optionalTiers = getTiers(["optional"]);
+  const includedTiers = getTiers(["included", null]);
+  if (includedTiers.length === 0) {
+    const differsByTier = optionalTiers.length > 0 && excludedTiers.length > 0;
+    return differsByTier
+      ? { tiers: optionalTiers, excludedTiers }
+      : { tiers: [], excludedTiers: [] };
+  }
+  return {
+    tiers: excludedTiers.length + optionalTiers.length > 0 ? includedTiers : [],
+    excludedTiers,
+  };
+}
+
+export function readValueRow(row: ValueRow, inherited: RoleEvidence): Statement {
+  const { span, label, headerCell, valueCells } = row;
+  const readings = valueCells.map((cell) => readCell(cell, { label, headingRole: inherited.role }));
+  const tierCount = new Set(readings.flatMap(({ tiers }) => tiers)).size;
+  const isUniform =
+    new Set(
+      readings.flatMap(({ tiers, cell }) =>
+        tiers.length > 0 ? `${cell.mark}${cell.span.text}` : [],
+      ),
+    ).size === 1;
+  const amounts = [
+    ...shiftAmounts(readProseAmounts(headerCell.span.text, "other"), headerCell.span, span),
+    ...readings.flatMap((reading) => shiftAmounts(reading.amounts, reading.cell.span, span)),
+  ];
+  const statuses = readings.map(({ status }) => status);
+  return {
+    ...getRowRole(row, readings, inherited),
+    ...readRowTiers(readings),
+    quote: { ...span, context: getHeaderContext([headerCell, ...valueCells]) },
+    form: "table_row",
+    label,
+    cells: [headerCell, ...valueCells].map((cell) => ({
+      text: cell.span.text,
+      header: cleanLabel(getHeaderText(cell)),
+    })),
+    amounts: amounts
+      .filter(({ endOffset }) => endOffset <= span.text.length)
+      .map((amount) => (isUniform ? { ...amount, tiers: [] } : amount)),
+    isOptional: statuses.includes("optional") && (tierCount < 2 || !statuses.includes("included")),
+  };
+}
