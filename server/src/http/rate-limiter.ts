@@ -1,0 +1,60 @@
+import { secondsInDay, secondsInHour, secondsInMinute } from "date-fns/constants";
+import type pg from "pg";
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { computeKeyedHash } from "../modules/auth/tokens.ts";
+import { ApiError } from "./api-error.ts";
+
+// Limits per IP address are generous, because a mobile carrier puts many users behind one address.
+export const RATE_LIMITS = {
+  signInMailPerEmail: { points: 5, duration: 15 * secondsInMinute },
+  dailySignInMailPerEmail: { points: 30, duration: secondsInDay },
+  signInMailPerIp: { points: 100, duration: secondsInHour },
+  signInAttemptPerIp: { points: 300, duration: secondsInHour },
+  uploadAttemptPerUser: { points: 200, duration: secondsInHour },
+  invitePerUser: { points: 30, duration: secondsInDay },
+  joinAttemptPerUser: { points: 10, duration: secondsInHour },
+  joinAttemptPerIp: { points: 200, duration: secondsInHour },
+  exportPerUser: { points: 10, duration: secondsInHour },
+} as const;
+
+export interface RateLimiter {
+  /** Counts one use by `subject`, and throws `rate_limited` when it exceeds the limit. */
+  consume(limitName: keyof typeof RATE_LIMITS, subject: string | undefined): Promise<void>;
+  deleteCounters(subject: string): Promise<void>;
+}
+
+/** Counters are keyed by a hash of their subject, which keeps e-mail and IP addresses out of the table. */
+export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
+  const storeOptions = {
+    storeClient: pool,
+    tableName: "rate_limits",
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  };
+  return {
+    async consume(limitName, subject = "unknown") {
+      const limiter = new RateLimiterPostgres({
+        ...storeOptions,
+        ...RATE_LIMITS[limitName],
+        keyPrefix: limitName,
+      });
+      try {
+        await limiter.consume(computeKeyedHash(secret, subject));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        throw new ApiError("rate_limited", `limit ${limitName} resets in ${error.msBeforeNext} ms`);
+      }
+    },
+
+    async deleteCounters(subject) {
+      for (const [limitName, limit] of Object.entries(RATE_LIMITS)) {
+        const limiter = new RateLimiterPostgres({
+          ...storeOptions,
+          ...limit,
+          keyPrefix: limitName,
+        });
+        await limiter.delete(computeKeyedHash(secret, subject));
+      }
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { eq, inArray, ne } from "drizzle-orm";
+import { formatUtcDate } from "../../dates.ts";
+import type { Database } from "../../db/database.ts";
+import { insights, type InsightRow } from "../../db/schema/insights.ts";
+import { users } from "../../db/schema/users.ts";
+import { raiseAlerts, type NewAlert } from "../alerts/alerts.service.ts";
+import { matchVisibleChains } from "../policies/policy-access.ts";
+import { listChains } from "../policies/policy-chains.ts";
+import { getUser } from "../users/users.service.ts";
+import { computeInsights } from "./compute-insights.ts";
+import { takeAnalysisRequest } from "./pending-analyses.ts";
+
+const policyNameList = new Intl.ListFormat("en-GB");
+
+function describeAlerts({
+  id,
+  userId,
+  kind,
+  policyIds,
+  title,
+  body,
+  details,
+}: InsightRow): NewAlert[] {
+  const alert = { userId, key: `insight:${id}`, insightId: id, title };
+  if (kind === "overlap")
+    return [
+      { ...alert, kind, body: policyNameList.format(details.sides.map((side) => side.policyName)) },
+    ];
+  if (kind === "renewal_change") return [{ ...alert, kind, body, policyId: policyIds[0] }];
+  return [];
+}
+
+/** Runs the analysis again if the user's policies changed since its last run. */
+export function refreshInsights(db: Database, userId: string): Promise<void> {
+  return db.transaction(async (transaction) => {
+    if (!(await takeAnalysisRequest(transaction, userId))) return;
+    const user = await getUser(transaction, eq(users.id, userId));
+    const chains = await listChains(transaction, matchVisibleChains(user));
+    const computedInsights = await computeInsights(transaction, chains, formatUtcDate(new Date()));
+
+    const currentKeys = computedInsights.map((insight) => insight.key);
+    await transaction
+      .update(insights)
+      .set({ isCurrent: inArray(insights.key, currentKeys) })
+      .where(eq(insights.userId, userId));
+
+    const newAlerts: NewAlert[] = [];
+    for (const [sortIndex, { involvesEndedPolicy, ...values }] of computedInsights.entries()) {
+      const [row] = await transaction
+        .insert(insights)
+        .values({ ...values, sortIndex, userId, isCurrent: true })
+        .onConflictDoUpdate({
+          target: [insights.userId, insights.key],
+          set: { ...values, sortIndex },
+          // An acted insight keeps the estimate that the user acted on.
+          setWhere: ne(insights.state, "acted"),
+        })
+        .returning();
+      if (row?.state === "open" && !involvesEndedPolicy) newAlerts.push(...describeAlerts(row));
+    }
+    if (user.plan !== "free") await raiseAlerts(transaction, newAlerts);
+  });
+}

@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { idempotencyKeySchema } from "../../http/input.ts";
+
+function isLocale(tag: string): boolean {
+  try {
+    return Intl.getCanonicalLocales(tag).length === 1;
+  } catch {
+    return false;
+  }
+}
+
+export const documentFieldsSchema = z.object({
+  idempotencyKey: idempotencyKeySchema.optional(),
+  replaceDocumentId: z
+    .uuid()
+    .optional()
+    .meta({ description: "The document whose position the files take." }),
+});
+export type DocumentFields = z.infer<typeof documentFieldsSchema>;
+
+export const policyFieldsSchema = z.object({
+  idempotencyKey: idempotencyKeySchema.optional(),
+  previousVersionId: z
+    .uuid()
+    .optional()
+    .meta({ description: "Makes the upload the newest version of this policy's chain." }),
+  replacePolicyId: z
+    .uuid()
+    .optional()
+    .meta({ description: "A failed policy to delete when the upload is accepted." }),
+  locale: z.string().refine(isLocale, "must be a BCP 47 tag, such as en-GB").optional(),
+});
+export type PolicyFields = z.infer<typeof policyFieldsSchema>;
+
+export const filesShape = { files: z.array(z.string().meta({ format: "binary" })) };
