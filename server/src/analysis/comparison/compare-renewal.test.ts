@@ -26,6 +26,18 @@ function compareTexts(kind, category, previousText, currentText) {
   );
 }
 
+function createTierRow(quote) {
+  const clause = createClause(quote, "limit");
+  const [bronze, gold] = clause.amounts;
+  return {
+    ...clause,
+    amounts: [
+      { ...bronze, tiers: ["Bronze"] },
+      { ...gold, tiers: ["Gold"] },
+    ],
+  };
+}
+
 function getHighlightedTexts({ quote, highlights }) {
   return highlights.map(({ startOffset, endOffset }) => quote.text.slice(startOffset, endOffset));
 }
@@ -137,6 +149,46 @@ describe("changed terms", () => {
     expect(compareItems([BAGGAGE, SKIING, limit], [BAGGAGE])).toHaveLength(1);
   });
 
+  it("reports a removed benefit without the exclusions of its section", () => {
+    const exclusion = createItem("excluded", null, "Runs that the resort has closed.");
+    const clauses = [
+      createClause(SKIING.quote, "cover", { subject: "Winter sports" }),
+      createClause(exclusion.quote, "exclusion", { subject: "Winter sports" }),
+    ];
+
+    expect(compare({ items: [SKIING, exclusion], clauses }, {}).changes).toHaveLength(1);
+  });
+
+  it("reports a limit once when a table and the wording both state it", () => {
+    const createItems = (limit) => [
+      createItem("limit", "golf", `Golf limit ${limit}`),
+      createItem("limit", "golf", `We pay up to ${limit} for stolen clubs.`),
+    ];
+
+    expect(compareItems(createItems("£500"), createItems("£400"))).toHaveLength(1);
+  });
+
+  it("reports a line that moves from the exclusions to the cover", () => {
+    const previousItems = [BAGGAGE, WAR, createItem("excluded", "cruise", "Cruises")];
+    const currentItems = [BAGGAGE, createItem("covered", "cruise", "Cruises"), WAR];
+
+    expect(compareItems(previousItems, currentItems)).toMatchObject([
+      { difference: "now covered" },
+    ]);
+  });
+
+  it("reports the limits of a new tier in an unchanged table", () => {
+    const item = createItem("limit", "golf", "Golf £100 £500", { tiers: ["Bronze", "Gold"] });
+    const table = { items: [item], clauses: [createTierRow(item.quote)] };
+
+    const { changes } = compare(
+      { ...table, selectedTier: "Bronze" },
+      { ...table, selectedTier: "Gold" },
+    );
+
+    expect(changes).toMatchObject([{ difference: "up £400" }]);
+  });
+
   it("reports a one-word benefit as removed when the word remains in another role", () => {
     const clauses = [createClause(createQuote("Report any theft to the police."), "claims")];
 
@@ -206,12 +258,10 @@ describe("changed terms", () => {
     ["Gold", 1],
     ["Bronze", 0],
   ])("with the tier %s, a new Gold limit gives %i changes", (selectedTier, expectedCount) => {
-    const createVersion = (goldLimit) => {
-      const clause = createClause(createQuote(`Golf up to £100 up to ${goldLimit}`), "limit");
-      clause.amounts[0].tiers = ["Bronze"];
-      clause.amounts[1].tiers = ["Gold"];
-      return { selectedTier, clauses: [clause] };
-    };
+    const createVersion = (goldLimit) => ({
+      selectedTier,
+      clauses: [createTierRow(createQuote(`Golf £100 ${goldLimit}`))],
+    });
 
     expect(compare(createVersion("£500"), createVersion("£750")).changes).toHaveLength(
       expectedCount,
@@ -318,5 +368,41 @@ describe("a renewal that is only a schedule", () => {
     const previous = { items: [{ ...SKIING, quote }], facts: { documents: [schedule, booklet] } };
 
     expect(compare(previous, renewal).changes).toMatchObject([{ change: "removed" }]);
+  });
+});
+
+describe("a rewritten policy", () => {
+  function createVersion(fillerWord, items) {
+    const filler = Array.from({ length: 150 }, (_, index) => `${fillerWord} ${index}`).join(" ");
+    const { clauses } = createPolicy("version", { items });
+    return { items, clauses: [...clauses, createClause(createQuote(filler), "other")] };
+  }
+
+  it("says that terms may be there in other words", () => {
+    const { scopeNote } = compare(createVersion("old", []), createVersion("new", []));
+
+    expect(scopeNote).toContain("Most of the wording is new");
+  });
+
+  it("doesn't report a clause as removed while its subject is still covered", () => {
+    const repair = createItem("covered", "baggage", "Suitcases are repaired where possible.");
+
+    const { changes } = compare(
+      createVersion("old", [BAGGAGE, repair]),
+      createVersion("new", [BAGGAGE]),
+    );
+
+    expect(changes).toEqual([]);
+  });
+
+  it("reports a clause with a new figure", () => {
+    const cap = createItem("limit", "baggage", "Sunglasses are limited to £90.");
+
+    const { changes } = compare(
+      createVersion("old", [BAGGAGE]),
+      createVersion("new", [BAGGAGE, cap]),
+    );
+
+    expect(changes).toMatchObject([{ change: "added", current: { value: "Up to £90" } }]);
   });
 });

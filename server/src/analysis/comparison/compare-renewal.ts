@@ -1,5 +1,4 @@
 import type { PolicyVersion, RenewalChange, RenewalComparison } from "./comparison.types.ts";
-import { groupBy } from "./group-by.ts";
 import { formatCount, formatList, upperFirst } from "./phrasing.ts";
 import { alignProvisions } from "./renewal/align-provisions.ts";
 import { CHANGE_TYPES, type DetectedChange } from "./renewal/detected-change.ts";
@@ -7,9 +6,11 @@ import { composeScopeNote } from "./renewal/document-scope.ts";
 import { findFieldChanges } from "./renewal/field-changes.ts";
 import { findPairedChanges } from "./renewal/paired-changes.ts";
 import { findUnpairedChanges } from "./renewal/unpaired-changes.ts";
-import { indexVersion } from "./renewal/version-index.ts";
+import { indexVersion, isRewritten } from "./renewal/version-index.ts";
 
 const MAX_SUMMARY_PHRASE_COUNT = 2;
+const REWRITE_NOTE =
+  "Most of the wording is new, so a term shown as removed or added may be there in other words.";
 
 /** Lists what changed between two versions of a policy, most important first. */
 export function compareRenewal(
@@ -25,10 +26,11 @@ export function compareRenewal(
     ...findUnpairedChanges("removed", removed, previous, current),
     ...findUnpairedChanges("added", added, current, previous),
   ]).sort(compareImportance);
-  const scopeNote = composeScopeNote(previous, current);
+  const missingDocumentsNote = composeScopeNote(previous, current);
+  const rewriteNote = isRewritten(previous, current) ? REWRITE_NOTE : null;
   return {
-    summary: composeSummary(changes, scopeNote !== null),
-    scopeNote,
+    summary: composeSummary(changes, missingDocumentsNote !== null),
+    scopeNote: missingDocumentsNote ?? rewriteNote,
     changes: changes.map(toRenewalChange),
   };
 }
@@ -46,13 +48,19 @@ function inheritUnknowns(version: PolicyVersion, other: PolicyVersion): PolicyVe
 
 /** A schedule, a table of benefits and the wording often state the same change. */
 function removeDuplicates(changes: DetectedChange[]): DetectedChange[] {
-  return [...groupBy(changes, getChangeKey).values()].flatMap((group) => group.slice(0, 1));
+  const seenKeys = new Set<string>();
+  return changes.filter((change) => {
+    const keys = getChangeKeys(change);
+    const isDuplicate = keys.some((key) => seenKeys.has(key));
+    for (const key of keys) seenKeys.add(key);
+    return !isDuplicate;
+  });
 }
 
-function getChangeKey({ type, subject, field, previous, current }: DetectedChange): string {
-  if (type === "cover") return subject;
-  if (type === "figure") return [subject, previous?.value, current?.value].join("|");
-  return [field, previous?.quote?.text, current?.quote?.text].join("|");
+function getChangeKeys({ type, subjects, field, previous, current }: DetectedChange): string[] {
+  if (type === "cover") return [field];
+  if (type !== "figure") return [`${field}|${previous?.quote?.text}|${current?.quote?.text}`];
+  return subjects.map((subject) => `${subject}|${previous?.value}|${current?.value}`);
 }
 
 function compareImportance(first: DetectedChange, second: DetectedChange): number {

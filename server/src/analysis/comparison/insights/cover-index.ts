@@ -86,9 +86,11 @@ function findCover(
   possibleTiers: string[],
 ): Cover | undefined {
   const boughtItems = items.filter((item) => !item.isOptional);
-  const coveredItems = boughtItems.filter((item) => item.kind === "covered");
+  const coveredItems = items.filter((item) => item.kind === "covered");
   const item = coveredItems.find((item) => item.category === category.id) ?? coveredItems[0];
-  if (!item || !possibleTiers.every((tier) => isOfferedInTier(boughtItems, tier))) return undefined;
+  // The main statement decides: other clauses mention optional cover without calling it optional.
+  if (!item || item.isOptional) return undefined;
+  if (!possibleTiers.every((tier) => isOfferedInTier(boughtItems, tier))) return undefined;
 
   const figures = boughtItems.filter(
     ({ amountText, tiers }) =>

@@ -17,8 +17,8 @@ const STATUS_LABELS: Record<CoverStatus, string> = {
 
 export interface DetectedChange extends RenewalChange {
   type: (typeof CHANGE_TYPES)[number];
-  /** What the change is about: a category identifier where there is one, else a title. */
-  subject: string;
+  /** The category identifier and the printed name of what changed, for finding duplicates. */
+  subjects: string[];
   /** Orders the changes of one type, highest first. */
   weight: number;
   /** The change as a clause of the summary sentence; null when it is too minor for it. */
@@ -27,9 +27,13 @@ export interface DetectedChange extends RenewalChange {
 
 export function classifyProvision({
   category,
+  clause,
   title,
-}: Provision): Pick<DetectedChange, "subject" | "weight"> {
-  return { subject: category?.id ?? title, weight: category?.weight ?? DEFAULT_WEIGHT };
+}: Provision): Pick<DetectedChange, "subjects" | "weight"> {
+  return {
+    subjects: [category?.id ?? title, clause.label ?? clause.subject ?? title],
+    weight: category?.weight ?? DEFAULT_WEIGHT,
+  };
 }
 
 /** Marks an exclusion as one, since "War" beside "Removed" would read as lost cover. */

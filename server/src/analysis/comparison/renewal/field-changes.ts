@@ -9,12 +9,12 @@ import type { DetectedChange } from "./detected-change.ts";
 import { describeDifference } from "./figures.ts";
 import { joinStems } from "./wording.ts";
 
-const FIELD_CHANGE = {
+const FIELD_CHANGE: Pick<DetectedChange, "type" | "change" | "subjects" | "weight"> = {
   type: "summary_field",
   change: "changed",
-  subject: "policy",
+  subjects: [],
   weight: 0,
-} as const;
+};
 
 /** Compares the premium, excess and insurer. A value that one version lacks is not a change. */
 export function findFieldChanges(

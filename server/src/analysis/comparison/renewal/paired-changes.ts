@@ -1,4 +1,4 @@
-import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
+import type { Token } from "../../lexicon/tokens.ts";
 import type { ChangeSide } from "../comparison.types.ts";
 import type { ProvisionPair } from "./align-provisions.ts";
 import {
@@ -21,9 +21,10 @@ import {
   countStem,
   findMissingWords,
   isComparable,
+  isInSamePosition,
   type VersionIndex,
 } from "./version-index.ts";
-import { diffTokens, getRunRange, isContentWord, joinStems } from "./wording.ts";
+import { diffTokens, getRunRange, isContentWord } from "./wording.ts";
 
 const MAX_EXCERPT_TOKEN_COUNT = 5;
 
@@ -35,7 +36,7 @@ export interface VersionPair {
 /** Describes how a provision changed: in its status, else in its figures, else in its wording. */
 export function findPairedChanges(pair: ProvisionPair, versions: VersionPair): DetectedChange[] {
   if (hasStatusChanged(pair, versions)) return [describeStatusChange(pair)];
-  if (pair.previous.wording === pair.current.wording || isOnlyReflowed(pair, versions)) return [];
+  if (!hasTierChanged(pair, versions) && isOnlyReflowed(pair, versions)) return [];
 
   const replacedFigures = findReplacedFigures(pair);
   if (replacedFigures.length > 0) {
@@ -54,25 +55,32 @@ function hasStatusChanged({ previous, current }: ProvisionPair, versions: Versio
   const [cover, otherVersion] =
     previous.status === "covered" ? [previous, versions.current] : [current, versions.previous];
   if (cover.category && otherVersion.coveredCategoryIds.has(cover.category.id)) return false;
-  // The same words in the same context that read differently are a fault of extraction.
+  // The same words in the same position that read differently are a fault of extraction.
   return (
-    versions.previous.selectedTier !== versions.current.selectedTier ||
-    getContextWording(previous) !== getContextWording(current)
+    hasTierChanged({ previous, current }, versions) ||
+    previous.wording !== current.wording ||
+    !isInSamePosition(current, versions.current, versions.previous)
   );
 }
 
-function getContextWording({ clause: { quote } }: Provision): string {
-  return joinStems([...quote.context, quote].flatMap(({ text }) => tokenizeText(text)));
+/** True for a tier table's row that the two versions read in different columns. */
+function hasTierChanged(pair: ProvisionPair, { previous, current }: VersionPair): boolean {
+  if (previous.selectedTier === null || current.selectedTier === null) return false;
+  return (
+    previous.selectedTier !== current.selectedTier &&
+    pair.current.items.some(({ tiers }) => tiers.length > 0)
+  );
 }
 
 /** True when both versions have both texts, and only the clause boundaries differ. */
 function isOnlyReflowed({ previous, current }: ProvisionPair, versions: VersionPair): boolean {
+  if (previous.wording === current.wording) return true;
   const isSameSentence =
     previous.template === current.template && previous.clause.subject === current.clause.subject;
   return (
     !isSameSentence &&
-    containsWording(versions.current, previous) &&
-    containsWording(versions.previous, current)
+    containsWording(versions.current, previous.wording) &&
+    containsWording(versions.previous, current.wording)
   );
 }
 
@@ -118,7 +126,7 @@ function hasOwnWords(
   const ownWords = findMissingWords(otherVersion, provision).filter(
     ({ stem }) => provision.contentStems.has(stem) && !other.contentStems.has(stem),
   );
-  if (!containsWording(version, other)) return ownWords.length > 0;
+  if (!containsWording(version, other.wording)) return ownWords.length > 0;
   // Words around an intact text may have spilled in from a neighbour, which leaves their count equal.
   return ownWords.some(({ stem }) => countStem(version, stem) > countStem(otherVersion, stem));
 }

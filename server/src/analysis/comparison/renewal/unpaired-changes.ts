@@ -7,8 +7,14 @@ import {
   classifyProvision,
 } from "./detected-change.ts";
 import type { Provision } from "./provisions.ts";
-import { findMissingWords, isComparable, mayCover, type VersionIndex } from "./version-index.ts";
-import { isContentWord } from "./wording.ts";
+import {
+  findMissingWords,
+  isComparable,
+  isRewritten,
+  mayCover,
+  type VersionIndex,
+} from "./version-index.ts";
+import { isContentWord, toWording } from "./wording.ts";
 
 /** With a smaller part of its content words missing from the other version, a provision only moved. */
 const MIN_MISSING_WORD_SHARE = 0.25;
@@ -26,10 +32,15 @@ export function findUnpairedChanges(
       isComparable(version, provision) &&
       isMissingFrom(otherVersion, provision),
   );
-  const benefits = confirmed.filter((provision) => isWholeBenefit(provision, otherVersion));
-  const otherSubjects = new Set(otherVersion.clauses.map(({ subject }) => subject));
+  const benefits: Provision[] = [];
+  const isReported = (provision: Provision): boolean =>
+    benefits.some((benefit) => belongsTo(provision, benefit));
+  for (const provision of confirmed) {
+    if (!isReported(provision) && isWholeBenefit(provision, otherVersion)) benefits.push(provision);
+  }
+  const isRewrite = isRewritten(version, otherVersion);
   const terms = confirmed.filter(
-    (term) => !benefits.some((benefit) => belongsTo(term, benefit, otherSubjects)),
+    (provision) => !isReported(provision) && !(isRewrite && mayBeRestated(provision, otherVersion)),
   );
   return [
     ...benefits.map((benefit) => describeBenefit(change, benefit)),
@@ -52,15 +63,21 @@ function isWholeBenefit({ item, category }: Provision, otherVersion: VersionInde
 }
 
 /** A benefit's own limits and exclusions come and go with it, and are not changes of their own. */
-function belongsTo(
-  term: Provision,
-  benefit: Provision,
-  otherSubjects: Set<string | null>,
-): boolean {
-  if (term.category === benefit.category) return true;
-  const { subject } = term.clause;
-  const benefitNames = [benefit.clause.subject, benefit.clause.label];
-  return subject !== null && !otherSubjects.has(subject) && benefitNames.includes(subject);
+function belongsTo({ category, clause: { subject } }: Provision, benefit: Provision): boolean {
+  if (category === benefit.category) return true;
+  const benefitNames = [benefit.title, ...(benefit.category?.phrases ?? [])];
+  return subject !== null && benefitNames.map(toWording).includes(toWording(subject));
+}
+
+/** After a rewrite, missing words prove little while the other version has the same subject. */
+function mayBeRestated({ category, status, figures }: Provision, other: VersionIndex): boolean {
+  if (!category) return false;
+  const peers = other.provisions.filter(
+    (peer) => peer.category === category && peer.status === status,
+  );
+  const peerValues = peers.flatMap((peer) => peer.figures.map(({ value }) => value));
+  if (peers.length === 0) return status === "covered";
+  return figures.every(({ value }) => peerValues.includes(value));
 }
 
 function describeBenefit(change: "added" | "removed", provision: Provision): DetectedChange {

@@ -5,14 +5,19 @@ import type { PolicyVersion } from "../comparison.types.ts";
 import { getItemCategories } from "../item-categories.ts";
 import { findComparableDocumentIds } from "./document-scope.ts";
 import { buildProvisions, type Provision } from "./provisions.ts";
-import { isContentWord, joinStems } from "./wording.ts";
+import { isContentWord, joinStems, toWording } from "./wording.ts";
 
 /** A run of this many tokens that occurs in both versions counts as moved text. */
 const SHINGLE_TOKEN_COUNT = 4;
+/** Two versions that share a smaller part of their runs were written independently. */
+const MIN_SHARED_SHINGLE_SHARE = 0.5;
+/** Below this many runs, a text is too short to tell a rewrite from an edit. */
+const MIN_REWRITE_SHINGLE_COUNT = 200;
 
 /** One version's provisions, with its whole text for checking whether wording only moved. */
 export interface VersionIndex extends PolicyVersion {
   provisions: Provision[];
+  headingTokens: Token[];
   /** The stems of all clauses in reading order and then of all headings, each between spaces. */
   text: string;
   shingles: Set<string>;
@@ -23,16 +28,15 @@ export interface VersionIndex extends PolicyVersion {
 export function indexVersion(version: PolicyVersion, otherVersion: PolicyVersion): VersionIndex {
   const provisions = buildProvisions(version);
   const headings = new Set(version.clauses.flatMap((clause) => clause.headingPath));
-  const tokens = [
-    ...provisions.flatMap((provision) => provision.tokens),
-    ...[...headings].flatMap(tokenizeText),
-  ];
+  const headingTokens = [...headings].flatMap(tokenizeText);
+  const tokens = [...provisions.flatMap((provision) => provision.tokens), ...headingTokens];
   const coveredCategories = provisions
     .filter(({ status }) => status === "covered")
     .flatMap(({ items }) => items.flatMap(getItemCategories));
   return {
     ...version,
     provisions,
+    headingTokens,
     text: ` ${joinStems(tokens)} `,
     shingles: new Set(listShingles(tokens)),
     coveredCategoryIds: new Set(coveredCategories.map(({ id }) => id)),
@@ -40,26 +44,55 @@ export function indexVersion(version: PolicyVersion, otherVersion: PolicyVersion
   };
 }
 
+/** True when most of the shorter version's text is not in the other, as after a change of insurer. */
+export function isRewritten(first: VersionIndex, second: VersionIndex): boolean {
+  const shingleCount = Math.min(first.shingles.size, second.shingles.size);
+  const sharedCount = [...first.shingles].filter((shingle) => second.shingles.has(shingle)).length;
+  return (
+    shingleCount >= MIN_REWRITE_SHINGLE_COUNT &&
+    sharedCount / shingleCount < MIN_SHARED_SHINGLE_SHARE
+  );
+}
+
 /** True when the other version has the kind of document that `provision` of `version` is in. */
 export function isComparable(version: VersionIndex, provision: Provision): boolean {
   return version.comparableDocumentIds.has(provision.clause.quote.documentId);
 }
 
-/** True when an item of `version` covers `category`, or a clause that gives cover names it. */
+/** True when an item, a heading or a clause that gives cover in `version` names `category`. */
 export function mayCover(version: VersionIndex, category: CoverageCategory): boolean {
-  if (version.coveredCategoryIds.has(category.id)) return true;
-  // A single word such as "loss" is too common to be evidence.
-  const phrases = category.phrases.filter((phrase) => phrase.includes(" "));
-  const matcher = createPhraseMatcher([{ phrases, value: category }]);
-  return version.provisions.some(
-    ({ clause, tokens }) =>
-      clause.role === "cover" && !clause.isOptional && matcher.findMatches(tokens).length > 0,
+  const matcher = createPhraseMatcher([{ phrases: category.phrases, value: category }]);
+  const isNamedInClause = ({ clause, tokens }: Provision): boolean =>
+    clause.role === "cover" &&
+    // In running text, a single word such as "loss" is too common to be evidence.
+    matcher.findMatches(tokens).some(({ startIndex, endIndex }) => endIndex - startIndex > 1);
+  return (
+    version.items.some(
+      (item) => item.kind !== "excluded" && getItemCategories(item).includes(category),
+    ) ||
+    matcher.findMatches(version.headingTokens).length > 0 ||
+    version.provisions.some(isNamedInClause)
   );
 }
 
-/** True when `version` has the words of `provision` in one run, even across clause boundaries. */
-export function containsWording(version: VersionIndex, provision: Provision): boolean {
-  return version.text.includes(` ${provision.wording} `);
+/** True when `version` has the stems of `wording` in one run, even across clause boundaries. */
+export function containsWording(version: VersionIndex, wording: string): boolean {
+  return version.text.includes(` ${wording} `);
+}
+
+/** True when `otherVersion` has `provision` between the same neighbours, and has its headings. */
+export function isInSamePosition(
+  provision: Provision,
+  version: VersionIndex,
+  otherVersion: VersionIndex,
+): boolean {
+  const index = version.provisions.indexOf(provision);
+  const before = version.provisions[index - 1]?.tokens.slice(-SHINGLE_TOKEN_COUNT) ?? [];
+  const after = version.provisions[index + 1]?.tokens.slice(0, SHINGLE_TOKEN_COUNT) ?? [];
+  const passage = joinStems([...before, ...provision.tokens, ...after]);
+  return [passage, ...provision.clause.headingPath.map(toWording)].every((wording) =>
+    containsWording(otherVersion, wording),
+  );
 }
 
 export function countStem(version: VersionIndex, stem: string): number {

@@ -1,5 +1,5 @@
 import { diffArrays } from "diff";
-import type { Token } from "../../lexicon/tokens.ts";
+import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import type { TextRange } from "../../quote.types.ts";
 
 /** Words whose change leaves a clause's meaning alone. Negations and "unless" are not among them. */
@@ -16,6 +16,11 @@ export function isContentWord({ word }: Token): boolean {
 
 export function joinStems(tokens: Token[]): string {
   return tokens.map(({ stem }) => stem).join(" ");
+}
+
+/** Returns `text` without case, inflection, punctuation and line breaks. */
+export function toWording(text: string): string {
+  return joinStems(tokenizeText(text));
 }
 
 /** Returns the runs of consecutive tokens that only one side has. */
