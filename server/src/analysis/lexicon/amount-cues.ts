@@ -43,7 +43,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "excess",
     side: "before",
     pattern:
-      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|\bthe first |\byou pay:? )$/,
+      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|\bthe first |\byou (?:also |must |will |have to |need to )*pay:? )$/,
   },
   {
     meaning: "limit",

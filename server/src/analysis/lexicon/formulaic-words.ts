@@ -1,6 +1,6 @@
 /** Words that say nothing about what is or isn't covered. */
 export const FORMULAIC_WORDS: ReadonlySet<string> = new Set(
-  `a above accidental additional against all also amount amounts an and any anything applicable
+  `a above accident accidental additional against all also amount amounts an and any anything applicable
   applies apply are arise arises arising as at attributable be because being below benefit benefits
   but by can case cases cause caused causes certain charges circumstances claim claims company
   connected connection consequence contributed cost costs cover coverage coverages covered covers

@@ -24,11 +24,12 @@ export const TITLE_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^(?:under|in (?:respect of|relation to)|for) [^,:]{3,50}?(?::| -) /i, ""],
   [
     new RegExp(
-      `^(?:up to |a maximum of )(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|the (?:\\w+ ){0,3}(?:amounts?|limits?|sums? insured)(?: \\w+ (?:in|on) (?:the|your) (?:policy )?\\w+(?: of \\w+)?)?)(?: in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for|towards|of|to cover|in respect of|on) `,
+      `^(?:up to |a maximum of )(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|the (?:\\w+ ){0,3}(?:amounts?|limits?|sums? insured)(?: \\w+ (?:in|on) (?:the|your) (?:policy )?\\w+(?: of \\w+)?)?)(?: in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for |towards |of |to cover |in respect of |on |(?=to re(?:place|pair) ))`,
       "i",
     ),
     "",
   ],
+  [/^to (replac|repair)e? (?!or )/i, "$1ing "],
   [/^(?:(?:and|or|for|any|all|the|an?|certain)\s+|(?:form|kind|type) of )+/i, ""],
   [
     /^(?:(?:reasonable|necessary|actual|and) )*(?:costs?|expenses)(?: and expenses)? (?:of|for) (?:any |the |an? )?/i,
@@ -45,6 +46,8 @@ export const TITLE_REWRITES: [pattern: RegExp, replacement: string][] = [
     "Lost, stolen or damaged",
   ],
   [/^loss(?: of)?,? (?:or|and) damage (?:to or of|to)\b/i, "Loss or damage to"],
+  [/ exclusion(?: endorsement)?$/i, ""],
+  [/^((?:(?!\bfrom\b).)+? or) from /, "$1 "],
   [/^(lost, stolen or damaged) your(?: own)?\b/i, "$1"],
   [
     /^your? (?=(?:not |no longer )?(?!building|belonging|dwelling|travelling comp|wedding|clothing|driving lic)\w+ing\b)/i,

@@ -13,6 +13,9 @@ const NOT_SUBORDINATE =
 const CITED_HEADING =
   /\bwhat (?:is|you are|we(?: do| will)?)(?: and is)?(?: not)? (?:cover|insure|pay)(?:e?d)?(?: and (?:do|is) not(?: cover(?:ed)?)?)?/g;
 
+/** A cue inside "If the premium is not paid," is not the sentence's own. */
+const OPENING_CONDITION = /^(?:if|when|where|unless|once) (?:(?!\bwe (?:will|shall)\b)[^,])*,/;
+
 /** The cue that starts earliest in a sentence gives its role. A tie goes to the earlier entry. */
 const SENTENCE_CUES: [ClauseRole, RegExp][] = [
   [
@@ -72,6 +75,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `${NOT_SUBORDINATE}${CONTRACT} (?:also |will )?(?:covers?|insures|pays|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
       `${NOT_SUBORDINATE}you (?:are|will be) (?:also |automatically |still )?(?:covered|insured)`,
       "you can (?:also )?claim",
+      "(?<=is an? [a-z ]{0,30})(?:policy|plan|insurance) (?:which|that) (?:covers|pays)",
       "you will (?:get|receive|be (?:given|paid|provided with|reimbursed))(?! (?:an? |your |the )?(?:\\w+ )?(?:refund|letter|notice|email|confirmation|renewal|discount|response|written))",
       `${INSURER} (?:can|may|will) (?:choose|decide|elect) to(?=:| repair| replace)`,
       "(?<!\\b(?:that|which|who|you|they|it|not|if \\w+|if \\w+ \\w+) )(?:is|are|will be) (?:also |automatically )?(?:covered|insured)(?= (?:for|against|up to|if|when|while|whilst|anywhere)\\b|\\.?$)",
@@ -85,6 +89,10 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
 /** A lead-in whose list undoes it: "We cover X except:", "We won't pay unless:". */
 export const EXCEPTION_LEAD_IN =
   /\b(?:unless|except|but not|excluding|other than|apart from)(?: (?:for|to|if|when|where|you|your \w+|it|they|is|are|have|the following|caused by|in|as|all of|of|apply))*\s*[:–-]?$/i;
+
+/** A lead-in to a list of excesses. */
+export const EXCESS_LEAD_IN =
+  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)(?: (?:of|is|are|will|be|apply|applies|as|follows))*:$/i;
 
 /** A lead-in whose list states what must be true for the cover to apply. */
 export const CONDITION_LEAD_IN =
@@ -109,7 +117,9 @@ export const OPTIONAL_WORDING = compileCues(
 
 /** Returns the role that a sentence's own wording states, or null when it has no cue. */
 export function findSentenceRole(sentence: string): ClauseRole | null {
-  const cueText = normalizeCueText(sentence).replace(CITED_HEADING, "");
+  const cueText = normalizeCueText(sentence)
+    .replace(CITED_HEADING, "")
+    .replace(OPENING_CONDITION, "then");
   let earliest: { role: ClauseRole; offset: number } | null = null;
   for (const [role, pattern] of SENTENCE_CUES) {
     const offset = cueText.search(pattern);

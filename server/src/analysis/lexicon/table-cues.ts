@@ -103,4 +103,4 @@ export function findCellStatus(text: string): CellStatus | null {
 
 /** A heading that is only the name of a cover level. */
 export const TIER_NAME =
-  /^(?:(?:fully )?comprehensive(?: plus)?|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|plan|policy))?$/i;
+  /^(?:(?:fully )?comp(?:rehensive)?(?: plus|\+)?|tpft|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|plan|policy))?$/i;

@@ -1,6 +1,7 @@
 import type { Block, DocumentLayout } from "../../layout/layout.types.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findSentenceRole, OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
+import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import { findAmounts } from "../amounts.ts";
 import type { PolicyFacts } from "../fields/fields.types.ts";
 import { applySchedule } from "./apply-schedule.ts";
@@ -35,8 +36,9 @@ function readStatements(context: BlockContext): Statement[] {
 function getOwnSubject(clause: Clause | null): string | null {
   if (!clause) return null;
   return (
-    (clause.label && clause.role !== "exclusion" ? readSubject(clause.label) : null) ??
-    clause.subject
+    (clause.label && clause.role !== "exclusion" && !TIER_NAME.test(clause.label)
+      ? readSubject(clause.label)
+      : null) ?? clause.subject
   );
 }
 
@@ -49,7 +51,11 @@ function nameStatement(
   // A heading under "Exclusions" names an exclusion, and any other names a benefit.
   const namesExclusion = scope.roleHeading?.role === "exclusion" && statement.role !== "cover";
   const isUnlabelledParagraph = statement.form === "paragraph" && statement.label === null;
-  const followsLabel = isUnlabelledParagraph && previous?.form !== "table_row";
+  const followsLabel =
+    isUnlabelledParagraph &&
+    previous?.form !== "table_row" &&
+    previous?.role !== "other" &&
+    previous?.parentIndex === null;
   return {
     label:
       statement.label ??
@@ -58,6 +64,7 @@ function nameStatement(
       statement.subject ??
       (rowHeader && readSubject(rowHeader.label ?? rowHeader.quote.text)) ??
       getOwnSubject(parent ?? rowHeader ?? (followsLabel ? previous : null)) ??
+      (isUnlabelledParagraph && previous?.form === "list_item" ? previous.subject : null) ??
       (namesExclusion ? null : innerSubject) ??
       scope.outerSubjectHeading?.subject ??
       null,

@@ -1,10 +1,14 @@
 import type { Block } from "../../layout/layout.types.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { Clause, ClauseRole } from "./clauses.types.ts";
 import { findDefinedTerm } from "./labels.ts";
 import type { Scope } from "./outline.ts";
 import { getListRole, type InheritedRole } from "./resolve-role.ts";
+
+const QUESTION_WORD = /^what(?:'s| is)/i;
+const INSURER_OPENING = /^(?:we|please)\b/i;
 
 /** A block with what stands above and beside it. */
 export interface BlockContext {
@@ -29,18 +33,22 @@ export function getInheritedRole({ block, scope, label, parent }: BlockContext):
   const headingRole = scope.roleHeading?.role ?? null;
   const marker = block.kind === "list_item" ? block.marker : null;
   if (marker === "cross") return { role: "exclusion", roleSource: "marker", isBinding: true };
-  const labelRole = findLabelRole(label);
-  if (labelRole && labelRole !== "cover")
+  const isBareLeadIn =
+    block.span.text.endsWith(":") && !isFullSentence(block.span.text.replace(QUESTION_WORD, ""));
+  const labelRole = findLabelRole(isBareLeadIn ? block.span.text : label);
+  if (labelRole && (labelRole !== "cover" || isBareLeadIn))
     return { role: labelRole, roleSource: "lead_in", isBinding: false };
   if (parent) {
     const role = getListRole(parent.role, parent.quote.text);
-    const isStated = parent.roleSource !== "heading" || role !== parent.role;
+    const isStated = parent.roleSource !== "heading" || role !== (headingRole ?? "other");
     if (isStated) return { role, roleSource: "lead_in", isBinding: true };
   }
   const isDirect = headingRole !== null && !scope.isRoleIndirect;
   if (marker === "tick" && (!isDirect || headingRole === "cover")) {
     return { role: "cover", roleSource: "marker", isBinding: true };
   }
+  if (marker && isDirect && headingRole === "exclusion" && !INSURER_OPENING.test(block.span.text))
+    return { role: headingRole, roleSource: "marker", isBinding: true };
   // Under "Exclusions", "Flood means…" states what is excluded.
   const isHeadingDefinition = headingRole === "exclusion" || (headingRole === "cover" && !isDirect);
   if (!isHeadingDefinition && findDefinedTerm(block.span.text)) {

@@ -84,7 +84,13 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
   const isNamed = (heading: OutlineHeading): boolean =>
     heading.subject !== null && (isNear(heading) || isSection(heading));
 
-  const roleIndex = path.findLastIndex(({ role }) => role !== null);
+  const roleIndex = path.findLastIndex(
+    (heading, index) =>
+      heading.role !== null &&
+      (isNear(heading) ||
+        (index === path.length - 2 && !path.slice(-1).some(isSection)) ||
+        isSection(heading)),
+  );
   const roleHeading = path[roleIndex] ?? null;
   const outerHeadings = path
     .slice(path.findLastIndex(isPolicyWide) + 1, Math.max(roleIndex, 0))

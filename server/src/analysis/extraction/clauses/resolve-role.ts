@@ -1,4 +1,9 @@
-import { CONDITION_LEAD_IN, EXCEPTION_LEAD_IN, findSentenceRole } from "../../lexicon/role-cues.ts";
+import {
+  CONDITION_LEAD_IN,
+  EXCEPTION_LEAD_IN,
+  EXCESS_LEAD_IN,
+  findSentenceRole,
+} from "../../lexicon/role-cues.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 
@@ -14,6 +19,7 @@ export interface InheritedRole extends RoleEvidence {
 
 /** Returns the role of the list items under a lead-in that has `role`. */
 export function getListRole(role: ClauseRole, leadInText: string): ClauseRole {
+  if (EXCESS_LEAD_IN.test(leadInText)) return "excess";
   if (EXCEPTION_LEAD_IN.test(leadInText)) {
     if (role === "cover") return "exclusion";
     if (role === "exclusion") return "condition";

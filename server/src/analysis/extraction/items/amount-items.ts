@@ -38,7 +38,9 @@ function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: str
     header.length <= 30 &&
     !PLAIN_COLUMN.test(header) &&
     toSentenceCase(header) !== title;
-  return isHeaderTelling ? `${toSentenceCase(header)}: ${description}` : description;
+  return isHeaderTelling
+    ? `${toSentenceCase(header)}: ${description.replace("Up to ", "")}`
+    : description;
 }
 
 function describeProseAmount({ clause }: Passage, amount: ClauseAmount, title: string): string {
@@ -68,10 +70,13 @@ function selectAmounts({ amounts, quote, role }: Clause): ClauseAmount[] {
         (kind === "percentage" ||
           (other.cell?.text === cell?.text && other.cell?.header === cell?.header)),
     );
-    const main = siblings.find((other) => other.kind !== "percentage") ?? siblings[0];
-    return (
-      amount === main || (kind === "money" && findAmountMeaning(quote.text, amount) === "limit")
-    );
+    const isStatedLimit = (other: ClauseAmount): boolean =>
+      other.kind === "money" && findAmountMeaning(quote.text, other) === "limit";
+    const main =
+      (cell ? undefined : siblings.find(isStatedLimit)) ??
+      siblings.find((other) => other.kind !== "percentage") ??
+      siblings[0];
+    return amount === main || isStatedLimit(amount);
   });
 }
 
@@ -86,6 +91,7 @@ function buildAmountItem(
     title: capitalize(options.excessTerm),
     titleSource: "name",
     categories: [],
+    isBroad: false,
   };
   const ownTitle =
     clause.form === "table_row"
@@ -106,6 +112,7 @@ function buildAmountItem(
           : title.title,
       titleSource: title.titleSource,
       categories: title.categories,
+      isBroad: title.isBroad,
       detail: detail.toLowerCase() === amount.text.toLowerCase() ? "" : detail,
       amount: amount.kind === "money" ? amount.value : null,
       amountText: amount.kind === "unlimited" ? "Unlimited" : amount.text,

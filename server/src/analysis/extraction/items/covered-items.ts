@@ -15,11 +15,16 @@ import {
   type ItemDraft,
   type ItemTitle,
 } from "./item-draft.ts";
-import type { Passage } from "./passages.ts";
+import { extendQuote, fitsInOneQuote, type Passage } from "./passages.ts";
 import { formatDetail, toSentenceCase } from "./plain-text.ts";
+
+/** The longest text between two adjacent clauses: a line break and a list marker. */
+const MAX_MARKER_LENGTH = 10;
 
 const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
 const COST_SHARE = /co-?insurance|co-?pay/i;
+const PURPOSE_OR_CONDITION =
+  /,? (?:if|when|while|that|which|following|caused|to (?!your|the|an?\b|other)(?=\w+ \w))\b/;
 const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b/i;
 
 function describeRow({ amounts, cells }: Clause): string {
@@ -29,7 +34,7 @@ function describeRow({ amounts, cells }: Clause): string {
   const valueTexts = cells
     .slice(1)
     .map(({ text }) => text)
-    .filter((text) => findCellStatus(text));
+    .filter((text) => findCellStatus(text) === "included");
   const [ownShare = "", outOfNetworkShare = ""] = valueTexts;
   if (COST_SHARE.test(ownShare)) {
     const hasNetworks =
@@ -66,8 +71,15 @@ function buildRowItem(passage: Passage): ItemDraft | null {
 function findOwnTitle(passage: Passage): ItemTitle | null {
   const { clause, text, product } = passage;
   const phrase = findHeadPhrase(text);
-  if (phrase?.isComplete && !SITUATION.test(phrase.text))
-    return createTitle(phrase.text, "phrase", passage);
+  if (phrase?.isComplete && !SITUATION.test(phrase.text)) {
+    // "Dental treatment" is title enough for "Dental treatment that an accident makes necessary".
+    const shortTitle = createTitle(
+      phrase.text.split(PURPOSE_OR_CONDITION, 1)[0] ?? "",
+      "phrase",
+      passage,
+    );
+    return shortTitle.isBroad ? shortTitle : createTitle(phrase.text, "phrase", passage);
+  }
   const fragment =
     phrase && !phrase.isComplete ? createTitle(phrase.text, "fragment", passage) : null;
   if (fragment?.categories.some(({ isCircumstance }) => !isCircumstance)) return fragment;
@@ -101,11 +113,29 @@ function findLabelTitle(passage: Passage): ItemTitle | null {
   return name && !TIER_NAME.test(name) ? createTitle(name, "name", passage) : null;
 }
 
+/** Extends the quote of a benefit's first promise over the statements of cover right after it. */
+function quoteWithElaboration(opening: Passage, passages: Passage[]): Passage {
+  let { quote } = opening;
+  for (const passage of passages.slice(passages.indexOf(opening) + 1)) {
+    const gapLength = passage.quote.startOffset - quote.endOffset;
+    if (
+      gapLength > MAX_MARKER_LENGTH ||
+      passage.clause.label ||
+      !fitsInOneQuote(quote, passage.quote)
+    )
+      break;
+    if (passage.clause.amounts.length > 0 && opening.clause.amounts.length > 0) break;
+    if (passage.quote.endOffset > quote.endOffset)
+      quote = extendQuote(quote, passage.quote.endOffset, opening.pageText);
+  }
+  return { ...opening, quote };
+}
+
 /**
  * A benefit's heading titles its first promise. The later ones spell that benefit out, so they
  * are items only when they have a name, a limit or a category of their own.
  */
-function buildBenefitItems(passages: Passage[]): ItemDraft[] {
+function buildBenefitItems(passages: Passage[], isSummary: boolean): ItemDraft[] {
   const [first] = passages;
   const subject = first?.clause.subject ?? null;
   const name = subject && !TIER_NAME.test(subject) ? formatName(subject) : null;
@@ -122,21 +152,23 @@ function buildBenefitItems(passages: Passage[]): ItemDraft[] {
       : undefined;
   return passages.flatMap((passage) => {
     const { clause } = passage;
-    const title = findLabelTitle(passage) ?? (passage === opening ? benefitTitle : null);
-    if (title) return createProseItem(passage, title);
+    const labelTitle = findLabelTitle(passage);
+    if (labelTitle && (clause.parentIndex === null || labelTitle.categories.length > 0 || !opening))
+      return createProseItem(passage, labelTitle);
+    if (benefitTitle && passage === opening)
+      return createProseItem(
+        isBareList ? passage : quoteWithElaboration(passage, passages),
+        benefitTitle,
+      );
+    if (labelTitle) return [];
     const ownTitle = statesCover(passage) ? findOwnTitle(passage) : null;
     if (!ownTitle) return [];
     const isBenefit =
       ownTitle.categories.some(
         (category) => !category.isCircumstance && !benefitTitle?.categories.includes(category),
       ) || clause.amounts.some(({ meaning }) => meaning === "limit");
-    const isSummaryEntry =
-      clause.parentIndex === null
-        ? clause.roleSource !== "wording" || clause.form === "list_item"
-        : !opening;
-    return isBenefit || (isSummaryEntry && (!opening || isBareList))
-      ? createProseItem(passage, ownTitle)
-      : [];
+    const isListed = isSummary || (clause.form === "list_item" && (!opening || isBareList));
+    return isBenefit || isListed ? createProseItem(passage, ownTitle) : [];
   });
 }
 
@@ -150,7 +182,11 @@ function opensBenefitSection({ clause, product }: Passage, previous: Passage | u
   );
 }
 
-export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
+/** `summaryDocumentIds` are the documents short enough that each of their statements is an item. */
+export function buildCoveredItems(
+  passages: Passage[],
+  summaryDocumentIds: Set<string>,
+): ItemDraft[] {
   const rowItems: ItemDraft[] = [];
   const passagesByBenefit = new Map<string, Passage[]>();
   for (const [index, passage] of passages.entries()) {
@@ -165,5 +201,13 @@ export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
       passagesByBenefit.set(key, [...(passagesByBenefit.get(key) ?? []), passage]);
     }
   }
-  return [...rowItems, ...[...passagesByBenefit.values()].flatMap(buildBenefitItems)];
+  return [
+    ...rowItems,
+    ...[...passagesByBenefit.values()].flatMap((group) =>
+      buildBenefitItems(
+        group,
+        group.every(({ quote }) => summaryDocumentIds.has(quote.documentId)),
+      ),
+    ),
+  ];
 }

@@ -1,4 +1,4 @@
-import { findNamedCategory, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { CROSS_REFERENCE, INNER_EXCLUSION, QUALIFIER } from "../../lexicon/item-wording.ts";
 import { readSubject } from "../clauses/labels.ts";
@@ -19,16 +19,19 @@ const PARTIAL_SUFFIX = ", in some cases";
 /** A circumstance that a long clause mentions later than this is not what the clause is about. */
 const MAX_CIRCUMSTANCE_OFFSET = 220;
 
+const PARTICIPLE_OPENING =
+  /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b/i;
 const DEFINITION_VERB = /\bmeans\b/;
 
 /** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
 function markAsPartial(title: ItemTitle): ItemTitle {
-  return { ...title, title: title.title + PARTIAL_SUFFIX };
+  return { ...title, title: title.title + PARTIAL_SUFFIX, isBroad: false };
 }
 
 function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
   const phrase = findHeadPhrase(statement.replace(INNER_EXCLUSION, ""));
-  if (phrase?.isComplete) return createTitle(phrase.text, "phrase", passage);
+  const wholeTitle = phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
+  if (wholeTitle && !PARTICIPLE_OPENING.test(wholeTitle.title)) return wholeTitle;
   const [sentence = ""] = splitSentenceTexts(statement.slice(0, MAX_CIRCUMSTANCE_OFFSET));
   const circumstances = matchCategories(
     sentence.split(/\b(?:unless|except)\b/i, 1)[0] ?? "",
@@ -36,7 +39,7 @@ function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
   ).filter(({ isCircumstance }) => isCircumstance);
   if (circumstances[0])
     return { ...createCategoryTitle(circumstances[0]), categories: circumstances };
-  return phrase && markAsPartial(createTitle(phrase.text, "fragment", passage));
+  return wholeTitle ?? (phrase && markAsPartial(createTitle(phrase.text, "fragment", passage)));
 }
 
 /** Returns the title, and the benefit that the exclusion is confined to. */
@@ -70,14 +73,13 @@ function buildProseItem(passage: Passage): ItemDraft {
   );
   const isScoped =
     scope !== null && scope !== title.title && matchCategories(scope, product).length > 0;
-  const scopedDescription = description ? `${scope}: ${description}` : `Under ${scope}`;
-  const isWhole =
-    title.titleSource === "category" || findNamedCategory(title.title, product) !== null;
+  const scopedDescription = description ? `${scope}: ${description}` : `Applies to “${scope}”`;
+
   return createItemDraft(passage, {
     ...title,
     kind: "excluded",
     detail: formatDetail(isScoped ? scopedDescription : description),
-    isPartial: isScoped || !isWhole || QUALIFIER.test(text),
+    isPartial: isScoped || !title.isBroad || QUALIFIER.test(text),
   });
 }
 

@@ -31,7 +31,11 @@ export function extractCoverage(
   const passages = buildPassages(clauses, pages, product).filter(
     ({ clause }) => !clause.isDeclined,
   );
-  const coveredDrafts = buildCoveredItems(passages);
+  const summaries = facts.documents.filter(({ kinds }) => !kinds.includes("booklet"));
+  const coveredDrafts = buildCoveredItems(
+    passages,
+    new Set(summaries.map(({ documentId }) => documentId)),
+  );
   const drafts = [
     ...coveredDrafts,
     ...buildExcludedItems(passages),

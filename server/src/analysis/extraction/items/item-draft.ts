@@ -1,5 +1,9 @@
 import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
-import { findNamedCategory, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import {
+  findNamedCategory,
+  matchCategories,
+  namesOnlyCategories,
+} from "../../lexicon/categories/match-categories.ts";
 import { JARGON_NAME } from "../../lexicon/item-wording.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import type { CoverageItem } from "./items.types.ts";
@@ -11,6 +15,8 @@ export interface ItemTitle {
   titleSource: "name" | "phrase" | "category" | "fragment" | "fallback";
   /** The categories that the title names, the main one first. */
   categories: CoverageCategory[];
+  /** True when the title says no more than its categories do. */
+  isBroad: boolean;
 }
 
 /** An item before duplicates merge and the key items are chosen. */
@@ -32,11 +38,12 @@ export function createTitle(
     title: plainTitle ?? text,
     titleSource,
     categories: matchCategories(text, product, clause.headingPath),
+    isBroad: namesOnlyCategories(text, product),
   };
 }
 
 export function createCategoryTitle(category: CoverageCategory): ItemTitle {
-  return { title: category.title, titleSource: "category", categories: [category] };
+  return { title: category.title, titleSource: "category", categories: [category], isBroad: true };
 }
 
 export function createItemDraft(

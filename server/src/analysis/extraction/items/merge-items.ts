@@ -1,5 +1,4 @@
-import { getBenefitKey } from "../../lexicon/categories/match-categories.ts";
-import { getProduct } from "../clauses/apply-schedule.ts";
+import { isSectionHeading } from "../clauses/labels.ts";
 import type { DocumentKind, PolicyFacts } from "../fields/fields.types.ts";
 import type { ItemDraft } from "./item-draft.ts";
 
@@ -37,19 +36,27 @@ function groupBy(drafts: ItemDraft[], getKey: (draft: ItemDraft) => string): Ite
 /** Wording explains a benefit better than a table row does, and its own section better than a mention. */
 function rateCover({ clause, titleSource, detail }: ItemDraft): number {
   const isWording = clause.form !== "table_row" && clause.roleSource !== "heading";
-  return 4 * Number(titleSource === "name") + 2 * Number(isWording) + Number(detail !== "");
+  const isInOwnSection = isWording && clause.headingPath.some(isSectionHeading);
+  return (
+    8 * Number(isWording) +
+    4 * Number(titleSource === "name") +
+    2 * Number(isInOwnSection) +
+    Number(detail !== "")
+  );
 }
 
 function mergeCover(drafts: ItemDraft[]): ItemDraft[] {
   const [best] = drafts.toSorted((left, right) => rateCover(right) - rateCover(left));
   if (!best) return [];
+  const name = [best, ...drafts].find(({ titleSource }) => titleSource === "name");
   const row = drafts.find(({ clause }) => clause.form === "table_row");
-  const namesakes = drafts.filter(({ title }) => title === best.title);
+
   return [
     {
       ...best,
+      ...(name && { title: name.title, titleSource: name.titleSource }),
       tiers: row?.tiers ?? best.tiers,
-      isOptional: row?.isOptional === true || (best.isOptional && namesakes.length > 0),
+      isOptional: row?.isOptional === true || best.isOptional,
     },
   ];
 }
@@ -61,7 +68,12 @@ function mergeAmounts(drafts: ItemDraft[]): ItemDraft[] {
       if (!first) return [];
       const tiers =
         first.tiers.length === 0 ? [] : [...new Set(equals.flatMap((draft) => draft.tiers))];
-      return { ...first, tiers };
+      // A table gives the name, and the wording the basis of the figure.
+      const described =
+        tiers.length > 0
+          ? first
+          : (equals.find(({ clause }) => clause.form !== "table_row") ?? first);
+      return { ...first, tiers, detail: described.detail, quote: described.quote };
     },
   );
 }
@@ -75,21 +87,61 @@ function mergeExclusions(drafts: ItemDraft[]): ItemDraft[] {
   );
 }
 
+function getLimit({ kind, amount, clause }: ItemDraft): number | null {
+  return kind === "covered"
+    ? (clause.amounts.find(({ meaning }) => meaning === "limit")?.value ?? null)
+    : amount;
+}
+
+/** "Baggage | £1,500" in a table and "Baggage and money: up to £1,500" are one benefit. */
+function isSameBenefit(left: ItemDraft, right: ItemDraft): boolean {
+  if (left.title === right.title) return true;
+  if (left.kind === "excluded" || !left.categories[0] || left.categories[0] !== right.categories[0])
+    return false;
+  if (
+    left.clause.form === "table_row" &&
+    right.clause.form === "table_row" &&
+    left.quote.documentId === right.quote.documentId
+  )
+    return false;
+  const areEquallyBroad =
+    left.isBroad && right.isBroad && left.categories.length === right.categories.length;
+  const isMention = left.titleSource === "category" || right.titleSource === "category";
+  return (
+    areEquallyBroad ||
+    (isMention && left.isBroad && right.isBroad) ||
+    (getLimit(left) !== null && getLimit(left) === getLimit(right))
+  );
+}
+
+function groupByBenefit(drafts: ItemDraft[]): ItemDraft[][] {
+  // A home policy's buildings and contents sections each have a "Fire" of their own.
+  const getBucket = ({ kind, categories, title }: ItemDraft): string =>
+    `${kind} ${kind === "excluded" ? title : (categories[0]?.id ?? title)}`;
+  return groupBy(drafts, getBucket).flatMap((bucket) => {
+    const groups: ItemDraft[][] = [];
+    for (const draft of bucket) {
+      const group = groups.find((members) =>
+        members.some((member) => isSameBenefit(member, draft)),
+      );
+      if (group) group.push(draft);
+      else groups.push([draft]);
+    }
+    return groups;
+  });
+}
+
 /** Merges the items that say the same, and drops those that a more authoritative document replaces. */
 export function mergeDuplicates(drafts: ItemDraft[], facts: PolicyFacts): ItemDraft[] {
-  const product = getProduct(facts);
   const ranks = rankDocuments(facts);
   const getRank = ({ quote }: ItemDraft): number => ranks.get(quote.documentId) ?? Infinity;
-  const getKey = ({ kind, title, titleSource, categories }: ItemDraft): string => {
-    const isCategoryTitle = titleSource === "category" || title === categories[0]?.title;
-    return `${kind} ${isCategoryTitle ? categories[0]?.id : `${getBenefitKey(title, product, [categories[0]?.subject ?? ""]) || title}`}`;
-  };
   const inReadingOrder = drafts.toSorted((left, right) => left.clause.index - right.clause.index);
-  return groupBy(inReadingOrder, getKey).flatMap((group) => {
+  return groupByBenefit(inReadingOrder).flatMap((group) => {
     const kind = group[0]?.kind;
     if (kind === "excluded") return mergeExclusions(group);
     const bestRank = Math.min(...group.map(getRank));
-    const prevailing = group.filter((draft) => getRank(draft) === bestRank);
-    return kind === "covered" ? mergeCover(prevailing) : mergeAmounts(prevailing);
+    const prevails = (draft: ItemDraft): boolean => getRank(draft) === bestRank;
+    if (kind !== "covered") return mergeAmounts(group.filter(prevails));
+    return mergeCover(group.filter((draft) => prevails(draft) || getLimit(draft) === null));
   });
 }

@@ -17,6 +17,7 @@ const DEPENDENT_OPENING =
 export interface Passage {
   clause: Clause;
   product: Product;
+  pageText: string;
   quote: Quote;
   /** The whole statement, with the lead-in, list or continuation that completes it. */
   text: string;
@@ -47,6 +48,15 @@ function groupByParent(clauses: Clause[]): Map<number | null, Clause[]> {
   return children;
 }
 
+export function fitsInOneQuote(first: Quote, last: Quote): boolean {
+  return (
+    last.page === first.page &&
+    last.documentId === first.documentId &&
+    last.endOffset > first.startOffset &&
+    last.endOffset - first.startOffset <= MAX_QUOTE_LENGTH
+  );
+}
+
 /** Returns the clauses right after `clause` that depend on it and fit into one quote with it. */
 function findQuotableDependents(clause: Clause, clauses: Clause[]): Clause[] {
   const dependents: Clause[] = [];
@@ -54,30 +64,27 @@ function findQuotableDependents(clause: Clause, clauses: Clause[]): Clause[] {
     const fits =
       (next.parentIndex ?? -1) >= clause.index &&
       next.role === clause.role &&
-      next.quote.page === clause.quote.page &&
-      next.quote.documentId === clause.quote.documentId &&
-      next.quote.endOffset - clause.quote.startOffset <= MAX_QUOTE_LENGTH;
+      fitsInOneQuote(clause.quote, next.quote);
     if (!fits) break;
     dependents.push(next);
   }
   return dependents;
 }
 
-function extendQuote(quote: Quote, endOffset: number, pages: PageText[]): Quote {
-  const page = pages.find(
-    ({ documentId, page }) => documentId === quote.documentId && page === quote.page,
-  );
-  if (!page) return quote;
+export function extendQuote(quote: Quote, endOffset: number, pageText: string): Quote {
   const context = quote.context.filter(
     (span) =>
       span.role !== "continuation" || span.page !== quote.page || span.endOffset > endOffset,
   );
-  return { ...quote, endOffset, context, text: page.text.slice(quote.startOffset, endOffset) };
+  return { ...quote, endOffset, context, text: pageText.slice(quote.startOffset, endOffset) };
 }
 
 /** Returns one passage per clause, in reading order. */
 export function buildPassages(clauses: Clause[], pages: PageText[], product: Product): Passage[] {
   const childrenByParent = groupByParent(clauses);
+  const pageTexts = new Map(
+    pages.map(({ documentId, page, text }) => [`${documentId} ${page}`, text]),
+  );
   const absorbedIndexes = new Set<number>();
 
   function readWithDependents(clause: Clause): string {
@@ -102,11 +109,13 @@ export function buildPassages(clauses: Clause[], pages: PageText[], product: Pro
     const isAbsorbed = absorbedIndexes.has(clause.index) || clause.form === "continuation";
     const dependents = isAbsorbed ? [] : findQuotableDependents(clause, clauses);
     if (!isListOpener) for (const { index } of dependents) absorbedIndexes.add(index);
+    const pageText = pageTexts.get(`${clause.quote.documentId} ${clause.quote.page}`) ?? "";
     const endOffset = dependents.at(-1)?.quote.endOffset;
     return {
       clause,
       product,
-      quote: endOffset ? extendQuote(clause.quote, endOffset, pages) : clause.quote,
+      pageText,
+      quote: endOffset ? extendQuote(clause.quote, endOffset, pageText) : clause.quote,
       text: readLeadIn(clause) + readWithDependents(clause),
       isListOpener,
       isAbsorbed,

@@ -1,6 +1,5 @@
 import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
-import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import type { ItemDraft, ItemTitle } from "./item-draft.ts";
 import { COVERAGE_ITEM_KINDS, type CoverageItem } from "./items.types.ts";
 
@@ -19,7 +18,7 @@ const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
   fallback: -2,
 };
 
-function getWeight({ kind, categories, isPartial, clause, title }: ItemDraft): number {
+function getWeight({ kind, categories, isPartial, isBroad, clause }: ItemDraft): number {
   if (kind === "excess" && categories.length === 0 && clause.subject === null)
     return GENERAL_EXCESS_WEIGHT;
   const circumstances = categories.filter(({ isCircumstance }) => isCircumstance);
@@ -28,11 +27,9 @@ function getWeight({ kind, categories, isPartial, clause, title }: ItemDraft): n
   const [category] = categories;
   if (!category) return UNCATEGORIZED_WEIGHT;
   // "Theft of keys" and "theft by a lodger" matter less than theft itself.
-  const isNarrow =
-    isPartial ||
-    (kind !== "excluded" && category.isCircumstance) ||
-    countContentWords(title) > categories.length + 2;
-  return isNarrow ? (category.weight + UNCATEGORIZED_WEIGHT) / 2.5 : category.weight;
+  if (isBroad && !isPartial && !category.isCircumstance)
+    return Math.max(...categories.map(({ weight }) => weight));
+  return (category.weight + UNCATEGORIZED_WEIGHT) / 2.5;
 }
 
 function scoreDraft(draft: ItemDraft): number {

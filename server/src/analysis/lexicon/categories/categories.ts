@@ -1,4 +1,6 @@
+import { splitPhrases } from "../phrase-list.ts";
 import type { CategoryGroup, CoverageCategory } from "./categories.types.ts";
+import { CIRCUMSTANCE_CATEGORY_GROUPS } from "./circumstances.ts";
 import { GENERAL_CATEGORY_GROUPS } from "./general.ts";
 import { HEALTH_CATEGORY_GROUPS } from "./health.ts";
 import { HOME_CATEGORY_GROUPS } from "./home.ts";
@@ -20,7 +22,7 @@ function expandGroup({
     weight,
     isFixedBenefit,
     isCircumstance,
-    phrases: phrases.split(", "),
+    phrases: splitPhrases(phrases),
   }));
 }
 
@@ -32,6 +34,7 @@ export const COVERAGE_CATEGORIES: CoverageCategory[] = [
   ...HEALTH_CATEGORY_GROUPS,
   ...PET_CATEGORY_GROUPS,
   ...POSSESSION_CATEGORY_GROUPS,
+  ...CIRCUMSTANCE_CATEGORY_GROUPS,
   ...GENERAL_CATEGORY_GROUPS,
 ].flatMap(expandGroup);
 

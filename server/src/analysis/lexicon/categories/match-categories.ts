@@ -7,6 +7,8 @@ import { type Token, tokenizeText } from "../tokens.ts";
 const MAX_LIST_LENGTH = 60;
 
 const LIST_SEPARATOR = /^(?:, |,? (?:and|or) )$/;
+const INSURED_THING =
+  /^(?:home|car|vehicle|pet|phone|gadget|cycle|bike|trip|journey|treatment|services?|protection|people|others)$/;
 const INFLECTED_ENDING = /(?:ies|es|[sey])$/;
 const BUILDINGS_WORD = /\b(?:buildings?|dwelling)\b/i;
 const CONTENTS_WORD = /\b(?:contents|personal property|belongings|possessions)\b/i;
@@ -69,23 +71,32 @@ export function matchCategories(
   return [...new Set(relevantMatches.map(({ value }) => value))];
 }
 
+/** Returns true for "Storm or flood", and false for "Storm damage to fences", which is narrower. */
+export function namesOnlyCategories(name: string, product: Product): boolean {
+  const tokens = tokenizeText(name);
+  const matches = findMatches(tokens, product);
+  return (
+    matches.length > 0 &&
+    tokens.every(
+      ({ word }, index) =>
+        FORMULAIC_WORDS.has(word) ||
+        INSURED_THING.test(word) ||
+        matches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex),
+    )
+  );
+}
+
 /**
  * Returns the category that `name` denotes as a whole. "Baggage cover" names the category
- * `baggage`, while "Baggage in a car" and "Storm or flood" name none.
+ * `baggage`, while "Baggage in a tent" and "Storm or flood" name none.
  */
 export function findNamedCategory(
   name: string,
   product: Product,
   headingPath: string[] = [],
 ): CoverageCategory | null {
-  const tokens = tokenizeText(name);
-  const matches = findMatches(tokens, product);
-  const isFullyMatched = tokens.every(
-    ({ word }, index) =>
-      FORMULAIC_WORDS.has(word) ||
-      matches.some(({ startIndex, endIndex }) => index >= startIndex && index < endIndex),
-  );
-  if (!isFullyMatched) return null;
+  if (!namesOnlyCategories(name, product)) return null;
+  const matches = findMatches(tokenizeText(name), product);
   const [category] = matchCategories(name, product, headingPath);
   const isOnlyCategory = matches.every(({ startIndex }) =>
     matches.some((match) => match.startIndex === startIndex && match.value === category),

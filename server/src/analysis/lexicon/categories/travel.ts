@@ -13,7 +13,7 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "emergency medical, medical expenses, medical treatment, overseas medical, medical emergency, medical costs, medical and other expenses, medical and evacuation, hospital expenses, medical and dental",
       ],
       ["repatriation", "Getting you home", 8, "repatriation, evacuation, air ambulance"],
-      ["travel_dental", "Emergency dental care", 5, "dental, emergency dental"],
+      ["travel_dental", "Emergency dental care", 5, "dental, emergency dental, dental treatment"],
       ["travel_funeral", "Funeral costs abroad", 3, "funeral, burial, cremation, mortal remains"],
     ],
   },
@@ -133,27 +133,6 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
     rows: [
       ["hijack", "Hijack or mugging", 2, "hijack, kidnap, mugging"],
       ["travel_income", "Lost income", 3, "loss of income"],
-    ],
-  },
-  {
-    subject: "general",
-    topic: "Health and conduct",
-    products: ["travel"],
-    isCircumstance: true,
-    rows: [
-      [
-        "travel_against_medical_advice",
-        "Travelling against medical advice",
-        7,
-        "against medical advice, against the advice of a medical, unfit to travel, purpose of obtaining medical",
-      ],
-      [
-        "travel_warning",
-        "Travelling against official advice",
-        8,
-        "travel advice, travel warning, do not travel, not to travel, fcdo, advised against, essential travel, travel advisory",
-      ],
-      ["motorcycling", "Motorbikes and mopeds", 5, "motorcycle, moped, scooter, quad bike"],
     ],
   },
 ];
