@@ -1,25 +1,50 @@
+import { constants } from "node:os";
 import { extname } from "node:path";
-import pMap from "p-map";
 import type { DocumentTasks } from "./document-process.ts";
+import type { OcrTasks } from "./ocr-process.ts";
+import { parseDocuments } from "./parse-documents.ts";
 import type { DocumentParser } from "./parsing.types.ts";
 import { createProcessPool } from "./pool/process-pool.ts";
 
+const PROCESS_COUNT_PER_POOL = 2;
+const DOCUMENT_TASK_TIMEOUT_MS = 20_000;
+const DOCUMENT_IDLE_TIMEOUT_MS = 600_000;
+const OCR_TASK_TIMEOUT_MS = 120_000;
+const OCR_IDLE_TIMEOUT_MS = 30_000;
+
+/**
+ * Create one parser per process and share it. Each kind of work has its own pool, so a request never
+ * waits behind a booklet, nor a booklet behind photos. No process starts before its first task.
+ */
 export function createDocumentParser(): DocumentParser {
-  const pool = createProcessPool<DocumentTasks>({
-    moduleUrl: new URL(`./document-process${extname(import.meta.url)}`, import.meta.url),
-    maxProcessCount: 2,
-    taskTimeoutMs: 60_000,
-    idleTimeoutMs: 60_000,
-  });
-  return {
-    inspectDocument: (filePath) => pool.runTask("inspectDocument", filePath),
-    renderPage: (request) => pool.runTask("renderPage", request),
-    parseDocuments: (files) =>
-      pMap(files, async ({ documentId, mimeType, filePath }) => {
-        const lastPage = await pool.runTask("countPdfPages", filePath);
-        const pages = await pool.runTask("readTextLayer", { filePath, firstPage: 1, lastPage });
-        return { documentId, mimeType, pages: pages.map(({ page }) => page) };
-      }),
-    close: () => pool.close(),
+  const documentPoolOptions = {
+    moduleUrl: resolveModule("document-process"),
+    maxProcessCount: PROCESS_COUNT_PER_POOL,
+    taskTimeoutMs: DOCUMENT_TASK_TIMEOUT_MS,
+    idleTimeoutMs: DOCUMENT_IDLE_TIMEOUT_MS,
   };
+  const pools = {
+    request: createProcessPool<DocumentTasks>(documentPoolOptions),
+    textLayer: createProcessPool<DocumentTasks>(documentPoolOptions),
+    ocr: createProcessPool<OcrTasks>({
+      moduleUrl: resolveModule("ocr-process"),
+      maxProcessCount: PROCESS_COUNT_PER_POOL,
+      taskTimeoutMs: OCR_TASK_TIMEOUT_MS,
+      idleTimeoutMs: OCR_IDLE_TIMEOUT_MS,
+      priority: constants.priority.PRIORITY_BELOW_NORMAL,
+    }),
+  };
+  return {
+    inspectDocument: (filePath) => pools.request.runTask("inspectDocument", filePath),
+    renderPage: (request) => pools.request.runTask("renderPage", request),
+    parseDocuments: (files, options) => parseDocuments(pools, files, options),
+    async close() {
+      await Promise.all(Object.values(pools).map((pool) => pool.close()));
+    },
+  };
+}
+
+/** The extension is `.ts` in development and `.js` in a build. */
+function resolveModule(name: string): URL {
+  return new URL(name + extname(import.meta.url), import.meta.url);
 }

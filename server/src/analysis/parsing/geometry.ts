@@ -1,5 +1,5 @@
 import type { Box } from "../quote.types.ts";
-import type { Quad } from "./parsing.types.ts";
+import type { Point, Quad } from "./parsing.types.ts";
 
 export interface Size {
   width: number;
@@ -57,4 +57,23 @@ export function rotateBox(box: Box, page: Size, quarterTurns: number): Box {
 
 export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
   return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
+export function mapQuad(quad: Quad, mapCorner: (corner: Point, index: number) => Point): Quad {
+  return [
+    mapCorner(quad[0], 0),
+    mapCorner(quad[1], 1),
+    mapCorner(quad[2], 2),
+    mapCorner(quad[3], 3),
+  ];
+}
+
+/** Returns the axis-aligned bounds of `points`, moved outwards by `margin`. */
+export function getBoundingQuad(points: Point[], margin = 0): Quad {
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  return mapQuad(FULL_FRAME, (corner) => ({
+    x: corner.x === 0 ? Math.min(...xValues) - margin : Math.max(...xValues) + margin,
+    y: corner.y === 0 ? Math.min(...yValues) - margin : Math.max(...yValues) + margin,
+  }));
 }

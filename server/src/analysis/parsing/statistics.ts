@@ -12,15 +12,20 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-/** Returns the key whose items have the most characters in total. */
-export function findDominantKey<Item extends { text: string }, Key>(
+/** Returns the key whose items have the greatest total weight. */
+export function findDominantKey<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,
+  getWeight: (item: Item) => number,
 ): Key | undefined {
-  const characterCounts = new Map<Key, number>();
+  const weights = new Map<Key, number>();
   for (const item of items) {
     const key = getKey(item);
-    characterCounts.set(key, (characterCounts.get(key) ?? 0) + item.text.length);
+    weights.set(key, (weights.get(key) ?? 0) + getWeight(item));
   }
-  return [...characterCounts].sort((first, second) => second[1] - first[1])[0]?.[0];
+  return [...weights].sort((first, second) => second[1] - first[1])[0]?.[0];
+}
+
+export function clampValue(value: number, minimum: number, maximum: number): number {
+  return Math.max(minimum, Math.min(value, maximum));
 }

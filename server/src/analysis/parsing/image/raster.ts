@@ -71,11 +71,15 @@ export function toSharp({ data, width, height, channels }: Raster): Sharp {
   return sharp(data, { raw: { width, height, channels } });
 }
 
-function limitScale({ width, height }: Size, scale: number): number {
+export function getScaleForArea({ width, height }: Size, area: number): number {
+  return Math.sqrt(area / (width * height));
+}
+
+function limitScale(size: Size, scale: number): number {
   return Math.min(
     scale,
-    Math.sqrt(MAX_RASTER_PIXEL_COUNT / (width * height)),
-    MAX_RASTER_SIDE_PX / Math.max(width, height),
+    getScaleForArea(size, MAX_RASTER_PIXEL_COUNT),
+    MAX_RASTER_SIDE_PX / Math.max(size.width, size.height),
   );
 }
 

@@ -32,6 +32,16 @@ export function projectPoint({ x, y }: Point, corners: Quad): Point {
   return { x: (a * x + b * y + c) / w, y: (d * x + e * y + f) / w };
 }
 
+/** The inverse of `projectPoint`. */
+export function unprojectPoint({ x, y }: Point, corners: Quad): Point {
+  const { a, b, c, d, e, f, g, h } = getHomography(corners);
+  const determinant = (a - g * x) * (e - h * y) - (b - h * x) * (d - g * y);
+  return {
+    x: ((x - c) * (e - h * y) - (b - h * x) * (y - f)) / determinant,
+    y: ((a - g * x) * (y - f) - (x - c) * (d - g * y)) / determinant,
+  };
+}
+
 /**
  * Resamples bilinearly, repeating the edge pixels outside the source. sharp has no perspective
  * transform, and OpenCV would add its load time and memory to every process that renders pages.

@@ -2,7 +2,7 @@ import type { LiteParseConfig, ParsedPage as PdfPage } from "@llamaindex/litepar
 import { FULL_FRAME, rotateQuad, rotateSize, roundCoordinate } from "../geometry.ts";
 import type { ParsedPage } from "../parsing.types.ts";
 import { readAnnotationWords } from "./annotation-words.ts";
-import { joinFragments } from "./join-fragments.ts";
+import { attachPunctuation } from "./attach-punctuation.ts";
 import { parsePdf } from "./pdfium.ts";
 import { assessTextLayer, type TextLayerQuality } from "./text-layer-quality.ts";
 import { getQuarterTurns, readTextRuns, type TextRun } from "./text-runs.ts";
@@ -48,7 +48,7 @@ export async function readTextLayer(range: PageRange): Promise<TextLayerPage[]> 
 
 function buildPage(pdfPage: PdfPage, quarterTurns: number, runs: TextRun[]): ParsedPage {
   const { width, height } = rotateSize(pdfPage, quarterTurns);
-  const words = joinFragments(runs.flatMap((run) => run.words));
+  const words = attachPunctuation(runs.flat().map(({ word }) => word));
   const correction = { corners: rotateQuad(FULL_FRAME, quarterTurns), aspectRatio: width / height };
   return {
     page: pdfPage.pageNum,

@@ -1,4 +1,5 @@
 import type { ParsedPage as PdfPage, TextItem } from "@llamaindex/liteparse";
+import type { Box } from "../../quote.types.ts";
 import { getWordTop, rotateBox, roundCoordinate } from "../geometry.ts";
 import type { Word } from "../parsing.types.ts";
 import { findDominantKey } from "../statistics.ts";
@@ -12,20 +13,28 @@ const MIN_TEXT_OPACITY = 0.3;
 const MIN_FONT_HEIGHT_PT = 2;
 const DEFAULT_DESCENT_SHARE = 0.2;
 /** A reported font height is wrong when the line box is outside these multiples of it. */
-const MIN_LINE_BOX_EM = 0.6;
+const MIN_LINE_BOX_EM = 0.4;
 const MAX_LINE_BOX_EM = 2.5;
 const TYPICAL_LINE_BOX_EM = 1.15;
 
-/** Words that PDFium read as one piece of a line. All have the style of the run's first glyph. */
-export interface TextRun {
-  words: Word[];
-  /** For each word, the distance from ascent to descent of the font that it is really set in. */
-  lineBoxHeights: number[];
+export interface RunWord {
+  word: Word;
+  /** From the ascent to the descent of the font that the word is really set in. */
+  lineBox: Box;
 }
+
+/** Words that liteparse read as one piece of a line. All have the style of the first glyph. */
+export type TextRun = [RunWord, ...RunWord[]];
 
 /** Returns by how many clockwise quarter turns most of the page's text appears turned. */
 export function getQuarterTurns(page: PdfPage): number {
-  return findDominantKey(page.textItems, (item) => Math.round((item.rotation ?? 0) / 90) % 4) ?? 0;
+  return (
+    findDominantKey(
+      page.textItems,
+      (item) => Math.round((item.rotation ?? 0) / 90) % 4,
+      (item) => item.text.length,
+    ) ?? 0
+  );
 }
 
 /** Returns the upright, visible text of the page, in the coordinates of the upright page. */
@@ -33,7 +42,8 @@ export function readTextRuns(page: PdfPage, quarterTurns: number): TextRun[] {
   return page.textItems
     .filter((item) => getSlantDegrees(item, quarterTurns) <= MAX_SLANT_DEGREES)
     .filter((item) => getOpacity(item.fillColor) >= MIN_TEXT_OPACITY)
-    .map((item) => readTextRun(item, page, quarterTurns));
+    .map((item) => readRunWords(item, page, quarterTurns))
+    .filter((run): run is TextRun => run.length > 0);
 }
 
 function getSlantDegrees(item: TextItem, quarterTurns: number): number {
@@ -41,8 +51,8 @@ function getSlantDegrees(item: TextItem, quarterTurns: number): number {
   return Math.min(degrees, 360 - degrees);
 }
 
-function readTextRun(item: TextItem, page: PdfPage, quarterTurns: number): TextRun {
-  const run: TextRun = { words: [], lineBoxHeights: [] };
+function readRunWords(item: TextItem, page: PdfPage, quarterTurns: number): RunWord[] {
+  const run: RunWord[] = [];
   const wordBoxes = item.words?.length ? item.words : [item];
   const fontHeight = getFontHeight(
     item,
@@ -57,8 +67,7 @@ function readTextRun(item: TextItem, page: PdfPage, quarterTurns: number): TextR
     const text = normalizeWordText(wordBox.text);
     if (text === "") continue;
     const box = rotateBox(wordBox, page, quarterTurns);
-    run.lineBoxHeights.push(box.height);
-    run.words.push({
+    const word = {
       text,
       x: roundCoordinate(box.x),
       y: roundCoordinate(getWordTop(box.y + box.height * ascentShare, fontHeight)),
@@ -68,7 +77,8 @@ function readTextRun(item: TextItem, page: PdfPage, quarterTurns: number): TextR
       isBold: false,
       fontName,
       color,
-    });
+    };
+    run.push({ word, lineBox: box });
   }
   return run;
 }

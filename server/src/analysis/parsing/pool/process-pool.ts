@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
+import { getPriority, setPriority } from "node:os";
 import { pathToFileURL } from "node:url";
 import pLimit from "p-limit";
 import { DocumentRejectedError } from "../document-rejected-error.ts";
@@ -13,9 +14,12 @@ interface ProcessPoolOptions {
   /** Counts from the moment that a task gets a process, so time in the queue is excluded. */
   taskTimeoutMs: number;
   idleTimeoutMs: number;
+  /** An `os.constants.priority` value. A child never gets a higher priority than its parent. */
+  priority?: number;
 }
 
 export interface ProcessPool<Tasks extends TaskTable> {
+  maxProcessCount: number;
   /** A task that crashes, times out or is aborted ends only its own process. */
   runTask<Name extends keyof Tasks & string>(
     name: Name,
@@ -44,6 +48,9 @@ export function createProcessPool<Tasks extends TaskTable>(
 
   function startChild(): ChildProcess {
     const child = forkModule(options.moduleUrl);
+    // On Linux a priority applies to one thread, so it is set before the child starts its others.
+    if (child.pid && options.priority)
+      setPriority(child.pid, Math.max(options.priority, getPriority()));
     children.add(child);
     child.once("close", () => {
       children.delete(child);
@@ -80,6 +87,7 @@ export function createProcessPool<Tasks extends TaskTable>(
   }
 
   return {
+    maxProcessCount: options.maxProcessCount,
     runTask: (name, input, signal) => limitConcurrency(() => runRequest({ name, input }, signal)),
     async close() {
       isClosed = true;

@@ -1,14 +1,16 @@
 import { roundCoordinate } from "../geometry.ts";
 import type { Word } from "../parsing.types.ts";
-import { isSymbolFont } from "./fonts.ts";
 
 /** The narrowest real word space, in condensed or tightly justified text, is about 0.12 em. */
 const MAX_LETTER_GAP_EM = 0.07;
 const MAX_KERNING_OVERLAP_EM = 0.25;
-const MAX_BASELINE_SHIFT_EM = 0.1;
+const MAX_BASELINE_SHIFT_EM = 0.2;
 
-/** Joins the parts of a word that PDFium split at a font change or at a space without width. */
-export function joinFragments(fragments: Word[]): Word[] {
+const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)\]"']+$/;
+const OPENING_PUNCTUATION_PATTERN = /^[(["'£$€]$/;
+
+/** Rejoins punctuation that liteparse split from its word at a font change or a space without width. */
+export function attachPunctuation(fragments: Word[]): Word[] {
   const words: Word[] = [];
   for (const fragment of fragments) {
     const previous = words.at(-1);
@@ -30,9 +32,7 @@ function continuesWord(word: Word, fragment: Word): boolean {
   return (
     gapEm < MAX_LETTER_GAP_EM &&
     gapEm > -MAX_KERNING_OVERLAP_EM &&
-    fragment.fontHeight === word.fontHeight &&
     Math.abs(fragment.y - word.y) < MAX_BASELINE_SHIFT_EM * word.fontHeight &&
-    !isSymbolFont(word.fontName) &&
-    !isSymbolFont(fragment.fontName)
+    (CLOSING_PUNCTUATION_PATTERN.test(fragment.text) || OPENING_PUNCTUATION_PATTERN.test(word.text))
   );
 }

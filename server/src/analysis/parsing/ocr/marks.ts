@@ -1,0 +1,69 @@
+import type { Box } from "../../quote.types.ts";
+import type { Raster } from "../image/raster.ts";
+import type { Shape } from "../parsing.types.ts";
+import { formatColor, type InkColorSampler, type Rgb } from "./color-sampler.ts";
+import {
+  applyMorphology,
+  cv,
+  findComponents,
+  maskDarkPixels,
+  toMat,
+  withMatScope,
+  type Component,
+} from "./opencv.ts";
+import { MAX_INK_LEVEL, visitPixels } from "./pixels.ts";
+
+/** Joins the letters of a word, and the dot of an "i" or "!" to its stem. */
+const JOIN_KERNEL_PX = 5;
+const MIN_MARK_HEIGHT_PX = 14;
+const MAX_MARK_SIZE_PX = 60;
+const MAX_MARK_ASPECT_RATIO = 1.6;
+const MAX_WORD_GAP_SHARE = 1.2;
+const MIN_SATURATION = 0.25;
+const MIN_CHROMA_LEVELS = 22;
+
+/** Returns the patches of ink on a cleaned page: mostly words, a little larger than their ink. */
+export function findInkPatches(page: Raster): Component[] {
+  return withMatScope(() =>
+    findComponents(
+      applyMorphology(maskDarkPixels(toMat(page), MAX_INK_LEVEL), cv.MORPH_DILATE, JOIN_KERNEL_PX),
+    ),
+  );
+}
+
+/**
+ * Erases green, red and amber ticks, crosses and warning signs in place, since Tesseract reads them
+ * as letters. A glyph beside text of such a colour is a letter, and stays.
+ */
+export function extractMarks(page: Raster, patches: Box[], getInkColor: InkColorSampler): Shape[] {
+  const coloredPatches = patches
+    .filter(({ height }) => height >= MIN_MARK_HEIGHT_PX && height <= 2 * MAX_MARK_SIZE_PX)
+    .filter((patch) => isSignalColor(getInkColor(patch)));
+  const marks = coloredPatches
+    .filter(hasMarkSize)
+    .filter((patch) => !coloredPatches.some((other) => other !== patch && isAdjacent(patch, other)))
+    .map(({ x, y, width, height }): Shape => {
+      const box = { x, y, width, height };
+      return { ...box, kind: "mark", color: formatColor(getInkColor(box)) };
+    });
+
+  for (const mark of marks) visitPixels(mark, page.width, (index) => (page.data[index] = 255));
+  return marks;
+}
+
+function hasMarkSize({ width, height }: Box): boolean {
+  return Math.max(width, height) <= MAX_MARK_SIZE_PX && width <= height * MAX_MARK_ASPECT_RATIO;
+}
+
+/** Blue is left out: it is the usual colour of figures and numbered headings. */
+function isSignalColor([red, green, blue]: Rgb): boolean {
+  const peak = Math.max(red, green);
+  const chroma = peak - Math.min(red, green, blue);
+  return peak > blue && chroma >= Math.max(MIN_CHROMA_LEVELS, peak * MIN_SATURATION);
+}
+
+function isAdjacent(first: Box, second: Box): boolean {
+  const gap = Math.max(first.x - second.x - second.width, second.x - first.x - first.width);
+  const centerDistance = Math.abs(first.y + first.height / 2 - second.y - second.height / 2);
+  return centerDistance < first.height / 2 && gap < first.height * MAX_WORD_GAP_SHARE;
+}

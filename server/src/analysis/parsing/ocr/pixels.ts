@@ -1,0 +1,29 @@
+import type { Box } from "../../quote.types.ts";
+import type { Raster } from "../image/raster.ts";
+
+/** On a cleaned page, a pixel at or below this grey level is ink. */
+export const MAX_INK_LEVEL = 150;
+
+/** Weights the darkest channel by half, so that pale coloured text keeps its contrast with paper. */
+export function convertToGrey({ data: rgb, width, height }: Raster): Raster {
+  const data = new Uint8Array(width * height);
+  for (let index = 0; index < data.length; index++) {
+    const red = rgb[index * 3] ?? 0;
+    const green = rgb[index * 3 + 1] ?? 0;
+    const blue = rgb[index * 3 + 2] ?? 0;
+    data[index] = (red + 2 * green + blue + 4 * Math.min(red, green, blue)) >> 3;
+  }
+  return { data, width, height, channels: 1 };
+}
+
+/** Visits the index of each pixel in `box`, which must lie inside an image `imageWidth` pixels wide. */
+export function visitPixels(
+  box: Box,
+  imageWidth: number,
+  visitPixel: (index: number) => void,
+): void {
+  for (let y = box.y; y < box.y + box.height; y++) {
+    const rowStart = y * imageWidth + box.x;
+    for (let index = rowStart; index < rowStart + box.width; index++) visitPixel(index);
+  }
+}

@@ -1,0 +1,109 @@
+import pMap from "p-map";
+import type { DocumentTasks } from "./document-process.ts";
+import { DocumentRejectedError } from "./document-rejected-error.ts";
+import type { OcrTasks } from "./ocr-process.ts";
+import { selectOcrPages, selectReading } from "./ocr-selection.ts";
+import type { DocumentFile, ParsedDocument, ParsedPage, ParseOptions } from "./parsing.types.ts";
+import type { PageRange, TextLayerPage } from "./pdf/read-text-layer.ts";
+import type { ProcessPool } from "./pool/process-pool.ts";
+
+const MAX_OCR_PAGE_COUNT = 100;
+/** Bounds a task's memory and how long another caller waits. Each task loads the PDF's fonts again. */
+const MAX_PAGE_COUNT_PER_TASK = 25;
+
+interface ParserPools {
+  textLayer: ProcessPool<DocumentTasks>;
+  ocr: ProcessPool<OcrTasks>;
+}
+
+interface PagePlan {
+  file: DocumentFile;
+  /** Null for an image. */
+  textLayer: TextLayerPage | null;
+  needsOcr: boolean;
+}
+
+/**
+ * Reads every text layer first, so that the OCR limit is checked before any OCR starts. A call
+ * queues no more tasks than a pool has processes, so concurrent calls take turns.
+ */
+export async function parseDocuments(
+  pools: ParserPools,
+  files: (DocumentFile & { documentId: string })[],
+  { onProgress, signal }: ParseOptions = {},
+): Promise<ParsedDocument[]> {
+  const plansByFile = await pMap(files, (file) => planPages(pools.textLayer, file, signal), {
+    concurrency: 1,
+  });
+  const plans = plansByFile.flat();
+  const ocrPlans = plans.filter(({ needsOcr }) => needsOcr);
+  if (ocrPlans.length > MAX_OCR_PAGE_COUNT) {
+    throw new DocumentRejectedError(
+      "too_many_scanned_pages",
+      `${ocrPlans.length} pages need OCR, and the limit is ${MAX_OCR_PAGE_COUNT}`,
+    );
+  }
+
+  const recognizedPages = new Map<PagePlan, ParsedPage>();
+  const reportProgress = (): void =>
+    onProgress?.(plans.length - ocrPlans.length + recognizedPages.size);
+  reportProgress();
+  await pMap(
+    ocrPlans,
+    async (plan) => {
+      recognizedPages.set(plan, await recognizePlannedPage(pools.ocr, plan, signal));
+      reportProgress();
+    },
+    { concurrency: pools.ocr.maxProcessCount },
+  );
+
+  return files.map(({ documentId, mimeType }, index) => ({
+    documentId,
+    mimeType,
+    pages: (plansByFile[index] ?? []).flatMap(
+      (plan) => recognizedPages.get(plan) ?? plan.textLayer?.page ?? [],
+    ),
+  }));
+}
+
+async function planPages(
+  pool: ProcessPool<DocumentTasks>,
+  file: DocumentFile,
+  signal?: AbortSignal,
+): Promise<PagePlan[]> {
+  if (file.mimeType !== "application/pdf") return [{ file, textLayer: null, needsOcr: true }];
+
+  const pageCount = await pool.runTask("countPdfPages", file.filePath, signal);
+  const batches = await pMap(
+    splitPages(file.filePath, pageCount),
+    (range) => pool.runTask("readTextLayer", range, signal),
+    { concurrency: pool.maxProcessCount },
+  );
+  const pages = batches.flat();
+  const ocrPages = new Set(selectOcrPages(pages));
+  return pages.map((textLayer) => ({ file, textLayer, needsOcr: ocrPages.has(textLayer) }));
+}
+
+function splitPages(filePath: string, pageCount: number): PageRange[] {
+  const rangeCount = Math.ceil(pageCount / MAX_PAGE_COUNT_PER_TASK);
+  const getLastPage = (index: number): number => Math.round((pageCount * (index + 1)) / rangeCount);
+  return Array.from({ length: rangeCount }, (_, index) => ({
+    filePath,
+    firstPage: getLastPage(index - 1) + 1,
+    lastPage: getLastPage(index),
+  }));
+}
+
+async function recognizePlannedPage(
+  pool: ProcessPool<OcrTasks>,
+  { file, textLayer }: PagePlan,
+  signal?: AbortSignal,
+): Promise<ParsedPage> {
+  const reference = {
+    filePath: file.filePath,
+    mimeType: file.mimeType,
+    page: textLayer?.page.page ?? 1,
+  };
+  const recognized = await pool.runTask("recognizePage", reference, signal);
+  return textLayer ? selectReading(textLayer, recognized) : recognized;
+}
