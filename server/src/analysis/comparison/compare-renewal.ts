@@ -1,5 +1,6 @@
+import { capitalize } from "../extraction/items/plain-text.ts";
 import type { PolicyVersion, RenewalChange, RenewalComparison } from "./comparison.types.ts";
-import { formatCount, formatList, upperFirst } from "./phrasing.ts";
+import { formatCount, formatList } from "./phrasing.ts";
 import { alignProvisions } from "./renewal/align-provisions.ts";
 import { CHANGE_TYPES, type DetectedChange } from "./renewal/detected-change.ts";
 import { composeScopeNote } from "./renewal/document-scope.ts";
@@ -19,7 +20,7 @@ export function compareRenewal(
 ): RenewalComparison {
   const previous = indexVersion(inheritUnknowns(previousVersion, currentVersion), currentVersion);
   const current = indexVersion(inheritUnknowns(currentVersion, previousVersion), previousVersion);
-  const { pairs, removed, added } = alignProvisions(previous.provisions, current.provisions);
+  const { pairs, removed, added } = alignProvisions(previous, current);
   const changes = removeDuplicates([
     ...findFieldChanges(previous, current),
     ...pairs.flatMap((pair) => findPairedChanges(pair, { previous, current })),
@@ -74,7 +75,7 @@ function composeSummary(changes: DetectedChange[], isPartial: boolean): string {
   }
   const phrases = [...new Set(changes.flatMap((change) => change.summaryPhrase ?? []))];
   if (phrases.length === 0) return `The terms changed in ${formatCount(changes.length, "place")}.`;
-  return `${upperFirst(formatList(phrases.slice(0, MAX_SUMMARY_PHRASE_COUNT)))}.`;
+  return `${capitalize(formatList(phrases.slice(0, MAX_SUMMARY_PHRASE_COUNT)))}.`;
 }
 
 function toRenewalChange(detected: DetectedChange): RenewalChange {

@@ -1,7 +1,7 @@
 import { selectCurrentVersion } from "../policy-rules.ts";
 import type { IsoDate } from "../policy.types.ts";
 import type { ComparablePolicy, Finding } from "./comparison.types.ts";
-import { groupBy } from "./group-by.ts";
+import { groupBy } from "../group-by.ts";
 import { type IndexedPolicy, indexPolicy } from "./insights/cover-index.ts";
 import { findDifference } from "./insights/difference-finding.ts";
 import { findInstalmentSaving } from "./insights/instalment-finding.ts";

@@ -5,10 +5,6 @@ export function lowerFirst(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
-export function upperFirst(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Joins `phrases` as "a, b and c". Those beyond `maxCount` become "2 more". */
 export function formatList(phrases: string[], maxCount = phrases.length): string {
   const remainingCount = phrases.length - maxCount;

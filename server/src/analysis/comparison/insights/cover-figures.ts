@@ -1,7 +1,7 @@
 import type { CoverageItem } from "../../extraction/items/items.types.ts";
+import { capitalize } from "../../extraction/items/plain-text.ts";
 import { formatMoney } from "../../format.ts";
 import type { Quote } from "../../quote.types.ts";
-import { upperFirst } from "../phrasing.ts";
 import type { Cover, IndexedPolicy } from "./cover-index.ts";
 
 export interface MoneyFigure {
@@ -32,7 +32,7 @@ export function formatFigure({ amount, currency }: MoneyFigure): string {
 export function describeCover(policy: IndexedPolicy, cover: Cover): string {
   const limit = getLimit(policy, cover);
   if (limit) return `Up to ${formatFigure(limit)}`;
-  return upperFirst(cover.limit?.amountText ?? "covered");
+  return capitalize(cover.limit?.amountText ?? "covered");
 }
 
 function getItemFigure(policy: IndexedPolicy, item: CoverageItem): MoneyFigure | undefined {

@@ -5,7 +5,7 @@ import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
 import { tokenizeText } from "../../lexicon/tokens.ts";
 import { appliesToTier, getAnnualPremium } from "../../policy-rules.ts";
 import type { ComparablePolicy } from "../comparison.types.ts";
-import { groupBy } from "../group-by.ts";
+import { groupBy } from "../../group-by.ts";
 import { getItemCategories } from "../item-categories.ts";
 
 const PERIL_MATCHER = createPhraseMatcher(PERIL_PHRASES);

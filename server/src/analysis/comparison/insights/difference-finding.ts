@@ -1,6 +1,6 @@
 import type { IsoDate } from "../../policy.types.ts";
 import type { Finding, FindingEvidence, FindingSide } from "../comparison.types.ts";
-import { groupBy } from "../group-by.ts";
+import { groupBy } from "../../group-by.ts";
 import { lowerFirst } from "../phrasing.ts";
 import { formatFigure, getExcess, getLimit, type MoneyFigure } from "./cover-figures.ts";
 import type { Cover, IndexedPolicy } from "./cover-index.ts";

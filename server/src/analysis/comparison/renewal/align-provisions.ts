@@ -1,5 +1,6 @@
-import { groupBy } from "../group-by.ts";
+import { groupBy } from "../../group-by.ts";
 import type { Provision } from "./provisions.ts";
+import type { VersionIndex } from "./version-index.ts";
 
 /** The Dice coefficient of content words from which two provisions are versions of each other. */
 const MIN_SIMILARITY = 0.6;
@@ -20,21 +21,41 @@ export interface Alignment {
 }
 
 /** Pairs the provisions of two versions whatever their order, from the surest evidence down. */
-export function alignProvisions(previous: Provision[], current: Provision[]): Alignment {
-  const alignment: Alignment = { pairs: [], removed: new Set(previous), added: new Set(current) };
+export function alignProvisions(previous: VersionIndex, current: VersionIndex): Alignment {
+  const alignment: Alignment = {
+    pairs: [],
+    removed: new Set(previous.provisions),
+    added: new Set(current.provisions),
+  };
   pairByKey(alignment, ({ clause, wording, status }) => `${clause.subject}|${status}|${wording}`);
   pairByKey(alignment, ({ clause, wording }) => `${clause.subject}|${wording}`);
   pairByTemplate(alignment);
   pairByKey(alignment, ({ wording }) => wording);
   pairBySimilarity(alignment);
-  pairByKey(alignment, (provision) => getCategoryKey(provision, provision.item?.kind));
-  pairByKey(alignment, (provision) => provision.status && getCategoryKey(provision));
+  pairCoverWithExclusion(alignment, previous, current);
+  pairByKey(alignment, getCategoryKey);
   return alignment;
 }
 
 /** Two exclusions that each narrow one category in their own way are not the same provision. */
-function getCategoryKey({ category, item }: Provision, kind = ""): string | undefined {
-  return category && !item?.isPartial ? `${category.id}|${kind}` : undefined;
+function getCategoryKey({ category, item }: Provision): string | undefined {
+  return category && item && !item.isPartial ? `${category.id}|${item.kind}` : undefined;
+}
+
+/** Pairs a category that only one version covers with the other version's exclusion of it. */
+function pairCoverWithExclusion(
+  alignment: Alignment,
+  previous: VersionIndex,
+  current: VersionIndex,
+): void {
+  pairByKey(alignment, (provision) => {
+    const { category, status } = provision;
+    if (!category || !status) return undefined;
+    const wasCovered = previous.coveredCategoryIds.has(category.id);
+    if (wasCovered === current.coveredCategoryIds.has(category.id)) return undefined;
+    const isInCoveringVersion = alignment.removed.has(provision) === wasCovered;
+    return isInCoveringVersion === (status === "covered") ? category.id : undefined;
+  });
 }
 
 function addPair(alignment: Alignment, pair: ProvisionPair): void {

@@ -1,6 +1,6 @@
 import { EXCESS_WORD, LIMIT_WORD } from "../../lexicon/amount-cues.ts";
 import type { ChangeSide } from "../comparison.types.ts";
-import { groupBy } from "../group-by.ts";
+import { groupBy } from "../../group-by.ts";
 import { lowerFirst } from "../phrasing.ts";
 import type { ProvisionPair } from "./align-provisions.ts";
 import {
@@ -51,7 +51,6 @@ export function describeFigureChange(
   const figure = current ?? previous;
   const field = getFigureName(provision, figure);
   const difference = previous && current ? describeDifference(previous, current) : null;
-  const isNamedAmount = provision.category && figure && figure.meaning !== "other";
   return {
     type: "figure",
     change: "changed",
@@ -60,10 +59,7 @@ export function describeFigureChange(
     previous: createFigureSide(provisions.previous, previous),
     current: createFigureSide(provisions.current, current),
     ...classifyProvision(provision),
-    summaryPhrase:
-      isNamedAmount && difference && provision.status !== "optional" && !figure.tierLabel
-        ? `the ${figure.meaning} for ${lowerFirst(provision.category?.title ?? field)} is ${difference}`
-        : null,
+    summaryPhrase: figure && difference ? composeFigurePhrase(provision, figure, difference) : null,
   };
 }
 
@@ -86,6 +82,20 @@ function getFigureName(provision: Provision, figure: Figure | undefined): string
   if (figure?.meaning === "excess") return EXCESS_WORD.test(title) ? title : `${title}: excess`;
   if (figure?.meaning === "limit") return LIMIT_WORD.test(title) ? title : `${title}: limit`;
   return getFieldName(provision);
+}
+
+/** Returns null for a figure that may not be the user's, or that has no short name. */
+function composeFigurePhrase(
+  provision: Provision,
+  figure: Figure,
+  difference: string,
+): string | null {
+  const { category, status, title } = provision;
+  if (!category || status === "optional" || figure.meaning === "other" || figure.tierLabel)
+    return null;
+  const isSelfDescribing = EXCESS_WORD.test(title) || LIMIT_WORD.test(title);
+  const prefix = isSelfDescribing ? "the" : `the ${figure.meaning} for`;
+  return `${prefix} ${lowerFirst(title)} is ${difference}`;
 }
 
 function createFigureSide(provision: Provision, figure: Figure | undefined): ChangeSide {

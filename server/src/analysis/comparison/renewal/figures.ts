@@ -4,11 +4,12 @@ import type {
   Clause,
   ClauseAmount,
 } from "../../extraction/clauses/clauses.types.ts";
+import { capitalize } from "../../extraction/items/plain-text.ts";
 import { formatMoney } from "../../format.ts";
 import { appliesToTier } from "../../policy-rules.ts";
 import type { TextRange } from "../../quote.types.ts";
 import type { PolicyVersion } from "../comparison.types.ts";
-import { formatCount, upperFirst } from "../phrasing.ts";
+import { formatCount } from "../phrasing.ts";
 
 const DURATION = /\b(\d{1,3})[ -](?:consecutive |working |full )?(hour|day|week|month|year)s?\b/gi;
 
@@ -71,7 +72,7 @@ function convertAmount(amount: ClauseAmount, version: PolicyVersion): Figure {
     text:
       kind === "money" && value !== null && currency
         ? formatMoney(value, currency)
-        : upperFirst(amount.text),
+        : capitalize(amount.text),
     tierLabel: version.selectedTier === null ? amount.tiers.join(", ") : "",
     startOffset,
     endOffset,

@@ -90,13 +90,14 @@ function isPolicyTerm({ current }: ProvisionPair, figures: FigurePair): boolean 
   return current.clause.role !== "other" && !current.isSummaryField;
 }
 
-/** The general excess is a summary field, however many sections repeat it. */
+/** A change in the general excess is a summary field's, however many sections repeat it. */
 function isGeneralExcess(pair: ProvisionPair, figures: FigurePair, versions: VersionPair): boolean {
-  if (figures.current?.meaning !== "excess") return false;
+  const previousExcess = versions.previous.excessAmount;
+  const currentExcess = versions.current.excessAmount;
+  if (figures.current?.meaning !== "excess" || previousExcess === currentExcess) return false;
   return (
     (pair.previous.isSummaryField && pair.current.isSummaryField) ||
-    (figures.previous?.value === versions.previous.excessAmount &&
-      figures.current.value === versions.current.excessAmount)
+    (figures.previous?.value === previousExcess && figures.current.value === currentExcess)
   );
 }
 

@@ -6,7 +6,7 @@ import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import { appliesToTier } from "../../policy-rules.ts";
 import type { Span } from "../../quote.types.ts";
 import type { PolicyVersion } from "../comparison.types.ts";
-import { groupBy } from "../group-by.ts";
+import { groupBy } from "../../group-by.ts";
 import { type Figure, findFigures } from "./figures.ts";
 import { isContentWord, joinStems } from "./wording.ts";
 

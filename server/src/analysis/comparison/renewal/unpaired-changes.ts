@@ -1,3 +1,5 @@
+import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
+import { getItemCategories } from "../item-categories.ts";
 import {
   composeCoverPhrase,
   createSide,
@@ -7,13 +9,7 @@ import {
   classifyProvision,
 } from "./detected-change.ts";
 import type { Provision } from "./provisions.ts";
-import {
-  findMissingWords,
-  isComparable,
-  isRewritten,
-  mayCover,
-  type VersionIndex,
-} from "./version-index.ts";
+import { findMissingWords, isComparable, isRewritten, type VersionIndex } from "./version-index.ts";
 import { isContentWord, toWording } from "./wording.ts";
 
 /** With a smaller part of its content words missing from the other version, a provision only moved. */
@@ -32,18 +28,20 @@ export function findUnpairedChanges(
       isComparable(version, provision) &&
       isMissingFrom(otherVersion, provision),
   );
+  const isRewrite = isRewritten(version, otherVersion);
   const benefits: Provision[] = [];
   const isReported = (provision: Provision): boolean =>
     benefits.some((benefit) => belongsTo(provision, benefit));
   for (const provision of confirmed) {
-    if (!isReported(provision) && isWholeBenefit(provision, otherVersion)) benefits.push(provision);
+    if (!isReported(provision) && isWholeBenefit(provision, otherVersion, isRewrite))
+      benefits.push(provision);
   }
-  const isRewrite = isRewritten(version, otherVersion);
+
   const terms = confirmed.filter(
     (provision) => !isReported(provision) && !(isRewrite && mayBeRestated(provision, otherVersion)),
   );
   return [
-    ...benefits.map((benefit) => describeBenefit(change, benefit)),
+    ...benefits.map((benefit) => describeBenefit(change, benefit, isRewrite)),
     ...terms.map((term) => describeTerm(change, term)),
   ];
 }
@@ -58,8 +56,28 @@ function isMissingFrom(version: VersionIndex, provision: Provision): boolean {
   return missingCount / provision.tokens.filter(isContentWord).length >= MIN_MISSING_WORD_SHARE;
 }
 
-function isWholeBenefit({ item, category }: Provision, otherVersion: VersionIndex): boolean {
-  return item?.kind === "covered" && category !== undefined && !mayCover(otherVersion, category);
+/** True for cover whose category no item, heading or cover clause of `other` names. */
+function isWholeBenefit(
+  { item, category }: Provision,
+  other: VersionIndex,
+  isRewrite: boolean,
+): boolean {
+  if (item?.kind !== "covered" || !category) return false;
+  const matcher = createPhraseMatcher([{ phrases: category.phrases, value: category }]);
+  const namesCategory = ({ clause, tokens }: Provision): boolean => {
+    const matches = matcher.findMatches(tokens);
+    // A word such as "loss" is weak evidence, but after a rewrite missing wording is weaker still.
+    if (isRewrite) return clause.role !== "exclusion" && matches.length > 0;
+    return (
+      clause.role === "cover" && matches.some((match) => match.endIndex - match.startIndex > 1)
+    );
+  };
+  const grantingItems = other.items.filter(({ kind }) => kind !== "excluded");
+  return (
+    !grantingItems.flatMap(getItemCategories).includes(category) &&
+    matcher.findMatches(other.headingTokens).length === 0 &&
+    !other.provisions.some(namesCategory)
+  );
 }
 
 /** A benefit's own limits and exclusions come and go with it, and are not changes of their own. */
@@ -80,12 +98,17 @@ function mayBeRestated({ category, status, figures }: Provision, other: VersionI
   return figures.every(({ value }) => peerValues.includes(value));
 }
 
-function describeBenefit(change: "added" | "removed", provision: Provision): DetectedChange {
+/** After a rewrite, a benefit's absence is too uncertain for the summary sentence. */
+function describeBenefit(
+  change: "added" | "removed",
+  provision: Provision,
+  isRewrite: boolean,
+): DetectedChange {
   return {
     ...describeTerm(change, provision),
     type: "cover",
     field: provision.title,
-    summaryPhrase: composeCoverPhrase(provision, change),
+    summaryPhrase: isRewrite ? null : composeCoverPhrase(provision, change),
   };
 }
 

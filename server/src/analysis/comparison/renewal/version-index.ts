@@ -1,5 +1,3 @@
-import type { CoverageCategory } from "../../lexicon/categories/categories.types.ts";
-import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
 import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import type { PolicyVersion } from "../comparison.types.ts";
 import { getItemCategories } from "../item-categories.ts";
@@ -57,22 +55,6 @@ export function isRewritten(first: VersionIndex, second: VersionIndex): boolean 
 /** True when the other version has the kind of document that `provision` of `version` is in. */
 export function isComparable(version: VersionIndex, provision: Provision): boolean {
   return version.comparableDocumentIds.has(provision.clause.quote.documentId);
-}
-
-/** True when an item, a heading or a clause that gives cover in `version` names `category`. */
-export function mayCover(version: VersionIndex, category: CoverageCategory): boolean {
-  const matcher = createPhraseMatcher([{ phrases: category.phrases, value: category }]);
-  const isNamedInClause = ({ clause, tokens }: Provision): boolean =>
-    clause.role === "cover" &&
-    // In running text, a single word such as "loss" is too common to be evidence.
-    matcher.findMatches(tokens).some(({ startIndex, endIndex }) => endIndex - startIndex > 1);
-  return (
-    version.items.some(
-      (item) => item.kind !== "excluded" && getItemCategories(item).includes(category),
-    ) ||
-    matcher.findMatches(version.headingTokens).length > 0 ||
-    version.provisions.some(isNamedInClause)
-  );
 }
 
 /** True when `version` has the stems of `wording` in one run, even across clause boundaries. */
