@@ -41,6 +41,11 @@ export interface Clause {
   quote: Quote;
   /** A `continuation` is the rest of a sentence, after a page break or the longest quote. */
   form: "paragraph" | "list_item" | "table_row" | "continuation";
+  /**
+   * The page text between the previous clause's quote and this one: a space, or a line break and a
+   * list marker. Null on a new page, or when a heading or other text lies between them.
+   */
+  separator: string | null;
   /** Outermost first. */
   headingPath: string[];
   /** Equal for the clauses of one benefit, such as Baggage: its cover, limits, exclusions and conditions. */

@@ -10,7 +10,7 @@ import { type BlockContext, getInheritedRole } from "./inherited-role.ts";
 import { findDefinedTerm, findRunInLabel, readSubject } from "./labels.ts";
 import { createScopeReader, type OutlineHeading, type Scope } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
-import { buildQuoteContext, toContextSpan } from "./quote-context.ts";
+import { buildQuoteContext, findSeparator, toContextSpan } from "./quote-context.ts";
 import { markOptionalSections, resolveConditionalLeadIns } from "./section-rules.ts";
 import { readTableStatements } from "./table-statements.ts";
 
@@ -74,7 +74,7 @@ function nameStatement(
 function buildClause(
   statement: Statement,
   surroundings: ClauseSurroundings,
-): Omit<Clause, "index" | "sectionIndex"> {
+): Omit<Clause, "index" | "sectionIndex" | "separator"> {
   const { scope, parent, rowHeader } = surroundings;
   const { quote, role, amounts } = statement;
   const { label, subject } = nameStatement(statement, surroundings);
@@ -131,7 +131,7 @@ function isStatementBlock(block: Block): boolean {
 }
 
 function extractDocumentClauses(
-  { blocks }: DocumentLayout,
+  { blocks, pages }: DocumentLayout,
   precedingClause: Clause | undefined,
 ): Clause[] {
   const { readScope, closeRoleHeading } = createScopeReader(blocks);
@@ -160,6 +160,7 @@ function extractDocumentClauses(
       const clause = {
         index,
         sectionIndex,
+        separator: findSeparator(last?.quote, statement.quote, pages),
         ...buildClause(statement, { scope, parent, rowHeader, previous }),
       };
       if (isContinuation) parent?.quote.context.push(toContextSpan(clause.quote, "continuation"));

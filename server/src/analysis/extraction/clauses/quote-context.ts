@@ -1,3 +1,4 @@
+import type { PageText } from "../../layout/layout.types.ts";
 import type { ContextRole, ContextSpan, Span } from "../../quote.types.ts";
 import type { Clause } from "./clauses.types.ts";
 import type { Scope } from "./outline.ts";
@@ -23,4 +24,20 @@ export function buildQuoteContext(
     ...outerLeadIns,
     ...(parent ? [toContextSpan(parent.quote, "lead_in")] : []),
   ];
+}
+
+const SEPARATOR = /^(?: |\n\S{0,8} ?)$/;
+
+/** Returns the page text between two quotes when that is only a space, a line break or a marker. */
+export function findSeparator(
+  previous: Span | undefined,
+  next: Span,
+  pages: PageText[],
+): string | null {
+  if (previous?.page !== next.page || previous.documentId !== next.documentId) return null;
+  const page = pages.find(
+    ({ documentId, page }) => page === next.page && documentId === next.documentId,
+  );
+  const separator = page?.text.slice(previous.endOffset, next.startOffset) ?? "";
+  return SEPARATOR.test(separator) ? separator : null;
 }
