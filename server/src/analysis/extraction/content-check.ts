@@ -1,6 +1,7 @@
 import type { DocumentLayout } from "../layout/layout.types.ts";
 import {
   COMMON_ENGLISH_WORDS,
+  DECISIVE_POLICY_CUES,
   INSURANCE_WORDS,
   OTHER_DOCUMENT_CUES,
   POLICY_CUES,
@@ -13,10 +14,13 @@ const MAX_SAMPLE_PAGE_COUNT = 8;
 const MIN_LETTER_COUNT = 40;
 /** English prose is about 35% common words, a form 15% and a bilingual form half of that. */
 const MIN_ENGLISH_WORD_RATIO = 0.06;
-const MIN_INSURANCE_WORD_RATIO = 0.012;
+const MIN_INSURANCE_WORD_RATIO = 0.008;
 const MIN_POLICY_CUE_COUNT = 2;
-/** A text this dense in insurance words needs only one policy cue, as on a wallet card. */
-const DENSE_INSURANCE_WORD_RATIO = 0.06;
+const MIN_OTHER_CUE_COUNT = 2;
+/** Other papers borrow insurance phrases far more often than policies borrow theirs. */
+const OTHER_CUE_WEIGHT = 3;
+/** Whole policies have 3% insurance words or more, and single pages can have fewer. */
+const DENSE_INSURANCE_WORD_RATIO = 0.02;
 /** Counting words by letters treats scripts without spaces, such as Chinese, like the others. */
 const LETTERS_PER_WORD = 5;
 
@@ -24,7 +28,8 @@ const NON_LETTER_PATTERN = /\P{L}+/gu;
 
 const policyCueMatcher = createCueMatcher(POLICY_CUES);
 const insuranceWordMatcher = createCueMatcher(INSURANCE_WORDS);
-const otherDocumentMatcher = createCueMatcher(OTHER_DOCUMENT_CUES);
+const decisiveCueMatcher = createCueMatcher(DECISIVE_POLICY_CUES);
+const otherDocumentMatchers = OTHER_DOCUMENT_CUES.map(createCueMatcher);
 
 /** Returns why the documents can't be read as a policy, or null when any one of them can. */
 export function findRejectionReason(layouts: DocumentLayout[]): ContentRejectionReason | null {
@@ -55,12 +60,20 @@ function sampleText({ pages }: DocumentLayout): string {
 function isAboutInsurance(tokens: Token[]): boolean {
   const wordRatio = insuranceWordMatcher.findMatches(tokens).length / tokens.length;
   const policyCueCount = countDistinctCues(policyCueMatcher, tokens);
-  const minCueCount = wordRatio >= DENSE_INSURANCE_WORD_RATIO ? 1 : MIN_POLICY_CUE_COUNT;
-  return (
-    wordRatio >= MIN_INSURANCE_WORD_RATIO &&
-    policyCueCount >= minCueCount &&
-    policyCueCount > countDistinctCues(otherDocumentMatcher, tokens)
+  const otherCueCount = Math.max(
+    ...otherDocumentMatchers.map((matcher) => countDistinctCues(matcher, tokens)),
   );
+  const hasDecisiveCue = countDistinctCues(decisiveCueMatcher, tokens) > 0;
+  if (otherCueCount >= MIN_OTHER_CUE_COUNT) {
+    return (
+      wordRatio >= DENSE_INSURANCE_WORD_RATIO &&
+      (hasDecisiveCue || policyCueCount > otherCueCount * OTHER_CUE_WEIGHT)
+    );
+  }
+  if (hasDecisiveCue) return true;
+  return policyCueCount >= MIN_POLICY_CUE_COUNT
+    ? wordRatio >= MIN_INSURANCE_WORD_RATIO
+    : policyCueCount > 0 && wordRatio >= DENSE_INSURANCE_WORD_RATIO;
 }
 
 function createCueMatcher(cues: string[]): PhraseMatcher<string> {

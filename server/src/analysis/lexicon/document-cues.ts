@@ -14,26 +14,35 @@ export const DOCUMENT_TITLE_CUES = {
   summary:
     splitPhrases(`product information document, key facts, keyfacts, summary of benefits, policy summary, summary of cover,
     cover summary, product summary, product disclosure sheet, customer information sheet, key features, information statement`),
+  neutral: splitPhrases(
+    "renewal date, renewable term, yearly renewable, guaranteed renewable, schedule of benefits, benefit schedule",
+  ),
 };
+
+/** Phrases that only an insurance document has. */
+export const DECISIVE_POLICY_CUES =
+  splitPhrases(`period of insurance, period of cover, policy period, coverage period, policy schedule,
+  schedule of insurance, insurance schedule, certificate of insurance, certificate of motor insurance, declarations page, named insured,
+  sum insured, sum assured, life assured, life insured, insured person, product disclosure statement, product information document,
+  summary of benefits, this insurance, general exclusions, what is not covered, what is not insured, we do not cover`);
 
 /** Phrases that an insurance document uses and a passing mention of insurance doesn't. */
 export const POLICY_CUES =
-  splitPhrases(`policy number, policy no, policyholder, policy holder, policy period, policy term,
-  period of insurance, period of cover, coverage period, policy schedule, schedule of insurance, certificate of insurance,
-  insurance certificate, insurance schedule, insurance policy, declarations page, named insured, the insured, insured person, sum insured,
-  sum assured, life assured, underwritten, the insurer, this policy, your policy, this insurance, your insurance, your cover,
-  your coverage, your premium, total premium, annual premium, monthly premium, policy premium, renewal premium, premium tax,
-  your excess, policy excess, compulsory excess, voluntary excess, basic excess, standard excess, deductible, coinsurance, make a claim,
-  file a claim, each claim, per claim, any claim, claims line, is covered, not covered, is insured, not insured, we will pay, we will not pay,
-  we cover, we will cover, exclusions, endorsement, limit of liability, bodily injury, accidental damage, loss or damage,
-  personal liability, no claims, pre existing, waiting period, product disclosure statement, product information document,
-  policy wording, policy document, cover starts, cover level, level of cover, renewal date`);
+  splitPhrases(`policy number, policy no, policyholder, policy holder, policy term, insurance certificate,
+  insurance policy, the insured, underwritten, this policy, your policy, your insurance, your cover, your coverage, your premium,
+  total premium, annual premium, monthly premium, policy premium, renewal premium, premium tax, your excess, policy excess,
+  compulsory excess, voluntary excess, basic excess, standard excess, deductible, coinsurance, a claim, your claim, the claim, each claim,
+  per claim, any claim, claims line, is covered, are covered, not covered, is insured, not insured, we will pay, we will not pay, we cover,
+  we will cover, we insure, exclusions, endorsement, limit of liability, bodily injury, property damage, accidental damage,
+  loss or damage, personal liability, legal liability, no claims, pre existing, waiting period, policy wording, policy document,
+  cover starts, cover level, level of cover, renewal date, your schedule, the schedule, this cover, this coverage, this benefit,
+  cover for, covered under, insured event, out of pocket, pds`);
 
-export const INSURANCE_WORDS = splitPhrases(
-  "insurance, assurance, policy, policyholder, premium, cover, coverage, claim, excess, deductible",
-);
+export const INSURANCE_WORDS =
+  splitPhrases(`insurance, assurance, policy, policyholder, premium, cover, coverage, claim, excess, deductible,
+  coinsurance, exclusions, benefit, loss, liability`);
 
-/** Phrases of other household papers, which often mention insurance. */
+/** The phrases of each other kind of household paper. These papers often mention insurance. */
 export const OTHER_DOCUMENT_CUES = Object.values({
   bankStatement: `bank statement, account statement, card statement, opening balance, closing balance, balance brought forward,
     balance carried forward, money in, money out, paid in, withdrawals, overdraft, credit limit, statement period`,
@@ -48,7 +57,7 @@ export const OTHER_DOCUMENT_CUES = Object.values({
   loan: "loan agreement, mortgage offer, mortgage statement, borrower shall, borrower must, early repayment charge",
   order:
     "order number, order confirmation, delivery address, shipping address, boarding pass, unit price, qty, booking confirmation",
-}).flatMap(splitPhrases);
+}).map(splitPhrases);
 
 /** Frequent English words of prose and of forms that other Latin-script languages don't share. */
 export const COMMON_ENGLISH_WORDS = new Set(

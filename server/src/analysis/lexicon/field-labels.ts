@@ -67,7 +67,7 @@ export const PRICE_LABELS = {
       limit, sum insured, sum assured, amount of cover, cover amount, benefit, value, idv, excess, deductible, ded, copay,
       co payment, claim, we pay, we will pay, purchase price, trip cost, cost of trip, cost of your trip, rebuild, rebuilding cost,
       replacement, reconstruction, repair, legal costs, cancel, cancellation, outstanding, balance, arrears, overdue, rent,
-      salary, income, loan, number, receipt no, mileage, voucher, cashback, add, upgrade, could, would`),
+      salary, income, loan, number, receipt no, mileage, voucher, cashback, add, upgrade, could, would, for every`),
   ],
   neutral: [
     ...NEUTRAL_WORDS,
@@ -108,7 +108,7 @@ export const EXCESS_LABELS = {
     ...NEUTRAL_WORDS,
     ...splitPhrases(`per, each, every, any, one, all, claim, loss, event, incident, occurrence, condition, person, individual, single,
       adult, member, admission, year, annual, calendar, period, term, payable, pay, must, need, apply, applicable, subject, there,
-      what, which, make, chosen, choose, selected, fixed, new, revised, changed, renewal, towards, first, in network, network,
+      what, which, make, chosen, choose, selected, fixed, new, revised, renewal, successful, approved, accepted, valid, made up, towards, first, in network, network,
       providers, driver, named driver, policyholder, waiver, actual cash value, acv, less, plus, type, rs, inr, s`),
   ],
 };
@@ -121,12 +121,14 @@ export const DATE_LABELS = {
   end: splitPhrases(
     "end, expiry, expire, expiration, exp, until, till, valid to, valid up to, upto, return, finish, cease, maturity",
   ),
-  renewal: splitPhrases(
-    "renewal, renew, due for renewal, due to renew, renewal due, anniversary, review date",
-  ),
+  renewal:
+    splitPhrases(`renewal date, date of renewal, renew on, renew at, will renew, renew automatically, automatically renew,
+    for renewal, due to renew, renewal due, renewal is due, next renewal, anniversary, review date`),
+  /** It labels a date on its own, but not as part of a title such as "Renewal notice". */
+  renewalWord: ["renewal"],
   period:
     splitPhrases(`period, term, duration, cover dates, dates of cover, coverage dates, travel dates, trip dates,
-    dates of travel, validity, valid, covered, insured from, runs`),
+    dates of travel, validity, valid, covered, insured from, cover from, runs`),
   issue: splitPhrases(
     "issue, issuance, printed, prepared, processed, produced, generated, statement date, notice date, letter date, invoice date, as at, as of",
   ),
@@ -138,7 +140,7 @@ export const DATE_LABELS = {
     ...EXAMPLE_PHRASES,
     ...splitPhrases(`birth, born, dob, purchase, bought, sold, booked, licence, license, registration, manufacture, payment, pay, paid, due date,
       debit, instalment, installment, card, quote, offer, original, first, since, joined, edition, version, pds, wording, retroactive,
-      waiting, cooling off, claim, incident, accident, conviction, illness, warranty, passport, billing, policies issued,
+      waiting, cooling off, claim, incident, accident, conviction, illness, warranty, passport, billing, policies issued, issued between, issued from, premium due,
       current policy, current cover, current insurance, existing policy, expiring policy`),
   ],
   neutral: [...NEUTRAL_WORDS, ...splitPhrases("date, time")],
@@ -151,11 +153,12 @@ export const PHONE_LABELS = {
   emergency:
     splitPhrases(`emergency, emergency assistance, medical assistance, 24 hour assistance, assistance helpline,
     assistance hotline, travel assistance, medical help`),
+  legal: splitPhrases("legal expenses, legal protection, legal claims"),
   glass: splitPhrases("windscreen, windshield, glass"),
   breakdown: splitPhrases("breakdown, broken down, roadside"),
   unrelated:
     splitPhrases(`fax, facsimile, complaint, complain, ombudsman, dispute, appeal, grievance, afca, authority, regulator,
-    department of, commissioner, compensation scheme, fraud, cheatline, privacy, data protection, textphone, tty, tdd, relay,
+    department of, commissioner, compensation scheme, claims scheme, fraud, cheatline, privacy, data protection, textphone, tty, tdd, relay,
     abn, acn, afsl, registered, registration, reference, policy number, policy no, claim number, account, box, legal advice,
     legal helpline, counselling, emergency contact, no claim, unhappy, not satisfied, council, bureau`),
   service: splitPhrases(

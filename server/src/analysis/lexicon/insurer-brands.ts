@@ -36,7 +36,9 @@ export const INSURER_BRANDS = Object.values({
 /** Words of a company name or a title that don't tell one insurer from another. */
 export const GENERIC_NAME_WORDS = new Set(
   splitPhrases(`insurance, insurances, assurance, insurer, insurers, insure, underwriting, underwriters, indemnity, casualty, fire,
-    marine, general, mutual, life, health, property, auto, automobile, motor, car, home, contents, travel, pet, group, holdings,
+    marine, general, mutual, life, health, property, auto, automobile, motor, car, home, contents, travel, pet, syndicate, renters, tenant, tenants, homeowners, house, household,
+    buildings, landlord, condo, vehicle, van, motorcycle, cycle, bicycle, gadget, mobile, phone, medical, dental, hospital, term, level,
+    liability, umbrella, breakdown, personal, private, comprehensive, annual, single, trip, group, holdings,
     services, brokers, agency, society, exchange, company, co, corporation, corp, limited, ltd, plc, inc, llc, pty, pte, dac, se,
     sa, ag, berhad, bhd, international, europe, european, uk, ireland, america, canada, australia, singapore, asia, of, and, &, the`),
 );

@@ -26,7 +26,7 @@ export const MARKETS: Market[] = [
       splitPhrases(`financial conduct authority, financial services compensation scheme, insurance premium tax,
       registered in england, registered in scotland, dvla, ipt`),
     weakCues: splitPhrases(
-      "united kingdom, uk, great britain, england, scotland, wales, london, nhs",
+      "united kingdom, uk, great britain, england, scotland, wales, northern ireland, isle of man, london, nhs",
     ),
     addressPattern: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\.uk\b/,
   },

@@ -13,9 +13,12 @@ export interface Product {
   bodyCues: string[];
 }
 
-export const PRODUCT_NOUNS =
-  splitPhrases(`insurance, assurance, policy, cover, coverage, plan, protection, schedule,
-  declarations, certificate, renewal, form, package, takaful`);
+export const PRODUCT_NOUNS = splitPhrases("insurance, assurance, policy, takaful");
+
+/** These name the product only in a title. Elsewhere "breakdown cover" is usually one section. */
+export const TITLE_NOUNS = splitPhrases(
+  "cover, coverage, plan, protection, schedule, declarations, certificate, renewal, form, package",
+);
 
 export const GENERIC_PRODUCT: Product = {
   name: "Insurance",
@@ -40,7 +43,7 @@ export const PRODUCTS: Product[] = [
     bodyCues:
       splitPhrases(`your car, your vehicle, covered auto, insured vehicle, named driver, driver, windscreen, collision,
       uninsured motorist, vin, registration mark, vehicle registration, courtesy car, road traffic act, annual mileage,
-      third party fire and theft, limitations as to use, chassis, own damage, class of use`),
+      third party fire and theft, limitations as to use, chassis, own damage, class of use, automobile, motorist`),
   },
   {
     name: "Motorbike",

@@ -7,15 +7,17 @@ import type { SourceDocument } from "./source-document.types.ts";
 import type { SourcePage } from "./source-pages.ts";
 
 const MAX_DEADLINE_COUNT = 3;
+const MAX_DUTY_TAIL_LENGTH = 70;
 
 const TIME_LIMIT_PATTERN =
   /\b(?:within|no[t]? (?:later|more) than|you have(?: up to)?) ((?:\d{1,3}|(?:one|two|three|five|six|seven|ten|twelve|fourteen|fifteen|twenty|thirty|forty|sixty|ninety)(?:[ -](?:one|four|five|eight))?(?: \(\d+\))?)[ -](?:(?:calendar|working|business|consecutive) )?(?:hour|day|week|month|year)s?)\b/i;
+const NEXT_DUTY_PATTERN = / and |[;(]/;
 const LOSS_PATTERN = /\b(?:claims?|loss|lost|theft|stolen|incident|accident|damage|occurrence)\b/;
 /** Time limits of the insurer, and of cancelling, complaining and paying, are not the customer's claim deadlines. */
 const OTHER_TIME_LIMIT_PATTERN =
-  /\b(?:(?:we|they|insurer|company) (?:will|shall|must|aim to|may)(?! not| only| refuse| reject| decline)|cancel(?:s|led)? (?:this|the|your) (?:policy|insurance|cover)|cooling|complain\w*|ombudsman|dispute|appeal|arbitrat\w+|refund|premium|renew\w*|legal action|suit|acquire\w*|apprais\w+|payable|recovered|dies|death (?:occurs|results))\b/;
+  /\b(?:(?:we|they|insurer|company) (?:will|shall|must|aim to|may)(?! not| only| refuse| reject| decline)|cancel(?:s|led)? (?:this|the|your) (?:policy|insurance|cover)|cooling|complain\w*|ombudsman|dispute|appeal|arbitrat\w+|refund|premium|renew\w*|legal action|suit|acquire\w*|apprais\w+|payable|intent|compensation|insist|recovered|dies|death (?:occurs|results))\b/;
 
-/** The first rule that matches the words before a time limit says what must happen by then. */
+/** The first rule that matches the words around a time limit says what must happen by then. */
 const DUTY_RULES = [
   {
     label: "Report it to the police",
@@ -28,7 +30,7 @@ const DUTY_RULES = [
   {
     label: "Report it to the carrier",
     pattern:
-      /\b(?:report\w*|tell|notif\w+|inform\w*|write)\b.{0,60}\b(?:airline|carrier|transport provider)\b/,
+      /\b(?:report\w*|tell|notif\w+|inform\w*|write)\b.{0,100}\b(?:airline|carrier|transport provider)\b/,
   },
   {
     label: "Tell the insurer",
@@ -85,11 +87,17 @@ function readDeadlines(sentence: Span, context: ContextSpan[]): Deadline[] {
   const parts = sentence.text.split(TIME_LIMIT_PATTERN);
   return parts.flatMap((period, index) => {
     if (index % 2 === 0) return [];
-    const label = findDuty(parts[index - 1]) ?? findDuty(parts[index + 1]);
+    const textBefore = parts[index - 1] ?? "";
+    // Only the last period of a sentence owns the words after it, as in "within 24 hours to the police".
+    const textAfter =
+      index === parts.length - 2
+        ? (parts[index + 1] ?? "").split(NEXT_DUTY_PATTERN, 1).join("")
+        : "";
+    const label = findDuty(textBefore + textAfter.slice(0, MAX_DUTY_TAIL_LENGTH));
     return label ? [{ label, period, quote: { ...sentence, context } }] : [];
   });
 }
 
-function findDuty(text = ""): string | null {
+function findDuty(text: string): string | null {
   return DUTY_RULES.find(({ pattern }) => pattern.test(text.toLowerCase()))?.label ?? null;
 }

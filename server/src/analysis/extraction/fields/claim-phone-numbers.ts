@@ -22,6 +22,7 @@ const LINE_NAMES = {
   emergency: "Emergency assistance",
   breakdown: "Breakdown",
   glass: "Glass claims",
+  legal: "Legal expenses claims",
 };
 type LinePurpose = keyof typeof LINE_NAMES;
 
@@ -122,7 +123,8 @@ function classifyNumber({
 
 function findPurpose(label: LabelMeanings<keyof typeof PHONE_LABELS>): LinePurpose | null {
   return (
-    (["glass", "breakdown", "emergency", "claim"] as const).find((purpose) => label.has(purpose)) ??
-    null
+    (["legal", "glass", "breakdown", "emergency", "claim"] as const).find((purpose) =>
+      label.has(purpose),
+    ) ?? null
   );
 }

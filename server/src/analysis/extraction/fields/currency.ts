@@ -28,7 +28,10 @@ export function extractCurrency(
   const printedCurrency =
     (premium && getPrintedCurrency(premium)) ??
     documents.find((document) => document.mainCurrency)?.mainCurrency;
-  const markets = documents.flatMap((document) => document.market ?? []);
+  // A summary without figures can be for a product that its insurer sells abroad.
+  const markets = documents
+    .filter((document) => printedCurrency ?? document.kinds[0] !== "summary")
+    .flatMap((document) => document.market ?? []);
   const currency =
     printedCurrency === "$"
       ? markets.find((market) => market.usesDollarSign)?.currency

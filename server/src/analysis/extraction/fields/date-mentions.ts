@@ -2,6 +2,7 @@ import { sliceSpan } from "../../layout/spans.ts";
 import { DATE_LABELS } from "../../lexicon/field-labels.ts";
 import type { Quote } from "../../quote.types.ts";
 import { findDates, type PrintedDate } from "../dates.ts";
+import type { Fragment } from "./fragments.ts";
 import { createLabelReader } from "./label-meanings.ts";
 import {
   buildFieldQuote,
@@ -11,19 +12,21 @@ import {
 } from "./labelled-values.ts";
 import type { SourcePage } from "./source-pages.ts";
 
-const MAX_CONNECTOR_LENGTH = 90;
+const MAX_CONNECTOR_LENGTH = 120;
+const MAX_LABEL_SIZE_RATIO = 1.4;
 /** Only the end of a long sentence says what its date is. */
 const MAX_PREFIX_WORD_COUNT = 16;
 
 const TIME_PATTERN =
-  /\b\d\d?(?:[:.h]\d\d){1,2}(?: ?[ap]\.?m\b\.?)?|\b\d{1,4} ?(?:[ap]\.?m\b\.?|h(?:ou)?rs\b)|\b(?:midnight|noon|midday|h(?:ou)?rs|local|standard|time|gmt|bst|[aecmp]e?[sd]t|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|on|at|of|the)\b/gi;
+  /\b\d\d?(?:[:.h]\d\d){1,2}(?: ?[ap]\.?m\b\.?)?|\b\d{1,4} ?(?:[ap]\.?m\b\.?|h(?:ou)?rs\b)|\b(?:midnight|noon|midday|h(?:ou)?rs|local|standard|time|gmt|bst|[aecmp]e?[sd]t|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|on|at|of|the|(?:postal )?address|named insured)\b/gi;
 const RANGE_CONNECTOR_PATTERN =
   /^[\s\d,.:()]*(?:[-–—~]|(?:up ?)?to|until|till|through|thru|and)[\s\d,.:()]*$/i;
 const END_LABEL_PATTERN =
   /(?:^|\b(?:cover|date|period|insured) )[\s,.:]*(?:to|through)[\s\d,.:]*$/i;
 const CLAUSE_BOUNDARY_PATTERN =
   /, (?:and |so |but )?(?=your|we|it)| (?:and|so|but) (?=your|we|it)/i;
-const BARE_DATE_LABEL_PATTERN = /^\s*(?:dated?)?[\s:]*$/i;
+const ISSUE_LABEL_PATTERN = /^dated?[\s:]*$/i;
+const WORD_PATTERN = /[a-z]{2,}/gi;
 
 const readLabel = createLabelReader(DATE_LABELS);
 
@@ -72,44 +75,56 @@ function isRange(page: SourcePage, start: PrintedDate, end: PrintedDate): boolea
 }
 
 function classifyDate(
-  { prefix, row, column }: LabelledValue<PrintedDate>,
+  { prefix, fragment, row, column }: LabelledValue<PrintedDate>,
   isRangeStart: boolean,
 ): { role: DateRole; labels: QuoteLabels } {
   const clause = prefix.split(CLAUSE_BOUNDARY_PATTERN).at(-1) ?? "";
   const inlineRole = findRole(clause.split(" ").slice(-MAX_PREFIX_WORD_COUNT).join(" "));
   const rowRole = row.label && findRole(row.label.span.text);
-  const columnRole = column.label && findRole(column.label.span.text);
-  const hasOwnLabel = !BARE_DATE_LABEL_PATTERN.test(removeTimes(prefix));
+  const columnRole = column.label && findColumnRole(column.label, fragment);
+  const ownWordCount = removeTimes(prefix).match(WORD_PATTERN)?.length ?? 0;
 
-  // A bare "From" says which end a date is, and the label beside it says of what.
-  const isBareDirection = inlineRole !== null && !removeTimes(prefix).trim().includes(" ");
-  if (isBareDirection && rowRole === "unrelated") return { role: rowRole, labels: {} };
-  if (isBareDirection && rowRole === "period")
-    return { role: inlineRole, labels: { row: row.label } };
-  if (isBareDirection && columnRole === "period")
-    return { role: inlineRole, labels: { column: column.label } };
+  // A bare "From" says which end a date is, and the label beside or above it says of what.
+  if (inlineRole && ownWordCount === 1) {
+    const role = isRangeStart ? "period" : inlineRole;
+    if (rowRole === "period") return { role, labels: { row: row.label } };
+    if (columnRole === "period") return { role, labels: { column: column.label } };
+    if (rowRole === "unrelated" && !prefix.includes(":")) return { role: rowRole, labels: {} };
+  }
+  if (inlineRole === "start" && isRangeStart && readLabel(clause).has("period"))
+    return { role: "period", labels: {} };
   if (inlineRole) return { role: inlineRole, labels: {} };
-  if (hasOwnLabel && !isRangeStart) return { role: "unrelated", labels: {} };
+  if (ownWordCount > 0 && !isRangeStart) return { role: "unrelated", labels: {} };
 
   const namesOneEnd = columnRole === "start" || columnRole === "effective" || columnRole === "end";
-  if (rowRole === "period" && namesOneEnd)
+  if (rowRole === "period" && namesOneEnd && !isRangeStart)
     return { role: columnRole, labels: { row: row.label, column: column.label } };
   if (rowRole) return { role: rowRole, labels: { row: row.label } };
-  if (columnRole && !column.hasSiblings)
-    return { role: columnRole, labels: { column: column.label } };
-  return { role: "unlabelled", labels: {} };
+  if (!columnRole) return { role: "unlabelled", labels: {} };
+  return { role: column.isAdjacent ? columnRole : "unrelated", labels: { column: column.label } };
+}
+
+/** A letter's date often stands under its title, which doesn't label it. */
+function findColumnRole(label: Fragment, date: Fragment): DateRole | null {
+  const role = findRole(label.span.text);
+  return role === "period" || label.lineHeight <= MAX_LABEL_SIZE_RATIO * date.lineHeight
+    ? role
+    : null;
 }
 
 function findRole(text: string): DateRole | null {
+  const plainText = removeTimes(text);
   const label = readLabel(text);
   if (label.has("unrelated")) return "unrelated";
   if (label.has("change")) return "change";
   if (label.has("end") && !label.has("start", "effective")) return "end";
   if (label.has("start")) return "start";
-  if (END_LABEL_PATTERN.test(removeTimes(text))) return "end";
-  return (
-    (["effective", "issue", "period", "renewal"] as const).find((role) => label.has(role)) ?? null
+  if (END_LABEL_PATTERN.test(plainText)) return "end";
+  if (ISSUE_LABEL_PATTERN.test(plainText)) return "issue";
+  const role = (["effective", "issue", "period", "renewal"] as const).find((candidate) =>
+    label.has(candidate),
   );
+  return role ?? (label.has("renewalWord") && label.unknownWordCount === 0 ? "renewal" : null);
 }
 
 /** Removes times of day, weekdays and the small words around them, as in "at 00:01 on Monday". */

@@ -1,20 +1,24 @@
-import type { Block } from "../../layout/layout.types.ts";
 import { DOCUMENT_TITLE_CUES } from "../../lexicon/document-cues.ts";
-import type { DateMention } from "./date-mentions.ts";
+import type { Span } from "../../quote.types.ts";
+import type { DateMention, DateRole } from "./date-mentions.ts";
 import type { DocumentKind } from "./fields.types.ts";
 import { createLabelReader } from "./label-meanings.ts";
 import type { LabelledText } from "./labelled-text.ts";
 import type { SourcePage } from "./source-pages.ts";
 
 const MAX_TITLE_LENGTH = 130;
-const OPENING_BLOCK_COUNT = 3;
-const LARGEST_BLOCK_COUNT = 3;
+const OPENING_TEXT_COUNT = 3;
+const LARGEST_TEXT_COUNT = 3;
+const MAX_ENTRY_LENGTH = 60;
 const MAX_LETTER_PAGE_COUNT = 8;
 const MIN_BOOKLET_LENGTH = 20_000;
-const MIN_WORDING_CUE_COUNT = 5;
+const MIN_WORDING_CUE_COUNT = 4;
 /** How far a schedule inside a longer pack is taken to run on after a page that identifies it. */
 const SCHEDULE_RUN_PAGE_COUNT = 2;
 
+const LETTER_PATTERN = /[a-z]{2}/i;
+const OWN_COVER_PATTERN = /\byour (?:\w+ ){0,3}(?:policy|cover|coverage|insurance|plan)\b/i;
+const SUMMARY_NOTICE_PATTERN = /\bis (?:just|only) a summary\b|\bis a summary only\b/i;
 const WORDING_CUE_PATTERN =
   /\bwe(?: will| do|['’]ll| won['’]t| don['’]t)?(?: not)? (?:pay|cover|insure|indemnify)\b|\bwhat(?: is|['’]s) (?:not )?covered\b|\bgeneral (?:exclusions|exceptions|conditions)\b|\bcompany (?:shall|will)\b/gi;
 const RENEWAL_OFFER_PATTERN =
@@ -24,21 +28,23 @@ const PERSONAL_PRICE_PATTERN =
 
 const readTitle = createLabelReader(DOCUMENT_TITLE_CUES);
 
-/** Returns the short blocks that open `page` or are set largest on it. */
-export function findTitleBlocks(page: SourcePage): Block[] {
-  const shortBlocks = page.blocks.filter((block) => block.span.text.length <= MAX_TITLE_LENGTH);
-  const bySize = shortBlocks.toSorted((left, right) => right.fontHeight - left.fontHeight);
-  const bodyFontHeight = bySize[LARGEST_BLOCK_COUNT]?.fontHeight ?? 0;
-  return shortBlocks.filter(
-    (block, index) => index < OPENING_BLOCK_COUNT || block.fontHeight > bodyFontHeight,
-  );
+/** Returns the short texts that open `page` or are set largest on it. */
+export function findTitles(page: SourcePage): Span[] {
+  const fragments = page
+    .getFragments()
+    .filter(({ span }) => span.text.length <= MAX_TITLE_LENGTH && LETTER_PATTERN.test(span.text));
+  const lineHeights = fragments
+    .map((fragment) => fragment.lineHeight)
+    .sort((left, right) => right - left);
+  const bodyLineHeight = lineHeights[LARGEST_TEXT_COUNT] ?? 0;
+  return fragments
+    .toSorted((left, right) => left.box.y - right.box.y)
+    .filter((fragment, index) => index < OPENING_TEXT_COUNT || fragment.lineHeight > bodyLineHeight)
+    .map((fragment) => fragment.span);
 }
 
 function readTitles(pages: SourcePage[]): ReturnType<typeof readTitle> {
-  const blocks = pages
-    .flatMap(findTitleBlocks)
-    .filter((block) => block.kind !== "table_row" || block === pages[0]?.blocks[0]);
-  return readTitle(...blocks.map((block) => block.span.text));
+  return readTitle(...pages.flatMap(findTitles).map((title) => title.text));
 }
 
 /**
@@ -54,7 +60,12 @@ export function findPersonalPages(
     (page) =>
       policyNumbers.some(
         ({ quote }) => quote.documentId === page.span.documentId && quote.page === page.span.page,
-      ) || dates.some((mention) => mention.page === page && isPersonalDate(mention)),
+      ) ||
+      hasPersonalDates(
+        page,
+        dates.filter((mention) => mention.page === page),
+        page === pages[0],
+      ),
   );
   if (
     pages.length <= MAX_LETTER_PAGE_COUNT &&
@@ -66,10 +77,28 @@ export function findPersonalPages(
   );
 }
 
-function isPersonalDate({ role, rangeEnd, page }: DateMention): boolean {
-  if (role === "end" || role === "renewal") return true;
-  if (role !== "start" && role !== "effective" && role !== "period") return false;
-  return rangeEnd !== null || readTitles([page]).has("schedule");
+function hasPersonalDates(
+  page: SourcePage,
+  mentions: DateMention[],
+  isFirstPage: boolean,
+): boolean {
+  const filterRoles = (...roles: DateRole[]): DateMention[] =>
+    mentions.filter(({ role }) => roles.includes(role));
+  const starts = filterRoles("start", "effective", "period");
+  const ends = filterRoles("end", "renewal");
+  if (starts.length === 0 && ends.length === 0) return false;
+  return (
+    (starts.length > 0 &&
+      ends.length > 0 &&
+      (isFirstPage || ends.some(({ quote }) => quote.text.length <= MAX_ENTRY_LENGTH))) ||
+    starts.some(
+      ({ role, rangeEnd, quote }) =>
+        rangeEnd && (role === "period" || OWN_COVER_PATTERN.test(quote.text)),
+    ) ||
+    (isFirstPage &&
+      ends.some(({ role, quote }) => role === "renewal" || OWN_COVER_PATTERN.test(quote.text))) ||
+    readTitles([page]).has("schedule")
+  );
 }
 
 function isUndatedSchedule(pages: SourcePage[]): boolean {
@@ -87,7 +116,10 @@ export function classifyDocument(
   const text = pages.map((page) => page.span.text).join("\n");
   const isShort = pages.length <= MAX_LETTER_PAGE_COUNT;
   const hasWording = (text.match(WORDING_CUE_PATTERN)?.length ?? 0) >= MIN_WORDING_CUE_COUNT;
-  const isSummary = readTitles(pages.slice(0, 1)).has("summary") && (isShort || !hasWording);
+  const hasSummaryTitle = readTitles(pages.slice(0, 1)).has("summary");
+  const isSummary = isShort
+    ? hasSummaryTitle || SUMMARY_NOTICE_PATTERN.test(text)
+    : hasSummaryTitle && !hasWording;
   if (isSummary && !hasPolicyNumber) return ["summary"];
 
   const isBooklet = !isSummary && (hasWording || text.length >= MIN_BOOKLET_LENGTH);

@@ -1,16 +1,13 @@
 import { EXCESS_LABELS } from "../../lexicon/field-labels.ts";
 import type { Quote } from "../../quote.types.ts";
-import { findNeighbor, type Fragment } from "./fragments.ts";
+import { type Fragment, listLeftNeighbors } from "./fragments.ts";
 import { createLabelReader, type LabelMeanings } from "./label-meanings.ts";
 import { buildFieldQuote, type LabelledValue, type QuoteLabels } from "./labelled-values.ts";
-import { findLabelledMoney, type Money } from "./page-amounts.ts";
+import { findChangeSubject, findLabelledMoney, isSuperseded, type Money } from "./page-amounts.ts";
 import type { SourceDocument } from "./source-document.types.ts";
 
 const EXCESS_WORD_PATTERN =
   /\b(?:excess(?:es)?|deductibles?|ded|first amount payable|retained limit|retention)\b/i;
-const SUPERSEDED_PATTERN = /\bfrom\s*$/i;
-const REPLACEMENT_PATTERN = /^\s*to\s*$/i;
-const CHANGE_VERB_PATTERN = /\b(?:(?:in|de)creas|reduc|chang|ris|go)\w* (?:up |down )?from\s*$/i;
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|unless|except) /;
 
 const readLabel = createLabelReader(EXCESS_LABELS);
@@ -27,40 +24,47 @@ export interface ExcessMention {
   quote: Quote;
 }
 
-export function findExcessMentions({ pages, personalPages }: SourceDocument): ExcessMention[] {
+export function findExcessMentions({
+  pages,
+  personalPages,
+  kinds,
+}: SourceDocument): ExcessMention[] {
   return pages
     .filter((page) => EXCESS_WORD_PATTERN.test(page.span.text))
     .flatMap((page) => {
       const isPersonal = personalPages.includes(page);
-      return findLabelledMoney(page, { includesBareFigures: isPersonal }).flatMap(
-        (money) => readMention(money, isPersonal) ?? [],
-      );
+      const isForm = isPersonal || kinds[0] === "summary";
+      return findLabelledMoney(page, { includesBareFigures: isPersonal })
+        .flatMap((money) => readMention(money, isForm) ?? [])
+        .map((mention) => ({ ...mention, isPersonal }));
     });
 }
 
-function readMention(money: LabelledValue<Money>, isPersonal: boolean): ExcessMention | null {
-  if (SUPERSEDED_PATTERN.test(money.prefix)) return null;
+/** `isForm` is true for a schedule or summary, where the figures under an "Excess" heading are excesses. */
+function readMention(
+  money: LabelledValue<Money>,
+  isForm: boolean,
+): Omit<ExcessMention, "isPersonal"> | null {
+  if (isSuperseded(money)) return null;
   const { texts, labels } = selectLabels(money);
   const label = readLabel(...texts);
   const headingSpan = money.page.getHeading(money.fragment.block);
   const heading = readLabel(headingSpan?.text);
-  const part =
-    (["total", "voluntary", "compulsory"] as const).find((meaning) => label.has(meaning)) ?? null;
-  const tableHeader = readLabel(
-    ...(part && labels.column ? listRowTexts(money, labels.column) : []),
-  );
+  const part = findPart(label);
+  const headerRow = part && labels.column ? readHeaderRow(money, labels.column) : null;
 
   const namesExcess = label.has("excess") && EXCESS_WORD_PATTERN.test(texts.join(" "));
-  const isUnderExcessHeading = heading.has("excess") && !heading.has("unrelated") && isPersonal;
-  const isPartColumn = isPersonal && tableHeader.has("compulsory", "voluntary");
-  if (label.has("unrelated") || !(namesExcess || isUnderExcessHeading || isPartColumn)) return null;
-  if (!isPersonal && heading.has("unrelated")) return null;
+  const isUnderExcessHeading = heading.has("excess") && !heading.has("unrelated");
+  const isPartColumn = headerRow?.has("compulsory", "voluntary") ?? false;
+  const isExcess = isForm
+    ? namesExcess || isUnderExcessHeading || isPartColumn
+    : namesExcess && !heading.has("unrelated");
+  if (!isExcess || label.has("unrelated")) return null;
   return {
     amount: money.value.value,
-    scope: isPartColumn ? getTableScope(label, tableHeader) : getScope(label),
+    scope: headerRow && isPartColumn ? getTableScope(label, headerRow) : getScope(label),
     part,
     isExplicit: label.has("general"),
-    isPersonal,
     quote: buildFieldQuote(money.page, money.sentence, {
       ...labels,
       heading: namesExcess ? null : headingSpan,
@@ -68,54 +72,62 @@ function readMention(money: LabelledValue<Money>, isPersonal: boolean): ExcessMe
   };
 }
 
-function selectLabels({ prefix, suffix, leadIn, row, column }: LabelledValue<Money>): {
-  texts: string[];
-  labels: QuoteLabels;
-} {
+function selectLabels(money: LabelledValue<Money>): { texts: string[]; labels: QuoteLabels } {
+  const { prefix, suffix, leadIn, row, column } = money;
   const [suffixPhrase = ""] = suffix.split(SUFFIX_END_PATTERN);
-  const texts = [prefix, suffixPhrase];
-  if (REPLACEMENT_PATTERN.test(prefix) && CHANGE_VERB_PATTERN.test(leadIn))
-    texts.push(leadIn.replace(CHANGE_VERB_PATTERN, ""));
+  const texts = [prefix, suffixPhrase, findChangeSubject(money) ?? ""];
   const ownLabel = readLabel(...texts);
-  const isPart = ownLabel.has("compulsory", "voluntary", "total");
-  if (isPart && EXCESS_WORD_PATTERN.test(leadIn)) texts.push("excess");
+  if (findPart(ownLabel) && EXCESS_WORD_PATTERN.test(leadIn)) texts.push("excess");
 
-  const rowLabel = readLabel(row.label?.span.text);
+  const rowFragment = findRowLabel(money);
+  const rowLabel = readLabel(rowFragment?.span.text);
   const columnLabel = readLabel(column.label?.span.text);
-  const namesPart = columnLabel.has("compulsory", "voluntary", "total");
-  const isOwnEntry = ownLabel.has("excess") && prefix.includes(":");
-  // In a grid of labels over values, the text to the left is another label's value.
+  // In a grid of labels over values, and beside a whole entry, the text to the left is another value.
   const isGridCell = columnLabel.has("excess") && !column.hasSiblings;
-  const isRowRelevant = rowLabel.has("section", "mainCover", "excess", "unrelated");
-  const needsColumn = !ownLabel.has("excess") && (row.hasSiblings || !rowLabel.has("excess"));
-  const labels = {
-    row: (isGridCell || isOwnEntry) && !isRowRelevant ? null : row.label,
-    column:
-      needsColumn &&
-      (row.hasSiblings || namesPart || columnLabel.has("excess", "unrelated") || !row.label)
-        ? column.label
-        : null,
-  };
+  const isWholeEntry = ownLabel.has("excess") && prefix.includes(":");
+  const usesRow =
+    !(isGridCell || isWholeEntry) || rowLabel.has("section", "mainCover", "excess", "unrelated");
+  const isHeader =
+    row.hasSiblings ||
+    !rowFragment ||
+    columnLabel.has("excess", "unrelated") ||
+    findPart(columnLabel) !== null;
+  const usesColumn =
+    isHeader && !ownLabel.has("excess") && (row.hasSiblings || !rowLabel.has("excess"));
+  const labels = { row: usesRow ? rowFragment : null, column: usesColumn ? column.label : null };
   return { texts: [...texts, labels.row?.span.text ?? "", labels.column?.span.text ?? ""], labels };
 }
 
-/** Returns the texts of `cell` and of the cells to its left. */
-function listRowTexts({ page }: LabelledValue<Money>, cell: Fragment): string[] {
-  const texts: string[] = [];
-  for (
-    let current: Fragment | null = cell;
-    current;
-    current = findNeighbor(page.getFragments(), current, "left")
-  ) {
-    texts.push(current.span.text);
-  }
-  return texts;
+/** "Total (compulsory + voluntary)" is the total, and "Total voluntary excess" is a part. */
+function findPart(label: ExcessLabel): ExcessMention["part"] {
+  if (label.has("compulsory") && label.has("voluntary")) return "total";
+  return (["compulsory", "voluntary", "total"] as const).find((part) => label.has(part)) ?? null;
+}
+
+/** Reads `header` together with the headers to its left. */
+function readHeaderRow({ page }: LabelledValue<Money>, header: Fragment): ExcessLabel {
+  return readLabel(
+    ...[header, ...listLeftNeighbors(page.getFragments(), header)].map(({ span }) => span.text),
+  );
+}
+
+/** Passes over a limit in words, as in "Collision | Actual cash value | $500". */
+function findRowLabel({ page, row }: LabelledValue<Money>): Fragment | null {
+  if (
+    !row.label ||
+    readLabel(row.label.span.text).has("excess", "compulsory", "voluntary", "total")
+  )
+    return row.label;
+  const cells = [row.label, ...listLeftNeighbors(page.getFragments(), row.label).slice(0, 1)];
+  return cells.find(({ span }) => readLabel(span.text).has("section", "mainCover")) ?? row.label;
 }
 
 function getScope(label: ExcessLabel): ExcessMention["scope"] {
   if (label.has("section")) return "section";
   if (label.has("mainCover")) return "mainCover";
-  return label.unknownWordCount === 0 || label.has("general") ? "general" : "section";
+  return label.unknownWordCount === 0 || label.has("general", "compulsory", "voluntary")
+    ? "general"
+    : "section";
 }
 
 /** The rows of a table of compulsory and voluntary excesses can be drivers' names, which narrow nothing. */

@@ -41,7 +41,7 @@ function choosePersonalExcess(mentions: ExcessMention[]): Excess | null {
 /** A booklet's plain "£50 excess" is often one section's, so it counts only where no other figure is printed. */
 function chooseStandardExcess(mentions: ExcessMention[], document: SourceDocument): Excess | null {
   const general = mentions.filter(
-    (mention) => mention.scope === "general" && mention.part === null,
+    (mention) => mention.scope === "general" && mention.part === null && mention.amount > 0,
   );
   const explicit = general.filter((mention) => mention.isExplicit);
   if (explicit.length > 0) return toExcess(findAgreed(explicit));

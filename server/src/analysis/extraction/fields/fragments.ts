@@ -11,6 +11,8 @@ import { sliceSpan } from "../../layout/spans.ts";
 import type { Box, Span, TextRange } from "../../quote.types.ts";
 
 const MAX_WORD_GAP_LINES = 1.6;
+const MAX_LINE_GAP_LINES = 0.9;
+const MAX_LINE_HEIGHT_RATIO = 1.3;
 const MIN_ROW_OVERLAP_LINES = 0.4;
 
 /** A line that ends in a colon or a figure is a whole entry of a form. */
@@ -19,6 +21,7 @@ const ENTRY_START_PATTERN = /^[A-Z\d£$€₹]/;
 const DATE_CONTINUATION_PATTERN =
   /^(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*,? )?(?:19|20)\d\d\b(?![/-])/i;
 const LABEL_START_PATTERN = /^[A-Z][^:.\d]{0,40}: /;
+const PRICE_UNIT_PATTERN = /^(?:\/ ?|per |a |every )(?:mo|year|yr|annum|week|fortnight|quarter)/i;
 const FIGURE_START_PATTERN = /^[£$€₹]/;
 const SENTENCE_WORD_END_PATTERN =
   /(?:^| )(?:is|be|of|to|was|or|and|an?|the|pay|paid|at|for|by|from|than|including)$|,$/;
@@ -93,7 +96,7 @@ function joinWrappedLines(lines: Line[], span: Span, block: Block): Fragment[] {
     const fragment = fragments.at(-1);
     if (
       fragment &&
-      getHorizontalOverlap(fragment.box, box) > 0 &&
+      isNextLine(fragment, box, lineSpan.text) &&
       !isNewEntry(previousText, lineSpan.text)
     ) {
       fragment.span = slice(fragment.span.startOffset, endOffset);
@@ -106,7 +109,18 @@ function joinWrappedLines(lines: Line[], span: Span, block: Block): Fragment[] {
   return fragments;
 }
 
+/** A change of size starts a new fragment, except for the small "per month" under a large price. */
+function isNextLine({ box, lineHeight }: Fragment, line: Box, lineText: string): boolean {
+  const maxHeight = Math.max(lineHeight, line.height);
+  const isSameSize = maxHeight <= MAX_LINE_HEIGHT_RATIO * Math.min(lineHeight, line.height);
+  const isBelow =
+    Math.abs(line.y - getBottom(box)) <= MAX_LINE_GAP_LINES * maxHeight &&
+    getHorizontalOverlap(box, line) > 0;
+  return isBelow && (isSameSize || PRICE_UNIT_PATTERN.test(lineText));
+}
+
 function isNewEntry(previousLine: string, line: string): boolean {
+  if (line.startsWith(":")) return true;
   if (!ENTRY_START_PATTERN.test(line) || DATE_CONTINUATION_PATTERN.test(line)) return false;
   if (ENTRY_END_PATTERN.test(previousLine)) return true;
   const startsEntry = LABEL_START_PATTERN.test(line) || FIGURE_START_PATTERN.test(line);
@@ -131,6 +145,12 @@ export function findNeighbor(
   }
   origin.neighbors[direction] = nearest;
   return nearest;
+}
+
+/** Returns the fragments to the left of `origin`, nearest first. */
+export function listLeftNeighbors(fragments: Fragment[], origin: Fragment): Fragment[] {
+  const neighbor = findNeighbor(fragments, origin, "left");
+  return neighbor ? [neighbor, ...listLeftNeighbors(fragments, neighbor)] : [];
 }
 
 /** Returns the gap in points, or Infinity when `target` is not in `direction` from `origin`. */

@@ -6,7 +6,7 @@ import type { Price } from "./prices.ts";
 import { MONTHS_PER_PERIOD } from "./terms.ts";
 
 /** Nine to twelve instalments in a term are monthly, whether or not the label says so. */
-const MIN_MONTHLY_INSTALMENT_COUNT = 9;
+export const MIN_MONTHLY_INSTALMENT_COUNT = 9;
 const MAX_ROUNDING_DIFFERENCE = 0.15;
 
 export interface InstalmentPlan {
@@ -29,13 +29,17 @@ export function findInstalmentPlan(
   if (!price) return null;
 
   const computedTotal = computeTotal(price, prices, termPeriod);
-  const creditTotals = prices.filter((candidate) => {
+  const planTotals = prices.filter((candidate) => {
     const equalsComputedTotal =
       computedTotal !== null &&
       Math.abs(candidate.amount.value - computedTotal) <= MAX_ROUNDING_DIFFERENCE;
     return equalsComputedTotal || isPlanTotal(candidate, price);
   });
-  const totalAmount = creditTotals[0]?.amount.value ?? computedTotal;
+  const totalAmount = planTotals[0]?.amount.value ?? computedTotal;
+  // Without interest the instalments add up to the premium itself.
+  const creditTotals = planTotals.filter(
+    (total) => !total.label.has("premium") || isPlanTotal(total, price),
+  );
   return {
     price,
     creditTotals,

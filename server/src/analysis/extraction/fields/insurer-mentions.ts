@@ -1,11 +1,12 @@
-import type { Block } from "../../layout/layout.types.ts";
 import { INSURER_BRANDS } from "../../lexicon/insurer-brands.ts";
 import type { Span } from "../../quote.types.ts";
 import { buildAlternation } from "../../regular-expressions.ts";
 import { readLeadingName, readTrailingName } from "./company-names.ts";
-import { findTitleBlocks } from "./document-kinds.ts";
+import { findTitles } from "./document-kinds.ts";
+import { findNeighbor } from "./fragments.ts";
 import { findLabelledTexts } from "./labelled-text.ts";
 import type { SourceDocument } from "./source-document.types.ts";
+import type { SourcePage } from "./source-pages.ts";
 
 const MAX_NAME_LENGTH = 100;
 const MAX_QUALIFIER_LENGTH = 45;
@@ -27,7 +28,8 @@ const LEAD_IN_PATTERNS = {
 const TRADING_NAME_PATTERN = / is a (?:registered )?(?:trading|business|brand) (?:name|style)\b/gi;
 const OTHER_PARTY_PATTERN =
   /\b(?:previous|prior|underlying|mortgagee|lienholder|loss payee|interested party|financ(?:e|ed|ier)|lender|hypothecat\w+|bank(?: name)?|employer|broker|agen(?:t|cy)|intermediary|producer)\b[^.]*$/i;
-const INSURANCE_NAME_PATTERN = /\b(?:insurance|assurance|insure|mutual|life|health)$/i;
+const INSURANCE_NAME_PATTERN =
+  /(?<!\b(?:car|auto|automobile|motor|home|contents|travel|pet)) (?:insurance|assurance|insure|mutual|life|health)$/i;
 
 export type InsurerSignal =
   "label" | "underwriter" | "greeting" | "tradingName" | "company" | "brand" | "title" | "masthead";
@@ -45,24 +47,58 @@ export function findInsurerMentions({
   samplePages,
 }: SourceDocument): InsurerMention[] {
   const formPages = samplePages.filter((page) => page === pages[0] || personalPages.includes(page));
-  return [
-    ...findLabelledTexts(formPages, INSURER_LABEL_PATTERN, readLeadingName).map(
-      ({ value, quote }): InsurerMention => ({ name: value, signal: "label", span: quote }),
-    ),
-    ...pages.slice(0, 1).flatMap(findTitleBlocks).flatMap(findTitleMentions),
-    ...samplePages.flatMap((page) => page.blocks).flatMap(({ span }) => findTextMentions(span)),
+  const labelledNames = findLabelledTexts(formPages, INSURER_LABEL_PATTERN, readLeadingName);
+  const mentions = [
+    ...labelledNames.map(({ value, quote }): InsurerMention => ({
+      name: value,
+      signal: "label",
+      span: quote,
+    })),
+    ...pages.slice(0, 1).flatMap(findTitles).flatMap(findTitleMentions),
+    ...samplePages
+      .flatMap((page) => page.getFragments())
+      .flatMap(({ span }) => findTextMentions(span)),
   ];
+  const otherPartyTexts = personalPages.flatMap(findOtherPartyTexts);
+  return mentions.filter(
+    ({ span }) =>
+      !otherPartyTexts.some(
+        (other) => other.page === span.page && other.endOffset === span.endOffset,
+      ),
+  );
 }
 
-/** A masthead is a title that is nothing but a name such as "Harbour Insurance". */
-function findTitleMentions(block: Block): InsurerMention[] {
-  const spans = block.kind === "table_row" ? block.cells.map((cell) => cell.span) : [block.span];
-  return spans.flatMap((span): InsurerMention[] => {
-    const name = readLeadingName(span.text);
-    return name
-      ? [{ name, signal: INSURANCE_NAME_PATTERN.test(name) ? "masthead" : "title", span }]
-      : [];
-  });
+/** Returns the values under labels such as "Previous insurer" and "Mortgagee". */
+function findOtherPartyTexts(page: SourcePage): Span[] {
+  const fragments = page.getFragments();
+  return fragments
+    .filter((fragment) =>
+      [
+        findNeighbor(fragments, fragment, "left")?.span,
+        findNeighbor(fragments, fragment, "above")?.span,
+        fragment.block.kind === "table_row" ? page.getHeading(fragment.block) : null,
+      ].some(
+        (label) =>
+          label &&
+          label.text.length <= MAX_QUALIFIER_LENGTH &&
+          OTHER_PARTY_PATTERN.test(label.text),
+      ),
+    )
+    .map((fragment) => fragment.span);
+}
+
+/** A masthead is a title that opens with a name such as "Harbour Insurance". A logo can be in lower case. */
+function findTitleMentions(span: Span): InsurerMention[] {
+  const isLogo = !span.text.includes(" ");
+  const name = readLeadingName(
+    isLogo ? span.text.charAt(0).toUpperCase() + span.text.slice(1) : span.text,
+  );
+  const names = new Set([...(span.text.match(BRAND_PATTERN) ?? []), ...(name ? [name] : [])]);
+  return [...names].map((title) => ({
+    name: title,
+    signal: INSURANCE_NAME_PATTERN.test(title) ? "masthead" : "title",
+    span,
+  }));
 }
 
 function findTextMentions(span: Span): InsurerMention[] {

@@ -14,7 +14,7 @@ const SIGNAL_SCORES: Record<InsurerSignal, number> = {
   label: 6,
   underwriter: 4,
   greeting: 4,
-  tradingName: 3,
+  tradingName: 6,
   company: 3,
   masthead: 3,
   title: 2,

@@ -37,6 +37,20 @@ export function findLabelledTexts<Value>(
   );
 }
 
+/** Returns every cell of the table columns whose header `labelPattern` matches. */
+export function findColumnTexts(pages: SourcePage[], labelPattern: RegExp): LabelledText<string>[] {
+  const cells = pages
+    .flatMap((page) => page.blocks)
+    .flatMap((block) => (block.kind === "table_row" ? block.cells : []));
+  return cells.flatMap((cell): LabelledText<string>[] => {
+    const header = cell.columnHeaders.find(({ text }) => labelPattern.test(text));
+    const span = truncateSpan(cell.span, 0);
+    return header
+      ? [{ value: span.text, quote: { ...span, context: [{ ...header, role: "table_header" }] } }]
+      : [];
+  });
+}
+
 function listCandidates(
   page: SourcePage,
   fragment: Fragment,

@@ -23,7 +23,7 @@ const PHRASE_BOUNDARY_PATTERN =
 const LABEL_START_PATTERN = /(?<=\s)[A-Z][a-z]/;
 const UNIT_PATTERN = /^\s?(?:\([^()]*\)|(?:\/ ?|per |an? |each |every |last |this )[a-z]+)/i;
 const EMPTY_CELL_PATTERN =
-  /^(?:[^\p{L}\d]*|n\/?a|incl(?:uded|\.)?|not (?:included|selected|covered|insured|applicable)|no coverage|none|free|yes|no|rs\.?|inr)$/iu;
+  /^(?:[^\p{L}\d]*|-?\d\d?%?|n\/?a|incl(?:uded|\.)?|not (?:included|selected|covered|insured|applicable)|no coverage|none|free|yes|no|rs\.?|inr)$/iu;
 
 /** A value on a page with the texts that can say what it is. */
 export interface LabelledValue<Value> {
@@ -43,6 +43,8 @@ export interface LabelledValue<Value> {
 
 export interface LabelSearch {
   label: Fragment | null;
+  /** True when no other cell is between the label and the value. */
+  isAdjacent: boolean;
   /** True when the value has another value next to it in this direction or the opposite one. */
   hasSiblings: boolean;
 }
@@ -53,7 +55,7 @@ export interface QuoteLabels {
   heading?: Span | null;
 }
 
-const NO_LABEL: LabelSearch = { label: null, hasSiblings: false };
+const NO_LABEL: LabelSearch = { label: null, isAdjacent: false, hasSiblings: false };
 
 /** `values` are ranges of the page's text, in order. A value outside every block is dropped. */
 export function labelValues<Value extends TextRange>(
@@ -145,8 +147,19 @@ function searchLabel(
     cell = label;
     label = findNeighbor(fragments, cell, direction);
   }
-  const isLabel = label && label.span.text.length <= MAX_LABEL_LENGTH && isNear(cell, label);
-  return { label: isLabel ? label : null, hasSiblings };
+  const isLabel =
+    label &&
+    label.span.text.length <= MAX_LABEL_LENGTH &&
+    (isNear(cell, label) || isHeaderOf(label, origin));
+  return { label: isLabel ? label : null, isAdjacent: cell === origin, hasSiblings };
+}
+
+/** A header can be far above a value when the cells between them are empty. */
+function isHeaderOf(header: Fragment, { block }: Fragment): boolean {
+  return (
+    block.kind === "table_row" &&
+    block.cells.some((cell) => cell.columnHeaders.some((span) => startsIn(header.span, span)))
+  );
 }
 
 /** Quotes `span` with its labels: inside the quote where they precede it in reading order, else as context. */

@@ -7,6 +7,9 @@ import type { SourcePage } from "./source-pages.ts";
 const BARE_FIGURE_PATTERN =
   /(?<=^|: )(?!20(?!00)\d\d$)(?:\d{1,3}(?:,\d\d\d?){1,3}(?:\.\d\d)?|\d{1,7}\.\d\d|[1-9]\d{2,4}|0)(?=(?: ?\/-)?$)/;
 
+const CHANGE_PATTERN =
+  /\b(?:(?:in|de)creas|reduc|chang|ris|rose|go|went|mov|fall)\w*(?: up| down)?(?: by \S+)?(?:(?: on| from)? [\w ,]{0,20}\d{4})? from $/i;
+
 export type Money = Amount & { value: number };
 
 /** `includesBareFigures` adds figures without a currency sign, which schedules print under a header that names it. */
@@ -25,8 +28,8 @@ export function findLabelledMoney(
 }
 
 function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
-  return page.getFragments().flatMap(({ span }): Money[] => {
-    const match = BARE_FIGURE_PATTERN.exec(span.text);
+  return page.getFragments().flatMap(({ span, block }): Money[] => {
+    const match = block.kind === "boilerplate" ? null : BARE_FIGURE_PATTERN.exec(span.text);
     if (!match) return [];
     const [text] = match;
     const startOffset = span.startOffset + match.index;
@@ -46,4 +49,16 @@ function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
       },
     ];
   });
+}
+
+/** True for the £100 of "Your excess has changed from £100 to £250". */
+export function isSuperseded({ prefix }: LabelledValue<Money>): boolean {
+  return prefix.toLowerCase().endsWith("from ");
+}
+
+/** Returns "Your excess has" for the £250 of "Your excess has changed from £100 to £250". */
+export function findChangeSubject({ prefix, leadIn }: LabelledValue<Money>): string | null {
+  return prefix.trim() === "to" && CHANGE_PATTERN.test(leadIn)
+    ? leadIn.replace(CHANGE_PATTERN, "")
+    : null;
 }

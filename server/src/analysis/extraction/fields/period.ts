@@ -6,7 +6,7 @@ import { resolveDate } from "./date-order.ts";
 import type { ExtractedValue } from "./fields.types.ts";
 import { findLabelledTexts } from "./labelled-text.ts";
 import type { SourceDocument } from "./source-document.types.ts";
-import { countDays, MONTHS_PER_PERIOD } from "./terms.ts";
+import { countDays, findTermPeriod, MONTHS_PER_PERIOD } from "./terms.ts";
 
 /** A renewal notice is sent at most this long before the new term starts. */
 const MAX_NOTICE_DAYS = 90;
@@ -95,8 +95,18 @@ function completePeriod(document: SourceDocument, startDate: DateValue | null): 
   }
   return {
     startDate,
-    endDate: endDates.find((date) => isOrdered(startDate, date)) ?? addTerm(document, startDate),
+    endDate:
+      endDates.find((date) => isOrdered(startDate, date)) ??
+      addTerm(document, startDate) ??
+      findAnniversary(document, startDate),
   };
+}
+
+/** A date exactly one term after the start ends it, also when OCR has lost its label. */
+function findAnniversary(document: SourceDocument, startDate: DateValue): DateValue | null {
+  const isTermEnd = ({ value }: DateValue): boolean =>
+    (findTermPeriod(startDate.value, value) ?? "month") !== "month";
+  return listDates(document, ["unlabelled"]).find(isTermEnd) ?? null;
 }
 
 function addTerm(document: SourceDocument, startDate: DateValue): DateValue | null {

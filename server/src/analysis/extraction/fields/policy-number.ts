@@ -8,16 +8,19 @@ const MIN_DIGIT_COUNT = 3;
 const NUMBER_WORD = String.raw`(?:(?:reference |ref |id )?(?:number|num|nbr|no)\b|n[º°]|#|id\b|ref(?:erence)?\b)`;
 const OTHER_POLICY_QUALIFIER = String.raw`(?<!\b(?:previous|prev\.?|prior|old|expiring|replaces|master|group|underlying|other|tp) )`;
 
+/** "under contract reference B0123" in a sentence is the insurer's own contract. */
+const ENTRY_START = String.raw`(?<!\b(?:under|this|the|insurance|privacy) )`;
+
 /** The most specific label comes first. */
 const LABEL_PATTERNS = [
   String.raw`policy(?: ?/ ?certificate| or certificate| schedule)?[ .]?${NUMBER_WORD}`,
-  String.raw`(?:certificate|cover note|plan|contract|schedule|insurance|cover)[ .]?${NUMBER_WORD}`,
-  String.raw`(?:member(?:ship)?|confirmation|subscriber)[ .]?${NUMBER_WORD}|policy(?=:|$| [A-Z]{0,5}[/-]?\d{4})`,
+  String.raw`${ENTRY_START}(?:certificate|cover note|plan|contract|schedule|insurance|cover)[ .]?${NUMBER_WORD}`,
+  String.raw`(?:member(?:ship)?|confirmation|subscriber)[ .]?${NUMBER_WORD}|${ENTRY_START}policy(?=:|$| [A-Z]{0,5}[/-]?\d{6})`,
 ].map((source) => new RegExp(String.raw`\b${OTHER_POLICY_QUALIFIER}(?:${source})`, "im"));
 
 /** Up to five groups: "HM-204417", "PC 4410 2291" or "482 1937-C14-22". Every group after the first has a digit. */
 const POLICY_NUMBER_PATTERN =
-  /^(?:[A-Z]{1,5} ){0,2}[A-Za-z/.-]{0,12}\d[A-Za-z\d/.-]{0,30}(?: (?:[/-] )?[A-Z/-]{0,4}\d[A-Z\d/-]{0,15}(?![a-z\d:])){0,5}/;
+  /^(?:[A-Z]{1,5} ){0,2}[A-Za-z/.-]{0,12}\d[A-Za-z\d/.-]{0,30}(?: (?:[/-] |[A-Z]{1,3} (?=\d{5}))?[A-Z/-]{0,4}\d[A-Z\d/-]{0,15}(?![a-z\d:])){0,5}/;
 const PLACEHOLDER_PATTERN = /x{4}$|^[^1-9]*$/i;
 const TRAILING_PUNCTUATION_PATTERN = /[\s/.-]{1,4}$/;
 const DIGIT_PATTERN = /\d/g;

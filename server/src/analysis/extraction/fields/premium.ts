@@ -1,7 +1,11 @@
 import type { PolicyType, PremiumPeriod } from "../../policy.types.ts";
 import type { Quote } from "../../quote.types.ts";
 import type { PaymentOption } from "./fields.types.ts";
-import { findInstalmentPlan } from "./instalments.ts";
+import {
+  findInstalmentPlan,
+  type InstalmentPlan,
+  MIN_MONTHLY_INSTALMENT_COUNT,
+} from "./instalments.ts";
 import { findLabelledTexts } from "./labelled-text.ts";
 import type { Money } from "./page-amounts.ts";
 import type { Period } from "./period.ts";
@@ -12,9 +16,12 @@ import { countDays, findTermPeriod } from "./terms.ts";
 
 const MAX_SINGLE_TRIP_DAYS = 360;
 const MAX_FREQUENCY_TEXT_LENGTH = 40;
+const MIN_INSTALMENTS_PER_TERM = 4;
+const MAX_CREDIT_COST_RATIO = 1.4;
 /** These are priced by the term, so "Paid monthly" beside a premium doesn't make it a monthly figure. */
 const TERM_PRICED_TYPES: PolicyType[] = ["car", "home", "contents", "travel", "liability"];
 
+const LAST_YEAR_PATTERN = /\blast year\b/i;
 const FREQUENCY_LABEL_PATTERN =
   /\b(?:(?:payment|premium|billing|instal?lment) (?:frequency|mode|method|plan|interval|basis|type)|(?:frequency|mode|method) of (?:premium )?payments?|^frequency|^payable|premiums? (?:is |are )?(?:payable|paid|due)|how you pay)\b/i;
 
@@ -40,15 +47,10 @@ export function extractPremium(
 /** The price of the whole term comes first, and the monthly price when that is all that is printed. */
 function readPremium(document: SourceDocument, context: PremiumContext): Premium | null {
   const prices = findPrices(document.personalPages);
-  const termPeriod = getTermPeriod(context);
-  const plan = findInstalmentPlan(prices, termPeriod);
-  const termPrices = prices.filter(isTermPrice);
-  const termPrice =
-    choosePrice(termPrices.filter((price) => !plan?.creditTotals.includes(price))) ??
-    choosePrice(termPrices);
+  const plan = findInstalmentPlan(prices, getTermPeriod(context));
+  const termPrice = chooseTermPrice(prices, plan);
   const monthlyOptions = plan ? [plan.option] : [];
-
-  if (!termPrice || (plan && termPrice.amount.value <= plan.option.amount)) {
+  if (!termPrice) {
     return (
       plan && {
         amount: plan.price.amount,
@@ -58,14 +60,17 @@ function readPremium(document: SourceDocument, context: PremiumContext): Premium
       }
     );
   }
+
+  const { amount, quote } = termPrice;
   const hasInstalments = prices.some(
-    (price) => !isTermPrice(price) && price.amount.value < termPrice.amount.value,
+    (price) => !isTermPrice(price) && price.amount.value < amount.value,
   );
+  const termPeriod =
+    getTermPeriod(context) ?? (isYearlyPrice(termPrice, plan, document) ? "year" : null);
   const period =
     termPrice.frequency ??
-    (hasInstalments ? termPeriod : inferFrequency(document, termPrice, context));
+    (hasInstalments ? termPeriod : inferFrequency(document, termPrice, termPeriod, context.type));
   if (period === "otherFrequency") return null;
-  const { amount, quote } = termPrice;
   const termOptions = period
     ? [
         {
@@ -79,6 +84,30 @@ function readPremium(document: SourceDocument, context: PremiumContext): Premium
   return { amount, period, quote, paymentOptions: [...termOptions, ...monthlyOptions] };
 }
 
+/** Prefers the price of paying at once to the total of the instalments, which includes interest. */
+function chooseTermPrice(prices: Price[], plan: InstalmentPlan | null): Price | null {
+  const termPrices = prices.filter(isTermPrice);
+  if (!plan) return choosePrice(termPrices);
+  const wholePrices = termPrices.filter(
+    ({ amount }) => amount.value >= MIN_INSTALMENTS_PER_TERM * plan.option.amount,
+  );
+  const minCashPrice = (plan.option.totalAmount ?? 0) / MAX_CREDIT_COST_RATIO;
+  const cashPrices = wholePrices.filter(
+    (price) => !plan.creditTotals.includes(price) && price.amount.value >= minCashPrice,
+  );
+  return choosePrice(cashPrices) ?? choosePrice(wholePrices);
+}
+
+/** Without dates, a price is yearly when it is about twelve instalments or is compared with last year's. */
+function isYearlyPrice(
+  { amount }: Price,
+  plan: InstalmentPlan | null,
+  { personalPages }: SourceDocument,
+): boolean {
+  if (plan) return amount.value >= MIN_MONTHLY_INSTALMENT_COUNT * plan.option.amount;
+  return personalPages.some((page) => LAST_YEAR_PATTERN.test(page.span.text));
+}
+
 function isTermPrice({ frequency, label, instalmentCount }: Price): boolean {
   if (frequency === "month" || frequency === "otherFrequency" || label.has("deposit")) return false;
   return label.has("total") || (!label.has("instalment") && (instalmentCount ?? 1) === 1);
@@ -88,15 +117,16 @@ function isTermPrice({ frequency, label, instalmentCount }: Price): boolean {
 function inferFrequency(
   document: SourceDocument,
   price: Price,
-  context: PremiumContext,
+  termPeriod: PremiumPeriod | null,
+  type: PolicyType,
 ): PriceFrequency | null {
-  const termPeriod = getTermPeriod(context);
   const [payment] = findLabelledTexts(document.personalPages, FREQUENCY_LABEL_PATTERN, (text) =>
     findFrequency(text.slice(0, MAX_FREQUENCY_TEXT_LENGTH)),
   );
+  // South African policies are monthly contracts, although their schedules show an anniversary.
+  if (!termPeriod || document.market?.region === "ZA") return payment?.value ?? null;
   if (!payment || payment.value === termPeriod) return termPeriod;
-  if (!termPeriod) return payment.value;
-  return price.label.has("total") && TERM_PRICED_TYPES.includes(context.type) ? termPeriod : null;
+  return price.label.has("total") && TERM_PRICED_TYPES.includes(type) ? termPeriod : null;
 }
 
 function getTermPeriod({

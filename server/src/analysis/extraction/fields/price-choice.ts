@@ -8,7 +8,7 @@ const LABEL_SCORES = {
   current: 2,
   includesTax: 2,
   frequency: 2,
-  priceHeading: 1,
+  priceHeading: 2,
   net: -4,
   unknownWord: -1,
 };

@@ -3,7 +3,7 @@ import type { PremiumPeriod } from "../../policy.types.ts";
 import type { Quote } from "../../quote.types.ts";
 import { createLabelReader, type LabelMeanings } from "./label-meanings.ts";
 import { buildFieldQuote, type LabelledValue, type QuoteLabels } from "./labelled-values.ts";
-import { findLabelledMoney, type Money } from "./page-amounts.ts";
+import { findChangeSubject, findLabelledMoney, isSuperseded, type Money } from "./page-amounts.ts";
 import type { SourcePage } from "./source-pages.ts";
 
 const MAX_SUFFIX_WORD_COUNT = 5;
@@ -11,12 +11,10 @@ const MAX_HEADING_LENGTH = 60;
 
 /** "including tax at 12%" says what a price holds and not what it is. */
 const INCLUSION_PATTERN =
-  /\b(?:incl?(?:\b\.?|ud(?:ing|es)|usive)|after (?:all )?(?:\w+ )?(?=discount|rebate)|(?:and|with|plus|&) (?=fees|tax|charges|gst|vat|surcharges))(?:(?! is | per | a month| a year| will be )[^):])*/gi;
+  /\b(?:(?:(?:vat|gst|ipt|tax(?:es)?) )?incl?(?:\b\.?|ud(?:ing|e[sd])|usive)|after (?:all )?(?:\w+ )?(?=discount|rebate)|(?:and|with|plus|&) (?=fees|tax|charges|gst|vat|surcharges))(?:(?! is | per | a month| a year| will be )[^):])*/gi;
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|so|because|compared|including) /;
 const INSTALMENT_COUNT_PATTERN =
   /\b(\d\d?) ?(?:[x×](?![a-z])|(?:(?:further|equal|monthly|subsequent|remaining) )*(?:instal?lments|(?:re)?payments|direct debits))/i;
-const SUPERSEDED_PATTERN = /\bfrom\s*$/i;
-const REPLACEMENT_PATTERN = /^\s*to\s*$/i;
 const YEAR_PATTERN = /\b20\d\d\b/;
 
 const readLabel = createLabelReader(PRICE_LABELS);
@@ -59,7 +57,7 @@ export function findFrequency(text: string): PriceFrequency | null {
 }
 
 function readPrice(money: LabelledValue<Money>): Price | null {
-  if (money.value.value === 0 || SUPERSEDED_PATTERN.test(money.prefix)) return null;
+  if (money.value.value === 0 || isSuperseded(money)) return null;
   const { texts: printedTexts, labels } = selectLabels(money);
   const texts = printedTexts.map((text) => text.replace(INCLUSION_PATTERN, ""));
   const label = readLabel(...texts);
@@ -88,15 +86,13 @@ function readPrice(money: LabelledValue<Money>): Price | null {
 }
 
 /** Chooses the texts that describe a figure, nearest first. */
-function selectLabels({ prefix, suffix, leadIn, row, column }: LabelledValue<Money>): {
-  texts: string[];
-  labels: QuoteLabels;
-} {
+function selectLabels(money: LabelledValue<Money>): { texts: string[]; labels: QuoteLabels } {
+  const { prefix, suffix, leadIn, row, column } = money;
   const [suffixPhrase = ""] = suffix.split(SUFFIX_END_PATTERN);
   const texts = [suffixPhrase.trim().split(" ").slice(0, MAX_SUFFIX_WORD_COUNT).join(" "), prefix];
   const ownLabel = readLabel(...texts);
-  if (REPLACEMENT_PATTERN.test(prefix) && readLabel(leadIn).has("premium"))
-    texts.push("new premium", findFrequency(leadIn) ?? "");
+  const changeSubject = findChangeSubject(money);
+  if (changeSubject) texts.push(changeSubject, "new");
   else if (!namesPrice(ownLabel) && !ownLabel.has("current")) texts.push(leadIn);
 
   const labels: QuoteLabels = {};

@@ -1,26 +1,31 @@
-import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
-import { GENERIC_PRODUCT, type Product, PRODUCT_NOUNS, PRODUCTS } from "../../lexicon/products.ts";
-import { tokenizeText } from "../../lexicon/tokens.ts";
+import { createPhraseMatcher, type PhraseMatcher } from "../../lexicon/phrase-matcher.ts";
+import {
+  GENERIC_PRODUCT,
+  type Product,
+  PRODUCT_NOUNS,
+  PRODUCTS,
+  TITLE_NOUNS,
+} from "../../lexicon/products.ts";
+import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import type { PolicyType, PremiumPeriod } from "../../policy.types.ts";
-import { findTitleBlocks } from "./document-kinds.ts";
+import { findTitles } from "./document-kinds.ts";
+import { findLabelledTexts } from "./labelled-text.ts";
 import { countValues, filterHighest } from "./ranking.ts";
 import type { SourceDocument } from "./source-document.types.ts";
 
 const CUE_SCORES = { title: 14, firstName: 5, name: 2, vocabulary: 1 };
 const MIN_PRODUCT_SCORE = 2;
 
+const PRODUCT_LABEL_PATTERN =
+  /^(?:product(?: name)?|(?:policy|insurance) type|type of (?:policy|insurance))(?= ?:|$)/i;
 const CONTENTS_ONLY_PATTERN =
   /\bcontents only\b|\bbuildings?(?: cover| insurance| sum insured)?:? (?:not (?:insured|included|covered|selected|taken)|no cover)\b/i;
 const BUILDINGS_PATTERN =
   /\b(?:buildings?|dwelling|rebuild|house|home sum insured|home (?:and|&) contents)\b/i;
 const CONTENTS_PATTERN = /\bcontents\b/i;
 
-const nameMatcher = createPhraseMatcher(
-  PRODUCTS.map((product) => ({
-    phrases: product.titleCues.flatMap((cue) => PRODUCT_NOUNS.map((noun) => `${cue} ${noun}`)),
-    value: product,
-  })),
-);
+const nameMatcher = createNameMatcher(PRODUCT_NOUNS);
+const titleMatcher = createNameMatcher([...PRODUCT_NOUNS, ...TITLE_NOUNS]);
 const vocabularyMatcher = createPhraseMatcher(
   PRODUCTS.flatMap((product) =>
     product.bodyCues.map((cue) => ({ phrases: [cue], value: { product } })),
@@ -52,12 +57,17 @@ export function suggestName(product: Product, termPeriod: PremiumPeriod | null):
 }
 
 function scoreCues({ pages, sampleTokens }: SourceDocument): { product: Product; score: number }[] {
-  const titleTexts = pages
-    .slice(0, 1)
-    .flatMap(findTitleBlocks)
-    .map((block) => block.span.text);
-  const titleProducts = new Set(titleTexts.flatMap((text) => findProductNames(tokenizeText(text))));
-  const namedProducts = findProductNames(sampleTokens);
+  const firstPages = pages.slice(0, 1);
+  const titles = [
+    ...firstPages.flatMap(findTitles).map((title) => title.text),
+    ...findLabelledTexts(firstPages, PRODUCT_LABEL_PATTERN, (text) => `${text} insurance`).map(
+      ({ value }) => value,
+    ),
+  ];
+  const titleProducts = new Set(
+    titles.flatMap((title) => findProductNames(titleMatcher, tokenizeText(title))),
+  );
+  const namedProducts = findProductNames(nameMatcher, sampleTokens);
   const vocabulary = countValues(
     vocabularyMatcher.findLongestMatches(sampleTokens).map((match) => match.value),
   );
@@ -75,8 +85,17 @@ function scoreCues({ pages, sampleTokens }: SourceDocument): { product: Product;
   ];
 }
 
-function findProductNames(tokens: SourceDocument["sampleTokens"]): Product[] {
-  return nameMatcher
+function createNameMatcher(nouns: string[]): PhraseMatcher<Product> {
+  return createPhraseMatcher(
+    PRODUCTS.map((product) => ({
+      phrases: product.titleCues.flatMap((cue) => nouns.map((noun) => `${cue} ${noun}`)),
+      value: product,
+    })),
+  );
+}
+
+function findProductNames(matcher: PhraseMatcher<Product>, tokens: Token[]): Product[] {
+  return matcher
     .findLongestMatches(tokens)
     .filter((match) => !COMPANY_WORDS.has(tokens[match.endIndex]?.word ?? ""))
     .map((match) => match.value);

@@ -2,8 +2,8 @@ import type { DocumentLayout } from "../../layout/layout.types.ts";
 import type { Market } from "../../lexicon/markets.ts";
 import { tokenizeText } from "../../lexicon/tokens.ts";
 import { findMainCurrency } from "./currency.ts";
-import { findDateMentions } from "./date-mentions.ts";
-import { decideDateOrder, resolveDate } from "./date-order.ts";
+import { type DateMention, type DateRole, findDateMentions } from "./date-mentions.ts";
+import { decideDateOrder } from "./date-order.ts";
 import { classifyDocument, findPersonalPages } from "./document-kinds.ts";
 import type { DocumentKind } from "./fields.types.ts";
 import { detectMarket } from "./market.ts";
@@ -70,28 +70,26 @@ function addDates(
   policyMarket: Market | null,
   locale: string | null,
 ): SourceDocument {
-  const { dateMentions, personalPages, kinds } = document;
   const dateOrder = decideDateOrder({
-    dates: dateMentions.flatMap(({ date, rangeEnd }) => (rangeEnd ? [date, rangeEnd] : [date])),
-    text: personalPages.map((page) => page.span.text).join("\n"),
+    dates: document.dateMentions.flatMap(({ date, rangeEnd }) =>
+      rangeEnd ? [date, rangeEnd] : [date],
+    ),
+    text: document.personalPages.map((page) => page.span.text).join("\n"),
     market: document.market ?? policyMarket,
     locale,
   });
-  // A letter prints its date without a label.
-  const roles =
-    kinds[0] === "amendment"
-      ? ["issue", "change", "effective", "unlabelled"]
-      : ["issue", "unlabelled"];
-  const [issueMention] = roles.flatMap((role) =>
-    dateMentions.filter(
-      (mention) =>
-        mention.role === role &&
-        !mention.rangeEnd &&
-        (role === "issue" || mention.page === personalPages[0]),
-    ),
+  const issueMention = findIssueMention(document);
+  return { ...document, dateOrder, issueDate: issueMention?.date[dateOrder.order] ?? null };
+}
+
+/** An amendment can be dated only by its change, and a letter opens with an unlabelled date. */
+function findIssueMention({ dateMentions, kinds }: UndatedDocument): DateMention | undefined {
+  const roles: DateRole[] = kinds[0] === "amendment" ? ["issue", "change", "effective"] : ["issue"];
+  const labelledMentions = roles.flatMap((role) =>
+    dateMentions.filter((mention) => mention.role === role),
   );
-  const issueDate = (issueMention && resolveDate(issueMention.date, dateOrder)?.value) ?? null;
-  return { ...document, dateOrder, issueDate };
+  const letterDates = dateMentions.slice(0, 1).filter((mention) => mention.role === "unlabelled");
+  return [...labelledMentions, ...letterDates].find((mention) => !mention.rangeEnd);
 }
 
 /** An amendment that is older than a schedule ranks with the schedules, since that schedule includes it. */

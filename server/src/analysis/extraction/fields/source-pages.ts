@@ -6,7 +6,7 @@ import { buildFragments, type Fragment } from "./fragments.ts";
 export interface SourcePage {
   /** The whole text of the page. */
   span: Span;
-  height: number;
+
   blocks: Block[];
   /** Built on the first call, since most pages of a booklet hold no field. */
   getFragments(): Fragment[];
@@ -19,12 +19,11 @@ export function buildSourcePages(layout: DocumentLayout): SourcePage[] {
   for (const block of layout.blocks) blocksByPage.get(getPageKey(block.span))?.push(block);
 
   return layout.pages.map((pageText) => {
-    const { documentId, page, text, height } = pageText;
+    const { documentId, page, text } = pageText;
     const blocks = blocksByPage.get(getPageKey(pageText)) ?? [];
     let fragments: Fragment[] | undefined;
     return {
       span: { documentId, page, text, startOffset: 0, endOffset: text.length },
-      height,
       blocks,
       getFragments: () => (fragments ??= buildFragments(pageText, blocks)),
       getHeading: (block) => layout.blocks[block.headingIndexes.at(-1) ?? -1]?.span ?? null,

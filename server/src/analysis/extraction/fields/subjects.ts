@@ -1,10 +1,12 @@
 import type { InsuredSubject } from "./fields.types.ts";
-import { findLabelledTexts } from "./labelled-text.ts";
+import { findColumnTexts, findLabelledTexts } from "./labelled-text.ts";
 import { buildFieldQuote, labelValues } from "./labelled-values.ts";
 import type { SourceDocument } from "./source-document.types.ts";
 import type { SourcePage } from "./source-pages.ts";
 
-const VIN_PATTERN = /\b(?=\d{0,16}[A-Z])[A-HJ-NPR-Z\d]{12}\d{5}\b/g;
+/** A VIN or a current British registration, which are distinctive without a label. */
+const VEHICLE_ID_PATTERN =
+  /(?<![\w/-])(?:(?=\d{0,16}[A-Z])[A-HJ-NPR-Z\d]{12}\d{5}|[A-HK-PR-Y][A-HJ-PR-Y]\d\d ?[A-HJ-PR-Z]{3})(?![\w/-])/g;
 const REGISTRATION_PATTERN =
   /^(?=[A-Z -]{0,8}\d)(?=[\d -]{0,8}[A-Z])[A-Z\d]{1,10}(?:[ -][A-Z\d]{1,6}){0,3}(?![\w:/])/;
 const IMEI_PATTERN = /^\d(?:[ -]?\d){14}(?!\d)/;
@@ -12,14 +14,14 @@ const SERIAL_NUMBER_PATTERN = /^(?=[A-Z]{0,12}\d)[A-Z\d]{8,20}\b/;
 const DEVICE_MODEL_PATTERN = /^(?=.*\d)[\p{L}\d][\p{L}\d +-]{3,40}/u;
 const PET_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]+(?: \p{Lu}[\p{L}'’-]+)?(?=$|,| [(–-])/u;
 const PERSON_NAME_PATTERN =
-  /^\p{Lu}[\p{L}'’.-]*(?: (?:\p{Lu}[\p{L}'’.-]*|van|der|de|du|bin|binti)){1,4}(?=$| [(–-])/u;
+  /^\p{Lu}[\p{L}'’.-]*(?: (?:\p{Lu}[\p{L}'’.-]*|van|der|de|du|bin|binti)){1,2}(?=$| [(–-])/u;
 const PERSON_TITLE_PATTERN = /^(?:mr|mrs|ms|miss|mx|dr|mdm|master|prof|shri|smt)\.? /i;
 const NAME_SEPARATOR_PATTERN = /[,;] | (?:and|&) | (?=(?:Mr|Mrs|Ms|Miss|Master)\b)/;
 /** A neighbouring label reads like a name, so its words rule a name out. */
 const LABEL_WORD_PATTERN =
   /\b(?:name|date|birth|dob|age|address|policy|number|insured|insurance|drivers?|details|type|breed|species|sex|gender|dog|cat|status|period|cover(?:age)?|premium|email|phone|agent|vehicle|information|relationship|occupation|plan|id|limited|ltd|your|only)\b/i;
 const STREET_PATTERN =
-  /^(?:(?:flat|apt|apartment|unit|blk|block)\.? )?(\d+[a-z]?(?:(?:, ?|\/| )\d+[a-z]?)?),? (\p{L}[\p{L}'’]+)/iu;
+  /^(?:(?:flat|apt|apartment|unit|blk|block)\.? )?(\d+[a-z]?(?:(?:, ?|[/ -])\d+[a-z]?)?),? (\p{L}[\p{L}'’]+)/iu;
 const HOUSE_NAME_PATTERN = /^(\p{Lu}[\p{L}'’ ]{3,30}), .*\d/u;
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\d]+/gu;
 
@@ -54,7 +56,7 @@ const SUBJECT_RULES: SubjectRule[] = [
   {
     kind: "person",
     labelPattern:
-      /^(?:\d\. )?(?:(?:name of (?:the )?)?(?:policy ?holder|(?:named )?insured|life (?:assured|insured))(?:['’]s)?(?: name)?|insured (?:person|people|travell?er)|(?:person|people|member)s? (?:insured|covered)|(?:lead )?travell?er|who is covered)(?:s|\(s\))?(?= ?:|$)/i,
+      /^(?:\d\. )?(?:(?:name of )?(?:the )?(?:policy ?holder|(?:named )?insured|life (?:assured|insured))(?:['’]s)?(?: name)?|insured (?:person|people|travell?er)|(?:person|people|member)s? (?:insured|covered)|(?:lead )?travell?er|member|who is covered)(?:s|\(s\))?(?= ?:|$)/i,
     parseIdentifiers: (text) => text.split(NAME_SEPARATOR_PATTERN).flatMap(parsePersonName),
   },
   {
@@ -78,7 +80,7 @@ export function extractSubjects(documents: SourceDocument[]): InsuredSubject[] {
     const knownKinds = new Set([...subjects.values()].map((subject) => subject.kind));
     for (const subject of [
       ...findLabelledSubjects(personalPages),
-      ...personalPages.flatMap(findVins),
+      ...personalPages.flatMap(findVehicleIds),
     ]) {
       const key = `${subject.kind}/${subject.identifier}`;
       if (!knownKinds.has(subject.kind) && !subjects.has(key)) subjects.set(key, subject);
@@ -89,22 +91,26 @@ export function extractSubjects(documents: SourceDocument[]): InsuredSubject[] {
 
 function findLabelledSubjects(pages: SourcePage[]): InsuredSubject[] {
   return SUBJECT_RULES.flatMap(({ kind, labelPattern, parseIdentifiers }) =>
-    findLabelledTexts(pages, labelPattern, (text) => {
-      const identifiers = parseIdentifiers(text);
-      return identifiers.length > 0 ? identifiers : null;
-    }).flatMap(({ value, quote }) => value.map((identifier) => ({ kind, identifier, quote }))),
+    [
+      ...findLabelledTexts(pages, labelPattern, (text) =>
+        parseIdentifiers(text).length > 0 ? text : null,
+      ),
+      ...findColumnTexts(pages, labelPattern),
+    ].flatMap(({ value, quote }) =>
+      parseIdentifiers(value).map((identifier) => ({ kind, identifier, quote })),
+    ),
   );
 }
 
-function findVins(page: SourcePage): InsuredSubject[] {
-  const vins = [...page.span.text.matchAll(VIN_PATTERN)].map(({ 0: text, index }) => ({
+function findVehicleIds(page: SourcePage): InsuredSubject[] {
+  const vehicleIds = [...page.span.text.matchAll(VEHICLE_ID_PATTERN)].map(({ 0: text, index }) => ({
     text,
     startOffset: index,
     endOffset: index + text.length,
   }));
-  return labelValues(page, vins).map(({ value, sentence, row }) => ({
+  return labelValues(page, vehicleIds).map(({ value, sentence, row }) => ({
     kind: "vehicle",
-    identifier: value.text,
+    identifier: value.text.replace(" ", ""),
     quote: buildFieldQuote(page, sentence, { row: row.label }),
   }));
 }
@@ -120,12 +126,11 @@ function parseAddress(text: string): string[] {
   return parts ? [normalizeWords(parts.join(" "))] : [];
 }
 
-/** The first and last name identify a person with or without a title and middle names. */
+/** The initial and the last name identify a person however the first names are printed. */
 function parsePersonName(text: string): string[] {
   const [name] = PERSON_NAME_PATTERN.exec(text.replace(PERSON_TITLE_PATTERN, "")) ?? [];
   if (!name || LABEL_WORD_PATTERN.test(name)) return [];
-  const words = name.split(" ");
-  return [normalizeWords(`${words[0]} ${words.at(-1)}`)];
+  return [normalizeWords(`${name.charAt(0)} ${name.split(" ").at(-1)}`)];
 }
 
 function normalizeWords(text: string): string {
