@@ -1,0 +1,47 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AppTheme } from "@/components/app/app-theme";
+import { SignedInEffects } from "@/components/app/signed-in-effects";
+import { useAppStartup } from "@/hooks/use-app-startup";
+import { usePendingInvite } from "@/hooks/use-pending-invite";
+import { useServices } from "@/libs/services/services-context";
+import { useSessionStatus } from "@/libs/session/session-context";
+
+export { CrashScreen as ErrorBoundary } from "@/components/app/crash-screen";
+
+/** A screen opened by a link from a cold start gets the tabs underneath it. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout(): ReactElement {
+  const isReady = useAppStartup();
+  return <AppTheme>{isReady && <RootStack />}</AppTheme>;
+}
+
+function RootStack(): ReactElement {
+  const { sheetPresenter } = useServices();
+  const isSignedIn = useSessionStatus() === "signedIn";
+  usePendingInvite(isSignedIn);
+
+  const sheetOptions = {
+    presentation: sheetPresenter.presentation,
+    sheetAllowedDetents: [1],
+    sheetGrabberVisible: true,
+  };
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={sheetPresenter.screenLayout}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)/welcome" />
+          <Stack.Screen name="(auth)/enter-code" />
+          <Stack.Screen name="(auth)/sign-in" />
+        </Stack.Protected>
+      </Stack>
+      {isSignedIn && <SignedInEffects />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import "@expo/metro-runtime";
+
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import { createDeviceServices } from "@/device-services";
+import { registerApp } from "@/register-app";
+
+import { previewServices } from "./preview-services";
+
+const isPreview = Platform.OS === "web";
+
+/** The server runs on the computer that serves this bundle, which is not `localhost` to a phone. */
+function getApiUrl(): string {
+  const bundlerHost = isPreview ? window.location.host : Constants.expoConfig?.hostUri;
+  const { hostname } = new URL(`http://${bundlerHost}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`;
+}
+
+registerApp({
+  ...createDeviceServices(getApiUrl()),
+  ...(isPreview ? previewServices : {}),
+});

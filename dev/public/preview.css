@@ -1,0 +1,59 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+  background: #8e8e93;
+}
+
+/* A desktop window shows the app at the width of a large phone. */
+#root {
+  display: flex;
+  max-width: 440px;
+  margin: 0 auto;
+}
+
+/* A phone draws neither scroll bars nor a focus ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/*
+ * Inter, where it is installed, stands in for the iPhone's system font: it takes a name from
+ * react-native-web's font stack, and is scaled to about the same width.
+ */
+@font-face {
+  font-family: "Segoe UI";
+  font-weight: 400;
+  src: local("Inter Regular"), local("Inter");
+  size-adjust: 95%;
+}
+
+@font-face {
+  font-family: "Segoe UI";
+  font-weight: 500;
+  src: local("Inter Medium");
+  size-adjust: 95%;
+}
+
+@font-face {
+  font-family: "Segoe UI";
+  font-weight: 600;
+  src: local("Inter SemiBold"), local("Inter-SemiBold");
+  size-adjust: 95%;
+}
+
+@font-face {
+  font-family: "Segoe UI";
+  font-weight: 700;
+  src: local("Inter Bold");
+  size-adjust: 95%;
+}

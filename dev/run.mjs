@@ -1,0 +1,49 @@
+// Starts the server's dev entry and Expo's, and stops both when either exits.
+import { existsSync } from "node:fs";
+
+import concurrently from "concurrently";
+
+// Expo would look for this file in dev/, which is its project root here.
+if (existsSync(".env")) process.loadEnvFile(".env");
+
+const { PORT: apiPort = "4000", PREVIEW_PORT: previewPort = "8081" } = process.env;
+const previewOrigin = `http://localhost:${previewPort}`;
+
+console.log(`
+Coverlight is starting. Press Ctrl-C to stop it.
+
+  In a browser   ${previewOrigin}
+  On a phone     Open a development build (docs/devices.md) on this network. Scan the QR code
+                 that Expo shows in a terminal, or enter this computer's address and port ${previewPort}.
+  API            http://localhost:${apiPort}
+  Signing in     Use any address: its code is printed here. dev/README.md has the test login.
+`);
+
+const { result } = concurrently(
+  [
+    {
+      command: "npm run dev",
+      cwd: "server",
+      env: { PORT: apiPort, PREVIEW_ORIGIN: previewOrigin },
+    },
+    {
+      command: `npx expo start dev --dev-client --scheme coverlight --port ${previewPort}`,
+      // Expo needs the terminal itself for its QR code and key commands.
+      raw: true,
+      env: {
+        EXPO_PUBLIC_DEV_API_PORT: apiPort,
+        // With these three, Expo makes no request to the internet.
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_UNSTABLE_HEADLESS: "1",
+        // Metro can't serve a lazily imported module from outside the project root.
+        EXPO_NO_METRO_LAZY: "1",
+      },
+    },
+  ],
+  { prefix: "none", killOthersOn: ["success", "failure"] },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});

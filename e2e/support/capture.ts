@@ -1,0 +1,34 @@
+import path from "node:path";
+
+import type { Page } from "@playwright/test";
+
+import { REPOSITORY_DIRECTORY } from "./servers";
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "screenshots");
+const COLOR_SCHEMES = ["dark", "light"] as const;
+const LAYOUT_DELAY_MS = 250;
+
+// The last phone and scheme are the defaults, so a scenario continues as it began.
+const PHONES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+];
+
+/** Saves the page's current state as `screenshots/<name>.<scheme>-<width>.png`, four times. */
+export async function captureScreen(page: Page, name: string) {
+  const devTools = await page.context().newCDPSession(page);
+
+  for (const { viewport, insets } of PHONES) {
+    await page.setViewportSize(viewport);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      // Lists and safe areas measure themselves again, and no event marks the end of that.
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}-${viewport.width}.png`),
+      });
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+/** Makes queries wait while offline, stop polling in the background, and refetch on return. */
+export function connectQueriesToDeviceState(): void {
+  // The reachability check would poll a Google server, and only `isConnected` is used.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  onlineManager.setEventListener((setOnline) =>
+    // `isConnected` is null until the first reading, which must not show as offline.
+    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener("change", (state) =>
+      setFocused(state === "active"),
+    );
+    return () => subscription.remove();
+  });
+}

@@ -1,0 +1,47 @@
+// Replaces the native side of libraries, where jest-expo doesn't. The app's own modules stay real.
+import "@shopify/flash-list/jestSetup";
+import "react-native-gesture-handler/jestSetup";
+
+import { requireNativeModule } from "expo";
+
+// FlashList 2.0's set-up mocks measuring, which we want, and replaces the list with undefined.
+jest.dontMock("@shopify/flash-list");
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/lib/module/mock"),
+);
+// expo-router's testing library installs this mock of Reanimated, which lacks one hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+
+jest.mock("expo-application", () => ({ applicationId: "app.coverlight.mobile" }));
+
+jest.mock("expo-secure-store", () => {
+  const values = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void values.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
+  };
+});
+
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
+
+// Every `@expo/ui` control on Android asks for the Material palette.
+globalThis.expo.modules.ExpoUI = {
+  ...requireNativeModule("ExpoUI"),
+  getMaterialColors: () => ({}),
+};
