@@ -17,7 +17,8 @@ export const EXCESS_WORD =
 export const LIMIT_WORD =
   /\b(?:limits?|limited|max(?:imum)?|sums? (?:insured|assured)|up to|(?:cover(?:age)?|benefit|insured) amount|amount of (?:cover|insurance)|most we)\b/i;
 
-export const PRICE_WORD = /\b(?:premiums?|cost|price|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
+export const PRICE_WORD =
+  /\b(?:premiums?|cost|price|minimum|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
 
 /** The first matching cue gives a figure its meaning. */
 export const AMOUNT_CUES: AmountCue[] = [
@@ -43,7 +44,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "excess",
     side: "before",
     pattern:
-      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|\bthe first |\byou (?:also |must |will |have to |need to )*pay:? )$/,
+      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|(?:^|\b(?:pay|for|bear|excluding|less):? )the first |\byou (?:also |must |will |have to |need to )*pay:? )$/,
   },
   {
     meaning: "limit",

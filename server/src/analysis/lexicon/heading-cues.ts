@@ -130,6 +130,8 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?:we|policy|plan) (?:will |do |does )?(?:also )?(?:covers?|pays?|insures?)",
       "(?:you|which) (?:is|are) (?:covered|insured)",
       "you can claim",
+      "benefit (?:is )?(?:payable|paid)",
+      "^covered (?:\\w+ )?(?:illness(?:es)?|events|treatments?|expenses)",
       "^(?:the |your |basic |standard )?(?:cover|coverages?|benefits?|covered|included)$",
       "your (?:cover|coverage) includes",
       "your coverage$",
@@ -144,6 +146,12 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
     ]),
   ],
 ];
+
+/** A heading over both cover and exclusions settles neither. */
+const MIXED_HEADING =
+  /\b(?:cover(?:age)?s?|benefits),? (?:and|&) exclusions|\b(?:is|are|do|will|covered|cover) (?:and|or|&) (?:what )?(?:we |you )?(?:is |are |do |will )?not\b/;
+
+export const BENEFIT_NAME = /\b(?:cover(?:age)?|benefit|protection|extension)$/i;
 
 /** Headings of cover that applies only when bought. */
 export const OPTIONAL_HEADING = compileCues(
@@ -177,5 +185,6 @@ export const ILLUSTRATION_HEADING = compileCues(
 /** Returns the role of the text under a heading, or null for a heading that only names a subject. */
 export function findHeadingRole(text: string): ClauseRole | null {
   const cueText = normalizeCueText(text).replace(/[:?.\s]+$/, "");
+  if (MIXED_HEADING.test(cueText)) return null;
   return HEADING_CUES.find(([, pattern]) => pattern.test(cueText))?.[0] ?? null;
 }

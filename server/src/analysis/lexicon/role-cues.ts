@@ -7,7 +7,7 @@ const CONTRACT =
 const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate)";
 /** "If we pay a claim" and "the amount we will pay" promise nothing. */
 const NOT_SUBORDINATE =
-  "(?<!\\b(?:if|when|before|after|once|until|unless|whether|that|which|what|how|much|amounts?|claims?|anything|car|vehicle|property|benefits?|costs?) )";
+  "(?<!\\b(?:if|because|when|before|after|once|until|unless|whether|that|which|what|how|much|amounts?|claims?|anything|car|vehicle|property|benefits?|costs?) )";
 
 /** "See 'What is not covered'" refers to a heading and excludes nothing. */
 const CITED_HEADING =
@@ -21,7 +21,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
   [
     "excess",
     compileCues([
-      "the first (?:[a-z]{0,3} ?[$£€₹]|[a-z]{1,3} ?)\\d[\\d,.]*(?= (?:of|for|in|on|per)\\b|\\.?$)",
+      "the first (?:[a-z]{0,3} ?[$£€₹]|[a-z]{1,3} ?)\\d[\\d,.]*(?= (?:(?:of|for|in respect of|on) (?:each|any|every|all|a claim|your claim|the (?:claim|loss|cost))|per)\\b|\\.?$)",
       "^(?!no )(?:the|any|an|your|a)? ?(?:\\S+ ){0,2}(?<!\\bin )(?:excess(?:es)?|deductibles?)(?=[.;]?$| (?:of|is|appl|will|shown|stated|as |which|that|amount|for each|may))",
       "subject to (?:an?|the) (?:\\S+ ){0,2}(?:excess|deductible)",
       "(?:have|has|pay) (?:an?|the|your|any) (?:\\S+ ){0,2}(?:excess|deductible)",
@@ -75,9 +75,12 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `${NOT_SUBORDINATE}${CONTRACT} (?:also |will )?(?:covers?|insures|pays|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
       `${NOT_SUBORDINATE}you (?:are|will be) (?:also |automatically |still )?(?:covered|insured)`,
       "you can (?:also )?claim",
+      `${INSURER} (?:will|shall),? (?:at (?:our|its)|subject to|in the event|upon)[^.]{0,160}?(?: ${PAYING_VERB}|(?=:$))`,
+      `^${INSURER} provides? (?:\\w+ ){0,3}cover(?:age)?`,
+      "(?:cover|benefit|insurance|policy|plan) (?:provides|pays|will pay) (?:you )?an? (?:lump sum|(?:monthly |weekly |daily |cash )?benefit)",
       "(?<=is an? [a-z ]{0,30})(?:policy|plan|insurance) (?:which|that) (?:covers|pays)",
       "you will (?:get|receive|be (?:given|paid|provided with|reimbursed))(?! (?:an? |your |the )?(?:\\w+ )?(?:refund|letter|notice|email|confirmation|renewal|discount|response|written))",
-      `${INSURER} (?:can|may|will) (?:choose|decide|elect) to(?=:| repair| replace)`,
+      `${INSURER} (?:can|may|will) (?:choose|decide|elect) to(?=:| either| repair| replace)`,
       "(?<!\\b(?:that|which|who|you|they|it|not|if \\w+|if \\w+ \\w+) )(?:is|are|will be) (?:also |automatically )?(?:covered|insured)(?= (?:for|against|up to|if|when|while|whilst|anywhere)\\b|\\.?$)",
       "(?:benefit|lump sum|sum (?:insured|assured)) (?:is|will be|shall be) (?:paid|payable) (?:if|when|on|upon|in the event)",
       "(?:cover|coverage) (?:is provided|extends|includes)",
@@ -92,7 +95,7 @@ export const EXCEPTION_LEAD_IN =
 
 /** A lead-in to a list of excesses. */
 export const EXCESS_LEAD_IN =
-  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)(?: (?:of|is|are|will|be|apply|applies|as|follows))*:$/i;
+  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)[^.:]{0,30}:$/i;
 
 /** A lead-in whose list states what must be true for the cover to apply. */
 export const CONDITION_LEAD_IN =

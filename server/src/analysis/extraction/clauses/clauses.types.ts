@@ -59,6 +59,8 @@ export interface Clause {
   /** An exception to an exclusion ("unless it is in a safe") has the role `condition`. */
   role: ClauseRole;
   roleSource: RoleSource;
+  /** The role that the innermost heading with a role states. */
+  headingRole: ClauseRole | null;
   amounts: ClauseAmount[];
   /** The row header and values of a `table_row`, else empty. */
   cells: ClauseCell[];

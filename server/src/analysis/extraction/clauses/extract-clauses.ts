@@ -4,14 +4,14 @@ import { findSentenceRole, OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import { findAmounts } from "../amounts.ts";
 import type { PolicyFacts } from "../fields/fields.types.ts";
-import { applySchedule } from "./apply-schedule.ts";
+import { applySchedule, getProduct } from "./apply-schedule.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
 import { type BlockContext, getInheritedRole } from "./inherited-role.ts";
 import { findDefinedTerm, findRunInLabel, readSubject } from "./labels.ts";
 import { createScopeReader, type OutlineHeading, type Scope } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
 import { buildQuoteContext, findSeparator, toContextSpan } from "./quote-context.ts";
-import { markOptionalSections, resolveConditionalLeadIns } from "./section-rules.ts";
+import { markOptionalSections, resolveImpliedCover } from "./section-rules.ts";
 import { readTableStatements } from "./table-statements.ts";
 
 interface ClauseSurroundings {
@@ -91,6 +91,7 @@ function buildClause(
       context: [...buildQuoteContext(scope, rowHeader, parent), ...quote.context],
     },
     headingPath: scope.headingPath,
+    headingRole: scope.roleHeading?.role ?? null,
     parentIndex: parent?.index ?? null,
     role: scope.isIllustration ? "other" : role,
     amounts: scope.isIllustration
@@ -178,5 +179,8 @@ export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): C
   let clauses: Clause[] = [];
   for (const layout of layouts)
     clauses = clauses.concat(extractDocumentClauses(layout, clauses.at(-1)));
-  return applySchedule(markOptionalSections(resolveConditionalLeadIns(clauses)), facts);
+  return applySchedule(
+    markOptionalSections(resolveImpliedCover(clauses, getProduct(facts))),
+    facts,
+  );
 }

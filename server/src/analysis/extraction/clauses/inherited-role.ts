@@ -50,6 +50,8 @@ export function getInheritedRole({ block, scope, label, parent }: BlockContext):
   if (marker && isDirect && headingRole === "exclusion" && !INSURER_OPENING.test(block.span.text))
     return { role: headingRole, roleSource: "marker", isBinding: true };
   // Under "Exclusions", "Flood means…" states what is excluded.
+  if (scope.isInGlossary && label !== null && marker === null)
+    return { role: "definition", roleSource: "heading", isBinding: false };
   const isHeadingDefinition = headingRole === "exclusion" || (headingRole === "cover" && !isDirect);
   if (!isHeadingDefinition && findDefinedTerm(block.span.text)) {
     return { role: "definition", roleSource: "wording", isBinding: true };

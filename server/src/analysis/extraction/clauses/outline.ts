@@ -38,6 +38,7 @@ export interface Scope {
   sectionHeading: OutlineHeading | null;
   /** True when another heading stands between `roleHeading` and the block. */
   isRoleIndirect: boolean;
+  isInGlossary: boolean;
   isOptional: boolean;
   isIllustration: boolean;
 }
@@ -95,7 +96,15 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
   const outerHeadings = path
     .slice(path.findLastIndex(isPolicyWide) + 1, Math.max(roleIndex, 0))
     .filter(isNamed);
-  const innerHeadings = path.slice(roleIndex + 1).filter(isNamed);
+  // Under "General exclusions", "War" names an exclusion even when "What is not covered" follows it.
+  const listIndex = path.findIndex(
+    (heading) => isPolicyWide(heading) && heading.role === "exclusion",
+  );
+  const isInExclusionList =
+    listIndex >= 0 && listIndex === roleIndex - 2 && roleHeading?.role === "exclusion";
+  const innerHeadings = isInExclusionList
+    ? outerHeadings.splice(0)
+    : path.slice(roleIndex + 1).filter(isNamed);
   // A flat outline sets "What is not covered" beside its section's heading and not under it.
   const openSection = previous?.sectionHeading;
   if (
@@ -120,6 +129,7 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
       innerHeadings.at(-1) ??
       innermost,
     isRoleIndirect: roleHeading !== innermost,
+    isInGlossary: path.slice(-3).some(({ role }) => role === "definition"),
     isOptional: path.some(({ span }) => OPTIONAL_HEADING.test(span.text)),
     isIllustration: path.some(
       ({ span }) => span.page === innermost?.span.page && ILLUSTRATION_HEADING.test(span.text),

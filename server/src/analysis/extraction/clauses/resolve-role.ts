@@ -8,7 +8,7 @@ import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 
 const ELABORATION =
-  /^(?:you|your|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
+  /^(?:you|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
 const EXCEPTION_OPENING = /^(?:however|but|except|nevertheless)\b|\bwe (?:do|will still) /i;
 
 /** The role that a statement takes from its surroundings when its own wording states none. */

@@ -1,30 +1,59 @@
-import type { Clause, ClauseRole } from "./clauses.types.ts";
+import type { Product } from "../../lexicon/categories/categories.types.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
+import type { Clause } from "./clauses.types.ts";
+import { isSectionHeading } from "./labels.ts";
 
 const CONDITIONAL_OPENING = /^(?:if|when|where|in the event)\b/i;
 const WHOLE_BENEFIT =
   /\bthis (?:is an? )?(?:optional )?(?:section|cover|benefit|option|extension|extra)\b|^\(?only\b/i;
 
-/** In "If your car is: • stolen • burnt / we will pay…", the lead-in and its list state cover too. */
-export function resolveConditionalLeadIns(clauses: Clause[]): Clause[] {
-  const resolvedRoles = new Map<number, ClauseRole>();
-  for (const { index, role, quote } of clauses) {
-    if (role !== "other" || !CONDITIONAL_OPENING.test(quote.text)) continue;
-    let endIndex = index + 1;
-    while ((clauses[endIndex]?.parentIndex ?? -1) >= index) endIndex += 1;
-    const conclusion = clauses[endIndex];
-    if (
-      endIndex === index + 1 ||
-      conclusion?.role !== "cover" ||
-      CONDITIONAL_OPENING.test(conclusion.quote.text)
-    )
-      continue;
-    if (conclusion.sectionIndex !== clauses[index]?.sectionIndex) continue;
-    for (let member = index; member < endIndex; member += 1)
-      resolvedRoles.set(member, conclusion.role);
-  }
+/** Returns the index after the last clause that depends on `clause`. */
+function findListEnd({ index }: Clause, clauses: Clause[]): number {
+  let endIndex = index + 1;
+  while ((clauses[endIndex]?.parentIndex ?? -1) >= index) endIndex += 1;
+  return endIndex;
+}
+
+/** In "If your car is: • stolen • burnt / we will pay…", the promise follows the list. */
+function leadsToPromise(clause: Clause, clauses: Clause[]): boolean {
+  const endIndex = findListEnd(clause, clauses);
+  const conclusion = clauses[endIndex];
+  return (
+    endIndex > clause.index + 1 &&
+    CONDITIONAL_OPENING.test(clause.quote.text) &&
+    conclusion?.role === "cover" &&
+    conclusion.sectionIndex === clause.sectionIndex &&
+    !CONDITIONAL_OPENING.test(conclusion.quote.text)
+  );
+}
+
+/** Under "Fire cover", "Damage to your car by fire" states cover without a promise. */
+function opensBenefit(clause: Clause, clauses: Clause[], product: Product): boolean {
+  const { index, subject, headingPath, headingRole, form } = clause;
+  if (
+    subject === null ||
+    headingRole !== null ||
+    form === "table_row" ||
+    clauses[index - 1]?.subject === subject
+  )
+    return false;
+  const isBenefitHeading = BENEFIT_NAME.test(subject) || headingPath.some(isSectionHeading);
+  return (
+    isBenefitHeading &&
+    matchCategories(subject, product).some(({ isCircumstance }) => !isCircumstance)
+  );
+}
+
+/** Gives the role `cover` to the clauses that state cover by their position, and to their lists. */
+export function resolveImpliedCover(clauses: Clause[], product: Product): Clause[] {
+  let coverEndIndex = 0;
   return clauses.map((clause) => {
-    const role = resolvedRoles.get(clause.index);
-    return role && clause.role === "other" ? { ...clause, role, roleSource: "lead_in" } : clause;
+    if (clause.role !== "other") return clause;
+    if (leadsToPromise(clause, clauses) || opensBenefit(clause, clauses, product)) {
+      coverEndIndex = Math.max(coverEndIndex, findListEnd(clause, clauses));
+    }
+    return clause.index < coverEndIndex ? { ...clause, role: "cover" } : clause;
   });
 }
 

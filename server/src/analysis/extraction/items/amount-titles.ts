@@ -98,7 +98,7 @@ export function findProseAmountTitle(
     objectTitle.categories.length === 0 &&
     countContentWords(objectTitle.title) < 2;
   if (objectTitle && !isVague) return objectTitle;
-  if (subjectTitle) return { ...subjectTitle, titleSource: "fallback" };
+  if (subjectTitle) return { ...subjectTitle, titleSource: "category" };
   const benefit =
     findMainBenefit(after, product, clause.headingPath) ??
     findMainBenefit(before, product, clause.headingPath);

@@ -1,12 +1,13 @@
-import { LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
-import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { groupBy } from "../../group-by.ts";
+import { findMainBenefit } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
 import { CROSS_REFERENCE, QUALIFIER } from "../../lexicon/item-wording.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
-import { findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
-import type { Clause } from "../clauses/clauses.types.ts";
-import { readSubject } from "../clauses/labels.ts";
-import { describeCellAmount, getDescription } from "./details.ts";
+import { TIER_NAME } from "../../lexicon/table-cues.ts";
+import type { ClauseRole } from "../clauses/clauses.types.ts";
+import { isSectionHeading, readSubject } from "../clauses/labels.ts";
+import { getDescription } from "./details.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
 import {
   createCategoryTitle,
@@ -20,52 +21,21 @@ import { formatDetail, toSentenceCase } from "./plain-text.ts";
 
 /** The longest text between two adjacent clauses: a line break and a list marker. */
 const MAX_MARKER_LENGTH = 10;
+const MAX_PREAMBLE_COUNT = 4;
+const PROCEDURE_ROLES: (ClauseRole | null)[] = [
+  "claims",
+  "condition",
+  "definition",
+  "excess",
+  "other",
+];
 
-const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
-const COST_SHARE = /co-?insurance|co-?pay/i;
 const PURPOSE_OR_CONDITION =
   /,? (?:if|when|while|that|which|following|caused|to (?!your|the|an?\b|other)(?=\w+ \w))\b/;
 const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b/i;
 
-function describeRow({ amounts, cells }: Clause): string {
-  const limits = amounts.filter(
-    ({ meaning, cell, kind }) => meaning === "limit" && cell && kind !== "percentage",
-  );
-  const valueTexts = cells
-    .slice(1)
-    .map(({ text }) => text)
-    .filter((text) => findCellStatus(text) === "included");
-  const [ownShare = "", outOfNetworkShare = ""] = valueTexts;
-  if (COST_SHARE.test(ownShare)) {
-    const hasNetworks =
-      outOfNetworkShare !== "" && cells.some(({ header }) => /network/i.test(header));
-    return formatDetail(
-      hasNetworks
-        ? `In network: ${ownShare}. Out of network: ${outOfNetworkShare}`
-        : `You pay ${ownShare}`,
-    );
-  }
-  const [limit] = limits;
-  if (!limit) return BARE_STATUS.test(ownShare) ? "" : formatDetail(ownShare);
-  const dependsOnTier = limits.some(
-    ({ cell, tiers }) => tiers.length > 0 && cell?.text !== limit.cell?.text,
-  );
-  return dependsOnTier ? "The limit depends on your cover level" : describeCellAmount(limit);
-}
-
-function buildRowItem(passage: Passage): ItemDraft | null {
-  const { role, roleSource, label, amounts } = passage.clause;
-  // A declarations page shows bought cover by its deductible and its premium.
-  const hasPremium = amounts.some(({ meaning, cell }) => meaning === "other" && cell);
-  const isCover = role === "cover" || role === "limit" || (role === "excess" && hasPremium);
-  const name = isCover && roleSource === "table" ? formatName(label) : null;
-  if (!name || LIMIT_WORD.test(name) || namesExcess(name) || countContentWords(name) === 0)
-    return null;
-  return createItemDraft(passage, {
-    ...createTitle(name, "name", passage),
-    kind: "covered",
-    detail: describeRow(passage.clause),
-  });
+function hasLimit({ clause }: Passage): boolean {
+  return clause.amounts.some(({ meaning }) => meaning === "limit");
 }
 
 function findOwnTitle(passage: Passage): ItemTitle | null {
@@ -131,55 +101,90 @@ function quoteWithElaboration(opening: Passage, passages: Passage[]): Passage {
   return { ...opening, quote };
 }
 
+/** "Repairs to your car" under "Making a claim" has a promise to pay, but is no benefit. */
+function findBenefitTitle(passages: Passage[], isSummary: boolean): ItemTitle | null {
+  const [first] = passages;
+  const subject = first?.clause.subject;
+  const name = subject && !TIER_NAME.test(subject) ? formatName(subject) : null;
+  if (!first || !name) return null;
+  const title = createTitle(name, "name", first);
+  const { headingRole, headingPath } = first.clause;
+  const isBenefit =
+    isSummary ||
+    headingRole === "cover" ||
+    title.isBroad ||
+    passages.some(hasLimit) ||
+    (headingRole === null &&
+      (BENEFIT_NAME.test(name) ||
+        title.categories.length > 0 ||
+        isSectionHeading(headingPath.at(-1) ?? "")));
+  return isBenefit ? title : null;
+}
+
+/** Returns the statement that grants a benefit: an early promise, or else the first statement. */
+function findOpening(passages: Passage[]): Passage | undefined {
+  const candidates = passages.slice(0, MAX_PREAMBLE_COUNT).filter(({ clause }) => !clause.label);
+  return (
+    candidates.find(
+      ({ clause, text }) =>
+        clause.roleSource !== "heading" ||
+        text.includes(":") ||
+        (countContentWords(text) > 1 && !isFullSentence(text)),
+    ) ?? passages[0]
+  );
+}
+
 /**
  * A benefit's heading titles its first promise. The later ones spell that benefit out, so they
  * are items only when they have a name, a limit or a category of their own.
  */
 function buildBenefitItems(passages: Passage[], isSummary: boolean): ItemDraft[] {
-  const [first] = passages;
-  const subject = first?.clause.subject ?? null;
-  const name = subject && !TIER_NAME.test(subject) ? formatName(subject) : null;
-  const benefitTitle = first && name ? createTitle(name, "name", first) : null;
+  const benefitTitle = findBenefitTitle(passages, isSummary);
   const isBareList =
-    first?.clause.form === "list_item" &&
-    first.clause.roleSource !== "wording" &&
-    passages.length > 1;
+    passages.length > 1 &&
+    passages
+      .slice(0, 2)
+      .every(
+        ({ clause }) =>
+          clause.form === "list_item" &&
+          clause.parentIndex === null &&
+          clause.roleSource !== "wording",
+      );
   const opening =
     benefitTitle && (!isBareList || benefitTitle.categories.length > 0)
-      ? (passages.find(
-          ({ clause }) => !isBareList && !clause.label && clause.roleSource !== "heading",
-        ) ?? first)
+      ? findOpening(passages)
       : undefined;
   return passages.flatMap((passage) => {
     const { clause } = passage;
     const labelTitle = findLabelTitle(passage);
-    if (labelTitle && (clause.parentIndex === null || labelTitle.categories.length > 0 || !opening))
-      return createProseItem(passage, labelTitle);
-    if (benefitTitle && passage === opening)
+    if (labelTitle) {
+      const isOption =
+        opening &&
+        clause.parentIndex !== null &&
+        labelTitle.categories.length === 0 &&
+        clause.roleSource === "wording";
+      return isOption ? [] : createProseItem(passage, labelTitle);
+    }
+    if (benefitTitle && passage === opening) {
       return createProseItem(
         isBareList ? passage : quoteWithElaboration(passage, passages),
         benefitTitle,
       );
-    if (labelTitle) return [];
+    }
     const ownTitle = statesCover(passage) ? findOwnTitle(passage) : null;
     if (!ownTitle) return [];
-    const isBenefit =
-      ownTitle.categories.some(
-        (category) => !category.isCircumstance && !benefitTitle?.categories.includes(category),
-      ) || clause.amounts.some(({ meaning }) => meaning === "limit");
-    const isListed = isSummary || (clause.form === "list_item" && (!opening || isBareList));
-    return isBenefit || isListed ? createProseItem(passage, ownTitle) : [];
+    const hasOwnCategory = ownTitle.categories.some(
+      (category) => !category.isCircumstance && !benefitTitle?.categories.includes(category),
+    );
+    const isListed =
+      clause.form === "list_item" &&
+      (!opening || isBareList) &&
+      (clause.headingRole === "cover" || clause.roleSource === "marker");
+    const isProcedure = PROCEDURE_ROLES.includes(clause.headingRole);
+    return isSummary || hasLimit(passage) || (!isProcedure && (hasOwnCategory || isListed))
+      ? createProseItem(passage, ownTitle)
+      : [];
   });
-}
-
-/** A section that names a benefit covers it, even when its first paragraph has no promise. */
-function opensBenefitSection({ clause, product }: Passage, previous: Passage | undefined): boolean {
-  return (
-    clause.role === "other" &&
-    clause.sectionIndex !== previous?.clause.sectionIndex &&
-    clause.headingPath.some((heading) => /^section/i.test(heading)) &&
-    matchCategories(clause.subject ?? "", product).some(({ isCircumstance }) => !isCircumstance)
-  );
 }
 
 /** `summaryDocumentIds` are the documents short enough that each of their statements is an item. */
@@ -187,27 +192,15 @@ export function buildCoveredItems(
   passages: Passage[],
   summaryDocumentIds: Set<string>,
 ): ItemDraft[] {
-  const rowItems: ItemDraft[] = [];
-  const passagesByBenefit = new Map<string, Passage[]>();
-  for (const [index, passage] of passages.entries()) {
-    const { role, form, subject, sectionIndex } = passage.clause;
-    if (form === "table_row") {
-      rowItems.push(...[buildRowItem(passage) ?? []].flat());
-    } else if (
-      (role === "cover" && !passage.isAbsorbed) ||
-      opensBenefitSection(passage, passages[index - 1])
-    ) {
-      const key = `${sectionIndex} ${subject}`;
-      passagesByBenefit.set(key, [...(passagesByBenefit.get(key) ?? []), passage]);
-    }
-  }
-  return [
-    ...rowItems,
-    ...[...passagesByBenefit.values()].flatMap((group) =>
-      buildBenefitItems(
-        group,
-        group.every(({ quote }) => summaryDocumentIds.has(quote.documentId)),
-      ),
+  const statements = passages.filter(
+    ({ clause, isAbsorbed }) =>
+      clause.role === "cover" && clause.form !== "table_row" && !isAbsorbed,
+  );
+  const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
+  return [...benefits.values()].flatMap((group) =>
+    buildBenefitItems(
+      group,
+      group.every(({ quote }) => summaryDocumentIds.has(quote.documentId)),
     ),
-  ];
+  );
 }

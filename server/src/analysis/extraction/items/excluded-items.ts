@@ -83,28 +83,10 @@ function buildProseItem(passage: Passage): ItemDraft {
   });
 }
 
-function buildRowItem(passage: Passage): ItemDraft | null {
-  const { label, excludedTiers } = passage.clause;
-  const name = formatName(label);
-  if (!name) return null;
-  return createItemDraft(passage, {
-    ...createTitle(name, "name", passage),
-    kind: "excluded",
-    detail:
-      excludedTiers.length > 0 ? "Not included at this cover level" : "Not included in this policy",
-    tiers: excludedTiers,
-    isOptional: false,
-  });
-}
-
 export function buildExcludedItems(passages: Passage[]): ItemDraft[] {
   return passages.flatMap((passage) => {
     const { clause, text, isAbsorbed, isListOpener } = passage;
-    if (clause.form === "table_row" && clause.roleSource === "table") {
-      return clause.role === "exclusion" || clause.excludedTiers.length > 0
-        ? (buildRowItem(passage) ?? [])
-        : [];
-    }
+    if (clause.form === "table_row" && clause.roleSource === "table") return [];
     if (clause.role !== "exclusion" || isAbsorbed || isListOpener) return [];
     const [firstSentence = ""] = splitSentenceTexts(text);
     return countContentWords(text) > 0 && !CROSS_REFERENCE.test(firstSentence)

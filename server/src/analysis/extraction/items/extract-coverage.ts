@@ -9,6 +9,7 @@ import type { PolicyCoverage } from "./items.types.ts";
 import { mergeDuplicates } from "./merge-items.ts";
 import { buildPassages } from "./passages.ts";
 import { rankItems } from "./rank-items.ts";
+import { buildRowItems } from "./row-items.ts";
 import { findScheduledTier, listTiers } from "./tiers.ts";
 
 function findExcessTerm(clauses: Clause[]): string {
@@ -37,6 +38,7 @@ export function extractCoverage(
     new Set(summaries.map(({ documentId }) => documentId)),
   );
   const drafts = [
+    ...buildRowItems(passages),
     ...coveredDrafts,
     ...buildExcludedItems(passages),
     ...buildAmountItems(passages, {

@@ -1,3 +1,5 @@
+import { groupBy } from "../../group-by.ts";
+import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { isSectionHeading } from "../clauses/labels.ts";
 import type { DocumentKind, PolicyFacts } from "../fields/fields.types.ts";
 import type { ItemDraft } from "./item-draft.ts";
@@ -24,25 +26,19 @@ function rankDocuments({ documents }: PolicyFacts): Map<string, number> {
   );
 }
 
-function groupBy(drafts: ItemDraft[], getKey: (draft: ItemDraft) => string): ItemDraft[][] {
-  const groups = new Map<string, ItemDraft[]>();
-  for (const draft of drafts) {
-    const key = getKey(draft);
-    groups.set(key, [...(groups.get(key) ?? []), draft]);
-  }
-  return [...groups.values()];
-}
-
-/** Wording explains a benefit better than a table row does, and its own section better than a mention. */
+/** A benefit's own section explains it better than a table row, a summary or a mention does. */
 function rateCover({ clause, titleSource, detail }: ItemDraft): number {
-  const isWording = clause.form !== "table_row" && clause.roleSource !== "heading";
-  const isInOwnSection = isWording && clause.headingPath.some(isSectionHeading);
-  return (
-    8 * Number(isWording) +
-    4 * Number(titleSource === "name") +
-    2 * Number(isInOwnSection) +
-    Number(detail !== "")
-  );
+  const isExplained = clause.form !== "table_row" && detail !== "";
+  const isInOwnSection =
+    clause.headingPath.some(isSectionHeading) ||
+    findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover";
+  const signals = [
+    isExplained,
+    titleSource === "name",
+    isInOwnSection && clause.subject !== null,
+    clause.roleSource !== "heading",
+  ];
+  return signals.reduce((rating, signal) => 2 * rating + Number(signal), 0);
 }
 
 function mergeCover(drafts: ItemDraft[]): ItemDraft[] {
@@ -62,7 +58,7 @@ function mergeCover(drafts: ItemDraft[]): ItemDraft[] {
 }
 
 function mergeAmounts(drafts: ItemDraft[]): ItemDraft[] {
-  return groupBy(drafts, ({ amount, amountText }) => `${amount ?? amountText}`).flatMap(
+  return [...groupBy(drafts, ({ amount, amountText }) => amount ?? amountText).values()].flatMap(
     (equals) => {
       const [first] = equals;
       if (!first) return [];
@@ -82,7 +78,7 @@ function mergeAmounts(drafts: ItemDraft[]): ItemDraft[] {
 function mergeExclusions(drafts: ItemDraft[]): ItemDraft[] {
   const getWording = ({ titleSource, title, quote, tiers }: ItemDraft): string =>
     `${tiers.join()} ${titleSource === "phrase" || titleSource === "name" ? title : quote.text}`.toLowerCase();
-  return groupBy(drafts, getWording).flatMap(
+  return [...groupBy(drafts, getWording).values()].flatMap(
     (repeats) => repeats.find(({ clause }) => clause.subject === null) ?? repeats.slice(0, 1),
   );
 }
@@ -118,7 +114,7 @@ function groupByBenefit(drafts: ItemDraft[]): ItemDraft[][] {
   // A home policy's buildings and contents sections each have a "Fire" of their own.
   const getBucket = ({ kind, categories, title }: ItemDraft): string =>
     `${kind} ${kind === "excluded" ? title : (categories[0]?.id ?? title)}`;
-  return groupBy(drafts, getBucket).flatMap((bucket) => {
+  return [...groupBy(drafts, getBucket).values()].flatMap((bucket) => {
     const groups: ItemDraft[][] = [];
     for (const draft of bucket) {
       const group = groups.find((members) =>

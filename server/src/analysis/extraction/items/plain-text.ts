@@ -13,6 +13,7 @@ const MIN_QUALIFIER_LENGTH = 60;
 const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
+const INLINE_BULLET = /([:;,.])? [•▪■●] /g;
 const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
@@ -62,7 +63,11 @@ function truncateAtWord(text: string, maxLength: number): string {
 
 /** Shortens `text` to one line. A qualifier that the cut would drop is kept after an ellipsis. */
 export function formatDetail(text: string): string {
-  const detail = capitalize(trimListEnding(text).replaceAll('"', ""));
+  const detail = capitalize(
+    trimListEnding(text)
+      .replaceAll('"', "")
+      .replace(INLINE_BULLET, (_, mark: string | undefined) => `${mark ?? ";"} `),
+  );
   const qualifierOffset = detail.search(QUALIFIER);
   const maxHeadLength = MAX_DETAIL_LENGTH - MIN_QUALIFIER_LENGTH;
   if (detail.length <= MAX_DETAIL_LENGTH || qualifierOffset <= maxHeadLength) {

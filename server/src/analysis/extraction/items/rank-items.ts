@@ -27,8 +27,7 @@ function getWeight({ kind, categories, isPartial, isBroad, clause }: ItemDraft):
   const [category] = categories;
   if (!category) return UNCATEGORIZED_WEIGHT;
   // "Theft of keys" and "theft by a lodger" matter less than theft itself.
-  if (isBroad && !isPartial && !category.isCircumstance)
-    return Math.max(...categories.map(({ weight }) => weight));
+  if (isBroad && !isPartial && !category.isCircumstance) return category.weight;
   return (category.weight + UNCATEGORIZED_WEIGHT) / 2.5;
 }
 

@@ -4,6 +4,20 @@ import type { CategoryGroup } from "./categories.types.ts";
 export const CIRCUMSTANCE_CATEGORY_GROUPS: CategoryGroup[] = [
   {
     subject: "general",
+    topic: "Health and conduct",
+    products: ["travel", "health", "life", "pet", "other"],
+    isCircumstance: true,
+    rows: [
+      [
+        "pre_existing_conditions",
+        "Pre-existing conditions",
+        10,
+        "pre existing, preexisting, pre existing medical condition, pre existing condition, existing medical condition, existing condition",
+      ],
+    ],
+  },
+  {
+    subject: "general",
     topic: "Use of your home",
     products: ["home", "contents", "home_emergency"],
     isCircumstance: true,
@@ -207,6 +221,12 @@ export const CIRCUMSTANCE_CATEGORY_GROUPS: CategoryGroup[] = [
         "Acts of people you live with or let in",
         5,
         "by someone who lives, by anyone who lives, by a member of the household, by a member of your, lawfully on the premises, lawfully in your home, someone who enters your home, by a lodger",
+      ],
+      [
+        "existing_damage",
+        "Damage that was already there",
+        6,
+        "pre existing, existing damage, old damage, previous damage, previous loss or damage",
       ],
       ["fragile_items", "Fragile items", 3, "fragile, brittle"],
       [

@@ -143,12 +143,6 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
     isCircumstance: true,
     rows: [
       [
-        "pre_existing_conditions",
-        "Pre-existing conditions",
-        10,
-        "pre existing, preexisting, existing medical condition, existing condition",
-      ],
-      [
         "waiting_period",
         "Waiting period",
         9,
@@ -201,7 +195,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "hazardous_activities",
         "Risky sports and activities",
         7,
-        "hazardous activities, dangerous activities, extreme sports, hazardous sports, mountaineering, parachuting, scuba, professional sport, activity or sport, sports and activities, adventure activities",
+        "hazardous activities, dangerous pursuit, hazardous pursuit, dangerous activities, extreme sports, hazardous sports, mountaineering, parachuting, scuba, professional sport, activity or sport, sports and activities, adventure activities",
       ],
       [
         "racing",

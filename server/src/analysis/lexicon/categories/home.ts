@@ -1,11 +1,11 @@
 import type { CategoryGroup } from "./categories.types.ts";
 
-const FIRE = "fire, bushfire, wildfire, explosion, fire and explosion, fire or lightning";
+const FIRE = "fire, bushfire, wildfire, fire and explosion, fire or lightning";
 const STORM = "storm, windstorm, hail, cyclone, typhoon, hurricane, tornado, rainwater";
 const FLOOD = "flood, surface water, flash flood";
 const THEFT = "theft, stolen, stealing, burglary, robbery, housebreaking, attempted theft";
 const WATER =
-  "escape of water, escape of liquid, water escaping, water leaking, burst pipe, water damage, bursting, discharge or overflow of water, water or oil leaking, leaking water, water leak";
+  "escape of water, escape of liquid, water escaping, water leaking, burst pipe, water damage, bursting, discharge or overflow of water, water or oil leaking, leaking water, water leak, leaks";
 const OIL = "escape of oil, leakage of oil, oil leaking, oil escaping, oil leak";
 const VANDALISM =
   "vandalism, vandals, malicious damage, malicious acts, malicious mischief, malicious people, malicious persons";
@@ -36,6 +36,7 @@ export const HOME_CATEGORY_GROUPS: CategoryGroup[] = [
       ["buildings_theft", "Theft damage", 6, THEFT],
       ["buildings_accidental_damage", "Accidental damage", 7, ACCIDENTAL_DAMAGE],
       ["buildings_earthquake", "Earthquake", 6, EARTHQUAKE],
+      ["buildings_explosion", "Explosion", 5, "explosion"],
       ["buildings_lightning", "Lightning", 5, "lightning, thunderbolt"],
       ["buildings_vandalism", "Vandalism", 5, VANDALISM],
       ["buildings_impact", "Impact damage", 4, IMPACT],
@@ -58,7 +59,7 @@ export const HOME_CATEGORY_GROUPS: CategoryGroup[] = [
         "trace_and_access",
         "Finding a leak",
         4,
-        "trace and access, tracing a leak, source of the leak, finding a leak",
+        "trace and access, tracing a leak, source of the leak, finding a leak, investigating leaks",
       ],
       [
         "underground_services",
@@ -105,6 +106,7 @@ export const HOME_CATEGORY_GROUPS: CategoryGroup[] = [
       ["contents_water", "Water leaks", 8, WATER],
       ["contents_accidental_damage", "Accidental damage", 7, ACCIDENTAL_DAMAGE],
       ["contents_earthquake", "Earthquake", 5, EARTHQUAKE],
+      ["contents_explosion", "Explosion", 5, "explosion"],
       ["contents_lightning", "Lightning", 5, "lightning, thunderbolt"],
       ["contents_subsidence", "Subsidence", 4, SUBSIDENCE],
       ["contents_vandalism", "Vandalism", 5, VANDALISM],

@@ -1,0 +1,75 @@
+import { LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { findCellStatus } from "../../lexicon/table-cues.ts";
+import type { Clause } from "../clauses/clauses.types.ts";
+import { describeCellAmount } from "./details.ts";
+import { formatName } from "./head-phrase.ts";
+import { createItemDraft, createTitle, type ItemDraft } from "./item-draft.ts";
+import type { Passage } from "./passages.ts";
+import { formatDetail } from "./plain-text.ts";
+
+const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
+const COST_SHARE = /co-?insurance|co-?pay/i;
+
+function describeRow({ amounts, cells }: Clause): string {
+  const limits = amounts.filter(
+    ({ meaning, cell, kind }) => meaning === "limit" && cell && kind !== "percentage",
+  );
+  const valueTexts = cells
+    .slice(1)
+    .map(({ text }) => text)
+    .filter((text) => findCellStatus(text) === "included");
+  const [ownShare = "", outOfNetworkShare = ""] = valueTexts;
+  if (COST_SHARE.test(ownShare)) {
+    const hasNetworks =
+      outOfNetworkShare !== "" && cells.some(({ header }) => /network/i.test(header));
+    return formatDetail(
+      hasNetworks
+        ? `In network: ${ownShare}. Out of network: ${outOfNetworkShare}`
+        : `You pay ${ownShare}`,
+    );
+  }
+  const [limit] = limits;
+  if (!limit) return BARE_STATUS.test(ownShare) ? "" : formatDetail(ownShare);
+  const dependsOnTier = limits.some(
+    ({ cell, tiers }) => tiers.length > 0 && cell?.text !== limit.cell?.text,
+  );
+  return dependsOnTier ? "The limit depends on your cover level" : describeCellAmount(limit);
+}
+
+function buildCoveredRow(passage: Passage): ItemDraft | null {
+  const { role, label, amounts } = passage.clause;
+  // A declarations page shows bought cover by its deductible and its premium.
+  const hasPremium = amounts.some(({ meaning, cell }) => meaning === "other" && cell);
+  const isCover = role === "cover" || role === "limit" || (role === "excess" && hasPremium);
+  const name = isCover ? formatName(label) : null;
+  if (!name || LIMIT_WORD.test(name) || namesExcess(name) || countContentWords(name) === 0)
+    return null;
+  return createItemDraft(passage, {
+    ...createTitle(name, "name", passage),
+    kind: "covered",
+    detail: describeRow(passage.clause),
+  });
+}
+
+function buildExcludedRow(passage: Passage): ItemDraft | null {
+  const { role, label, excludedTiers } = passage.clause;
+  const name = role === "exclusion" || excludedTiers.length > 0 ? formatName(label) : null;
+  if (!name) return null;
+  return createItemDraft(passage, {
+    ...createTitle(name, "name", passage),
+    kind: "excluded",
+    detail:
+      excludedTiers.length > 0 ? "Not included at this cover level" : "Not included in this policy",
+    tiers: excludedTiers,
+    isOptional: false,
+  });
+}
+
+/** Returns what a table shows as covered and as not covered. One row can be both, by cover level. */
+export function buildRowItems(passages: Passage[]): ItemDraft[] {
+  return passages
+    .filter(({ clause }) => clause.form === "table_row" && clause.roleSource === "table")
+    .flatMap((passage) => [buildCoveredRow(passage), buildExcludedRow(passage)])
+    .filter((draft) => draft !== null);
+}
