@@ -34,8 +34,9 @@ const CURRENCY_PREFIX_PATTERN = new RegExp(
 const CURRENCY_SUFFIX_PATTERN = new RegExp(
   `^\\s?(${SUFFIX_SOURCE})(?![A-Za-z\\d$])(?!\\s\\$?\\d(?![\\d., ]{0,12}\\1(?!\\s?\\d)|[\\d.,]{0,12} ?€))`,
 );
+/** Refuses a malformed group, as when a footnote mark touches the figure in "$5,000,0006". */
 const NUMBER_PATTERN =
-  /^(?:\d{1,3}(?:,\d{2}){1,3},\d{3}(?:\.\d{1,2})?|\d{1,3}(?:[,'’]\d{3}|, 000){1,4}(?:\.\d{1,2})?|\d{1,3}(?:\.\d{3}){1,4}(?:,\d{1,2})?|\d{1,13}(?:[.,]\d{1,4})?)(?!\d)/;
+  /^(?:\d{1,3}(?:,\d{2}){1,3},\d{3}(?:\.\d{1,2})?|\d{1,3}(?:[,'’]\d{3}|, 000){1,4}(?:\.\d{1,2})?|\d{1,3}(?:\.\d{3}){1,4}(?:,\d{1,2})?|\d{1,13}(?:\.\d{1,4}|,\d{1,3})?)(?!\d|,\d{3})/;
 const SPACE_GROUPED_NUMBER_PATTERN =
   /^\d{1,3}(?:\s\d{3}){1,4}(?:[.,]\d{1,2})?(?![\d%]|[.,]\d| (?:days|hours|km|miles)\b)/;
 const ROUND_THOUSANDS_PATTERN = /\s000(?:[.,]\d{1,2})?$|[\u00a0\u2009\u202f]/;

@@ -17,13 +17,14 @@ const EXAMPLE_PHRASES = splitPhrases(
 
 export const PRICE_LABELS = {
   premium: splitPhrases(
-    "premium, price, cost, contribution, subscription, renewal quote, renewal amount, insurance charge",
+    `premium, price, cost, contribution, subscription, renewal quote, renewal amount,
+    insurance charge, your quote, offer you cover, renew for, renew your policy for, renew your cover for`,
   ),
   payable: splitPhrases(
-    "payable, pay, paid, payment, amount due, total due, total charge, direct debit, debit order, collect, debit",
+    "payable, pay, paid, payment, amount due, total due, total charge, direct debit, debit order, collect, debit, withdrawal",
   ),
   total: splitPhrases(
-    "total, grand total, gross, final, overall, altogether, total due, total charge, full term",
+    "total, grand total, final, overall, altogether, total due, total charge, full term",
   ),
   current: splitPhrases(
     "this year, new, renewal, renewal quote, renewal amount, revised, updated, next year, coming year, year ahead",
@@ -34,11 +35,13 @@ export const PRICE_LABELS = {
       "expiring premium, expiring, was, were, compared to, compared with, up from, down from",
     ),
   ],
+  gross: ["gross"],
   net: splitPhrases(
     "net, nett, base, basic, subtotal, sub total, excluding, excl, ex, before, without",
   ),
-  year: splitPhrases(`annual, annualised, yearly, per year, a year, year, per annum, p a, pa, yr, 12 month, twelve month, this year,
-    next year, coming year, year ahead`),
+  year: splitPhrases(
+    `annual, annualised, yearly, per year, a year, year, per annum, p a, pa, yr, 12 month, twelve month`,
+  ),
   half_year: splitPhrases(
     "six month, 6 month, six monthly, 6 monthly, semi annual, semiannual, half yearly, half year",
   ),
@@ -79,7 +82,8 @@ export const PRICE_LABELS = {
 
 export const EXCESS_LABELS = {
   excess: splitPhrases(
-    "excess, deductible, ded, first amount payable, retained limit, self insured retention",
+    `excess, deductible, ded, first amount payable, retained limit, self insured retention,
+    you pay the first, you will pay the first, must pay the first, have to pay the first, not pay the first`,
   ),
   compulsory: splitPhrases("compulsory, mandatory"),
   voluntary: splitPhrases("voluntary, additional voluntary"),
@@ -123,7 +127,7 @@ export const DATE_LABELS = {
   ),
   renewal:
     splitPhrases(`renewal date, date of renewal, renew on, renew at, will renew, renew automatically, automatically renew,
-    for renewal, due to renew, renewal due, renewal is due, next renewal, anniversary, review date`),
+    for renewal, due to renew, renewal due, renewal is due, next renewal, anniversary`),
   /** It labels a date on its own, but not as part of a title such as "Renewal notice". */
   renewalWord: ["renewal"],
   period:
@@ -139,7 +143,7 @@ export const DATE_LABELS = {
     ...PREVIOUS_TERM_PHRASES,
     ...EXAMPLE_PHRASES,
     ...splitPhrases(`birth, born, dob, purchase, bought, sold, booked, licence, license, registration, manufacture, payment, pay, paid, due date,
-      debit, instalment, installment, card, quote, offer, original, first, since, joined, edition, version, pds, wording, retroactive,
+      debit, instalment, installment, card, quote, offer, original, first, since, joined, edition, version, form, review, pds, wording, retroactive,
       waiting, cooling off, claim, incident, accident, conviction, illness, warranty, passport, billing, policies issued, issued between, issued from, premium due,
       current policy, current cover, current insurance, existing policy, expiring policy`),
   ],

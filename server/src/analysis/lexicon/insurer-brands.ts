@@ -38,7 +38,8 @@ export const GENERIC_NAME_WORDS = new Set(
   splitPhrases(`insurance, insurances, assurance, insurer, insurers, insure, underwriting, underwriters, indemnity, casualty, fire,
     marine, general, mutual, life, health, property, auto, automobile, motor, car, home, contents, travel, pet, syndicate, renters, tenant, tenants, homeowners, house, household,
     buildings, landlord, condo, vehicle, van, motorcycle, cycle, bicycle, gadget, mobile, phone, medical, dental, hospital, term, level,
-    liability, umbrella, breakdown, personal, private, comprehensive, annual, single, trip, group, holdings,
+    liability, umbrella, breakdown, personal, private, comprehensive, annual, single, multi, trip, cover, plan, essential,
+    essentials, standard, classic, plus, premier, select, silver, gold, platinum, family, lifetime, group, holdings,
     services, brokers, agency, society, exchange, company, co, corporation, corp, limited, ltd, plc, inc, llc, pty, pte, dac, se,
     sa, ag, berhad, bhd, international, europe, european, uk, ireland, america, canada, australia, singapore, asia, of, and, &, the`),
 );
@@ -49,6 +50,6 @@ export const NON_NAME_WORDS = new Set(
     with, for, in, on, at, is, are, if, or, as, about, what, who, how, why, dear, welcome, thank, thanks, please, contact, call, copyright,
     policy, policyholder, schedule, certificate, declaration, declarations, renewal, notice, summary, document, documents, product, page,
     information, statement, details, name, named, number, date, address, section, important, underwritten, issued, insured, provided,
-    administered, arranged, authorised, authorized, registered, regulated, stock, means, behalf, signed, cover, coverage, premium,
+    administered, arranged, authorised, authorized, registered, regulated, stock, means, behalf, signed, coverage, premium,
     claim, claims, terms, conditions, wording, booklet, see, not, none, mr, mrs, ms, miss`),
 );

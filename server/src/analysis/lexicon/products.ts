@@ -9,6 +9,8 @@ export interface Product {
   subtype: PolicySubtype | null;
   /** What a title calls the product, before one of `PRODUCT_NOUNS`: "car" in "Car insurance". */
   titleCues: string[];
+  /** Whole titles that name the product without that form. */
+  documentTitles?: string[];
   /** Vocabulary that is typical of the product's text. */
   bodyCues: string[];
 }
@@ -39,6 +41,9 @@ export const PRODUCTS: Product[] = [
     subtype: null,
     titleCues: splitPhrases(
       "car, motor, auto, automobile, vehicle, motor vehicle, private car, motorcar",
+    ),
+    documentTitles: splitPhrases(
+      "liability insurance card, insurance identification card, evidence of liability insurance",
     ),
     bodyCues:
       splitPhrases(`your car, your vehicle, covered auto, insured vehicle, named driver, driver, windscreen, collision,

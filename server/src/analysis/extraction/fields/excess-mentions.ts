@@ -3,11 +3,11 @@ import type { Quote } from "../../quote.types.ts";
 import { type Fragment, listLeftNeighbors } from "./fragments.ts";
 import { createLabelReader, type LabelMeanings } from "./label-meanings.ts";
 import { buildFieldQuote, type LabelledValue, type QuoteLabels } from "./labelled-values.ts";
-import { findChangeSubject, findLabelledMoney, isSuperseded, type Money } from "./page-amounts.ts";
+import { findChangeSubject, findLabelledMoney, type Money } from "./page-amounts.ts";
 import type { SourceDocument } from "./source-document.types.ts";
 
 const EXCESS_WORD_PATTERN =
-  /\b(?:excess(?:es)?|deductibles?|ded|first amount payable|retained limit|retention)\b/i;
+  /\b(?:excess(?:es)?|deductibles?|ded|first amount payable|retained limit|retention|pay the first)\b/i;
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|unless|except) /;
 
 const readLabel = createLabelReader(EXCESS_LABELS);
@@ -45,17 +45,21 @@ function readMention(
   money: LabelledValue<Money>,
   isForm: boolean,
 ): Omit<ExcessMention, "isPersonal"> | null {
-  if (isSuperseded(money)) return null;
   const { texts, labels } = selectLabels(money);
   const label = readLabel(...texts);
   const headingSpan = money.page.getHeading(money.fragment.block);
   const heading = readLabel(headingSpan?.text);
   const part = findPart(label);
-  const headerRow = part && labels.column ? readHeaderRow(money, labels.column) : null;
+  const headerRow = labels.column ? readHeaderRow(money, labels.column) : null;
 
   const namesExcess = label.has("excess") && EXCESS_WORD_PATTERN.test(texts.join(" "));
-  const isUnderExcessHeading = heading.has("excess") && !heading.has("unrelated");
-  const isPartColumn = headerRow?.has("compulsory", "voluntary") ?? false;
+  // A price table without a heading of its own can follow the excesses.
+  const isUnderExcessHeading =
+    heading.has("excess") &&
+    !heading.has("unrelated") &&
+    !headerRow?.has("unrelated") &&
+    part !== "total";
+  const isPartColumn = part !== null && (headerRow?.has("compulsory", "voluntary") ?? false);
   const isExcess = isForm
     ? namesExcess || isUnderExcessHeading || isPartColumn
     : namesExcess && !heading.has("unrelated");

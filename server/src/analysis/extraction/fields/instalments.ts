@@ -3,11 +3,15 @@ import { roundMoney } from "../amounts.ts";
 import type { PaymentOption } from "./fields.types.ts";
 import { choosePrice } from "./price-choice.ts";
 import type { Price } from "./prices.ts";
+import type { SourcePage } from "./source-pages.ts";
 import { MONTHS_PER_PERIOD } from "./terms.ts";
 
 /** Nine to twelve instalments in a term are monthly, whether or not the label says so. */
 export const MIN_MONTHLY_INSTALMENT_COUNT = 9;
 const MAX_ROUNDING_DIFFERENCE = 0.15;
+
+const INTEREST_PATTERN =
+  /(?<!\b0% |\bno )\b(?:apr|interest)\b(?![ -]free| 0%)|\b(?:charge for|cost of) credit\b|\b(?:credit|finance) charge\b/i;
 
 export interface InstalmentPlan {
   price: Price;
@@ -17,6 +21,7 @@ export interface InstalmentPlan {
 }
 
 export function findInstalmentPlan(
+  pages: SourcePage[],
   prices: Price[],
   termPeriod: PremiumPeriod | null,
 ): InstalmentPlan | null {
@@ -37,8 +42,9 @@ export function findInstalmentPlan(
   });
   const totalAmount = planTotals[0]?.amount.value ?? computedTotal;
   // Without interest the instalments add up to the premium itself.
+  const chargesInterest = pages.some((page) => INTEREST_PATTERN.test(page.span.text));
   const creditTotals = planTotals.filter(
-    (total) => !total.label.has("premium") || isPlanTotal(total, price),
+    (total) => isPlanTotal(total, price) || (chargesInterest && !total.label.has("year")),
   );
   return {
     price,

@@ -28,8 +28,7 @@ const LEAD_IN_PATTERNS = {
 const TRADING_NAME_PATTERN = / is a (?:registered )?(?:trading|business|brand) (?:name|style)\b/gi;
 const OTHER_PARTY_PATTERN =
   /\b(?:previous|prior|underlying|mortgagee|lienholder|loss payee|interested party|financ(?:e|ed|ier)|lender|hypothecat\w+|bank(?: name)?|employer|broker|agen(?:t|cy)|intermediary|producer)\b[^.]*$/i;
-const INSURANCE_NAME_PATTERN =
-  /(?<!\b(?:car|auto|automobile|motor|home|contents|travel|pet)) (?:insurance|assurance|insure|mutual|life|health)$/i;
+const INSURANCE_NAME_PATTERN = / (?:insurance|assurance|insure|mutual|life|health)$/i;
 
 export type InsurerSignal =
   "label" | "underwriter" | "greeting" | "tradingName" | "company" | "brand" | "title" | "masthead";

@@ -72,8 +72,9 @@ function listCandidates(
     { neighbor: right, labels: { row: fragment } },
     { neighbor: isBelowNear ? below : null, labels: { column: fragment } },
   ];
-  // The next column of the page can hold anything, so a value that follows in reading order comes first.
-  if (below?.span.startOffset === fragment.span.endOffset + 1) neighbors.reverse();
+  // Beside a header is another header, and beside a label that reads downwards is another column.
+  const isHeader = fragment.block.kind === "table_row" && fragment.block.isHeaderRow;
+  if (isHeader || below?.span.startOffset === fragment.span.endOffset + 1) neighbors.reverse();
   return neighbors.flatMap(({ neighbor, labels }) => {
     if (!neighbor) return [];
     const span = truncateSpan(neighbor.span, 0);

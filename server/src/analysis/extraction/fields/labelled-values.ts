@@ -23,7 +23,7 @@ const PHRASE_BOUNDARY_PATTERN =
 const LABEL_START_PATTERN = /(?<=\s)[A-Z][a-z]/;
 const UNIT_PATTERN = /^\s?(?:\([^()]*\)|(?:\/ ?|per |an? |each |every |last |this )[a-z]+)/i;
 const EMPTY_CELL_PATTERN =
-  /^(?:[^\p{L}\d]*|-?\d\d?%?|n\/?a|incl(?:uded|\.)?|not (?:included|selected|covered|insured|applicable)|no coverage|none|free|yes|no|rs\.?|inr)$/iu;
+  /^(?:(?!20\d\d\b)\P{L}*|n\/?a|incl(?:uded|\.)?|not (?:included|selected|covered|insured|applicable)|no coverage|none|free|yes|no|rs\.?|inr)$/iu;
 
 /** A value on a page with the texts that can say what it is. */
 export interface LabelledValue<Value> {

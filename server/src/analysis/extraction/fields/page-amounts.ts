@@ -10,9 +10,15 @@ const BARE_FIGURE_PATTERN =
 const CHANGE_PATTERN =
   /\b(?:(?:in|de)creas|reduc|chang|ris|rose|go|went|mov|fall)\w*(?: up| down)?(?: by \S+)?(?:(?: on| from)? [\w ,]{0,20}\d{4})? from $/i;
 
+const TERM_YEAR_PATTERN =
+  /^(?:(?:premium|price) (?:for |in )?)?(20\d\d)(?: ?[/-] ?\d{2,4})?(?: (?:premium|price|renewal))?:?$/i;
+
 export type Money = Amount & { value: number };
 
-/** `includesBareFigures` adds figures without a currency sign, which schedules print under a header that names it. */
+/**
+ * Returns the money on `page` without superseded figures. `includesBareFigures` adds figures
+ * without a currency sign, which schedules print under a header that names the currency.
+ */
 export function findLabelledMoney(
   page: SourcePage,
   { includesBareFigures }: { includesBareFigures: boolean },
@@ -21,10 +27,28 @@ export function findLabelledMoney(
     (amount): amount is Money => amount.kind === "money" && amount.value !== null,
   );
   const bareFigures = includesBareFigures ? findBareFigures(page, amounts) : [];
-  return labelValues(
+  const figures = labelValues(
     page,
     [...amounts, ...bareFigures].sort((left, right) => left.startOffset - right.startOffset),
   );
+  const latestYear = figures.reduce(
+    (latest, figure) => Math.max(latest, findTermYear(figure) ?? 0),
+    0,
+  );
+  // "from £100" is the old value of a change or the bottom of a range.
+  return figures.filter(
+    (figure) =>
+      (findTermYear(figure) ?? latestYear) === latestYear &&
+      !figure.prefix.toLowerCase().endsWith("from "),
+  );
+}
+
+/** Returns the year of a row or column that is labelled like "2025/26" or "2025 premium". */
+function findTermYear({ row, column }: LabelledValue<Money>): number | null {
+  const match =
+    TERM_YEAR_PATTERN.exec(column.label?.span.text ?? "") ??
+    TERM_YEAR_PATTERN.exec(row.label?.span.text ?? "");
+  return match && Number(match[1]);
 }
 
 function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
@@ -49,11 +73,6 @@ function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
       },
     ];
   });
-}
-
-/** True for the £100 of "Your excess has changed from £100 to £250". */
-export function isSuperseded({ prefix }: LabelledValue<Money>): boolean {
-  return prefix.toLowerCase().endsWith("from ");
 }
 
 /** Returns "Your excess has" for the £250 of "Your excess has changed from £100 to £250". */

@@ -15,7 +15,7 @@ const ANNIVERSARY_END_REGIONS = ["US", "CA"];
 const NUMBER_WORDS: Record<string, number> = { a: 1, one: 1, six: 6, twelve: 12 };
 
 const TERM_LABEL_PATTERN =
-  /\b(?:(?:policy|plan|cover(?:age)?|insurance|benefit) (?:term|period|duration|length)|(?:period|term|length|duration) of (?:insurance|cover(?:age)?|(?:the |your )?policy)|^term|^duration|(?:runs|lasts|renews?|valid|covered|continues?|\d{4}) for(?: a (?:further|period of)| another)?)\b/i;
+  /\b(?:(?:policy|plan|cover(?:age)?|insurance|benefit) (?:term|period|duration|length)|(?:period|term|length|duration) of (?:insurance|cover(?:age)?|(?:the |your )?policy)|^term|^duration|(?:runs|lasts|renews?|valid|covered|continues?|\d{4}) for(?: a (?:further|period of)| another)?|for (?:another|a further))\b/i;
 const TERM_LENGTH_PATTERN = /^(?:(\d\d?|a|one|six|twelve)[ -])?(?:calendar )?(month|year)s?\b/i;
 
 type DateValue = ExtractedValue<IsoDate>;

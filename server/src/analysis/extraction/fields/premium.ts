@@ -21,7 +21,7 @@ const MAX_CREDIT_COST_RATIO = 1.4;
 /** These are priced by the term, so "Paid monthly" beside a premium doesn't make it a monthly figure. */
 const TERM_PRICED_TYPES: PolicyType[] = ["car", "home", "contents", "travel", "liability"];
 
-const LAST_YEAR_PATTERN = /\blast year\b/i;
+const YEARLY_TERM_PATTERN = /\b(?:last|this|next|another) year\b/i;
 const FREQUENCY_LABEL_PATTERN =
   /\b(?:(?:payment|premium|billing|instal?lment) (?:frequency|mode|method|plan|interval|basis|type)|(?:frequency|mode|method) of (?:premium )?payments?|^frequency|^payable|premiums? (?:is |are )?(?:payable|paid|due)|how you pay)\b/i;
 
@@ -47,7 +47,7 @@ export function extractPremium(
 /** The price of the whole term comes first, and the monthly price when that is all that is printed. */
 function readPremium(document: SourceDocument, context: PremiumContext): Premium | null {
   const prices = findPrices(document.personalPages);
-  const plan = findInstalmentPlan(prices, getTermPeriod(context));
+  const plan = findInstalmentPlan(document.personalPages, prices, getTermPeriod(context));
   const termPrice = chooseTermPrice(prices, plan);
   const monthlyOptions = plan ? [plan.option] : [];
   if (!termPrice) {
@@ -98,14 +98,14 @@ function chooseTermPrice(prices: Price[], plan: InstalmentPlan | null): Price | 
   return choosePrice(cashPrices) ?? choosePrice(wholePrices);
 }
 
-/** Without dates, a price is yearly when it is about twelve instalments or is compared with last year's. */
+/** Without dates, a price is yearly when it is about twelve instalments or the letter speaks of years. */
 function isYearlyPrice(
   { amount }: Price,
   plan: InstalmentPlan | null,
   { personalPages }: SourceDocument,
 ): boolean {
   if (plan) return amount.value >= MIN_MONTHLY_INSTALMENT_COUNT * plan.option.amount;
-  return personalPages.some((page) => LAST_YEAR_PATTERN.test(page.span.text));
+  return personalPages.some((page) => YEARLY_TERM_PATTERN.test(page.span.text));
 }
 
 function isTermPrice({ frequency, label, instalmentCount }: Price): boolean {

@@ -30,7 +30,9 @@ export function choosePrice(prices: Price[]): Price | null {
 }
 
 function scorePrice({ label, heading, includesTax, frequency, instalmentCount }: Price): number {
-  const isPayable = label.has("payable", "instalment", "inFull") || instalmentCount !== null;
+  const isBareFrequency = frequency !== null && label.unknownWordCount === 0;
+  const isPayable =
+    label.has("payable", "instalment", "inFull") || instalmentCount !== null || isBareFrequency;
   const nounScore = label.has("premium", "once")
     ? LABEL_SCORES.premium
     : Number(isPayable) * LABEL_SCORES.payable;
@@ -40,7 +42,7 @@ function scorePrice({ label, heading, includesTax, frequency, instalmentCount }:
     Number(label.has("total")) * LABEL_SCORES.total +
     Number(label.has("current")) * LABEL_SCORES.current +
     Number(label.has("net")) * LABEL_SCORES.net +
-    Number(includesTax) * LABEL_SCORES.includesTax +
+    Number(includesTax || label.has("gross")) * LABEL_SCORES.includesTax +
     Number((frequency ?? instalmentCount) !== null || label.has("inFull")) *
       LABEL_SCORES.frequency +
     Math.min(label.unknownWordCount, MAX_UNKNOWN_WORD_COUNT) * LABEL_SCORES.unknownWord

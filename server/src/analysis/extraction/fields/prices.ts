@@ -3,7 +3,7 @@ import type { PremiumPeriod } from "../../policy.types.ts";
 import type { Quote } from "../../quote.types.ts";
 import { createLabelReader, type LabelMeanings } from "./label-meanings.ts";
 import { buildFieldQuote, type LabelledValue, type QuoteLabels } from "./labelled-values.ts";
-import { findChangeSubject, findLabelledMoney, isSuperseded, type Money } from "./page-amounts.ts";
+import { findChangeSubject, findLabelledMoney, type Money } from "./page-amounts.ts";
 import type { SourcePage } from "./source-pages.ts";
 
 const MAX_SUFFIX_WORD_COUNT = 5;
@@ -15,7 +15,6 @@ const INCLUSION_PATTERN =
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|so|because|compared|including) /;
 const INSTALMENT_COUNT_PATTERN =
   /\b(\d\d?) ?(?:[x×](?![a-z])|(?:(?:further|equal|monthly|subsequent|remaining) )*(?:instal?lments|(?:re)?payments|direct debits))/i;
-const YEAR_PATTERN = /\b20\d\d\b/;
 
 const readLabel = createLabelReader(PRICE_LABELS);
 
@@ -32,18 +31,14 @@ export interface Price {
   includesTax: boolean;
   /** The 11 of "11 monthly payments of £40". */
   instalmentCount: number | null;
-  /** The year that the label names, as in "2025 premium". */
-  year: number | null;
   quote: Quote;
 }
 
 /** Finds the prices on `pages`, without last year's, taxes, fees, discounts, limits and examples. */
 export function findPrices(pages: SourcePage[]): Price[] {
-  const prices = pages
+  return pages
     .flatMap((page) => findLabelledMoney(page, { includesBareFigures: true }))
     .flatMap((money) => readPrice(money) ?? []);
-  const latestYear = prices.reduce((latest, price) => Math.max(latest, price.year ?? 0), 0);
-  return prices.filter((price) => price.year === null || price.year === latestYear);
 }
 
 /** Returns how often `text` says that something is paid. */
@@ -57,7 +52,7 @@ export function findFrequency(text: string): PriceFrequency | null {
 }
 
 function readPrice(money: LabelledValue<Money>): Price | null {
-  if (money.value.value === 0 || isSuperseded(money)) return null;
+  if (money.value.value === 0) return null;
   const { texts: printedTexts, labels } = selectLabels(money);
   const texts = printedTexts.map((text) => text.replace(INCLUSION_PATTERN, ""));
   const label = readLabel(...texts);
@@ -78,37 +73,44 @@ function readPrice(money: LabelledValue<Money>): Price | null {
     frequency,
     instalmentCount,
     includesTax: texts.some((text, index) => text !== printedTexts[index]),
-    year:
-      Number(YEAR_PATTERN.exec([labels.row?.span.text, labels.column?.span.text].join(" "))?.[0]) ||
-      null,
     quote: buildFieldQuote(money.page, money.sentence, labels),
   };
 }
 
-/** Chooses the texts that describe a figure, nearest first. */
+/** Returns the texts that describe a figure, nearest first. */
 function selectLabels(money: LabelledValue<Money>): { texts: string[]; labels: QuoteLabels } {
-  const { prefix, suffix, leadIn, row, column } = money;
-  const [suffixPhrase = ""] = suffix.split(SUFFIX_END_PATTERN);
-  const texts = [suffixPhrase.trim().split(" ").slice(0, MAX_SUFFIX_WORD_COUNT).join(" "), prefix];
+  const [suffixPhrase = ""] = money.suffix.split(SUFFIX_END_PATTERN);
+  const texts = [
+    suffixPhrase.trim().split(" ").slice(0, MAX_SUFFIX_WORD_COUNT).join(" "),
+    money.prefix,
+  ];
   const ownLabel = readLabel(...texts);
   const changeSubject = findChangeSubject(money);
   if (changeSubject) texts.push(changeSubject, "new");
-  else if (!namesPrice(ownLabel) && !ownLabel.has("current")) texts.push(leadIn);
+  else if (!namesPrice(ownLabel) && !ownLabel.has("current")) texts.push(money.leadIn);
 
-  const labels: QuoteLabels = {};
-  const isSelfContained = readLabel(prefix).has("premium", "total");
+  const labels = readLabel(money.prefix, money.leadIn).has("premium", "total")
+    ? {}
+    : selectNeighborLabels(money, namesPrice(ownLabel));
+  return { texts: [...texts, labels.row?.span.text ?? "", labels.column?.span.text ?? ""], labels };
+}
+
+/** In a grid of labels over values the text to the left is another value, and in a list the text above is. */
+function selectNeighborLabels(
+  { row, column }: LabelledValue<Money>,
+  hasOwnLabel: boolean,
+): QuoteLabels {
   const rowLabel = readLabel(row.label?.span.text);
   const columnLabel = readLabel(column.label?.span.text);
-  // In a grid of labels over values, the text to the left is another label's value.
   const isGridCell =
     namesPrice(columnLabel) &&
     !column.hasSiblings &&
     !namesPrice(rowLabel) &&
     !rowLabel.has("charge", "unrelated", "previous");
-  if (!isSelfContained && !isGridCell) labels.row = row.label;
-  if (!isSelfContained && (row.hasSiblings || !rowLabel.has("premium", "payable")))
-    labels.column = column.label;
-  return { texts: [...texts, labels.row?.span.text ?? "", labels.column?.span.text ?? ""], labels };
+  const isColumnTotal =
+    !rowLabel.has("premium", "payable") && columnLabel.has("premium", "unrelated", "previous");
+  const isListEntry = !row.hasSiblings && (hasOwnLabel || (namesPrice(rowLabel) && !isColumnTotal));
+  return { row: isGridCell ? null : row.label, column: isListEntry ? null : column.label };
 }
 
 function namesPrice(label: PriceLabel): boolean {

@@ -88,7 +88,10 @@ function scoreCues({ pages, sampleTokens }: SourceDocument): { product: Product;
 function createNameMatcher(nouns: string[]): PhraseMatcher<Product> {
   return createPhraseMatcher(
     PRODUCTS.map((product) => ({
-      phrases: product.titleCues.flatMap((cue) => nouns.map((noun) => `${cue} ${noun}`)),
+      phrases: [
+        ...product.titleCues.flatMap((cue) => nouns.map((noun) => `${cue} ${noun}`)),
+        ...(product.documentTitles ?? []),
+      ],
       value: product,
     })),
   );
