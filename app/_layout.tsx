@@ -34,6 +34,14 @@ function RootStack(): ReactElement {
       <Stack screenOptions={{ headerShown: false }} screenLayout={sheetPresenter.screenLayout}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="policies/[id]/index" />
+          <Stack.Screen name="policies/[id]/items" />
+          <Stack.Screen name="policies/[id]/claim" />
+          <Stack.Screen name="policies/[id]/excess" />
+          <Stack.Screen name="viewer" />
+          <Stack.Screen name="(sheets)/edit-policy" options={sheetOptions} />
+          <Stack.Screen name="(sheets)/rename-policy" options={sheetOptions} />
+          <Stack.Screen name="(sheets)/link-renewal" options={sheetOptions} />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(auth)/welcome" />

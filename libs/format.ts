@@ -58,3 +58,8 @@ export function formatFileSize(sizeBytes: number): string {
 export function joinCaption(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** "a", "a and b", "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function joinList(parts: string[]): string {
+  return [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
+}

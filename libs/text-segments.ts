@@ -1,10 +1,6 @@
-/** UTF-16 offsets into a string; `endOffset` is exclusive. */
-export interface TextRange {
-  startOffset: number;
-  endOffset: number;
-}
+import type { TextRange } from "@/api/generated";
 
-export interface TextSegment extends TextRange {
+interface TextSegment extends TextRange {
   text: string;
 }
 
@@ -25,4 +21,10 @@ export function findEnclosingRange<Range extends TextRange>(
   return ranges.find(
     (range) => range.startOffset <= segment.startOffset && segment.endOffset <= range.endOffset,
   );
+}
+
+/** Returns the range of the first occurrence of `searchText`, or no range. */
+export function findOccurrence(text: string, searchText: string): TextRange[] {
+  const startOffset = text.indexOf(searchText);
+  return startOffset < 0 ? [] : [{ startOffset, endOffset: startOffset + searchText.length }];
 }

@@ -91,7 +91,10 @@ export const HUES = {
 export const SPACING = { gutter: 16, cardPadding: 16, cardGap: 10 } as const;
 export const RADII = { inset: 12, control: 14, card: 16, overview: 24, pill: 999 } as const;
 export const MIN_TARGET_SIZE_PT = 44;
+export const FLOATING_SHADOW = "0 3px 10px rgba(0, 0, 0, 0.2)";
 export const ACCENT_SHADOW = "0 6px 16px rgba(0, 98, 204, 0.24)";
+
+const SERIF_FONT_FAMILY = Platform.select({ android: "serif", default: "Georgia" });
 
 export const TEXT_VARIANTS = {
   screenTitle: { fontSize: 34, lineHeight: 41, fontWeight: "700", letterSpacing: -0.6 },
@@ -99,10 +102,10 @@ export const TEXT_VARIANTS = {
   section: { fontSize: 20, lineHeight: 25, fontWeight: "700", letterSpacing: -0.3 },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: "600", letterSpacing: -0.2 },
   row: { fontSize: 16, lineHeight: 21, fontWeight: "600", letterSpacing: -0.2 },
-  body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
-  callout: { fontSize: 14, lineHeight: 19, letterSpacing: -0.1 },
+  body: { fontSize: 16, lineHeight: 22, fontWeight: "400", letterSpacing: -0.2 },
+  callout: { fontSize: 14, lineHeight: 19, fontWeight: "400", letterSpacing: -0.1 },
   calloutStrong: { fontSize: 14, lineHeight: 19, fontWeight: "600", letterSpacing: -0.1 },
-  caption: { fontSize: 13, lineHeight: 18 },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
   amountLarge: {
@@ -126,11 +129,8 @@ export const TEXT_VARIANTS = {
     letterSpacing: -0.2,
     fontVariant: ["tabular-nums"],
   },
-  quote: {
-    fontSize: 15,
-    lineHeight: 22,
-    fontFamily: Platform.select({ android: "serif", default: "Georgia" }),
-  },
+  quote: { fontSize: 15, lineHeight: 22, fontFamily: SERIF_FONT_FAMILY },
+  quoteContext: { fontSize: 14, lineHeight: 19, fontFamily: SERIF_FONT_FAMILY },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -1,7 +1,9 @@
 import { useOfflinePrefetch } from "@/hooks/use-offline-prefetch";
+import { usePolicyListEffects } from "@/hooks/use-policy-list-effects";
 
 /** Runs the hooks that work in the background of every screen, for as long as a user is signed in. */
 export function SignedInEffects(): null {
+  usePolicyListEffects();
   useOfflinePrefetch();
   return null;
 }

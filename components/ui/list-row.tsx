@@ -34,7 +34,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {leading}
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
       <View style={styles.text}>
         <AppText variant={subtitle ? "row" : "body"} color={titleColor}>
           {title}
@@ -59,6 +59,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 11 },
-  text: { flex: 1, gap: 1 },
+  row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 2 },
+  text: { flex: 1, gap: 1, paddingVertical: 10 },
+  leading: { paddingVertical: 8 },
 });

@@ -1,5 +1,11 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from "react";
-import { RefreshControl, ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+  type ViewStyle,
+} from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import type { PullToRefreshProps } from "@/hooks/use-pull-to-refresh";
@@ -7,6 +13,7 @@ import { SPACING } from "@/libs/theme";
 
 /** Room between a focused input and the keyboard, for the input's error and the button below it. */
 const KEYBOARD_CLEARANCE_PT = 110;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** The height at the bottom of the screen's content that the tab bar or the home indicator covers. */
 export const BottomInsetContext = createContext(0);
@@ -24,14 +31,17 @@ export function useContentPadding(extraBottomPt = 0): ViewStyle {
 interface ScrollContentProps {
   children: ReactNode;
   refresh?: PullToRefreshProps;
+  onScroll?: ScrollViewProps["onScroll"];
 }
 
 /** A scrolling column of cards. */
-export function ScrollContent({ children, refresh }: ScrollContentProps): ReactElement {
+export function ScrollContent({ children, refresh, onScroll }: ScrollContentProps): ReactElement {
   const padding = useContentPadding();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       refreshControl={refresh && <RefreshControl {...refresh} />}
       contentContainerStyle={[styles.column, padding]}
     >

@@ -57,3 +57,8 @@ textarea {
   src: local("Inter Bold");
   size-adjust: 95%;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

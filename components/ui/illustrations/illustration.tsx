@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
 import { useTheme } from "@/hooks/use-theme";
-import { RADII, type ColorToken } from "@/libs/theme";
+import { FLOATING_SHADOW, RADII, type ColorToken } from "@/libs/theme";
 
 import { Icon, type IconName } from "../icon";
 import { PageDrawing } from "./page-drawing";
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    boxShadow: "0 4px 10px rgba(0, 0, 0, 0.16)",
+    boxShadow: FLOATING_SHADOW,
   },
 });

@@ -1,0 +1,30 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { OfflineBanner } from "@/components/ui/offline-banner";
+import { useIsOnline } from "@/hooks/use-is-online";
+import type { QuestionAllowance } from "@/libs/ask/question-scopes";
+import { LIMIT_MESSAGES } from "@/libs/error-messages";
+import { getCodeMessage } from "@/libs/errors";
+
+const SEE_PREMIUM_ACTION = {
+  label: "See Premium",
+  onPress: () => router.navigate({ pathname: "/paywall", params: { limit: "questions" } }),
+};
+
+/** Says why the user can't ask. Renders nothing when they can. */
+export function AskNotice({
+  allowance,
+}: {
+  allowance: QuestionAllowance | undefined;
+}): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (!isOnline) return <OfflineBanner message="You're offline. Connect to ask a question." />;
+  if (allowance?.kind === "readOnly")
+    return <Banner tone="warning" message={getCodeMessage("household_read_only")} />;
+  if (allowance?.kind === "limited" && allowance.remainingCount === 0) {
+    return <Banner tone="warning" message={LIMIT_MESSAGES.questions} action={SEE_PREMIUM_ACTION} />;
+  }
+  return null;
+}

@@ -1,0 +1,62 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import type { Conversation, ThreadEntry } from "@/hooks/use-conversation";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { SPACING } from "@/libs/theme";
+
+import { Exchange } from "./exchange";
+
+export function Thread({
+  entries,
+  history,
+}: Pick<Conversation, "entries" | "history">): ReactElement {
+  const isOnline = useIsOnline();
+  const listRef = useRef<FlashListRef<ThreadEntry>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const lastIndex = entries.length - 1;
+  const { key: lastKey, status: lastStatus } = entries[lastIndex];
+
+  // An answer can be taller than the screen, so the thread shows its start and not its end.
+  const revealLastEntry = useEffectEvent(
+    () => void listRef.current?.scrollToIndex({ index: lastIndex }),
+  );
+  useEffect(() => {
+    if (isLoaded) revealLastEntry();
+  }, [isLoaded, lastKey, lastStatus]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item }) => <Exchange entry={item} />}
+      onLoad={() => setIsLoaded(true)}
+      ListHeaderComponent={
+        history.hasNextPage ? (
+          <Button
+            label={
+              history.isFetchNextPageError
+                ? "That didn't load. Try again"
+                : "Show earlier questions"
+            }
+            variant="plain"
+            size="compact"
+            isBusy={history.isFetchingNextPage}
+            isDisabled={!isOnline}
+            onPress={history.fetchNextPage}
+          />
+        ) : null
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter },
+});
