@@ -32,7 +32,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "other",
     side: "after",
     pattern:
-      /^ (?:(?:admin\w*|cancellation) )?(?:fee|charge|discount|premium|apr|interest|commission|chance)\b/,
+      /^ (?:(?:admin\w*|cancellation) )?(?:fee|charge|surcharge|discount|premium|apr|interest|commission|chance)\b/,
   },
   {
     meaning: "excess",

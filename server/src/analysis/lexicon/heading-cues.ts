@@ -131,7 +131,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?:you|which) (?:is|are) (?:covered|insured)",
       "you can claim",
       "benefit (?:is )?(?:payable|paid)",
-      "^covered (?:\\w+ )?(?:illness(?:es)?|events|treatments?|expenses)",
+      "^covered (?:\\w+ )?(?:illness(?:es)?|events|treatments?|expenses|property)",
       "^(?:the |your |basic |standard )?(?:cover|coverages?|benefits?|covered|included)$",
       "your (?:cover|coverage) includes",
       "your coverage$",

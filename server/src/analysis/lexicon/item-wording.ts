@@ -17,7 +17,7 @@ export const PROMISE_OPENING = new RegExp(
 
 /** The words that lead from a loss to its cause. */
 export const CAUSATION =
-  /\b(?:(?:caused|occasioned|contributed to)(?: by)?,?(?: (?:directly|or|indirectly|contributed to|in any way),?)* by|(?:aris(?:ing|es?)|result(?:ing|s)?)(?: (?:directly|or|indirectly|in any way),?)* (?:from|out of|because of)|(?:result|consequence) of|due to|because of|relat(?:ed|ing|es) to|in respect of|(?:in connection|connected|associated) with|attributable to|involving|(?:claims?|damage|loss|cover) (?:for|from))\b[:,]?\s*/gi;
+  /\b(?:(?:caused|occasioned|contributed to)(?: by)?,?(?: (?:directly|or|indirectly|contributed to|in any way),?)* by|(?:aris(?:ing|es?)|result(?:ing|s)?)(?: (?:directly|or|indirectly|in any way),?)* (?:from|out of|because of)|(?:result|consequence) of|due to|because of|relat(?:ed|ing|es) to|in respect of|(?:in connection|connected|associated) with|attributable to|involving|(?:claims?|damage|loss|any cover) (?:for|from))\b[:,]?\s*| (?=(?:if|when|where|while|whilst|after|during) )/gi;
 
 /** Applied in order to the start of a statement to make a title of it. */
 export const TITLE_REWRITES: [pattern: RegExp, replacement: string][] = [
@@ -36,11 +36,8 @@ export const TITLE_REWRITES: [pattern: RegExp, replacement: string][] = [
     "",
   ],
   [/^(?:(?:reasonable|necessary|actual)(?:,| and)? )+/i, ""],
-  [
-    /^(?:(?:claims?|loss(?:es)?|damage|costs?|expenses?|liability|or|and),? )+(?:where|if|when)\b/i,
-    "If",
-  ],
-  [/^(?:(?:claims?|loss(?:es)?|damage|caused|or|and),? )+(?=(?:while|whilst|after|during) )/i, ""],
+  [/^(?:where|when)\b/i, "If"],
+  [/^unlimited cover for /i, ""],
   [
     /^(?:accidental )?loss(?: of)?,? theft(?: of)?,? (?:or|and) damage to\b/i,
     "Lost, stolen or damaged",
@@ -90,3 +87,14 @@ export const JARGON_NAME =
 /** Everything up to the object of a refusal inside a sentence: "Breakdown cover doesn't include". */
 export const INNER_EXCLUSION =
   /^[^.;:]{0,80}?\b(?:(?:will not|won['’]t|do(?:es)?(?: not|n['’]t)) (?:cover|include|pay for|pay|apply to)|there is no cover for)(?: loss)?(?: for)? (?=\S+ \S)/i;
+
+/** Titles for the restrictions that name no benefit. */
+export const RESTRICTION_TITLES: [pattern: RegExp, title: string][] = [
+  [
+    /\b(?:\d|one|two|three|four|five|six) (?:successful )?(?:claims?|call-?outs?)\b/i,
+    "Number of claims",
+  ],
+  [/\b(?:trip|journey)s?\b.{0,80}\b\d+ (?:consecutive )?days/i, "Length of a trip"],
+  [/\b(?:aged?|years old)\b.{0,20}\d|\d+ years (?:old|of age)/i, "Age limit"],
+  [/\bresiden(?:t|ts|cy)\b/i, "Where you must live"],
+];

@@ -23,6 +23,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
     compileCues([
       "the first (?:[a-z]{0,3} ?[$£€₹]|[a-z]{1,3} ?)\\d[\\d,.]*(?= (?:(?:of|for|in respect of|on) (?:each|any|every|all|a claim|your claim|the (?:claim|loss|cost))|per)\\b|\\.?$)",
       "^(?!no )(?:the|any|an|your|a)? ?(?:\\S+ ){0,2}(?<!\\bin )(?:excess(?:es)?|deductibles?)(?=[.;]?$| (?:of|is|appl|will|shown|stated|as |which|that|amount|for each|may))",
+      "^(?:deductible|excess)\\b(?! (?:waiver|protect|cover))(?=[^.]*\\d)",
       "subject to (?:an?|the) (?:\\S+ ){0,2}(?:excess|deductible)",
       "(?:have|has|pay) (?:an?|the|your|any) (?:\\S+ ){0,2}(?:excess|deductible)",
     ]),

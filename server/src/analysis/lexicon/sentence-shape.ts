@@ -14,7 +14,7 @@ const SENTENCE_OPENING =
 const MAIN_CLAUSE_AFTER_COMMA =
   /^(?:if|when|where|while|once|after|following|as|in|for|under|unless|to|with)\b.*?(?:, (?:then )?(?:you|it|this|there|they|the \w+|your \w+) (?:will|may|can|must|should|shall|is|are)|\bwe (?:will|may|can|reserve))\b/;
 const NON_NOUN_OPENING =
-  /^(?:if|whether|when|where|while|whilst|unless|until|because|that|which|who|what|how|why|this|these|those|there|it|we|you|they|our|under|in(?!-)|on(?!-)|at|by|to|for|from|of|as|with|without|within|after|before|during|and|or|but|not|no longer|only|also|up to|please|see|such|so|than|caused|arising|resulting|incurred|due|more|less|per|each|every|results?(?= (?:from|directly))|occurs?|arises?|relates?|refused|directly|whichever|otherwise|including|provided)\b/;
+  /^(?:if|whether|when|where|while|whilst|unless|until|because|that|which|who|what|how|why|this|these|those|there|it|we|you|they|our|under|in(?!-)|on(?!-)|at|by|to|for|from|of|as|with|without|within|after|before|during|and|or|but|not|no longer|only|also|up to|please|see|such|so|than|caused|arising|resulting|incurred|due|more|less|per|each|every|results?(?= (?:from|directly))|occurs?|arises?|relates?|refused|directly|whichever|otherwise|thereafter|however|including|provided)\b/;
 const PARENTHESIS = /\([^()]*\)/g;
 
 /** Tells a sentence ("Your premium may rise") from a list entry ("Costs that you have paid"). */

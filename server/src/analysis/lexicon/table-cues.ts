@@ -89,6 +89,7 @@ export const NON_COVER_LABEL = compileCues(
     "amount (?:due|payable|paid)",
     "(?:monthly|annual|first|next|last) (?:payments?|cost)",
     "balance",
+    "^(?:individual|family|single|couple|adult|child|group)$",
     "(?:last|this) year",
     "(?:auto\\w*).renew\\w*",
     "paperless",

@@ -47,7 +47,12 @@ export function getInheritedRole({ block, scope, label, parent }: BlockContext):
   if (marker === "tick" && (!isDirect || headingRole === "cover")) {
     return { role: "cover", roleSource: "marker", isBinding: true };
   }
-  if (marker && isDirect && headingRole === "exclusion" && !INSURER_OPENING.test(block.span.text))
+  if (
+    marker &&
+    isDirect &&
+    (headingRole === "exclusion" || (headingRole === "limit" && marker === "warning")) &&
+    !INSURER_OPENING.test(block.span.text)
+  )
     return { role: headingRole, roleSource: "marker", isBinding: true };
   // Under "Exclusions", "Flood means…" states what is excluded.
   if (scope.isInGlossary && label !== null && marker === null)

@@ -1,20 +1,25 @@
 import type { Block } from "../../layout/layout.types.ts";
 import type { Span } from "../../quote.types.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 
 export const MAX_LABEL_LENGTH = 70;
 
+const MAX_BARE_NAME_LENGTH = 45;
+
+const LIST_CONTINUATION = /^[a-z]|(?:[:;,]|\b(?:and|or))$/;
 const NUMBERING =
-  /^(?:(?:(?:sub-?)?section|part|coverage|cover|benefit|module|chapter|step|item|option|extension|endorsement) (?:[A-Z]?\d+(?:\.\d+)*[A-Za-z]?|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)\b[.:)]?|\d+(?:\.\d+)+\.?|\d{1,2}[.)]|\d{1,2}(?= [A-Z])|\(?[A-Za-z][.)](?= ))\s*[–—:-]?\s*/i;
+  /^(?:(?:(?:sub-?)?section|part|coverage|cover|benefit|module|chapter|step|item|option|extension|endorsement) (?:[A-Z]?\d+(?:\.\d+)*[A-Za-z]?|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)\b[.:)]?|\d+(?:\.\d+)+\.?|\d{1,2} ?[.)]|\d{1,2}(?= [A-Z])|\(?[A-Za-z][.)](?= ))\s*[–—:/-]?\s*/i;
 const SECTION_HEADING =
   /^(?:section|part|coverage|benefit|module) (?:\d|[IVX]{1,4}\b|[A-Z]\d*\b|one|two|three|four|five|six|seven|eight|nine|ten)/i;
 const NON_LATIN_TEXT = /[\u2e80-\u9fff\uff00-\uffef][^A-Za-z$£€]*/g;
 const LABEL_SUFFIX = /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?|[\s*^†#:.,;–—-]+)+$/i;
 /** A heading that names the document or a part of it, and no benefit. */
 const GENERIC_HEADING =
-  /\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details|things|options|types? of|guide)\b|\?$/i;
+  /\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details|things|options|types? of|guide|benefits of|product|company|version)\b|\?$/i;
+const ONE_WORD_BENEFIT = /^(?:loss|damage|liability|accident)(?: cover(?:age)?s?)?$/i;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;
 /** A figure, its basis or an example after a row's name. */
 const ROW_LABEL_NOTE =
@@ -44,12 +49,19 @@ export function isSectionHeading(text: string): boolean {
 export function readSubject(text: string): string | null {
   const subject = cleanLabel(text);
   const isSubject =
-    subject.length > 2 &&
+    (countContentWords(subject) > 0 || ONE_WORD_BENEFIT.test(subject)) &&
     subject.length <= MAX_LABEL_LENGTH &&
     !GENERIC_HEADING.test(subject) &&
     isNounPhrase(subject) &&
     findHeadingRole(subject) === null;
   return isSubject ? subject : null;
+}
+
+/** Returns the subject of a block that consists of only a short name. */
+export function readBareName(text: string): string | null {
+  return text.length <= MAX_BARE_NAME_LENGTH && !LIST_CONTINUATION.test(text)
+    ? readSubject(text)
+    : null;
 }
 
 /** Returns the run-in heading that opens a block: "Debris removal: The cost of…". */

@@ -114,7 +114,7 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
     openSection?.subject &&
     isSection(openSection) &&
     isNear(openSection) &&
-    !innerHeadings.some(isSection)
+    !path.slice(roleIndex).some(isSection)
   ) {
     outerHeadings.push(openSection);
   }

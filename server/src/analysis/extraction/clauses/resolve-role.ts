@@ -1,14 +1,16 @@
+import { LIMIT_WORD } from "../../lexicon/amount-cues.ts";
 import {
   CONDITION_LEAD_IN,
   EXCEPTION_LEAD_IN,
   EXCESS_LEAD_IN,
   findSentenceRole,
 } from "../../lexicon/role-cues.ts";
-import { isFullSentence } from "../../lexicon/sentence-shape.ts";
+import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 
 const ELABORATION =
   /^(?:you|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
+const MONEY_OR_ONLY = /[$£€%]|\b(?:only|excess|clauses|endorsements?)\b/i;
 const EXCEPTION_OPENING = /^(?:however|but|except|nevertheless)\b|\bwe (?:do|will still) /i;
 
 /** The role that a statement takes from its surroundings when its own wording states none. */
@@ -32,6 +34,16 @@ export function resolveRole(sentence: string, inherited: InheritedRole): RoleEvi
   const statedRole = findSentenceRole(sentence);
   const { role, roleSource, isBinding } = inherited;
   if (statedRole === null) {
+    // A summary's restrictions include bare exclusions: "Claims in the first 14 days".
+    if (
+      role === "limit" &&
+      roleSource === "marker" &&
+      isNounPhrase(sentence) &&
+      !LIMIT_WORD.test(sentence) &&
+      !MONEY_OR_ONLY.test(sentence)
+    ) {
+      return { role: "exclusion", roleSource };
+    }
     // A heading lists exclusions, but "Call us with any questions" under it is not one of them.
     const isAside =
       role === "exclusion" &&

@@ -1,4 +1,5 @@
 import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findAmountMeaning } from "../clauses/amount-meanings.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { findAmountSentence, findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
@@ -12,6 +13,7 @@ const MAX_RUN_UP_LENGTH = 90;
 
 const FIGURE_INTRODUCTION =
   /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
+const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
 const TOTAL_COLUMN = /^total\b/i;
 const PLAIN_COLUMN =
   /^$|\b(?:limits?|amount|sums? insured|cover(?:age)?|answers?|benefits?|we (?:will )?pay|on\/off|^excess|^deductible)\b/i;
@@ -43,11 +45,19 @@ function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: str
     : description;
 }
 
+/** Keeps the last phrase before a figure that ends its sentence, and else only "up to". */
+function shortenRunUp(before: string, after: string): string {
+  const lastPhrase =
+    countContentWords(after) < 2
+      ? LAST_PHRASE.exec(before.slice(-MAX_RUN_UP_LENGTH))?.[1]
+      : undefined;
+  return lastPhrase ?? FIGURE_INTRODUCTION.exec(before)?.[0] ?? "";
+}
+
 function describeProseAmount({ clause }: Passage, amount: ClauseAmount, title: string): string {
   const text = clause.form === "table_row" ? (clause.cells[0]?.text ?? "") : clause.quote.text;
   const { before, after } = findAmountSentence(text, amount);
-  const runUp =
-    before.length <= MAX_RUN_UP_LENGTH ? before : (FIGURE_INTRODUCTION.exec(before)?.[0] ?? "");
+  const runUp = before.length <= MAX_RUN_UP_LENGTH ? before : shortenRunUp(before, after);
   return formatDetail(getDescription(runUp + amount.text + after, clause.label ?? title));
 }
 

@@ -2,7 +2,7 @@ import { groupBy } from "../../group-by.ts";
 import { findMainBenefit } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
-import { CROSS_REFERENCE, QUALIFIER } from "../../lexicon/item-wording.ts";
+import { CROSS_REFERENCE, PROMISE_OPENING, QUALIFIER } from "../../lexicon/item-wording.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { ClauseRole } from "../clauses/clauses.types.ts";
@@ -31,7 +31,7 @@ const PROCEDURE_ROLES: (ClauseRole | null)[] = [
 ];
 
 const PURPOSE_OR_CONDITION =
-  /,? (?:if|when|while|that|which|following|caused|to (?!your|the|an?\b|other)(?=\w+ \w))\b/;
+  /,? (?:if|when|while|that|which|following|caused|to (?:relieve|recover|cover|pay|help|get|replace|repair|enable|defend|pursue))\b/;
 const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b/i;
 
 function hasLimit({ clause }: Passage): boolean {
@@ -52,7 +52,11 @@ function findOwnTitle(passage: Passage): ItemTitle | null {
   }
   const fragment =
     phrase && !phrase.isComplete ? createTitle(phrase.text, "fragment", passage) : null;
-  if (fragment?.categories.some(({ isCircumstance }) => !isCircumstance)) return fragment;
+  if (
+    fragment?.categories.some(({ isCircumstance }) => !isCircumstance) &&
+    countContentWords(fragment.title) > 0
+  )
+    return fragment;
   const benefit = findMainBenefit(text.split(QUALIFIER, 1)[0] ?? "", product, clause.headingPath);
   if (!benefit) return fragment;
   return benefit.listText
@@ -64,7 +68,8 @@ function findOwnTitle(passage: Passage): ItemTitle | null {
 function statesCover({ clause, text, isListOpener }: Passage): boolean {
   const isExplanation =
     clause.form === "paragraph" && clause.roleSource === "heading" && isFullSentence(text);
-  return !isListOpener && !isExplanation && !CROSS_REFERENCE.test(text);
+  const isBareLeadIn = isListOpener && countContentWords(clause.quote.text) < 2;
+  return !isBareLeadIn && !isExplanation && !CROSS_REFERENCE.test(text);
 }
 
 function createProseItem(passage: Passage, title: ItemTitle): ItemDraft {
@@ -102,7 +107,7 @@ function quoteWithElaboration(opening: Passage, passages: Passage[]): Passage {
 }
 
 /** "Repairs to your car" under "Making a claim" has a promise to pay, but is no benefit. */
-function findBenefitTitle(passages: Passage[], isSummary: boolean): ItemTitle | null {
+function findBenefitTitle(passages: Passage[]): ItemTitle | null {
   const [first] = passages;
   const subject = first?.clause.subject;
   const name = subject && !TIER_NAME.test(subject) ? formatName(subject) : null;
@@ -110,7 +115,7 @@ function findBenefitTitle(passages: Passage[], isSummary: boolean): ItemTitle | 
   const title = createTitle(name, "name", first);
   const { headingRole, headingPath } = first.clause;
   const isBenefit =
-    isSummary ||
+    first.isSummary ||
     headingRole === "cover" ||
     title.isBroad ||
     passages.some(hasLimit) ||
@@ -138,8 +143,8 @@ function findOpening(passages: Passage[]): Passage | undefined {
  * A benefit's heading titles its first promise. The later ones spell that benefit out, so they
  * are items only when they have a name, a limit or a category of their own.
  */
-function buildBenefitItems(passages: Passage[], isSummary: boolean): ItemDraft[] {
-  const benefitTitle = findBenefitTitle(passages, isSummary);
+function buildBenefitItems(passages: Passage[]): ItemDraft[] {
+  const benefitTitle = findBenefitTitle(passages);
   const isBareList =
     passages.length > 1 &&
     passages
@@ -180,27 +185,24 @@ function buildBenefitItems(passages: Passage[], isSummary: boolean): ItemDraft[]
       clause.form === "list_item" &&
       (!opening || isBareList) &&
       (clause.headingRole === "cover" || clause.roleSource === "marker");
+    const isPromised =
+      ownTitle.titleSource === "phrase" &&
+      PROMISE_OPENING.test(passage.text) &&
+      countContentWords(ownTitle.title) > 1;
     const isProcedure = PROCEDURE_ROLES.includes(clause.headingRole);
-    return isSummary || hasLimit(passage) || (!isProcedure && (hasOwnCategory || isListed))
+    return passage.isSummary ||
+      hasLimit(passage) ||
+      (!isProcedure && (hasOwnCategory || isListed || isPromised))
       ? createProseItem(passage, ownTitle)
       : [];
   });
 }
 
-/** `summaryDocumentIds` are the documents short enough that each of their statements is an item. */
-export function buildCoveredItems(
-  passages: Passage[],
-  summaryDocumentIds: Set<string>,
-): ItemDraft[] {
+export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
   const statements = passages.filter(
     ({ clause, isAbsorbed }) =>
       clause.role === "cover" && clause.form !== "table_row" && !isAbsorbed,
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
-  return [...benefits.values()].flatMap((group) =>
-    buildBenefitItems(
-      group,
-      group.every(({ quote }) => summaryDocumentIds.has(quote.documentId)),
-    ),
-  );
+  return [...benefits.values()].flatMap(buildBenefitItems);
 }

@@ -5,6 +5,7 @@ import { cleanLabel } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { formatDetail, removePromise } from "./plain-text.ts";
 
+const MAX_NAMED_SCOPE_COUNT = 2;
 const MIN_DESCRIPTION_LENGTH = 40;
 
 /** Text that reads on its own after the title that it follows. */
@@ -47,4 +48,14 @@ export function describeCellAmount({ cell, text, kind, meaning }: ClauseAmount):
   const cellText = cell ? cleanLabel(` ${cell.text}`) : text;
   const isCeiling = meaning === "limit" && kind === "money" && cellText.startsWith(text);
   return formatDetail(isCeiling ? `Up to ${cellText}` : cellText);
+}
+
+/** Says which benefits an exclusion is confined to, so that it doesn't read as policy-wide. */
+export function addScopes(detail: string, scopes: string[]): string {
+  if (scopes.length === 0) return detail;
+  const names =
+    scopes.length > MAX_NAMED_SCOPE_COUNT
+      ? `${scopes[0]} and ${scopes.length - 1} other sections`
+      : scopes.join("; ");
+  return detail ? formatDetail(`${names}: ${detail}`) : `Applies to: ${names}`;
 }

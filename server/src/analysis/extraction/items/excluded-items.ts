@@ -16,6 +16,7 @@ import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
 const PARTIAL_SUFFIX = ", in some cases";
+const MIN_LISTED_WEIGHT = 5;
 /** A circumstance that a long clause mentions later than this is not what the clause is about. */
 const MAX_CIRCUMSTANCE_OFFSET = 220;
 
@@ -73,12 +74,12 @@ function buildProseItem(passage: Passage): ItemDraft {
   );
   const isScoped =
     scope !== null && scope !== title.title && matchCategories(scope, product).length > 0;
-  const scopedDescription = description ? `${scope}: ${description}` : `Applies to “${scope}”`;
 
   return createItemDraft(passage, {
     ...title,
     kind: "excluded",
-    detail: formatDetail(isScoped ? scopedDescription : description),
+    detail: formatDetail(passage.leadIn ? passage.leadIn + text : description),
+    scopes: isScoped ? [scope] : [],
     isPartial: isScoped || !title.isBroad || QUALIFIER.test(text),
   });
 }
@@ -87,10 +88,16 @@ export function buildExcludedItems(passages: Passage[]): ItemDraft[] {
   return passages.flatMap((passage) => {
     const { clause, text, isAbsorbed, isListOpener } = passage;
     if (clause.form === "table_row" && clause.roleSource === "table") return [];
-    if (clause.role !== "exclusion" || isAbsorbed || isListOpener) return [];
+    if (clause.role !== "exclusion" || clause.form === "continuation" || isListOpener) return [];
     const [firstSentence = ""] = splitSentenceTexts(text);
-    return countContentWords(text) > 0 && !CROSS_REFERENCE.test(firstSentence)
-      ? buildProseItem(passage)
-      : [];
+    if (countContentWords(text) === 0 || CROSS_REFERENCE.test(firstSentence)) return [];
+    const draft = buildProseItem(passage);
+    // An entry of another item's list is an item too when it is a well-known exclusion.
+    const isWellKnown =
+      clause.form === "list_item" &&
+      draft.categories.some(
+        ({ isCircumstance, weight }) => isCircumstance && weight >= MIN_LISTED_WEIGHT,
+      );
+    return !isAbsorbed || isWellKnown ? draft : [];
   });
 }

@@ -9,6 +9,7 @@ import type { PolicyCoverage } from "./items.types.ts";
 import { mergeDuplicates } from "./merge-items.ts";
 import { buildPassages } from "./passages.ts";
 import { rankItems } from "./rank-items.ts";
+import { buildRestrictionItems } from "./restriction-items.ts";
 import { buildRowItems } from "./row-items.ts";
 import { findScheduledTier, listTiers } from "./tiers.ts";
 
@@ -29,18 +30,14 @@ export function extractCoverage(
 ): PolicyCoverage {
   const product = getProduct(facts);
   const pages = layouts.flatMap((layout) => layout.pages);
-  const passages = buildPassages(clauses, pages, product).filter(
-    ({ clause }) => !clause.isDeclined,
-  );
-  const summaries = facts.documents.filter(({ kinds }) => !kinds.includes("booklet"));
-  const coveredDrafts = buildCoveredItems(
-    passages,
-    new Set(summaries.map(({ documentId }) => documentId)),
-  );
+  const passages = buildPassages(clauses, pages, facts).filter(({ clause }) => !clause.isDeclined);
+
+  const coveredDrafts = buildCoveredItems(passages);
   const drafts = [
     ...buildRowItems(passages),
     ...coveredDrafts,
     ...buildExcludedItems(passages),
+    ...buildRestrictionItems(passages),
     ...buildAmountItems(passages, {
       benefitTitles: new Map(coveredDrafts.map((draft) => [draft.clause.index, draft])),
       excessTerm: findExcessTerm(clauses),

@@ -6,7 +6,12 @@ import {
   SOFT_BOUNDARY,
 } from "../../lexicon/item-wording.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
-import { removeFormulaicWording, toSentenceCase, trimListEnding } from "./plain-text.ts";
+import {
+  isFormulaic,
+  removeFormulaicWording,
+  toSentenceCase,
+  trimListEnding,
+} from "./plain-text.ts";
 
 const MAX_TITLE_LENGTH = 66;
 /** A shortened phrase leaves room for the words that mark it as shortened. */
@@ -14,6 +19,8 @@ const MAX_SHORTENED_LENGTH = 48;
 const MAX_LIST_ENTRY_WORD_COUNT = 5;
 
 const PARENTHESIS_OR_QUOTE_MARK = / ?\([^()]*(?:\)|$)|["“”*]/g;
+/** A phrase with one of these can end in a preposition: "work that you are engaged in". */
+const RELATIVE_CLAUSE = /\b(?:that|which|who|you|they|we|it)\b/i;
 const LIST_SEPARATOR = /, (?:and |or )?| (?:and\/or|and|or) /;
 /** Openings that make a title without being a noun: "If you drive unlicensed", "Outside Europe". */
 const SITUATION_OPENING = /^(?:if|when|while|whilst|where|in|outside|during|after|as an?)\b/i;
@@ -55,11 +62,7 @@ function shortenEnumeration(phrase: string): HeadPhrase | null {
 }
 
 function isUsableHead(head: string): boolean {
-  return (
-    head.length <= MAX_SHORTENED_LENGTH &&
-    countContentWords(head) > 0 &&
-    !DANGLING_ENDING.test(head)
-  );
+  return head.length <= MAX_SHORTENED_LENGTH && !isFormulaic(head) && !DANGLING_ENDING.test(head);
 }
 
 /** Cuts before the first subordinate clause, or else before the last preposition that fits. */
@@ -75,7 +78,9 @@ function cutBeforeNarrowingPhrase(phrase: string): HeadPhrase | null {
 function readPhrase(text: string): HeadPhrase | null {
   const phrase = trimListEnding(text.split(SOFT_BOUNDARY, 1)[0] ?? "");
   const rest = trimListEnding(text.slice(phrase.length));
-  const isCutShort = text[phrase.length] === ":" || (rest !== "" && DANGLING_ENDING.test(phrase));
+  const isCutShort =
+    text[phrase.length] === ":" ||
+    ((rest !== "" || !RELATIVE_CLAUSE.test(phrase)) && DANGLING_ENDING.test(phrase));
   if (phrase.length <= MAX_TITLE_LENGTH && !isCutShort && countContentWords(phrase) > 0) {
     const isSituation = SITUATION_OPENING.test(phrase) && !isFullSentence(phrase);
     return isSituation || isNounPhrase(phrase) ? { text: phrase, isComplete: true } : null;

@@ -23,6 +23,8 @@ export interface ItemTitle {
 export interface ItemDraft
   extends ItemTitle, Omit<CoverageItem, "category" | "otherCategories" | "topic" | "isKey"> {
   clause: Clause;
+  /** The benefits that an exclusion is confined to; empty when it applies to the whole policy. */
+  scopes: string[];
 }
 
 /** Makes a title of the policy's own words, unless they are jargon with a plain equivalent. */
@@ -53,6 +55,7 @@ export function createItemDraft(
   return {
     clause,
     quote,
+    scopes: [],
     amount: null,
     amountText: null,
     currency: null,

@@ -58,29 +58,42 @@ function mergeCover(drafts: ItemDraft[]): ItemDraft[] {
 }
 
 function mergeAmounts(drafts: ItemDraft[]): ItemDraft[] {
-  return [...groupBy(drafts, ({ amount, amountText }) => amount ?? amountText).values()].flatMap(
-    (equals) => {
-      const [first] = equals;
-      if (!first) return [];
-      const tiers =
-        first.tiers.length === 0 ? [] : [...new Set(equals.flatMap((draft) => draft.tiers))];
-      // A table gives the name, and the wording the basis of the figure.
-      const described =
-        tiers.length > 0
-          ? first
-          : (equals.find(({ clause }) => clause.form !== "table_row") ?? first);
-      return { ...first, tiers, detail: described.detail, quote: described.quote };
-    },
-  );
+  return [
+    ...groupBy(drafts, ({ amount, amountText, detail }) => amount ?? amountText ?? detail).values(),
+  ].flatMap((equals) => {
+    const [first] = equals;
+    if (!first) return [];
+    const tiers =
+      first.tiers.length === 0 ? [] : [...new Set(equals.flatMap((draft) => draft.tiers))];
+    // A table gives the name, and the wording the basis of the figure.
+    const wording = equals.find(
+      ({ clause }) => clause.form !== "table_row" && clause.amounts.length === 1,
+    );
+    const isBare = first.detail === `Up to ${first.amountText}`;
+    return { ...first, tiers, detail: isBare && wording ? wording.detail : first.detail };
+  });
 }
 
 /** An exclusion that several sections repeat is listed once, as the policy-wide one if there is one. */
 function mergeExclusions(drafts: ItemDraft[]): ItemDraft[] {
-  const getWording = ({ titleSource, title, quote, tiers }: ItemDraft): string =>
-    `${tiers.join()} ${titleSource === "phrase" || titleSource === "name" ? title : quote.text}`.toLowerCase();
-  return [...groupBy(drafts, getWording).values()].flatMap(
-    (repeats) => repeats.find(({ clause }) => clause.subject === null) ?? repeats.slice(0, 1),
+  const isQuotedBy = ({ quote }: ItemDraft, other: ItemDraft): boolean =>
+    other.quote.page === quote.page &&
+    other.quote.documentId === quote.documentId &&
+    other.quote.startOffset < quote.startOffset &&
+    other.quote.endOffset >= quote.endOffset;
+  const outerDrafts = drafts.filter((draft) => !drafts.some((other) => isQuotedBy(draft, other)));
+  const groups = groupBy(
+    outerDrafts,
+    ({ detail, tiers }) => `${tiers.join()} ${detail.toLowerCase()}`,
   );
+  return [...groups.values()].flatMap((repeats) => {
+    const [first] = repeats;
+    const policyWide = repeats.find(({ scopes }) => scopes.length === 0);
+    return (
+      policyWide ??
+      (first ? { ...first, scopes: [...new Set(repeats.flatMap(({ scopes }) => scopes))] } : [])
+    );
+  });
 }
 
 function getLimit({ kind, amount, clause }: ItemDraft): number | null {
@@ -97,6 +110,17 @@ function isSameBenefit(left: ItemDraft, right: ItemDraft): boolean {
   if (
     left.clause.form === "table_row" &&
     right.clause.form === "table_row" &&
+    left.quote.documentId === right.quote.documentId
+  )
+    return false;
+  // Two headings of one document's wording name two benefits, however alike they are.
+  const areSections = [left, right].every(
+    ({ kind, titleSource, clause, detail }) =>
+      kind === "covered" && titleSource === "name" && clause.form !== "table_row" && detail !== "",
+  );
+  if (
+    areSections &&
+    left.clause.sectionIndex !== right.clause.sectionIndex &&
     left.quote.documentId === right.quote.documentId
   )
     return false;

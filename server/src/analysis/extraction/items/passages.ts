@@ -1,10 +1,15 @@
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { groupBy } from "../../group-by.ts";
 import type { PageText } from "../../layout/layout.types.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { MAX_QUOTE_LENGTH, type Quote } from "../../quote.types.ts";
+import { getProduct } from "../clauses/apply-schedule.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
+import type { PolicyFacts } from "../fields/fields.types.ts";
 import { removePromise, trimListEnding } from "./plain-text.ts";
+
+const MAX_LEAD_IN_LENGTH = 90;
 
 /** A lead-in whose list items are each a peril, a benefit or an exclusion of their own. */
 const OPEN_LEAD_IN =
@@ -18,9 +23,13 @@ export interface Passage {
   clause: Clause;
   product: Product;
   pageText: string;
+  /** True in a document short enough that each of its statements is an item. */
+  isSummary: boolean;
   quote: Quote;
   /** The whole statement, with the lead-in, list or continuation that completes it. */
   text: string;
+  /** The words of the lead-in that narrow a list item: "Smoke damage caused by". */
+  leadIn: string;
   /** True when the list under the clause gives passages of its own. */
   isListOpener: boolean;
   /** True when an earlier passage's quote and text already hold this clause. */
@@ -38,14 +47,13 @@ function opensList(clause: Clause): boolean {
     : OPEN_LEAD_IN.test(leadIn);
 }
 
-function groupByParent(clauses: Clause[]): Map<number | null, Clause[]> {
-  const children = new Map<number | null, Clause[]>();
-  for (const clause of clauses) {
-    const siblings = children.get(clause.parentIndex) ?? [];
-    siblings.push(clause);
-    children.set(clause.parentIndex, siblings);
-  }
-  return children;
+function readNarrowingLeadIn(parent: Clause | undefined): string {
+  const leadIn = parent ? trimListEnding(removePromise(getLastSentence(parent))) : "";
+  const isTelling =
+    leadIn.length <= MAX_LEAD_IN_LENGTH &&
+    countContentWords(leadIn) > 0 &&
+    parent?.quote.text.endsWith(":");
+  return isTelling ? `${leadIn}: ` : "";
 }
 
 export function fitsInOneQuote(first: Quote, last: Quote): boolean {
@@ -80,8 +88,12 @@ export function extendQuote(quote: Quote, endOffset: number, pageText: string): 
 }
 
 /** Returns one passage per clause, in reading order. */
-export function buildPassages(clauses: Clause[], pages: PageText[], product: Product): Passage[] {
-  const childrenByParent = groupByParent(clauses);
+export function buildPassages(clauses: Clause[], pages: PageText[], facts: PolicyFacts): Passage[] {
+  const product = getProduct(facts);
+  const bookletIds = facts.documents.flatMap(({ kinds, documentId }) =>
+    kinds.includes("booklet") ? documentId : [],
+  );
+  const childrenByParent = groupBy(clauses, ({ parentIndex }) => parentIndex);
   const pageTexts = new Map(
     pages.map(({ documentId, page, text }) => [`${documentId} ${page}`, text]),
   );
@@ -110,13 +122,19 @@ export function buildPassages(clauses: Clause[], pages: PageText[], product: Pro
     const dependents = isAbsorbed ? [] : findQuotableDependents(clause, clauses);
     if (!isListOpener) for (const { index } of dependents) absorbedIndexes.add(index);
     const pageText = pageTexts.get(`${clause.quote.documentId} ${clause.quote.page}`) ?? "";
+    const ownOpening = readLeadIn(clause);
     const endOffset = dependents.at(-1)?.quote.endOffset;
     return {
       clause,
       product,
       pageText,
+      isSummary: !bookletIds.includes(clause.quote.documentId),
       quote: endOffset ? extendQuote(clause.quote, endOffset, pageText) : clause.quote,
-      text: readLeadIn(clause) + readWithDependents(clause),
+      text: ownOpening + readWithDependents(clause),
+      leadIn:
+        ownOpening === "" && clause.form === "list_item"
+          ? readNarrowingLeadIn(clauses[clause.parentIndex ?? -1])
+          : "",
       isListOpener,
       isAbsorbed,
     };

@@ -12,8 +12,13 @@ const MAX_DETAIL_LENGTH = 150;
 const MIN_QUALIFIER_LENGTH = 60;
 const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
+const HARM_WORD =
+  /\b(?:accidental|accidents|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|incidents?|whole|part|would)\b/gi;
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
 const INLINE_BULLET = /([:;,.])? [•▪■●] /g;
+const UNPAIRED_OPENING = /\((?![^()]*\))(?!.*\(.*\).*\))/g;
+const UNPAIRED_CLOSING = /(?<=^[^(]*)\)/;
+const OPENING_PARENTHESIS = /^\(([^()]*)\)/;
 const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
@@ -37,16 +42,18 @@ export function removePromise(text: string): string {
   return text.replace(PROMISE_OPENING, "");
 }
 
+/** Returns true for "Any accident, injury, loss or damage", which fits every exclusion. */
+export function isFormulaic(text: string): boolean {
+  return countContentWords(text.replace(HARM_WORD, "")) === 0;
+}
+
 /** Drops "Any loss or damage caused by" when no word before the cause says anything. */
 function removeCausation(text: string): string {
   const causation = [...text.slice(0, MAX_FORMULAIC_OPENING_LENGTH).matchAll(CAUSATION)].findLast(
-    ({ index }) => countContentWords(text.slice(0, index).replace(HARM_WORD, "")) === 0,
+    ({ index }) => isFormulaic(text.slice(0, index)),
   );
   return causation ? text.slice(causation.index + causation[0].length) : text;
 }
-
-const HARM_WORD =
-  /\b(?:accident|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|incidents?|whole|part|would)\b/gi;
 
 /** Reduces "We will not pay for any loss caused by frost" to "frost". */
 export function removeFormulaicWording(text: string): string {
@@ -61,10 +68,18 @@ function truncateAtWord(text: string, maxLength: number): string {
   return `${text.slice(0, text.lastIndexOf(" ", maxLength - 1)).replace(DANGLING_ENDING, "")}…`;
 }
 
+/** Drops a parenthesis whose partner a cut has removed, and a pair around the whole text. */
+function balanceParentheses(text: string): string {
+  return text
+    .replace(UNPAIRED_OPENING, "")
+    .replace(UNPAIRED_CLOSING, "")
+    .replace(OPENING_PARENTHESIS, "$1");
+}
+
 /** Shortens `text` to one line. A qualifier that the cut would drop is kept after an ellipsis. */
 export function formatDetail(text: string): string {
   const detail = capitalize(
-    trimListEnding(text)
+    balanceParentheses(trimListEnding(text))
       .replaceAll('"', "")
       .replace(INLINE_BULLET, (_, mark: string | undefined) => `${mark ?? ";"} `),
   );

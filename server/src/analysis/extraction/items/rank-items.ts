@@ -1,5 +1,6 @@
 import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { addScopes } from "./details.ts";
 import type { ItemDraft, ItemTitle } from "./item-draft.ts";
 import { COVERAGE_ITEM_KINDS, type CoverageItem } from "./items.types.ts";
 
@@ -34,13 +35,14 @@ function getWeight({ kind, categories, isPartial, isBroad, clause }: ItemDraft):
 function scoreDraft(draft: ItemDraft): number {
   const { kind, clause, titleSource, isOptional, tiers } = draft;
   const isPolicyWideExclusion =
-    kind === "excluded" && clause.subject === null && tiers.length === 0;
+    kind === "excluded" && draft.scopes.length === 0 && tiers.length === 0;
   const isTabled = kind !== "excluded" && clause.form === "table_row";
   return (
     getWeight(draft) +
     TITLE_BONUSES[titleSource] +
     Number(isPolicyWideExclusion || isTabled) -
-    3 * Number(isOptional)
+    3 * Number(isOptional) -
+    3 * Number(kind === "limit" && draft.amount === null && draft.amountText !== "Unlimited")
   );
 }
 
@@ -77,9 +79,9 @@ function findTopic({ categories, clause }: ItemDraft, product: Product): string 
 }
 
 function toItem(draft: ItemDraft, isKey: boolean, product: Product): CoverageItem {
-  const { kind, title, detail, amount, amountText, currency, isPartial, isOptional, tiers, quote } =
-    draft;
+  const { kind, title, amount, amountText, currency, isPartial, isOptional, tiers, quote } = draft;
   const [category = null, ...otherCategories] = draft.categories.map(({ id }) => id);
+  const detail = addScopes(draft.detail, draft.scopes);
   const topic = findTopic(draft, product);
   return {
     kind,

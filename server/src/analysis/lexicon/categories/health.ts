@@ -129,7 +129,7 @@ export const HEALTH_CATEGORY_GROUPS: CategoryGroup[] = [
         "life_death",
         "Payout on death",
         10,
-        "death benefit, life cover, death of the insured, you die, dies, upon death, life insurance benefit, pass away, face amount",
+        "death, death benefit, life cover, death of the insured, you die, dies, upon death, life insurance benefit, pass away, face amount",
       ],
       [
         "terminal_illness",

@@ -5,6 +5,8 @@ import { createPhraseMatcher, type PhraseMatch, type PhraseMatcher } from "../ph
 import { type Token, tokenizeText } from "../tokens.ts";
 
 const MAX_LIST_LENGTH = 60;
+const WORD_BONUS = 4;
+const MAX_RATED_WORD_COUNT = 3;
 
 const LIST_SEPARATOR = /^(?:, |,? (?:and|or) )$/;
 const INSURED_THING =
@@ -118,7 +120,12 @@ export interface MainBenefit {
   listText: string | null;
 }
 
-/** Returns the benefit that `text` names most specifically. */
+/** An important category outranks a minor one, and a long phrase a single word. */
+function rateMatch({ value, startIndex, endIndex }: PhraseMatch<CoverageCategory>): number {
+  return value.weight + WORD_BONUS * Math.min(endIndex - startIndex, MAX_RATED_WORD_COUNT);
+}
+
+/** Returns the benefit that `text` is mainly about. */
 export function findMainBenefit(
   text: string,
   product: Product,
@@ -129,27 +136,24 @@ export function findMainBenefit(
   const matches = findMatches(tokens, product).filter(
     ({ value }) => !value.isCircumstance && categories.includes(value),
   );
-  const [main] = matches.toSorted(
-    (left, right) => right.endIndex - right.startIndex - (left.endIndex - left.startIndex),
-  );
+  const [main] = matches.toSorted((left, right) => rateMatch(right) - rateMatch(left));
   if (!main) return null;
-  const getText = (startOffset?: number, endOffset?: number): string =>
-    text.slice(startOffset, endOffset);
-  let last = main;
-  for (const match of matches) {
-    const gap = getText(
-      tokens[last.endIndex - 1]?.endOffset,
-      tokens[match.startIndex]?.startOffset,
+  const areListed = (left: typeof main, right: typeof main): boolean =>
+    LIST_SEPARATOR.test(
+      text.slice(tokens[left.endIndex - 1]?.endOffset, tokens[right.startIndex]?.startOffset),
     );
-    if (LIST_SEPARATOR.test(gap)) last = match;
-  }
-  const listText = getText(
-    tokens[main.startIndex]?.startOffset,
+  const first = matches.reduceRight(
+    (current, match) => (areListed(match, current) ? match : current),
+    main,
+  );
+  const last = matches.reduce(
+    (current, match) => (areListed(current, match) ? match : current),
+    main,
+  );
+  const listText = text.slice(
+    tokens[first.startIndex]?.startOffset,
     tokens[last.endIndex - 1]?.endOffset,
   );
-  return {
-    category: main.value,
-    listText:
-      last.value.title !== main.value.title && listText.length <= MAX_LIST_LENGTH ? listText : null,
-  };
+  const isList = first.value.title !== last.value.title && listText.length <= MAX_LIST_LENGTH;
+  return { category: main.value, listText: isList ? listText : null };
 }

@@ -32,7 +32,7 @@ export const VEHICLE_CATEGORY_GROUPS: CategoryGroup[] = [
         "new_vehicle_replacement",
         "New car replacement",
         5,
-        "new car replacement, new vehicle replacement, new car cover, new for old, replace your car with a new",
+        "new car replacement, new vehicle replacement, new car cover, new for old, new replacement vehicle, new replacement car, replace your car with a new",
       ],
       [
         "vehicle_keys",
@@ -90,7 +90,7 @@ export const VEHICLE_CATEGORY_GROUPS: CategoryGroup[] = [
         "motor_liability",
         "Injury or damage to others",
         10,
-        "liability, third party, liability to others, legally responsible, legally liable, legal liability, other people's property",
+        "liability, third party liability, liability to third parties, liability to others, legally responsible, legally liable, legal liability, other people's property",
       ],
       ["motor_injury_liability", "Injury to others", 10, "bodily injury liability, bodily injury"],
       [

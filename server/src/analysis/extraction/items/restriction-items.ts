@@ -1,0 +1,58 @@
+import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { CROSS_REFERENCE, RESTRICTION_TITLES } from "../../lexicon/item-wording.ts";
+import { readSubject } from "../clauses/labels.ts";
+import { getDescription } from "./details.ts";
+import { findHeadPhrase, formatName } from "./head-phrase.ts";
+import {
+  createCategoryTitle,
+  createItemDraft,
+  createTitle,
+  type ItemDraft,
+  type ItemTitle,
+} from "./item-draft.ts";
+import type { Passage } from "./passages.ts";
+import { formatDetail } from "./plain-text.ts";
+
+/** Captures a ceiling that is not money: "up to 180 days". */
+const COUNTED_LIMIT =
+  /\b(?:up to|maximum(?: \w+){0,2} (?:of|is)|limited to|restricted to|no (?:more|longer) than|not exceed(?:ing)?) (?:a maximum of )?((?:\d+|one|two|three|four|five|six|ten|twelve) (?:consecutive )?(?:days?|weeks?|months?|hours|miles|km|claims?|call-?outs?|sessions|visits))\b/i;
+const SENTENCE_SUBJECT = /^(.{3,60}?) (?:is|are|will|only applies|applies)\b/;
+
+function findTitle(passage: Passage): ItemTitle | null {
+  const { clause, text, product } = passage;
+  const name =
+    formatName(readSubject(clause.label ?? "")) ??
+    findHeadPhrase(SENTENCE_SUBJECT.exec(text)?.[1] ?? "")?.text;
+  if (name) return createTitle(name, "phrase", passage);
+  const [, commonTitle] = RESTRICTION_TITLES.find(([pattern]) => pattern.test(text)) ?? [];
+  if (commonTitle) return createTitle(commonTitle, "phrase", passage);
+  const category =
+    findMainBenefit(text, product, clause.headingPath)?.category ??
+    matchCategories(text, product)[0];
+  const subject = formatName(clause.subject);
+  return subject
+    ? createTitle(subject, "fallback", passage)
+    : category
+      ? createCategoryTitle(category)
+      : null;
+}
+
+/** Returns the limits that are not sums of money: a summary's restrictions, and ceilings on time. */
+export function buildRestrictionItems(passages: Passage[]): ItemDraft[] {
+  return passages.flatMap((passage) => {
+    const { clause, text, isSummary, isAbsorbed, isListOpener } = passage;
+    if (clause.role !== "limit" && clause.role !== "condition" && clause.role !== "cover")
+      return [];
+    if (isAbsorbed || isListOpener || clause.amounts.some(({ meaning }) => meaning !== "other"))
+      return [];
+    const count =
+      clause.role === "limit" || clause.role === "cover" || isSummary
+        ? COUNTED_LIMIT.exec(clause.quote.text)?.[1]
+        : undefined;
+    const isListed = isSummary && clause.headingRole === "limit" && clause.form === "list_item";
+    const title = (count || isListed) && !CROSS_REFERENCE.test(text) ? findTitle(passage) : null;
+    if (!title) return [];
+    const detail = formatDetail(getDescription(text, title.title));
+    return createItemDraft(passage, { ...title, kind: "limit", detail, amountText: count ?? null });
+  });
+}
