@@ -2,7 +2,7 @@ import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import { fileTypeFromBuffer } from "file-type";
 import { DocumentRejectedError } from "./document-rejected-error.ts";
-import { openImage } from "./image/raster.ts";
+import { openImage } from "./image/page-source.ts";
 import {
   DOCUMENT_MIME_TYPES,
   type DocumentInspection,

@@ -1,20 +1,13 @@
 import pMap from "p-map";
-import type { DocumentTasks } from "./document-process.ts";
 import { DocumentRejectedError } from "./document-rejected-error.ts";
-import type { OcrTasks } from "./ocr-process.ts";
 import { selectOcrPages, selectReading } from "./ocr-selection.ts";
 import type { DocumentFile, ParsedDocument, ParsedPage, ParseOptions } from "./parsing.types.ts";
 import type { PageRange, TextLayerPage } from "./pdf/read-text-layer.ts";
-import type { ProcessPool } from "./pool/process-pool.ts";
+import type { ParserPools } from "./parser-pools.ts";
 
 const MAX_OCR_PAGE_COUNT = 100;
 /** Bounds a task's memory and how long another caller waits. Each task loads the PDF's fonts again. */
 const MAX_PAGE_COUNT_PER_TASK = 25;
-
-interface ParserPools {
-  textLayer: ProcessPool<DocumentTasks>;
-  ocr: ProcessPool<OcrTasks>;
-}
 
 interface PagePlan {
   file: DocumentFile;
@@ -25,7 +18,7 @@ interface PagePlan {
 
 /**
  * Reads every text layer first, so that the OCR limit is checked before any OCR starts. A call
- * queues no more tasks than a pool has processes, so concurrent calls take turns.
+ * queues no more tasks than there are processes, so concurrent calls take turns.
  */
 export async function parseDocuments(
   pools: ParserPools,
@@ -51,10 +44,10 @@ export async function parseDocuments(
   await pMap(
     ocrPlans,
     async (plan) => {
-      recognizedPages.set(plan, await recognizePlannedPage(pools.ocr, plan, signal));
+      recognizedPages.set(plan, await recognizePlannedPage(pools, plan, signal));
       reportProgress();
     },
-    { concurrency: pools.ocr.maxProcessCount },
+    { concurrency: pools.preprocessing.maxProcessCount + pools.ocr.maxProcessCount },
   );
 
   return files.map(({ documentId, mimeType }, index) => ({
@@ -67,7 +60,7 @@ export async function parseDocuments(
 }
 
 async function planPages(
-  pool: ProcessPool<DocumentTasks>,
+  pool: ParserPools["textLayer"],
   file: DocumentFile,
   signal?: AbortSignal,
 ): Promise<PagePlan[]> {
@@ -95,7 +88,7 @@ function splitPages(filePath: string, pageCount: number): PageRange[] {
 }
 
 async function recognizePlannedPage(
-  pool: ProcessPool<OcrTasks>,
+  pools: ParserPools,
   { file, textLayer }: PagePlan,
   signal?: AbortSignal,
 ): Promise<ParsedPage> {
@@ -104,6 +97,7 @@ async function recognizePlannedPage(
     mimeType: file.mimeType,
     page: textLayer?.page.page ?? 1,
   };
-  const recognized = await pool.runTask("recognizePage", reference, signal);
+  const cleanPage = await pools.preprocessing.runTask("preprocessPage", reference, signal);
+  const recognized = await pools.ocr.runTask("recognizePage", cleanPage, signal);
   return textLayer ? selectReading(textLayer, recognized) : recognized;
 }

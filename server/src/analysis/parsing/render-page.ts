@@ -1,4 +1,5 @@
-import { getRasterSize, openPage, toSharp } from "./image/raster.ts";
+import { openPage, toSharp } from "./image/page-source.ts";
+import { getRasterSize } from "./image/raster.ts";
 import { decodeCorrectedPage } from "./image/warp.ts";
 import type { PageRenderRequest } from "./parsing.types.ts";
 

@@ -1,61 +1,13 @@
-import sharp, { type Sharp } from "sharp";
-import { DocumentRejectedError } from "../document-rejected-error.ts";
 import type { Size } from "../geometry.ts";
-import type { DocumentFile } from "../parsing.types.ts";
-import { getPdfPageSize, rasterizePdfPage } from "../pdf/pdfium.ts";
 
-const MAX_IMAGE_PIXEL_COUNT = 120_000_000;
 /** Bound the memory of a decoded page, whatever size the file declares. */
 const MAX_RASTER_PIXEL_COUNT = 13_000_000;
 const MAX_RASTER_SIDE_PX = 16_000;
-
-// The pools provide the parallelism, and a cached operation would keep a user's file open.
-sharp.concurrency(1);
-sharp.cache(false);
 
 /** 8-bit pixels, row by row: grey or interleaved RGB. */
 export interface Raster extends Size {
   data: Uint8Array;
   channels: 1 | 3;
-}
-
-export interface PageReference extends DocumentFile {
-  page: number;
-}
-
-/** A PDF page (sized in points) or an image (in pixels, after EXIF rotation), not yet decoded. */
-export interface PageSource extends Size {
-  /** Returns RGB on white at `scale` pixels per unit, or less if that would exceed the raster limits. */
-  decodeRaster(scale: number): Promise<Raster>;
-}
-
-export async function openPage({ filePath, mimeType, page }: PageReference): Promise<PageSource> {
-  if (mimeType !== "application/pdf") return openImage(filePath);
-  const size = await getPdfPageSize(filePath, page);
-  return {
-    ...size,
-    decodeRaster: async (scale) =>
-      decodeRgb(sharp(await rasterizePdfPage(filePath, page, limitScale(size, scale)))),
-  };
-}
-
-export async function openImage(filePath: string): Promise<PageSource> {
-  // Phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
-  const image = sharp(filePath, { autoOrient: true, failOn: "error", limitInputPixels: false });
-  const { autoOrient: size } = await image.metadata().catch(rejectImage);
-  if (size.width * size.height > MAX_IMAGE_PIXEL_COUNT) {
-    throw new DocumentRejectedError(
-      "image_too_large",
-      `Image of ${size.width} x ${size.height} pixels exceeds ${MAX_IMAGE_PIXEL_COUNT} pixels`,
-    );
-  }
-  return {
-    ...size,
-    decodeRaster: (scale) =>
-      decodeRgb(image.clone().resize({ ...getRasterSize(size, scale), fit: "fill" })).catch(
-        rejectImage,
-      ),
-  };
 }
 
 /** Returns `size` times `scale` in whole pixels, reduced to the raster limits. */
@@ -67,31 +19,14 @@ export function getRasterSize(size: Size, scale: number): Size {
   };
 }
 
-export function toSharp({ data, width, height, channels }: Raster): Sharp {
-  return sharp(data, { raw: { width, height, channels } });
-}
-
 export function getScaleForArea({ width, height }: Size, area: number): number {
   return Math.sqrt(area / (width * height));
 }
 
-function limitScale(size: Size, scale: number): number {
+export function limitScale(size: Size, scale: number): number {
   return Math.min(
     scale,
     getScaleForArea(size, MAX_RASTER_PIXEL_COUNT),
     MAX_RASTER_SIDE_PX / Math.max(size.width, size.height),
   );
-}
-
-async function decodeRgb(image: Sharp): Promise<Raster> {
-  const { data, info } = await image
-    .flatten({ background: "white" })
-    .toColourspace("srgb")
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height, channels: 3 };
-}
-
-function rejectImage(error: Error): never {
-  throw new DocumentRejectedError("file_corrupt", error.message);
 }

@@ -1,6 +1,7 @@
 import type { Size } from "../geometry.ts";
 import type { Point, Quad } from "../parsing.types.ts";
-import type { PageSource, Raster } from "./raster.ts";
+import type { PageSource } from "./page-source.ts";
+import type { Raster } from "./raster.ts";
 
 /** Maps (u, v) in the unit square to ((a u + b v + c) / w, (d u + e v + f) / w), w = g u + h v + 1. */
 type Homography = Record<"a" | "b" | "c" | "d" | "e" | "f" | "g" | "h", number>;

@@ -3,7 +3,7 @@ import { decodeBoldSequence } from "../bold-sequence.ts";
 import type { Raster } from "../image/raster.ts";
 import { getQuantile } from "../statistics.ts";
 import type { LineSegment } from "./line-segments.ts";
-import { visitPixels } from "./pixels.ts";
+import { visitPixels } from "../image/pixels.ts";
 
 /** Below the median, because half the words of a schedule can be bold. */
 const REGULAR_STROKE_QUANTILE = 0.35;

@@ -7,9 +7,10 @@ import pLimit from "p-limit";
 import { DocumentRejectedError } from "../document-rejected-error.ts";
 import type { TaskRequest, TaskResponse, TaskTable } from "./pool.types.ts";
 
+/** Makes glibc return freed image buffers to the system, which saves about 100 MB a process. */
+const ALLOCATOR_ENVIRONMENT = { MALLOC_ARENA_MAX: "2", MALLOC_MMAP_THRESHOLD_: "1048576" };
+
 interface ProcessPoolOptions {
-  /** A module that calls `serveTasks`. */
-  moduleUrl: URL;
   maxProcessCount: number;
   /** Counts from the moment that a task gets a process, so time in the queue is excluded. */
   taskTimeoutMs: number;
@@ -30,8 +31,9 @@ export interface ProcessPool<Tasks extends TaskTable> {
   close(): Promise<void>;
 }
 
-/** Runs tasks first in, first out, in child processes that start on demand. */
+/** Runs tasks in order of arrival, in on-demand child processes of a module that calls `serveTasks`. */
 export function createProcessPool<Tasks extends TaskTable>(
+  moduleUrl: URL,
   options: ProcessPoolOptions,
 ): ProcessPool<Tasks> {
   const limitConcurrency = pLimit(options.maxProcessCount);
@@ -47,7 +49,7 @@ export function createProcessPool<Tasks extends TaskTable>(
   }
 
   function startChild(): ChildProcess {
-    const child = forkModule(options.moduleUrl);
+    const child = forkModule(moduleUrl);
     // On Linux a priority applies to one thread, so it is set before the child starts its others.
     if (child.pid && options.priority)
       setPriority(child.pid, Math.max(options.priority, getPriority()));
@@ -105,6 +107,7 @@ function forkModule(moduleUrl: URL): ChildProcess {
     : [];
   return fork(moduleUrl, {
     execArgv,
+    env: { ...process.env, ...ALLOCATOR_ENVIRONMENT },
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });

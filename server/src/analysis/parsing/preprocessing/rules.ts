@@ -1,7 +1,7 @@
 import type { Box } from "../../quote.types.ts";
 import type { Raster } from "../image/raster.ts";
 import { findComponents, toMat, withMatScope } from "./opencv.ts";
-import { MAX_INK_LEVEL, visitPixels } from "./pixels.ts";
+import { MAX_INK_LEVEL, visitPixels } from "../image/pixels.ts";
 
 const MAX_RULE_LEVEL = 190;
 /** Longer than any stroke of body text or a heading. */

@@ -13,7 +13,7 @@ import {
   type Component,
   type Mat,
 } from "./opencv.ts";
-import { visitPixels } from "./pixels.ts";
+import { visitPixels } from "../image/pixels.ts";
 
 // Lengths are pixels of the page at half size.
 const PAPER_SHRINK_FACTOR = 4;

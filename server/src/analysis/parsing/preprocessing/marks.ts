@@ -11,7 +11,7 @@ import {
   withMatScope,
   type Component,
 } from "./opencv.ts";
-import { MAX_INK_LEVEL, visitPixels } from "./pixels.ts";
+import { MAX_INK_LEVEL, visitPixels } from "../image/pixels.ts";
 
 /** Joins the letters of a word, and the dot of an "i" or "!" to its stem. */
 const JOIN_KERNEL_PX = 5;

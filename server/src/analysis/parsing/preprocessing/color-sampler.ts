@@ -1,7 +1,7 @@
 import type { Box } from "../../quote.types.ts";
 import type { Raster } from "../image/raster.ts";
 import { clampValue, getQuantile, sumBy } from "../statistics.ts";
-import { visitPixels } from "./pixels.ts";
+import { visitPixels } from "../image/pixels.ts";
 
 export type Rgb = [red: number, green: number, blue: number];
 

@@ -2,7 +2,7 @@ import type { Raster } from "../image/raster.ts";
 import type { Point } from "../parsing.types.ts";
 import { applyMorphology, createMat, cv, findComponents, toMat, withMatScope } from "./opencv.ts";
 import type { Box } from "../../quote.types.ts";
-import { visitPixels } from "./pixels.ts";
+import { visitPixels } from "../image/pixels.ts";
 
 // Lengths are pixels of a preview.
 const MAX_STROKE_WIDTH_PX = 7;

@@ -1,0 +1,7 @@
+import { recognizePage } from "../ocr/recognize-page.ts";
+import { serveTasks } from "../pool/serve-tasks.ts";
+
+const tasks = { recognizePage };
+export type OcrTasks = typeof tasks;
+
+serveTasks(tasks);
