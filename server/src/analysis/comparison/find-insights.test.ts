@@ -206,6 +206,16 @@ describe("an overlap card", () => {
     ]);
   });
 
+  it("doesn't show a sub-limit as the limit of the whole cover", () => {
+    const text =
+      "After a theft abroad we will also pay up to £40 towards the cost of sending you the replacement.";
+    const items = [createItem("covered", "phone_theft"), createItem("limit", "phone_theft", text)];
+
+    const [overlap] = findOverlaps(createPhonePolicy({ items }), createContentsPolicy());
+
+    expect(overlap.sides[1].headline).toBe("Covered");
+  });
+
   it("says what only one of the policies covers", () => {
     const [overlap] = findOverlaps(createPhonePolicy(), createContentsPolicy());
 

@@ -1,6 +1,12 @@
 import type { CoverageItem } from "../extraction/items/items.types.ts";
-import { findCategory } from "../lexicon/categories/categories.ts";
+import { COVERAGE_CATEGORIES, findCategory } from "../lexicon/categories/categories.ts";
 import type { CoverageCategory } from "../lexicon/categories/categories.types.ts";
+import { createPhraseMatcher, type PhraseMatch } from "../lexicon/phrase-matcher.ts";
+import type { Token } from "../lexicon/tokens.ts";
+
+const CATEGORY_MATCHER = createPhraseMatcher(
+  COVERAGE_CATEGORIES.map((category) => ({ phrases: category.phrases, value: category })),
+);
 
 /**
  * Returns the categories of `item`, main category first. One with another subject is a chance
@@ -11,4 +17,12 @@ export function getItemCategories(item: CoverageItem): CoverageCategory[] {
     (id) => findCategory(id) ?? [],
   );
   return categories.filter(({ subject }) => subject === categories[0]?.subject);
+}
+
+/** Returns the phrases of `category` that occur in `tokens`, whatever the policy's product. */
+export function findMentions(
+  category: CoverageCategory,
+  tokens: Token[],
+): PhraseMatch<CoverageCategory>[] {
+  return CATEGORY_MATCHER.findMatches(tokens).filter(({ value }) => value === category);
 }

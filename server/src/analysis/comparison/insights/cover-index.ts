@@ -6,8 +6,10 @@ import { tokenizeText } from "../../lexicon/tokens.ts";
 import { appliesToTier, getAnnualPremium } from "../../policy-rules.ts";
 import type { ComparablePolicy } from "../comparison.types.ts";
 import { groupBy } from "../../group-by.ts";
-import { getItemCategories } from "../item-categories.ts";
+import { findMentions, getItemCategories } from "../item-categories.ts";
 
+/** A longer quote is a sentence, and not a row of a schedule or table of benefits. */
+const MAX_ROW_CHARACTER_COUNT = 80;
 const PERIL_MATCHER = createPhraseMatcher(PERIL_PHRASES);
 
 /** A category that a policy's owner certainly has. */
@@ -87,7 +89,9 @@ function findCover(
 ): Cover | undefined {
   const boughtItems = items.filter((item) => !item.isOptional);
   const coveredItems = items.filter((item) => item.kind === "covered");
-  const item = coveredItems.find((item) => item.category === category.id) ?? coveredItems[0];
+  const ownItems = coveredItems.filter((item) => item.category === category.id);
+  const item =
+    ownItems.find((item) => namesCategory(item, category)) ?? ownItems[0] ?? coveredItems[0];
   // The main statement decides: other clauses mention optional cover without calling it optional.
   if (!item || item.isOptional) return undefined;
   if (!possibleTiers.every((tier) => isOfferedInTier(boughtItems, tier))) return undefined;
@@ -123,16 +127,26 @@ function isFullExclusion(item: CoverageItem): boolean {
   return item.kind === "excluded" && !item.isPartial;
 }
 
-/** Prefers the clause that gives the cover. Smaller limits are sub-limits, such as for one item. */
+function namesCategory({ quote }: CoverageItem, category: CoverageCategory): boolean {
+  return findMentions(category, tokenizeText(quote.text)).length > 0;
+}
+
+/**
+ * Returns the largest limit in the clause that gives the cover or in a row that names it. Limits
+ * elsewhere in the section are sub-limits, such as for one item.
+ */
 function findMainLimit(
   figures: CoverageItem[],
   coveredItem: CoverageItem,
   category: CoverageCategory,
 ): CoverageItem | undefined {
-  const limits = figures
+  const isMainLimit = (limit: CoverageItem): boolean =>
+    limit.quote.text === coveredItem.quote.text ||
+    (limit.quote.text.length <= MAX_ROW_CHARACTER_COUNT && namesCategory(limit, category));
+  return figures
     .filter((figure) => figure.kind === "limit" && figure.category === category.id)
-    .sort((first, second) => (second.amount ?? 0) - (first.amount ?? 0));
-  return limits.find(({ quote }) => quote.text === coveredItem.quote.text) ?? limits[0];
+    .sort((first, second) => (second.amount ?? 0) - (first.amount ?? 0))
+    .find(isMainLimit);
 }
 
 function findPerils({ quote }: CoverageItem): Peril[] {

@@ -5,8 +5,6 @@ import type { Cover, IndexedPolicy } from "./cover-index.ts";
 import { canShareCategory, isNarrowerProduct } from "./pair-rules.ts";
 
 const MAX_INCIDENTAL_WEIGHT = 3;
-/** Incidental cover makes an overlap when it is at least this part of one policy's cover. */
-const MIN_INCIDENTAL_SHARE = 1 / 3;
 const PARTIAL_COVER_FACTOR = 0.5;
 
 /** `policy` has `cover`, and `other` gives it too, by the same category or a wider one. */
@@ -45,7 +43,7 @@ export function matchCover(first: IndexedPolicy, second: IndexedPolicy): PolicyP
     );
   const isMaterial =
     shared.some(({ cover }) => !isIncidental(cover.category)) ||
-    [first, second].some((policy) => getSharedPart(policy, shared) >= MIN_INCIDENTAL_SHARE);
+    [first, second].some(isStandalonePolicy);
   return {
     policies: [first, second],
     shared: isMaterial ? shared : [],
@@ -57,6 +55,12 @@ export function matchCover(first: IndexedPolicy, second: IndexedPolicy): PolicyP
 export function isIncidental({ id, subject, weight, isFixedBenefit }: CoverageCategory): boolean {
   const isLegalCover = subject === "liability" || id === "legal_expenses";
   return isFixedBenefit || isLegalCover || weight <= MAX_INCIDENTAL_WEIGHT;
+}
+
+/** True for a policy that is bought for what other policies bundle. */
+function isStandalonePolicy({ product, covers }: IndexedPolicy): boolean {
+  if (product !== "legal_expenses") return product === "life" || product === "liability";
+  return [...covers.values()].every(({ category }) => category.subject !== "vehicle");
 }
 
 /** Returns the side of `match` that belongs to `policy`. */

@@ -11,7 +11,7 @@ import {
 } from "./finding-parts.ts";
 import { getOwnCover, getSharedPart, type PolicyPair, type SharedCover } from "./match-cover.ts";
 import { type CountedAmounts, estimateOverlap } from "./overlap-estimate.ts";
-import { ACTIVITY_CONDITIONS, isNarrowerProduct } from "./pair-rules.ts";
+import { ACTIVITY_CONDITIONS, canShareCategory, isNarrowerProduct } from "./pair-rules.ts";
 
 const MAX_SHARED_TITLE_COUNT = 3;
 const MAX_UNIQUE_TITLE_COUNT = 2;
@@ -94,10 +94,16 @@ function composeBody(pair: PolicyPair): string {
 function getUniqueTitles({ policies, shared }: PolicyPair, policy: IndexedPolicy): string[] {
   const other = policies[0] === policy ? policies[1] : policies[0];
   const sharedCovers = new Set(shared.map((match) => getOwnCover(match, policy)));
+  const otherSubjects = new Set([...other.covers.values()].map(({ category }) => category.subject));
   const titles = [...policy.covers.values()]
     .filter((cover) => !sharedCovers.has(cover))
     // A limit or partial exclusion for a category suggests that the other policy covers it too.
     .filter(({ category: { id } }) => !other.mentionedIds.has(id) || other.exclusions.has(id))
+    // Cover for two homes or cars that may not be the same one was not compared.
+    .filter(
+      ({ category }) =>
+        canShareCategory(policy, other, category) || !otherSubjects.has(category.subject),
+    )
     .map(({ category }) => category.title);
   return [...new Set(titles)];
 }

@@ -1,5 +1,4 @@
-import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
-import { getItemCategories } from "../item-categories.ts";
+import { findMentions, getItemCategories } from "../item-categories.ts";
 import {
   composeCoverPhrase,
   createSide,
@@ -63,9 +62,8 @@ function isWholeBenefit(
   isRewrite: boolean,
 ): boolean {
   if (item?.kind !== "covered" || !category) return false;
-  const matcher = createPhraseMatcher([{ phrases: category.phrases, value: category }]);
   const namesCategory = ({ clause, tokens }: Provision): boolean => {
-    const matches = matcher.findMatches(tokens);
+    const matches = findMentions(category, tokens);
     // A word such as "loss" is weak evidence, but after a rewrite missing wording is weaker still.
     if (isRewrite) return clause.role !== "exclusion" && matches.length > 0;
     return (
@@ -75,7 +73,7 @@ function isWholeBenefit(
   const grantingItems = other.items.filter(({ kind }) => kind !== "excluded");
   return (
     !grantingItems.flatMap(getItemCategories).includes(category) &&
-    matcher.findMatches(other.headingTokens).length === 0 &&
+    findMentions(category, other.headingTokens).length === 0 &&
     !other.provisions.some(namesCategory)
   );
 }

@@ -62,7 +62,7 @@ export function containsWording(version: VersionIndex, wording: string): boolean
   return version.text.includes(` ${wording} `);
 }
 
-/** True when `otherVersion` has `provision` between the same neighbours, and has its headings. */
+/** True when `otherVersion` has `provision` after the same words, and has its headings. */
 export function isInSamePosition(
   provision: Provision,
   version: VersionIndex,
@@ -70,8 +70,7 @@ export function isInSamePosition(
 ): boolean {
   const index = version.provisions.indexOf(provision);
   const before = version.provisions[index - 1]?.tokens.slice(-SHINGLE_TOKEN_COUNT) ?? [];
-  const after = version.provisions[index + 1]?.tokens.slice(0, SHINGLE_TOKEN_COUNT) ?? [];
-  const passage = joinStems([...before, ...provision.tokens, ...after]);
+  const passage = joinStems([...before, ...provision.tokens]);
   return [passage, ...provision.clause.headingPath.map(toWording)].every((wording) =>
     containsWording(otherVersion, wording),
   );
@@ -94,10 +93,11 @@ export function findMissingWords(version: VersionIndex, provision: Provision): T
   return tokens.filter((token, index) => !isFound[index] && isContentWord(token));
 }
 
-/** A word such as "theft" occurs all over a policy, so only a clause of the same role counts. */
+/** A word such as "theft" occurs all over a policy, so only headings and the same role count. */
 function containsShortWording(version: VersionIndex, { wording, clause }: Provision): boolean {
-  return version.provisions.some(
-    (other) => other.clause.role === clause.role && ` ${other.wording} `.includes(` ${wording} `),
+  const peers = version.provisions.filter((other) => other.clause.role === clause.role);
+  return [joinStems(version.headingTokens), ...peers.map((peer) => peer.wording)].some((text) =>
+    ` ${text} `.includes(` ${wording} `),
   );
 }
 
