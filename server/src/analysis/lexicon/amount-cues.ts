@@ -18,7 +18,7 @@ export const LIMIT_WORD =
   /\b(?:limits?|limited|max(?:imum)?|sums? (?:insured|assured)|up to|(?:cover(?:age)?|benefit|insured) amount|amount of (?:cover|insurance)|most we)\b/i;
 
 export const PRICE_WORD =
-  /\b(?:premiums?|cost|price|minimum|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
+  /\b(?:premiums?|cost|price|minimum|discounts?|tax|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
 
 /** The first matching cue gives a figure its meaning. */
 export const AMOUNT_CUES: AmountCue[] = [
@@ -26,13 +26,19 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "other",
     side: "before",
     pattern:
-      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|(?:increased|reduced|decreased) from) (?:\S+\d\/)?$/,
+      /\b(?:(?:example|instance|e\.g\.)[,:]? (?:if|say|suppose)\b|^(?:suppose|say|assume)\b|^if (?:we|you|your)\b(?![^,]*\bwe will\b)[^,]*$|instal?lments? of $)/,
+  },
+  {
+    meaning: "other",
+    side: "before",
+    pattern:
+      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|last year:?|(?:increased|reduced|decreased) from) (?:\S+\d\/)?$/,
   },
   {
     meaning: "other",
     side: "after",
     pattern:
-      /^ (?:(?:admin\w*|cancellation) )?(?:fee|charge|surcharge|discount|premium|apr|interest|commission|chance)\b/,
+      /^ (?:(?:admin\w*|cancellation) )?(?:fee|charge|surcharge|discount|premium|apr|interest|commission|chance|last year|per hour)\b/,
   },
   {
     meaning: "excess",

@@ -7,11 +7,14 @@ const AUXILIARY =
   "(?:['’]ll| will| shall| do| does| can| agrees? to)?(?: also)?(?: not|n['’]t| won['’]t| cannot)?(?: also| still)?";
 const PAYING_VERB =
   "(?:pays?|covers?|insures?|reimburses?|indemnify|compensate|includes?|excludes?|apply to|be liable|be responsible|provides? (?:any )?cover(?:age)?|make any payment|(?:is )?extend(?:s|ed) to(?: cover| include)?)";
+const SCHEDULED_LIMIT =
+  "(?:an amount not exceeding )?the (?:\\w+ ){0,3}?(?:amounts?|limits?|sums? insured|benefit) (?:as )?(?:shown|stated|specified|set out|listed)(?: (?:in|on))?(?: the| your)+ (?:policy )?(?:schedule|certificate|table|summary)(?: of (?:insurance|benefits|cover))?";
+const PURPOSE = "(?:for |towards |to cover |in respect of )";
 const FIGURE = "\\S*\\d[\\d,.]*(?: ?(?:m|million)\\b)?";
 
 /** "We will not pay for", "You are covered for", "There is no cover for", "Excludes". */
 export const PROMISE_OPENING = new RegExp(
-  `^(?:(?:however|but|also|in addition|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|the insured(?: person)?|the policyholder)\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
+  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|the insured(?: person)?|the policyholder)\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
   "i",
 );
 
@@ -19,12 +22,35 @@ export const PROMISE_OPENING = new RegExp(
 export const CAUSATION =
   /\b(?:(?:caused|occasioned|contributed to)(?: by)?,?(?: (?:directly|or|indirectly|contributed to|in any way),?)* by|(?:aris(?:ing|es?)|result(?:ing|s)?)(?: (?:directly|or|indirectly|in any way),?)* (?:from|out of|because of)|(?:result|consequence) of|due to|because of|relat(?:ed|ing|es) to|in respect of|(?:in connection|connected|associated) with|attributable to|involving|(?:claims?|damage|loss|any cover) (?:for|from))\b[:,]?\s*| (?=(?:if|when|where|while|whilst|after|during) )/gi;
 
+export type Rewrite = [pattern: RegExp, replacement: string];
+
+/** Applied in order to a statement to make a detail line of it. */
+export const DETAIL_REWRITES: Rewrite[] = [
+  [/"|^[\s:]+/g, ""],
+  [/(?<=[:;,.]) [•▪■●] /g, " "],
+  [/ [•▪■●] /g, "; "],
+  [/\((?![^()]*\))(?!.*\(.*\).*\))/g, ""],
+  [/^([^()]*)\)/, "$1"],
+  [/^\(([^()]*)\)/, "$1"],
+  [
+    new RegExp(`^(?:up to )?${SCHEDULED_LIMIT},? ${PURPOSE}(?=\\w)(?!each)`, "i"),
+    "Up to your limit, for ",
+  ],
+  [new RegExp(`\\bup to ${SCHEDULED_LIMIT}`, "i"), "up to your limit"],
+  [/(?<=[a-z,] )You(?=r?\b)/g, "you"],
+  [/(?<=[a-z,] )We\b/g, "we"],
+  [/\bin respect of\b/g, "for"],
+  [/,? directly or indirectly,?/g, ""],
+  [/\bwhilst\b/g, "while"],
+  [/\bprior to\b/g, "before"],
+];
+
 /** Applied in order to the start of a statement to make a title of it. */
-export const TITLE_REWRITES: [pattern: RegExp, replacement: string][] = [
+export const TITLE_REWRITES: Rewrite[] = [
   [/^(?:under|in (?:respect of|relation to)|for) [^,:]{3,50}?(?::| -) /i, ""],
   [
     new RegExp(
-      `^(?:up to |a maximum of )(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|the (?:\\w+ ){0,3}(?:amounts?|limits?|sums? insured)(?: \\w+ (?:in|on) (?:the|your) (?:policy )?\\w+(?: of \\w+)?)?)(?: in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for |towards |of |to cover |in respect of |on |(?=to re(?:place|pair) ))`,
+      `^(?:up to |a maximum of )(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|${SCHEDULED_LIMIT}|the (?:\\w+ )?(?:limit|sum insured))(?: in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for |towards |of |to cover |in respect of |on |(?=to re(?:place|pair) ))`,
       "i",
     ),
     "",

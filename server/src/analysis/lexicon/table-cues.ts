@@ -85,10 +85,11 @@ export const NON_COVER_LABEL = compileCues(
     "commission",
     "(?:admin\\w*|policy|broker|arrangement|cancellation|renewal|service|set.?up|adjustment) (?:fees?|charges?)$",
     "^fees?",
-    "^(?:sub.?|grand )?total(?! (?:sum|limit|cover|loss|and permanent|permanent|disab|excess|value))",
+    "^(?:sub.?|grand )?total(?! (?:sum|limit|cover|loss|and permanent|permanent|disab|excess|value|annual (?:cover|limit|benefit)))",
     "amount (?:due|payable|paid)",
     "(?:monthly|annual|first|next|last) (?:payments?|cost)",
     "balance",
+    "^(?:underwritten by|insurer|effective|policy (?:number|term|period))",
     "^(?:individual|family|single|couple|adult|child|group)$",
     "(?:last|this) year",
     "(?:auto\\w*).renew\\w*",
@@ -105,3 +106,6 @@ export function findCellStatus(text: string): CellStatus | null {
 /** A heading that is only the name of a cover level. */
 export const TIER_NAME =
   /^(?:(?:fully )?comp(?:rehensive)?(?: plus|\+)?|tpft|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|plan|policy))?$/i;
+
+/** The header of the column that names a table's benefits. */
+export const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?)\b/i;

@@ -15,6 +15,8 @@ const DEFAULT_MEANINGS: Partial<Record<ClauseRole, AmountMeaning>> = {
 
 /** Returns the meaning that the words around `amount` in `text` give it, or null. */
 export function findAmountMeaning(text: string, amount: Amount): AmountMeaning | null {
+  // Limits and excesses are round sums, so a figure with cents is a price.
+  if (amount.kind === "money" && !Number.isInteger(amount.value)) return "other";
   const sides = {
     before: normalizeCueText(text.slice(0, amount.startOffset).slice(-MAX_LOOKBEHIND_LENGTH)),
     after: normalizeCueText(text.slice(amount.endOffset, amount.endOffset + MAX_LOOKAHEAD_LENGTH)),

@@ -14,10 +14,10 @@ import { findSeparator, toContextSpan } from "./quote-context.ts";
 import { markOptionalSections, resolveImpliedCover } from "./section-rules.ts";
 import { readTableStatements } from "./table-statements.ts";
 
-function readStatements(context: BlockContext): Statement[] {
+function readStatements(context: BlockContext, product: Product): Statement[] {
   const { block, label } = context;
   const inherited = getInheritedRole(context);
-  if (block.kind === "table_row") return readTableStatements(block, inherited);
+  if (block.kind === "table_row") return readTableStatements(block, inherited, product);
   const ownForm = block.kind === "list_item" ? "list_item" : "paragraph";
   const form = block.continuesIndex === null ? ownForm : "continuation";
   return readProseStatements(block.span, inherited, { form, label });
@@ -53,6 +53,7 @@ function isStatementBlock(block: Block): boolean {
 function extractDocumentClauses(
   { blocks, pages }: DocumentLayout,
   precedingClause: Clause | undefined,
+  product: Product,
 ): Clause[] {
   const { readScope, closeRoleHeading } = createScopeReader(blocks);
   const clausesByBlock = new Map<number | null, Clause[]>();
@@ -71,7 +72,7 @@ function extractDocumentClauses(
     const label =
       block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
     const blockClauses: Clause[] = [];
-    for (const statement of readStatements({ block, scope, label, parent: leadIn })) {
+    for (const statement of readStatements({ block, scope, label, parent: leadIn }, product)) {
       const isContinuation = statement.form === "continuation";
       const last = clauses.at(-1);
       const previous = last?.headingPath === scope.headingPath ? last : null;
@@ -98,11 +99,9 @@ function extractDocumentClauses(
 
 /** Splits a policy's documents into statements and gives each its role, context and amounts. */
 export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): Clause[] {
+  const product = getProduct(facts);
   let clauses: Clause[] = [];
   for (const layout of layouts)
-    clauses = clauses.concat(extractDocumentClauses(layout, clauses.at(-1)));
-  return applySchedule(
-    markOptionalSections(resolveImpliedCover(clauses, getProduct(facts))),
-    facts,
-  );
+    clauses = clauses.concat(extractDocumentClauses(layout, clauses.at(-1), product));
+  return applySchedule(markOptionalSections(resolveImpliedCover(clauses, product)), facts);
 }

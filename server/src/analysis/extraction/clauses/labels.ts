@@ -2,6 +2,7 @@ import type { Block } from "../../layout/layout.types.ts";
 import type { Span } from "../../quote.types.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
+import { DANGLING_ENDING } from "../../lexicon/item-wording.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 
@@ -15,15 +16,17 @@ const NUMBERING =
 const SECTION_HEADING =
   /^(?:section|part|coverage|benefit|module) (?:\d|[IVX]{1,4}\b|[A-Z]\d*\b|one|two|three|four|five|six|seven|eight|nine|ten)/i;
 const NON_LATIN_TEXT = /[\u2e80-\u9fff\uff00-\uffef][^A-Za-z$£€]*/g;
-const LABEL_SUFFIX = /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?|[\s*^†#:.,;–—-]+)+$/i;
+const LABEL_SUFFIX =
+  /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?| section$|[\s*^†#:.,;–—-])+$/i;
 /** A heading that names the document or a part of it, and no benefit. */
 const GENERIC_HEADING =
   /\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details|things|options|types? of|guide|benefits of|product|company|version)\b|\?$/i;
 const ONE_WORD_BENEFIT = /^(?:loss|damage|liability|accident)(?: cover(?:age)?s?)?$/i;
+const LETTER_SUFFIX = / A$/;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;
 /** A figure, its basis or an example after a row's name. */
 const ROW_LABEL_NOTE =
-  /^\S*[$£€]\S+ | \(?(?:[$£€]|up to\b|each (?:person|occurrence|accident)|state minimum|e\.?g\b|per (?:any|person|claim|item)\b).*$/gi;
+  /^\S*[$£€]\S+ | \(?(?:[$£€₹]|rs\.? ?\d|up to\b|each (?:person|occurrence|accident)|state minimum|e\.?g\b|per (?:any|person|claim|item)\b).*$/gi;
 const LABEL_END = /[:.–—-]$/;
 const TEXT_AFTER_LABEL = /^(?:$|\s*[:–—(-]|\s+[A-Z“"])/;
 const SENTENCE_WORD =
@@ -52,6 +55,7 @@ export function readSubject(text: string): string | null {
     (countContentWords(subject) > 0 || ONE_WORD_BENEFIT.test(subject)) &&
     subject.length <= MAX_LABEL_LENGTH &&
     !GENERIC_HEADING.test(subject) &&
+    !DANGLING_ENDING.test(subject.replace(LETTER_SUFFIX, "")) &&
     isNounPhrase(subject) &&
     findHeadingRole(subject) === null;
   return isSubject ? subject : null;

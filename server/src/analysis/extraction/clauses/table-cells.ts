@@ -19,6 +19,10 @@ const MAX_TIER_NAME_LENGTH = 40;
 
 /** A figure whose currency stands in the column's header. */
 const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| per\b)/;
+/** An extra's price, as in "Legal cover £30.00". */
+const SMALL_PRICE = /^\D*\d{1,3}\.\d\d$/;
+const TOTAL_LABEL = /^total$/i;
+const PLAN_NAME = /^\w+(?: \w+)? plan$/i;
 const BLANK_VALUE = /^(?:[–—-]+|n\/a)$/i;
 const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\().*$/i;
 
@@ -26,6 +30,10 @@ const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\().*$/i;
 export interface RowContext {
   label: string;
   headingRole: ClauseRole | null;
+  /** True when the label or its surroundings show that the row is about cover. */
+  isBenefit: boolean;
+  /** The cells that hold last year's values. */
+  supersededCells: TableCell[];
 }
 
 export interface CellReading {
@@ -53,7 +61,7 @@ function readTierNames(cell: TableCell): string[] {
     .filter(
       (name) =>
         name.length <= MAX_TIER_NAME_LENGTH &&
-        TIER_WORD.test(name) &&
+        (TIER_WORD.test(name) || PLAN_NAME.test(name)) &&
         !DESCRIPTIVE_HEADER.test(name),
     );
 }
@@ -82,18 +90,21 @@ export function findCellAmounts(cell: TableCell): Amount[] {
 
 function getCellAmountMeaning(amount: Amount, cell: TableCell, row: RowContext): AmountMeaning {
   const header = getHeaderText(cell);
-
   const isLimitColumn = LIMIT_WORD.test(header);
   const isExcessColumn = EXCESS_WORD.test(header) && !isLimitColumn;
-  if (PRICE_WORD.test(header) && !isLimitColumn && !isExcessColumn) return "other";
+  const isPriceColumn = PRICE_WORD.test(header) && !isLimitColumn && !isExcessColumn;
+  const statedMeaning = findAmountMeaning(cell.span.text, amount);
+  if (isPriceColumn || statedMeaning === "other" || row.supersededCells.includes(cell))
+    return "other";
   if (namesExcess(row.label) || isExcessColumn) return "excess";
   const isUnderExcessHeading = row.headingRole === "excess" && !isLimitColumn;
-  if (NON_COVER_LABEL.test(row.label) && !isUnderExcessHeading) return "other";
-  const statedMeaning = findAmountMeaning(cell.span.text, amount);
+  if (NON_COVER_LABEL.test(row.label) && !(isUnderExcessHeading && TOTAL_LABEL.test(row.label)))
+    return "other";
   if (statedMeaning) return statedMeaning;
-  // Limits and excesses are round sums, so a figure with cents is a price.
-  if (amount.kind === "money" && !Number.isInteger(amount.value)) return "other";
-  return isUnderExcessHeading ? "excess" : "limit";
+  if (isLimitColumn || LIMIT_WORD.test(row.label)) return "limit";
+  if (isUnderExcessHeading) return "excess";
+  const isBenefitCell = row.isBenefit || cell.mark === "tick" || readTierNames(cell).length > 0;
+  return isBenefitCell && !SMALL_PRICE.test(amount.text) ? "limit" : "other";
 }
 
 export function readCell(cell: TableCell, row: RowContext): CellReading {

@@ -1,11 +1,18 @@
 import type { TableCell, TableRowBlock } from "../../layout/layout.types.ts";
 import { sliceSpan } from "../../layout/spans.ts";
+import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
-import { findCellStatus } from "../../lexicon/table-cues.ts";
+import { BENEFIT_COLUMN, findCellStatus } from "../../lexicon/table-cues.ts";
 import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 import type { Statement } from "./clauses.types.ts";
-import { cleanLabel, findRowLabel, MAX_LABEL_LENGTH, readSubject } from "./labels.ts";
+import {
+  cleanLabel,
+  findRowLabel,
+  findRunInLabel,
+  MAX_LABEL_LENGTH,
+  readSubject,
+} from "./labels.ts";
 import { readProseStatements } from "./prose-statements.ts";
 import { toContextSpan } from "./quote-context.ts";
 import type { InheritedRole } from "./resolve-role.ts";
@@ -17,8 +24,8 @@ const MAX_ROLE_HEADER_LENGTH = 40;
 /** A long cell is still a value when a figure or a status starts within this many characters. */
 const MAX_LEADING_VALUE_OFFSET = 30;
 
-const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?)\b/i;
-const LETTERS = /[a-z]{2}/i;
+const LABELLED_VALUE = /^[A-Z][^:]{2,40}: \S/;
+const LETTERS = /^(?![IVX]+\.?$).*[A-Za-z]{2}/;
 /** A note beside a row's values qualifies them, whatever heading the table is under. */
 const NOTE_ROLE: InheritedRole = { role: "condition", roleSource: "table", isBinding: false };
 
@@ -74,6 +81,7 @@ function readRow(
   block: TableRowBlock,
   rowCells: TableCell[],
   inherited: InheritedRole,
+  product: Product,
 ): Statement[] {
   const textCells = rowCells.filter(({ span }) => LETTERS.test(cleanLabel(span.text)));
   const headerCell =
@@ -93,6 +101,7 @@ function readRow(
           readValueRow(
             { span: sliceSpan(span, 0, MAX_QUOTE_LENGTH), label, headerCell, valueCells },
             inherited,
+            product,
           ),
         ]
       : readProseStatements(span, findColumnRole(ownCells[0] ?? headerCell) ?? inherited, {
@@ -109,6 +118,26 @@ function readRow(
 }
 
 /** A row gives one statement for its header and values, and more for each note beside them. */
-export function readTableStatements(block: TableRowBlock, inherited: InheritedRole): Statement[] {
-  return splitSideBySideRows(block.cells).flatMap((cells) => readRow(block, cells, inherited));
+export function readTableStatements(
+  block: TableRowBlock,
+  inherited: InheritedRole,
+  product: Product,
+): Statement[] {
+  // A grid of "Label: value" cells has no row header.
+  if (
+    block.cells.filter(({ span }) => LABELLED_VALUE.test(span.text)).length >
+    block.cells.length / 2
+  ) {
+    return block.cells.flatMap(({ span }) =>
+      span.text === ""
+        ? []
+        : readProseStatements(span, inherited, {
+            form: "paragraph",
+            label: findRunInLabel({ span, boldPrefix: null }),
+          }),
+    );
+  }
+  return splitSideBySideRows(block.cells).flatMap((cells) =>
+    readRow(block, cells, inherited, product),
+  );
 }

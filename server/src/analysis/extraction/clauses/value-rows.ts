@@ -1,15 +1,29 @@
 import type { TableCell } from "../../layout/layout.types.ts";
 import { namesExcess } from "../../lexicon/amount-cues.ts";
-import { NON_COVER_LABEL } from "../../lexicon/table-cues.ts";
+import type { Product } from "../../lexicon/categories/categories.types.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
+import { BENEFIT_COLUMN, NON_COVER_LABEL } from "../../lexicon/table-cues.ts";
 import type { Span } from "../../quote.types.ts";
 import { readProseAmounts } from "./amount-meanings.ts";
 import type { Clause, RoleEvidence, Statement } from "./clauses.types.ts";
 import { cleanLabel } from "./labels.ts";
 import { shiftAmounts } from "./prose-statements.ts";
-import { type CellReading, getHeaderContext, getHeaderText, readCell } from "./table-cells.ts";
+import {
+  type CellReading,
+  getHeaderContext,
+  getHeaderText,
+  readCell,
+  type RowContext,
+} from "./table-cells.ts";
 
 /** Columns of row headers beside which "Yes", "No" or "Covered" is not about cover. */
 const NON_COVER_COLUMN = /\b(?:names?|drivers?|questions?)\b/i;
+
+const PREVIOUS_COLUMN = /\b(?:last year|previous|prior|expiring|old)\b/i;
+const CURRENT_COLUMN = /^current\b/i;
+const RENEWAL_COLUMN = /^(?:new|renewal|next year)\b/i;
+const YEAR = /\b20\d\d\b/;
 
 /** A row header with its values: "Baggage | ✓ £1,500 | ✗". */
 export interface ValueRow {
@@ -42,6 +56,18 @@ function getRowRole(
   return { role: inherited.role, roleSource: inherited.roleSource };
 }
 
+/** A renewal notice sets last year's figures beside this year's. */
+function findSupersededCells(cells: TableCell[]): TableCell[] {
+  const getYear = (cell: TableCell): number => Number(YEAR.exec(getHeaderText(cell))?.[0]);
+  const hasRenewalColumn = cells.some((cell) => RENEWAL_COLUMN.test(getHeaderText(cell)));
+  return cells.filter(
+    (cell) =>
+      PREVIOUS_COLUMN.test(getHeaderText(cell)) ||
+      (hasRenewalColumn && CURRENT_COLUMN.test(getHeaderText(cell))) ||
+      cells.some((other) => getYear(other) > getYear(cell)),
+  );
+}
+
 function readRowTiers(readings: CellReading[]): Pick<Clause, "tiers" | "excludedTiers"> {
   const getTiers = (statuses: CellReading["status"][]): string[] =>
     readings.flatMap(({ status, tiers }) => (statuses.includes(status) ? tiers : []));
@@ -60,9 +86,20 @@ function readRowTiers(readings: CellReading[]): Pick<Clause, "tiers" | "excluded
   };
 }
 
-export function readValueRow(row: ValueRow, inherited: RoleEvidence): Statement {
+export function readValueRow(row: ValueRow, inherited: RoleEvidence, product: Product): Statement {
   const { span, label, headerCell, valueCells } = row;
-  const readings = valueCells.map((cell) => readCell(cell, { label, headingRole: inherited.role }));
+  const context: RowContext = {
+    label,
+    headingRole: inherited.role,
+    isBenefit:
+      inherited.role === "cover" ||
+      inherited.role === "limit" ||
+      BENEFIT_COLUMN.test(getHeaderText(headerCell)) ||
+      BENEFIT_NAME.test(label) ||
+      matchCategories(label, product).length > 0,
+    supersededCells: findSupersededCells(valueCells),
+  };
+  const readings = valueCells.map((cell) => readCell(cell, context));
   const tierCount = new Set(readings.flatMap(({ tiers }) => tiers)).size;
   const isUniform =
     new Set(

@@ -1,3 +1,4 @@
+import { formatMoney } from "../../format.ts";
 import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findAmountMeaning } from "../clauses/amount-meanings.ts";
@@ -14,15 +15,24 @@ const MAX_RUN_UP_LENGTH = 90;
 const FIGURE_INTRODUCTION =
   /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
 const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
+const BARE_FIGURE = /^[\d,]+$/;
 const TOTAL_COLUMN = /^total\b/i;
-const PLAIN_COLUMN =
-  /^$|\b(?:limits?|amount|sums? insured|cover(?:age)?|answers?|benefits?|we (?:will )?pay|on\/off|^excess|^deductible)\b/i;
+/** A header that says when its column's figure applies. */
+const TELLING_COLUMN =
+  /\b(?:per|each|annual|lifetime|single|item|repair|replace\w*|network|individual|family|couple|adult|child\w*|compulsory|voluntary|aged?|driver|veh\w*)\b/i;
 
 export interface AmountItemOptions {
   /** The titles of the covered items, by clause index. */
   benefitTitles: Map<number, ItemTitle>;
   /** The documents' own word: "excess" or "deductible". */
   excessTerm: string;
+  currency: string | null;
+}
+
+/** A table that names its currency in a header prints bare figures. */
+function formatAmount({ kind, text, value }: ClauseAmount, currency: string | null): string {
+  if (kind === "unlimited") return "Unlimited";
+  return value !== null && BARE_FIGURE.test(text) ? formatMoney(value, currency) : text;
 }
 
 function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: string): string {
@@ -38,7 +48,7 @@ function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: str
   const isHeaderTelling =
     amount.tiers.length === 0 &&
     header.length <= 30 &&
-    !PLAIN_COLUMN.test(header) &&
+    TELLING_COLUMN.test(header) &&
     toSentenceCase(header) !== title;
   return isHeaderTelling
     ? `${toSentenceCase(header)}: ${description.replace("Up to ", "")}`
@@ -125,7 +135,7 @@ function buildAmountItem(
       isBroad: title.isBroad,
       detail: detail.toLowerCase() === amount.text.toLowerCase() ? "" : detail,
       amount: amount.kind === "money" ? amount.value : null,
-      amountText: amount.kind === "unlimited" ? "Unlimited" : amount.text,
+      amountText: formatAmount(amount, options.currency),
       currency: amount.currency,
       tiers: amount.tiers,
     },

@@ -9,7 +9,7 @@ import { createCategoryTitle, createTitle, type ItemTitle } from "./item-draft.t
 import type { Passage } from "./passages.ts";
 
 const BASIS =
-  "(?!each\\b|every|any (?:one|single|event|claim)|all claims|the first|a claim|one\\b|this\\b|that\\b|these|up to|you\\b)";
+  "(?!each\\b|example|every|any (?:one|single|event|claim)|all claims|the first|a claim|one\\b|this\\b|that\\b|these|up to|you\\b)";
 
 /** Each pattern captures what a figure is for, from the words of its sentence before it. */
 const OBJECTS_BEFORE = [
@@ -58,6 +58,14 @@ function findNameTitle(passage: Passage, name: string | null): ItemTitle | null 
   return text && !TIER_NAME.test(text) ? createTitle(text, "name", passage) : null;
 }
 
+/** The heading over a schedule's figure is often a salutation or the insurer's name. */
+function findSubjectTitle(passage: Passage): ItemTitle | null {
+  const title = findNameTitle(passage, passage.clause.subject);
+  return title && (passage.documentKind !== "schedule" || title.categories.length > 0)
+    ? title
+    : null;
+}
+
 /** A row is named by its header, unless that is a driver or a date and a column names the figure. */
 export function findRowAmountTitle(passage: Passage, amount: ClauseAmount): ItemTitle | null {
   const { clause, product } = passage;
@@ -71,7 +79,7 @@ export function findRowAmountTitle(passage: Passage, amount: ClauseAmount): Item
     const isNamedColumn = EXCESS_WORD.test(column) || LIMIT_WORD.test(column);
     if (isNamedColumn && /^\d/.test(label)) return findNameTitle(passage, column);
   }
-  return findNameTitle(passage, label) ?? findNameTitle(passage, clause.subject);
+  return findNameTitle(passage, label) ?? findSubjectTitle(passage);
 }
 
 /** `benefitTitle` is the title of the cover that the same passage grants. */
@@ -92,7 +100,7 @@ export function findProseAmountTitle(
     benefitTitle ??
     (countContentWords(clause.label ?? "") > 0 ? findNameTitle(passage, clause.label) : null);
   if (ownName && isFirstAmount && (opensClause || !objectTitle)) return ownName;
-  const subjectTitle = ownName ?? findNameTitle(passage, clause.subject);
+  const subjectTitle = ownName ?? findSubjectTitle(passage);
   const isVague =
     objectTitle?.titleSource === "fragment" &&
     objectTitle.categories.length === 0 &&

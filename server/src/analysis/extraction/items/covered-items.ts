@@ -115,7 +115,7 @@ function findBenefitTitle(passages: Passage[]): ItemTitle | null {
   const title = createTitle(name, "name", first);
   const { headingRole, headingPath } = first.clause;
   const isBenefit =
-    first.isSummary ||
+    first.documentKind === "summary" ||
     headingRole === "cover" ||
     title.isBroad ||
     passages.some(hasLimit) ||
@@ -190,7 +190,7 @@ function buildBenefitItems(passages: Passage[]): ItemDraft[] {
       PROMISE_OPENING.test(passage.text) &&
       countContentWords(ownTitle.title) > 1;
     const isProcedure = PROCEDURE_ROLES.includes(clause.headingRole);
-    return passage.isSummary ||
+    return passage.documentKind === "summary" ||
       hasLimit(passage) ||
       (!isProcedure && (hasOwnCategory || isListed || isPromised))
       ? createProseItem(passage, ownTitle)
@@ -204,5 +204,14 @@ export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
       clause.role === "cover" && clause.form !== "table_row" && !isAbsorbed,
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
-  return [...benefits.values()].flatMap(buildBenefitItems);
+  const isSchedule = new Map(
+    statements.map(({ clause, documentKind }) => [clause, documentKind === "schedule"]),
+  );
+  // A schedule prints names and addresses under the same headings as its cover.
+  return [...benefits.values()]
+    .flatMap(buildBenefitItems)
+    .filter(
+      ({ clause, categories }) =>
+        !isSchedule.get(clause) || clause.roleSource !== "heading" || categories.length > 0,
+    );
 }

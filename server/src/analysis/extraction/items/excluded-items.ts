@@ -1,6 +1,8 @@
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { CROSS_REFERENCE, INNER_EXCLUSION, QUALIFIER } from "../../lexicon/item-wording.ts";
+import { findSentenceRole } from "../../lexicon/role-cues.ts";
+import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { readSubject } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { getDescription } from "./details.ts";
@@ -78,7 +80,9 @@ function buildProseItem(passage: Passage): ItemDraft {
   return createItemDraft(passage, {
     ...title,
     kind: "excluded",
-    detail: formatDetail(passage.leadIn ? passage.leadIn + text : description),
+    detail: formatDetail(
+      passage.leadIn && !PARTICIPLE_OPENING.test(text) ? passage.leadIn + text : description,
+    ),
     scopes: isScoped ? [scope] : [],
     isPartial: isScoped || !title.isBroad || QUALIFIER.test(text),
   });
@@ -89,6 +93,14 @@ export function buildExcludedItems(passages: Passage[]): ItemDraft[] {
     const { clause, text, isAbsorbed, isListOpener } = passage;
     if (clause.form === "table_row" && clause.roleSource === "table") return [];
     if (clause.role !== "exclusion" || clause.form === "continuation" || isListOpener) return [];
+    // The later part of a long paragraph explains its first part.
+    if (
+      clause.separator === " " &&
+      clause.quote.context.at(-1)?.role !== "table_header" &&
+      isFullSentence(text) &&
+      findSentenceRole(text) === null
+    )
+      return [];
     const [firstSentence = ""] = splitSentenceTexts(text);
     if (countContentWords(text) === 0 || CROSS_REFERENCE.test(firstSentence)) return [];
     const draft = buildProseItem(passage);

@@ -1,4 +1,4 @@
-import type { DocumentLayout } from "../../layout/layout.types.ts";
+import type { DocumentLayout, PageText } from "../../layout/layout.types.ts";
 import { getProduct } from "../clauses/apply-schedule.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import type { PolicyFacts } from "../fields/fields.types.ts";
@@ -13,13 +13,12 @@ import { buildRestrictionItems } from "./restriction-items.ts";
 import { buildRowItems } from "./row-items.ts";
 import { findScheduledTier, listTiers } from "./tiers.ts";
 
-function findExcessTerm(clauses: Clause[]): string {
-  const texts = clauses
-    .filter(({ role }) => role === "excess")
-    .map(({ quote }) => [quote, ...quote.context].map(({ text }) => text.toLowerCase()).join());
-  const countMentions = (term: string): number =>
-    texts.filter((text) => text.includes(term)).length;
-  return countMentions("deductible") > countMentions("excess") ? "deductible" : "excess";
+const EXCESS_TERM = /\b(?:ded(?:uctibles?)?|(?<!in )excess)\b/gi;
+
+function findExcessTerm(pages: PageText[]): string {
+  const terms = pages.flatMap(({ text }) => text.match(EXCESS_TERM) ?? []);
+  const excessCount = terms.filter((term) => term.toLowerCase() === "excess").length;
+  return 2 * excessCount >= terms.length ? "excess" : "deductible";
 }
 
 /** Builds a policy's summary: what is and isn't covered, its limits and its excesses. */
@@ -40,7 +39,8 @@ export function extractCoverage(
     ...buildRestrictionItems(passages),
     ...buildAmountItems(passages, {
       benefitTitles: new Map(coveredDrafts.map((draft) => [draft.clause.index, draft])),
-      excessTerm: findExcessTerm(clauses),
+      excessTerm: findExcessTerm(pages),
+      currency: facts.fields.currency?.value ?? null,
     }),
   ];
   const tiers = listTiers(clauses);

@@ -23,8 +23,8 @@ export interface Passage {
   clause: Clause;
   product: Product;
   pageText: string;
-  /** True in a document short enough that each of its statements is an item. */
-  isSummary: boolean;
+  /** A `summary` is short enough that each of its statements is an item. */
+  documentKind: "booklet" | "summary" | "schedule";
   quote: Quote;
   /** The whole statement, with the lead-in, list or continuation that completes it. */
   text: string;
@@ -90,8 +90,11 @@ export function extendQuote(quote: Quote, endOffset: number, pageText: string): 
 /** Returns one passage per clause, in reading order. */
 export function buildPassages(clauses: Clause[], pages: PageText[], facts: PolicyFacts): Passage[] {
   const product = getProduct(facts);
-  const bookletIds = facts.documents.flatMap(({ kinds, documentId }) =>
-    kinds.includes("booklet") ? documentId : [],
+  const documentKinds = new Map(
+    facts.documents.map(({ documentId, kinds }) => [
+      documentId,
+      (["booklet", "summary"] as const).find((kind) => kinds.includes(kind)),
+    ]),
   );
   const childrenByParent = groupBy(clauses, ({ parentIndex }) => parentIndex);
   const pageTexts = new Map(
@@ -128,7 +131,7 @@ export function buildPassages(clauses: Clause[], pages: PageText[], facts: Polic
       clause,
       product,
       pageText,
-      isSummary: !bookletIds.includes(clause.quote.documentId),
+      documentKind: documentKinds.get(clause.quote.documentId) ?? "schedule",
       quote: endOffset ? extendQuote(clause.quote, endOffset, pageText) : clause.quote,
       text: ownOpening + readWithDependents(clause),
       leadIn:

@@ -2,8 +2,10 @@ import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import {
   CAUSATION,
   DANGLING_ENDING,
+  DETAIL_REWRITES,
   PROMISE_OPENING,
   QUALIFIER,
+  type Rewrite,
   TITLE_REWRITES,
 } from "../../lexicon/item-wording.ts";
 import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
@@ -15,14 +17,11 @@ const MAX_FORMULAIC_OPENING_LENGTH = 200;
 const HARM_WORD =
   /\b(?:accidental|accidents|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|incidents?|whole|part|would)\b/gi;
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
-const INLINE_BULLET = /([:;,.])? [•▪■●] /g;
-const UNPAIRED_OPENING = /\((?![^()]*\))(?!.*\(.*\).*\))/g;
-const UNPAIRED_CLOSING = /(?<=^[^(]*)\)/;
-const OPENING_PARENTHESIS = /^\(([^()]*)\)/;
+const BRAND_OPENING = /^[a-z][A-Z]/;
 const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return BRAND_OPENING.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Turns "Loss Of Use" and "LOSS OF USE" into "Loss of use", and keeps acronyms such as "MRI". */
@@ -55,12 +54,16 @@ function removeCausation(text: string): string {
   return causation ? text.slice(causation.index + causation[0].length) : text;
 }
 
+function applyRewrites(text: string, rewrites: Rewrite[]): string {
+  return rewrites.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
 /** Reduces "We will not pay for any loss caused by frost" to "frost". */
 export function removeFormulaicWording(text: string): string {
-  return TITLE_REWRITES.reduce(
-    (rewritten, [pattern, replacement]) => rewritten.replace(pattern, replacement),
-    removeCausation(removePromise(text)),
-  );
+  return applyRewrites(removeCausation(removePromise(text)), TITLE_REWRITES);
 }
 
 function truncateAtWord(text: string, maxLength: number): string {
@@ -68,21 +71,9 @@ function truncateAtWord(text: string, maxLength: number): string {
   return `${text.slice(0, text.lastIndexOf(" ", maxLength - 1)).replace(DANGLING_ENDING, "")}…`;
 }
 
-/** Drops a parenthesis whose partner a cut has removed, and a pair around the whole text. */
-function balanceParentheses(text: string): string {
-  return text
-    .replace(UNPAIRED_OPENING, "")
-    .replace(UNPAIRED_CLOSING, "")
-    .replace(OPENING_PARENTHESIS, "$1");
-}
-
 /** Shortens `text` to one line. A qualifier that the cut would drop is kept after an ellipsis. */
 export function formatDetail(text: string): string {
-  const detail = capitalize(
-    balanceParentheses(trimListEnding(text))
-      .replaceAll('"', "")
-      .replace(INLINE_BULLET, (_, mark: string | undefined) => `${mark ?? ";"} `),
-  );
+  const detail = capitalize(applyRewrites(trimListEnding(text), DETAIL_REWRITES));
   const qualifierOffset = detail.search(QUALIFIER);
   const maxHeadLength = MAX_DETAIL_LENGTH - MIN_QUALIFIER_LENGTH;
   if (detail.length <= MAX_DETAIL_LENGTH || qualifierOffset <= maxHeadLength) {

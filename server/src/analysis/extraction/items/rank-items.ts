@@ -11,6 +11,9 @@ const UNCATEGORIZED_WEIGHT = 3.5;
 const GENERAL_EXCESS_WEIGHT = 12;
 const FALLBACK_TOPIC = "Other";
 
+const GENERAL_EXCESS =
+  /^(?:(?:your|policy|standard|basic|total|compulsory|voluntary|overall|annual) )*(?:excess|deductible)$/i;
+
 const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
   name: 1.5,
   phrase: 0.5,
@@ -19,9 +22,9 @@ const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
   fallback: -2,
 };
 
-function getWeight({ kind, categories, isPartial, isBroad, clause }: ItemDraft): number {
-  if (kind === "excess" && categories.length === 0 && clause.subject === null)
-    return GENERAL_EXCESS_WEIGHT;
+function getWeight({ kind, categories, isPartial, isBroad, title, amount }: ItemDraft): number {
+  if (kind === "excess" && GENERAL_EXCESS.test(title)) return GENERAL_EXCESS_WEIGHT;
+  if (amount === 0) return 0;
   const circumstances = categories.filter(({ isCircumstance }) => isCircumstance);
   if (kind === "excluded" && circumstances.length > 0)
     return Math.max(...circumstances.map(({ weight }) => weight));

@@ -13,6 +13,9 @@ import {
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
+/** A later ceiling would not show in the detail line. */
+const MAX_COUNT_OFFSET = 150;
+
 /** Captures a ceiling that is not money: "up to 180 days". */
 const COUNTED_LIMIT =
   /\b(?:up to|maximum(?: \w+){0,2} (?:of|is)|limited to|restricted to|no (?:more|longer) than|not exceed(?:ing)?) (?:a maximum of )?((?:\d+|one|two|three|four|five|six|ten|twelve) (?:consecutive )?(?:days?|weeks?|months?|hours|miles|km|claims?|call-?outs?|sessions|visits))\b/i;
@@ -40,14 +43,15 @@ function findTitle(passage: Passage): ItemTitle | null {
 /** Returns the limits that are not sums of money: a summary's restrictions, and ceilings on time. */
 export function buildRestrictionItems(passages: Passage[]): ItemDraft[] {
   return passages.flatMap((passage) => {
-    const { clause, text, isSummary, isAbsorbed, isListOpener } = passage;
+    const { clause, text, isAbsorbed, isListOpener } = passage;
+    const isSummary = passage.documentKind === "summary";
     if (clause.role !== "limit" && clause.role !== "condition" && clause.role !== "cover")
       return [];
     if (isAbsorbed || isListOpener || clause.amounts.some(({ meaning }) => meaning !== "other"))
       return [];
     const count =
-      clause.role === "limit" || clause.role === "cover" || isSummary
-        ? COUNTED_LIMIT.exec(clause.quote.text)?.[1]
+      clause.role !== "condition" || isSummary
+        ? COUNTED_LIMIT.exec(clause.quote.text.slice(0, MAX_COUNT_OFFSET))?.[1]
         : undefined;
     const isListed = isSummary && clause.headingRole === "limit" && clause.form === "list_item";
     const title = (count || isListed) && !CROSS_REFERENCE.test(text) ? findTitle(passage) : null;

@@ -9,6 +9,7 @@ import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
 const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
+const LIMIT_SUFFIX = / (?:sum insured|limit)$/i;
 const COST_SHARE = /co-?insurance|co-?pay/i;
 
 function describeRow({ amounts, cells }: Clause): string {
@@ -38,15 +39,19 @@ function describeRow({ amounts, cells }: Clause): string {
 }
 
 function buildCoveredRow(passage: Passage): ItemDraft | null {
-  const { role, label, amounts } = passage.clause;
-  // A declarations page shows bought cover by its deductible and its premium.
-  const hasPremium = amounts.some(({ meaning, cell }) => meaning === "other" && cell);
-  const isCover = role === "cover" || role === "limit" || (role === "excess" && hasPremium);
-  const name = isCover ? formatName(label) : null;
-  if (!name || LIMIT_WORD.test(name) || namesExcess(name) || countContentWords(name) === 0)
-    return null;
+  const { role, label, headingRole } = passage.clause;
+  // A declarations page shows bought cover by its deductible alone.
+  const isDeclared =
+    role === "excess" && headingRole !== "excess" && passage.documentKind === "schedule";
+  const fullName = role === "cover" || role === "limit" || isDeclared ? formatName(label) : null;
+  if (!fullName || namesExcess(fullName)) return null;
+  // "Buildings sum insured" shows cover for buildings, while "Single item limit" shows none.
+  const title = createTitle(fullName.replace(LIMIT_SUFFIX, ""), "name", passage);
+  const needsCategory =
+    isDeclared || LIMIT_WORD.test(fullName) || countContentWords(fullName) === 0;
+  if ((needsCategory && !title.isBroad) || LIMIT_WORD.test(title.title)) return null;
   return createItemDraft(passage, {
-    ...createTitle(name, "name", passage),
+    ...title,
     kind: "covered",
     detail: describeRow(passage.clause),
   });
