@@ -177,6 +177,17 @@ describe("changed terms", () => {
     ]);
   });
 
+  it("reports cover whose heading now makes it optional", () => {
+    const clauses = [createClause(SKIING.quote, "cover", { headingPath: ["Optional extras"] })];
+
+    const { changes } = compare(
+      { items: [SKIING] },
+      { items: [{ ...SKIING, isOptional: true }], clauses },
+    );
+
+    expect(changes).toMatchObject([{ current: { value: "Only if you added it" } }]);
+  });
+
   it("reports the limits of a new tier in an unchanged table", () => {
     const item = createItem("limit", "golf", "Golf £100 £500", { tiers: ["Bronze", "Gold"] });
     const table = { items: [item], clauses: [createTierRow(item.quote)] };
@@ -187,6 +198,15 @@ describe("changed terms", () => {
     );
 
     expect(changes).toMatchObject([{ difference: "up £400" }]);
+  });
+
+  it("reports cover that a new tier lacks, although the wording still describes it", () => {
+    const included = createItem("covered", "winter_sports", "Skiing No Yes", { tiers: ["Gold"] });
+    const items = [SKIING, included, { ...included, kind: "excluded", tiers: ["Bronze"] }];
+
+    const { changes } = compare({ items, selectedTier: "Gold" }, { items, selectedTier: "Bronze" });
+
+    expect(changes).toMatchObject([{ field: "Winter sports", difference: "no longer included" }]);
   });
 
   it("reports a one-word benefit as removed when the word remains in another role", () => {
@@ -333,6 +353,12 @@ describe("text that didn't change", () => {
     const clauses = [createClause(SKIING.quote, "other")];
 
     expect(compare({ items: [SKIING] }, { clauses }).changes).toEqual([]);
+  });
+
+  it("ignores moved words that were read as optional", () => {
+    expect(
+      compareItems([BAGGAGE, WAR, SKIING], [BAGGAGE, { ...SKIING, isOptional: true }, WAR]),
+    ).toEqual([]);
   });
 
   it("ignores the same words read as another kind of item", () => {

@@ -73,13 +73,11 @@ function getPossibleTiers({ selectedTier, items }: ComparablePolicy): string[] {
 function groupItemsByCategory(policy: ComparablePolicy): [CoverageCategory, CoverageItem[]][] {
   const entries = policy.items
     .filter((item) => appliesToTier(item.tiers, policy.selectedTier))
-    .flatMap((item) => getItemCategories(item).map((category) => ({ category, item })))
-    .filter(({ category }) => category.subject !== "general")
-    .sort((first, second) => second.category.weight - first.category.weight);
-  return [...groupBy(entries, ({ category }) => category)].map(([category, group]) => [
-    category,
-    group.map(({ item }) => item),
-  ]);
+    .flatMap((item) => getItemCategories(item).map((category) => ({ category, item })));
+  return [...groupBy(entries, ({ category }) => category)]
+    .filter(([category]) => category.subject !== "general")
+    .sort(([first], [second]) => second.weight - first.weight)
+    .map(([category, group]) => [category, group.map(({ item }) => item)]);
 }
 
 function findCover(

@@ -41,12 +41,9 @@ export function matchCover(first: IndexedPolicy, second: IndexedPolicy): PolicyP
     .filter(
       (match) => match.policy === first || match.cover.category !== match.otherCover.category,
     );
-  const isMaterial =
-    shared.some(({ cover }) => !isIncidental(cover.category)) ||
-    [first, second].some(isStandalonePolicy);
   return {
     policies: [first, second],
-    shared: isMaterial ? shared : [],
+    shared: isMaterial([first, second], shared) ? shared : [],
     excluded: matches.filter((match) => "exclusion" in match),
   };
 }
@@ -57,10 +54,18 @@ export function isIncidental({ id, subject, weight, isFixedBenefit }: CoverageCa
   return isFixedBenefit || isLegalCover || weight <= MAX_INCIDENTAL_WEIGHT;
 }
 
-/** True for a policy that is bought for what other policies bundle. */
-function isStandalonePolicy({ product, covers }: IndexedPolicy): boolean {
-  if (product !== "legal_expenses") return product === "life" || product === "liability";
-  return [...covers.values()].every(({ category }) => category.subject !== "vehicle");
+/** Incidental cover alone matters only to someone who bought a policy for it. */
+function isMaterial(policies: IndexedPolicy[], shared: SharedCover[]): boolean {
+  return (
+    shared.some(({ cover }) => !isIncidental(cover.category)) ||
+    policies.some(isPersonalLegalPolicy) ||
+    policies.every(({ product }) => product === "life")
+  );
+}
+
+function isPersonalLegalPolicy({ product, covers }: IndexedPolicy): boolean {
+  const isForMotoring = [...covers.values()].some(({ category }) => category.subject === "vehicle");
+  return product === "liability" || (product === "legal_expenses" && !isForMotoring);
 }
 
 /** Returns the side of `match` that belongs to `policy`. */

@@ -54,6 +54,9 @@ export function describeProvision({ figures, status }: Provision): string {
   return Number.isFinite(limit.value) ? `Up to ${limit.text}` : limit.text;
 }
 
-export function composeCoverPhrase({ title }: Provision, change: "added" | "removed"): string {
-  return `cover for ${lowerFirst(title)} was ${change}`;
+export function composeCoverPhrase(
+  { category, title }: Provision,
+  change: "added" | "removed",
+): string {
+  return `cover for ${lowerFirst(category?.title ?? title)} was ${change}`;
 }

@@ -20,6 +20,7 @@ import {
   containsWording,
   countStem,
   findMissingWords,
+  hasNewText,
   isComparable,
   isInSamePosition,
   type VersionIndex,
@@ -49,18 +50,25 @@ export function findPairedChanges(pair: ProvisionPair, versions: VersionPair): D
   return [limit ? describeFigureChange(pair, limit) : describeRewording(pair)];
 }
 
-function hasStatusChanged({ previous, current }: ProvisionPair, versions: VersionPair): boolean {
+function hasStatusChanged(pair: ProvisionPair, versions: VersionPair): boolean {
+  const { previous, current } = pair;
   if (!previous.status || !current.status || previous.status === current.status) return false;
   if (previous.status !== "covered" && current.status !== "covered") return false;
   const [cover, otherVersion] =
     previous.status === "covered" ? [previous, versions.current] : [current, versions.previous];
   if (cover.category && otherVersion.coveredCategoryIds.has(cover.category.id)) return false;
-  // The same words in the same position that read differently are a fault of extraction.
-  return (
-    hasTierChanged({ previous, current }, versions) ||
-    previous.wording !== current.wording ||
-    !isInSamePosition(current, versions.current, versions.previous)
-  );
+  return hasTierChanged(pair, versions) || doesTextExplainStatus(pair, versions);
+}
+
+/** The same text read with two statuses is a fault of extraction, and not a change. */
+function doesTextExplainStatus(
+  { previous, current }: ProvisionPair,
+  versions: VersionPair,
+): boolean {
+  if (hasNewText(previous, versions.current) || hasNewText(current, versions.previous)) return true;
+  // Whether cover is optional rests on distant headings, which a new layout easily detaches.
+  if (previous.status === "optional" || current.status === "optional") return false;
+  return !isInSamePosition(current, versions.current, versions.previous);
 }
 
 /** True for a tier table's row that the two versions read in different columns. */

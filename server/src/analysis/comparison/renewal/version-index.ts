@@ -28,18 +28,28 @@ export function indexVersion(version: PolicyVersion, otherVersion: PolicyVersion
   const headings = new Set(version.clauses.flatMap((clause) => clause.headingPath));
   const headingTokens = [...headings].flatMap(tokenizeText);
   const tokens = [...provisions.flatMap((provision) => provision.tokens), ...headingTokens];
-  const coveredCategories = provisions
-    .filter(({ status }) => status === "covered")
-    .flatMap(({ items }) => items.flatMap(getItemCategories));
   return {
     ...version,
     provisions,
     headingTokens,
     text: ` ${joinStems(tokens)} `,
     shingles: new Set(listShingles(tokens)),
-    coveredCategoryIds: new Set(coveredCategories.map(({ id }) => id)),
+    coveredCategoryIds: findCoveredCategoryIds(provisions),
     comparableDocumentIds: findComparableDocumentIds(version, otherVersion),
   };
+}
+
+/** A tier table's "Not covered" outranks the wording, which describes the cover for every tier. */
+function findCoveredCategoryIds(provisions: Provision[]): Set<string> {
+  const coveredItems = provisions.flatMap(({ status, items }) =>
+    status === "covered" ? items : [],
+  );
+  const ids = new Set(coveredItems.flatMap(getItemCategories).map(({ id }) => id));
+  for (const { status, item, category } of provisions) {
+    if (category && status === "excluded" && item?.tiers.length && !item.isPartial)
+      ids.delete(category.id);
+  }
+  return ids;
 }
 
 /** True when most of the shorter version's text is not in the other, as after a change of insurer. */
@@ -62,17 +72,24 @@ export function containsWording(version: VersionIndex, wording: string): boolean
   return version.text.includes(` ${wording} `);
 }
 
-/** True when `otherVersion` has `provision` after the same words, and has its headings. */
+/** True when `otherVersion` has the words of `provision` after the same words as `version` has. */
 export function isInSamePosition(
   provision: Provision,
   version: VersionIndex,
   otherVersion: VersionIndex,
 ): boolean {
-  const index = version.provisions.indexOf(provision);
-  const before = version.provisions[index - 1]?.tokens.slice(-SHINGLE_TOKEN_COUNT) ?? [];
-  const passage = joinStems([...before, ...provision.tokens]);
-  return [passage, ...provision.clause.headingPath.map(toWording)].every((wording) =>
-    containsWording(otherVersion, wording),
+  const predecessor = version.provisions[version.provisions.indexOf(provision) - 1];
+  const precedingTokens = predecessor?.tokens.slice(-SHINGLE_TOKEN_COUNT) ?? [];
+  return containsWording(otherVersion, joinStems([...precedingTokens, ...provision.tokens]));
+}
+
+/** True when `otherVersion` lacks a word of `provision` or one of its headings. */
+export function hasNewText(provision: Provision, otherVersion: VersionIndex): boolean {
+  return (
+    findMissingWords(otherVersion, provision).length > 0 ||
+    provision.clause.headingPath.some(
+      (heading) => !containsWording(otherVersion, toWording(heading)),
+    )
   );
 }
 
