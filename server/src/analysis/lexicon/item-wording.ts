@@ -94,6 +94,9 @@ export const CLAUSE_BOUNDARY =
 export const PREPOSITION_BOUNDARY =
   /(?<!ed|ing|able|ly|\b(?:or|and|left|out|up|not|than|due|prior|made|taken|driven|kept|held|paid|lost|stolen)),? (?:or |and )?(?:for|from|by|in|on|at|with|without|within|under|during|outside|between)\b(?!-)/gi;
 
+/** Where a phrase can be cut as a last resort. */
+export const WEAK_BOUNDARY = /,| (?:or|and|and\/or|to|of) /g;
+
 /** Words that make an exception to, or set a condition on, what precedes them. */
 export const QUALIFIER =
   /\b(?:unless|except|other than|excluding|apart from|but (?:not(?! limited)|only)|provided that|providing|as long as|only (?:if|when|where)|however|does not apply)\b/i;
@@ -102,9 +105,9 @@ export const QUALIFIER =
 export const DANGLING_ENDING =
   /(?:[\s,;:(./–—-]|\b(?:a|an|the|any|all|and|or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|other|between|so|we))+$/i;
 
-/** A statement that only points to another part of the document. */
+/** A statement that only points to another part of the document, or is its imprint. */
 export const CROSS_REFERENCE =
-  /^(?:please )?(?:see|refer|read|check)\b|\b(?:anything|exclusions?) (?:mentioned|listed|shown|set out|described|specified|contained)\b|\bgeneral (?:exclusions?|exceptions?|conditions)\b|^(?:this|the) (?:section|pds|document|booklet|table|part) (?:below )?(?:sets out|outlines|explains|shows|describes|tells)|^(?:otherwise )?excluded (?:under|elsewhere)/i;
+  /^(?:please )?(?:see|refer|read|check)\b|\b(?:anything|exclusions?) (?:mentioned|listed|shown|set out|described|specified|contained)\b|\bgeneral (?:exclusions?|exceptions?|conditions)\b|^(?:this|the) (?:section|pds|document|booklet|table|part) (?:below )?(?:sets out|outlines|explains|shows|describes|tells)|\bregistered (?:in|office|no)\b|^\S+\.(?:com|co\.\w\w)\S*$|^\w+ 20\d\d$|^\S*\d{4}\S* |^(?:otherwise )?excluded (?:under|elsewhere)/i;
 
 /** Benefit names that their category's plain title replaces. */
 export const JARGON_NAME =

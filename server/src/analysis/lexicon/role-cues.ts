@@ -13,6 +13,8 @@ const NOT_SUBORDINATE =
 const CITED_HEADING =
   /\bwhat (?:is|you are|we(?: do| will)?)(?: and is)?(?: not)? (?:cover|insure|pay)(?:e?d)?(?: and (?:do|is) not(?: cover(?:ed)?)?)?/g;
 
+/** "Frost (though we do cover burst pipes)" takes no role from its aside. */
+const LONG_PARENTHESIS = /(?<=.{5})\([^()]{20,}\)/g;
 /** A cue inside "If the premium is not paid," is not the sentence's own. */
 const OPENING_CONDITION = /^(?:if|when|where|unless|once) (?:(?!\bwe (?:will|shall)\b)[^,])*,/;
 
@@ -94,9 +96,13 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
 export const EXCEPTION_LEAD_IN =
   /\b(?:unless|except|but not|excluding|other than|apart from)(?: (?:for|to|if|when|where|you|your \w+|it|they|is|are|have|the following|caused by|in|as|all of|of|apply))*\s*[:–-]?$/i;
 
+/** A lead-in whose list completes a condition of it: "…except where the rot was caused by:". */
+export const CONDITIONAL_EXCEPTION_LEAD_IN =
+  /\b(?:unless|except (?:where|when|if))\b[^.,;()]{0,80}:$/i;
+
 /** A lead-in to a list of excesses. */
 export const EXCESS_LEAD_IN =
-  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)[^.:]{0,30}:$/i;
+  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)[^.:]{0,30}:$|\bpay the first:$/i;
 
 /** A lead-in whose list states what must be true for the cover to apply. */
 export const CONDITION_LEAD_IN =
@@ -123,6 +129,7 @@ export const OPTIONAL_WORDING = compileCues(
 export function findSentenceRole(sentence: string): ClauseRole | null {
   const cueText = normalizeCueText(sentence)
     .replace(CITED_HEADING, "")
+    .replace(LONG_PARENTHESIS, "")
     .replace(OPENING_CONDITION, "then");
   let earliest: { role: ClauseRole; offset: number } | null = null;
   for (const [role, pattern] of SENTENCE_CUES) {

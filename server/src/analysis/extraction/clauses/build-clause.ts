@@ -17,7 +17,8 @@ interface ClauseSurroundings {
 /** Returns the subject that `clause` sets for the clauses that depend on it. */
 function getOwnSubject(clause: Clause | null): string | null {
   if (!clause) return null;
-  const name = clause.label ? readSubject(clause.label) : readBareName(clause.quote.text);
+  const bareName = clause.form === "list_item" ? readBareName(clause.quote.text) : null;
+  const name = clause.label ? readSubject(clause.label) : bareName;
   return name && clause.role !== "exclusion" && !TIER_NAME.test(name) ? name : clause.subject;
 }
 

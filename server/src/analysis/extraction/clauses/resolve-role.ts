@@ -1,6 +1,8 @@
 import { LIMIT_WORD } from "../../lexicon/amount-cues.ts";
+import { PROMISE_OPENING } from "../../lexicon/item-wording.ts";
 import {
   CONDITION_LEAD_IN,
+  CONDITIONAL_EXCEPTION_LEAD_IN,
   EXCEPTION_LEAD_IN,
   EXCESS_LEAD_IN,
   findSentenceRole,
@@ -22,6 +24,7 @@ export interface InheritedRole extends RoleEvidence {
 /** Returns the role of the list items under a lead-in that has `role`. */
 export function getListRole(role: ClauseRole, leadInText: string): ClauseRole {
   if (EXCESS_LEAD_IN.test(leadInText)) return "excess";
+  if (role === "exclusion" && CONDITIONAL_EXCEPTION_LEAD_IN.test(leadInText)) return "condition";
   if (EXCEPTION_LEAD_IN.test(leadInText)) {
     if (role === "cover") return "exclusion";
     if (role === "exclusion") return "condition";
@@ -52,13 +55,16 @@ export function resolveRole(sentence: string, inherited: InheritedRole): RoleEvi
       !ELABORATION.test(sentence);
     return { role: isAside ? "condition" : role, roleSource };
   }
+  // "Trips where you must…" and "Frost, though we cover pipes" are still entries of their list.
+  const isListEntry =
+    role === "exclusion" && isBinding && isNounPhrase(sentence) && !PROMISE_OPENING.test(sentence);
+  if (isListEntry && (statedRole === "cover" || statedRole === "condition"))
+    return { role, roleSource };
   if (statedRole === "cover" && role === "exclusion") {
     const isException = isBinding || EXCEPTION_OPENING.test(sentence);
     return { role: isException ? "condition" : "cover", roleSource: "wording" };
   }
-  // "Trips where you must…" is still an entry of its list.
-  if (statedRole === "condition" && role === "exclusion" && !isFullSentence(sentence))
-    return { role, roleSource };
+
   // "We will pay by bank transfer" under "How to claim" describes a procedure, not cover.
   const isProcedure = statedRole === "cover" && role !== "cover" && role !== "limit";
   if (isBinding && (role === "other" || isProcedure)) return { role, roleSource };

@@ -21,6 +21,7 @@ const MAX_TIER_NAME_LENGTH = 40;
 const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| per\b)/;
 /** An extra's price, as in "Legal cover £30.00". */
 const SMALL_PRICE = /^\D*\d{1,3}\.\d\d$/;
+const BARE_ANSWER = /^(?:yes|no|on|off|x|standard|not applicable)\b/i;
 const TOTAL_LABEL = /^total$/i;
 const PLAN_NAME = /^\w+(?: \w+)? plan$/i;
 const BLANK_VALUE = /^(?:[–—-]+|n\/a)$/i;
@@ -122,12 +123,18 @@ export function readCell(cell: TableCell, row: RowContext): CellReading {
     status:
       tiers.length > 0 && BLANK_VALUE.test(cell.span.text)
         ? "not_included"
-        : getCellStatus(cell, amounts),
+        : getCellStatus(cell, amounts, row.isBenefit || tiers.length > 0),
   };
 }
 
-function getCellStatus(cell: TableCell, amounts: ClauseAmount[]): CellStatus | null {
+function getCellStatus(
+  cell: TableCell,
+  amounts: ClauseAmount[],
+  isBenefit: boolean,
+): CellStatus | null {
   if (cell.mark === "cross") return "not_included";
+  // "Smoker: No" and "Paperless: Yes" are answers, not cover.
+  if (!isBenefit && BARE_ANSWER.test(cell.span.text)) return null;
   const statedStatus = findCellStatus(cell.span.text);
   if (statedStatus) return statedStatus;
   const limits = amounts.filter(({ meaning }) => meaning === "limit");

@@ -32,6 +32,7 @@ const PROCEDURE_ROLES: (ClauseRole | null)[] = [
 
 const PURPOSE_OR_CONDITION =
   /,? (?:if|when|while|that|which|following|caused|to (?:relieve|recover|cover|pay|help|get|replace|repair|enable|defend|pursue))\b/;
+const CAUSE_LEAD_IN = /\b(?:caused by|due to|result of|from):?$/;
 const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b/i;
 
 function hasLimit({ clause }: Passage): boolean {
@@ -39,7 +40,8 @@ function hasLimit({ clause }: Passage): boolean {
 }
 
 function findOwnTitle(passage: Passage): ItemTitle | null {
-  const { clause, text, product } = passage;
+  const { clause, product, isListOpener } = passage;
+  const text = isListOpener ? clause.quote.text : passage.text;
   const phrase = findHeadPhrase(text);
   if (phrase?.isComplete && !SITUATION.test(phrase.text)) {
     // "Dental treatment" is title enough for "Dental treatment that an accident makes necessary".
@@ -68,7 +70,7 @@ function findOwnTitle(passage: Passage): ItemTitle | null {
 function statesCover({ clause, text, isListOpener }: Passage): boolean {
   const isExplanation =
     clause.form === "paragraph" && clause.roleSource === "heading" && isFullSentence(text);
-  const isBareLeadIn = isListOpener && countContentWords(clause.quote.text) < 2;
+  const isBareLeadIn = isListOpener && !CAUSE_LEAD_IN.test(clause.quote.text);
   return !isBareLeadIn && !isExplanation && !CROSS_REFERENCE.test(text);
 }
 

@@ -1,8 +1,13 @@
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { CROSS_REFERENCE, INNER_EXCLUSION, QUALIFIER } from "../../lexicon/item-wording.ts";
+import {
+  CROSS_REFERENCE,
+  INNER_EXCLUSION,
+  PROMISE_OPENING,
+  QUALIFIER,
+} from "../../lexicon/item-wording.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
-import { isFullSentence } from "../../lexicon/sentence-shape.ts";
+import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { readSubject } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { getDescription } from "./details.ts";
@@ -22,8 +27,8 @@ const MIN_LISTED_WEIGHT = 5;
 /** A circumstance that a long clause mentions later than this is not what the clause is about. */
 const MAX_CIRCUMSTANCE_OFFSET = 220;
 
-const PARTICIPLE_OPENING =
-  /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b/i;
+const VERB_OPENING =
+  /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b|^(?:suffers|participates|takes|acts|rides|travels|engages|fails|commits|uses|drives)\b/i;
 const DEFINITION_VERB = /\bmeans\b/;
 
 /** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
@@ -34,7 +39,7 @@ function markAsPartial(title: ItemTitle): ItemTitle {
 function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
   const phrase = findHeadPhrase(statement.replace(INNER_EXCLUSION, ""));
   const wholeTitle = phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
-  if (wholeTitle && !PARTICIPLE_OPENING.test(wholeTitle.title)) return wholeTitle;
+  if (wholeTitle && !VERB_OPENING.test(wholeTitle.title)) return wholeTitle;
   const [sentence = ""] = splitSentenceTexts(statement.slice(0, MAX_CIRCUMSTANCE_OFFSET));
   const circumstances = matchCategories(
     sentence.split(/\b(?:unless|except)\b/i, 1)[0] ?? "",
@@ -81,35 +86,62 @@ function buildProseItem(passage: Passage): ItemDraft {
     ...title,
     kind: "excluded",
     detail: formatDetail(
-      passage.leadIn && !PARTICIPLE_OPENING.test(text) ? passage.leadIn + text : description,
+      passage.leadIn && (title.titleSource !== "category" || !VERB_OPENING.test(text))
+        ? passage.leadIn + text
+        : description,
     ),
     scopes: isScoped ? [scope] : [],
     isPartial: isScoped || !title.isBroad || QUALIFIER.test(text),
   });
 }
 
-export function buildExcludedItems(passages: Passage[]): ItemDraft[] {
-  return passages.flatMap((passage) => {
-    const { clause, text, isAbsorbed, isListOpener } = passage;
-    if (clause.form === "table_row" && clause.roleSource === "table") return [];
-    if (clause.role !== "exclusion" || clause.form === "continuation" || isListOpener) return [];
-    // The later part of a long paragraph explains its first part.
-    if (
-      clause.separator === " " &&
-      clause.quote.context.at(-1)?.role !== "table_header" &&
-      isFullSentence(text) &&
-      findSentenceRole(text) === null
-    )
-      return [];
-    const [firstSentence = ""] = splitSentenceTexts(text);
-    if (countContentWords(text) === 0 || CROSS_REFERENCE.test(firstSentence)) return [];
-    const draft = buildProseItem(passage);
-    // An entry of another item's list is an item too when it is a well-known exclusion.
-    const isWellKnown =
+function statesExclusion({ clause, text, isListOpener }: Passage): boolean {
+  const { role, roleSource, form, separator, quote } = clause;
+  if (role !== "exclusion" || form === "continuation" || isListOpener) return false;
+  if (form === "table_row" && roleSource === "table") return false;
+  // The later part of a long paragraph explains its first part.
+  const isLaterPart = separator === " " && quote.context.at(-1)?.role !== "table_header";
+  if (isLaterPart && isFullSentence(text) && findSentenceRole(text) === null) return false;
+  const [firstSentence = ""] = splitSentenceTexts(text);
+  return countContentWords(text) > 0 && !CROSS_REFERENCE.test(firstSentence);
+}
+
+function isWorthListing(
+  { clause, text, isAbsorbed }: Passage,
+  { categories, titleSource }: ItemDraft,
+): boolean {
+  // An entry of another item's list is an item too when it is a well-known exclusion.
+  if (isAbsorbed) {
+    return (
       clause.form === "list_item" &&
-      draft.categories.some(
-        ({ isCircumstance, weight }) => isCircumstance && weight >= MIN_LISTED_WEIGHT,
-      );
-    return !isAbsorbed || isWellKnown ? draft : [];
+      categories.some(({ isCircumstance, weight }) => isCircumstance && weight >= MIN_LISTED_WEIGHT)
+    );
+  }
+  if (titleSource !== "fallback" || clause.form === "list_item") return true;
+  return clause.roleSource === "heading"
+    ? isNounPhrase(text)
+    : clause.headingRole === "exclusion" || clause.subject !== null || PROMISE_OPENING.test(text);
+}
+
+/** "Theft" can't be excluded as a whole from a policy that covers theft. */
+function reconcileWithCover(draft: ItemDraft, coveredDrafts: ItemDraft[]): ItemDraft {
+  const isCovered = coveredDrafts.some(
+    ({ title, categories, isBroad }) =>
+      title === draft.title ||
+      (draft.isBroad &&
+        isBroad &&
+        categories.some(
+          (category) => !category.isCircumstance && category.title === draft.categories[0]?.title,
+        )),
+  );
+  return isCovered && !draft.categories[0]?.isCircumstance
+    ? { ...draft, ...markAsPartial(draft), isPartial: true }
+    : draft;
+}
+
+export function buildExcludedItems(passages: Passage[], coveredDrafts: ItemDraft[]): ItemDraft[] {
+  return passages.filter(statesExclusion).flatMap((passage) => {
+    const draft = buildProseItem(passage);
+    return isWorthListing(passage, draft) ? reconcileWithCover(draft, coveredDrafts) : [];
   });
 }

@@ -31,11 +31,15 @@ export function extractCoverage(
   const pages = layouts.flatMap((layout) => layout.pages);
   const passages = buildPassages(clauses, pages, facts).filter(({ clause }) => !clause.isDeclined);
 
+  const rowDrafts = buildRowItems(passages);
   const coveredDrafts = buildCoveredItems(passages);
   const drafts = [
-    ...buildRowItems(passages),
+    ...rowDrafts,
     ...coveredDrafts,
-    ...buildExcludedItems(passages),
+    ...buildExcludedItems(passages, [
+      ...coveredDrafts,
+      ...rowDrafts.filter(({ kind }) => kind === "covered"),
+    ]),
     ...buildRestrictionItems(passages),
     ...buildAmountItems(passages, {
       benefitTitles: new Map(coveredDrafts.map((draft) => [draft.clause.index, draft])),

@@ -4,6 +4,7 @@ import {
   DANGLING_ENDING,
   PREPOSITION_BOUNDARY,
   SOFT_BOUNDARY,
+  WEAK_BOUNDARY,
 } from "../../lexicon/item-wording.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import {
@@ -14,6 +15,8 @@ import {
 } from "./plain-text.ts";
 
 const MAX_TITLE_LENGTH = 66;
+/** A phrase that can't be shortened well is kept whole up to this length. */
+const MAX_UNSHORTENED_LENGTH = 80;
 /** A shortened phrase leaves room for the words that mark it as shortened. */
 const MAX_SHORTENED_LENGTH = 48;
 const MAX_LIST_ENTRY_WORD_COUNT = 5;
@@ -61,6 +64,10 @@ function shortenEnumeration(phrase: string): HeadPhrase | null {
   return { text: isComplete ? `${text} and more` : text, isComplete };
 }
 
+function isTelling(head: string): boolean {
+  return countContentWords(head) > 1;
+}
+
 function isUsableHead(head: string): boolean {
   return head.length <= MAX_SHORTENED_LENGTH && !isFormulaic(head) && !DANGLING_ENDING.test(head);
 }
@@ -68,10 +75,11 @@ function isUsableHead(head: string): boolean {
 /** Cuts before the first subordinate clause, or else before the last preposition that fits. */
 function cutBeforeNarrowingPhrase(phrase: string): HeadPhrase | null {
   const mainPart = trimListEnding(phrase.split(CLAUSE_BOUNDARY, 1)[0] ?? "");
-  const shorterHeads = [...mainPart.matchAll(PREPOSITION_BOUNDARY)].map(({ index }) =>
-    mainPart.slice(0, index),
-  );
-  const head = [...shorterHeads, mainPart].findLast(isUsableHead);
+  const cutAt = (boundary: RegExp): string[] =>
+    [...mainPart.matchAll(boundary)].map(({ index }) => mainPart.slice(0, index));
+  const heads = [...cutAt(PREPOSITION_BOUNDARY), mainPart].filter(isUsableHead);
+  const head =
+    [...cutAt(WEAK_BOUNDARY).filter(isUsableHead), ...heads].findLast(isTelling) ?? heads.at(-1);
   return head ? { text: head, isComplete: false } : null;
 }
 
@@ -81,11 +89,18 @@ function readPhrase(text: string): HeadPhrase | null {
   const isCutShort =
     text[phrase.length] === ":" ||
     ((rest !== "" || !RELATIVE_CLAUSE.test(phrase)) && DANGLING_ENDING.test(phrase));
-  if (phrase.length <= MAX_TITLE_LENGTH && !isCutShort && countContentWords(phrase) > 0) {
+  const head =
+    phrase.length <= MAX_TITLE_LENGTH && !isCutShort
+      ? null
+      : (shortenEnumeration(phrase) ?? cutBeforeNarrowingPhrase(phrase));
+  const maxLength =
+    head && isTelling(head.text) && isNounPhrase(head.text)
+      ? MAX_TITLE_LENGTH
+      : MAX_UNSHORTENED_LENGTH;
+  if (phrase.length <= maxLength && !isCutShort && countContentWords(phrase) > 0) {
     const isSituation = SITUATION_OPENING.test(phrase) && !isFullSentence(phrase);
     return isSituation || isNounPhrase(phrase) ? { text: phrase, isComplete: true } : null;
   }
-  const head = shortenEnumeration(phrase) ?? cutBeforeNarrowingPhrase(phrase);
   return head && isNounPhrase(head.text) ? head : null;
 }
 

@@ -1,6 +1,6 @@
 import { LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { findCellStatus } from "../../lexicon/table-cues.ts";
+import { findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { describeCellAmount } from "./details.ts";
 import { formatName } from "./head-phrase.ts";
@@ -74,7 +74,12 @@ function buildExcludedRow(passage: Passage): ItemDraft | null {
 /** Returns what a table shows as covered and as not covered. One row can be both, by cover level. */
 export function buildRowItems(passages: Passage[]): ItemDraft[] {
   return passages
-    .filter(({ clause }) => clause.form === "table_row" && clause.roleSource === "table")
+    .filter(
+      ({ clause }) =>
+        clause.form === "table_row" &&
+        clause.roleSource === "table" &&
+        !TIER_NAME.test(clause.label ?? ""),
+    )
     .flatMap((passage) => [buildCoveredRow(passage), buildExcludedRow(passage)])
     .filter((draft) => draft !== null);
 }

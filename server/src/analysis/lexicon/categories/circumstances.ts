@@ -161,7 +161,7 @@ export const CIRCUMSTANCE_CATEGORY_GROUPS: CategoryGroup[] = [
         "disinclination",
         "Changing your mind",
         6,
-        "disinclination, change your mind, change of mind, no longer want, not wanting to travel, decide not to travel, change of plans, not wishing to travel, changing plans",
+        "disinclination, change your mind, change of mind, no longer want, not wanting to travel, decide not to travel, change of plans, not wishing to travel, changing plans, alter their plans",
       ],
       [
         "non_urgent_treatment",

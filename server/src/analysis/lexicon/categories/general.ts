@@ -226,7 +226,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "known_events",
         "Problems you already knew about",
         6,
-        "already aware, were aware, known event, knew about, before the start, before cover started, before this policy started, you are aware, known to you, already knew, prior to the commencement, before the commencement, before you bought, had been announced, publicly announced",
+        "already aware, were aware, known event, knew about, before the start, before cover started, before this policy started, you are aware, known to you, already knew, you knew, prior to the commencement, before the commencement, before you bought, had been announced, publicly announced",
       ],
       [
         "business_use",
@@ -309,13 +309,19 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "confiscation",
         "Seizure by authorities",
         3,
-        "confiscation, seizure, requisition, nationalisation, governmental action, impounded",
+        "confiscation, confiscated, seizing, seizure, requisition, nationalisation, governmental action, impounded",
       ],
       [
         "unapproved_costs",
         "Costs not agreed beforehand",
         5,
-        "without our prior, without prior, without our written, without our consent, without obtaining prior, prior approval, not authorised by, not been authorised, not approved by us, we have not agreed, we have not approved, not arranged or agreed, not agreed by, before we agree, without our agreement, without our approval, without our authority",
+        "without our prior, without prior, without our written, without our consent, without obtaining prior, prior approval, not authorised by, not been authorised, not approved by us, we have not agreed, we have not approved, not arranged or agreed, not agreed by, before we agree, before our written, without our agreement, without our approval, without our authority",
+      ],
+      [
+        "claimed_elsewhere",
+        "Already claimed under another section",
+        1,
+        "any other section, another section, more than one section",
       ],
       ["military_service", "Military service", 2, "armed forces, military service"],
       [

@@ -63,7 +63,7 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "supplier_failure",
         "Travel company going bust",
         6,
-        "insolvency, financial collapse, financial failure, airline failure, supplier failure, bankruptcy",
+        "insolvency, financial default, financial collapse, financial failure, airline failure, supplier failure, bankruptcy",
       ],
       ["travel_catastrophe", "Natural disasters", 3, "catastrophe, natural disaster, volcanic ash"],
     ],
