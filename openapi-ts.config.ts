@@ -2,7 +2,8 @@ import { defineConfig } from "@hey-api/openapi-ts";
 
 export default defineConfig({
   input: "./server/openapi.json",
-  output: process.env.API_OUTPUT_DIRECTORY ?? "api/generated",
+  // A running Metro loses track of a directory that is deleted and created again, hence no `clean`.
+  output: { path: process.env.API_OUTPUT_DIRECTORY ?? "api/generated", clean: false },
   logs: { file: false },
   plugins: [
     { name: "@hey-api/client-axios", baseUrl: false, throwOnError: true },

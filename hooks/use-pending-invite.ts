@@ -27,10 +27,10 @@ export function usePendingInvite(isSignedIn: boolean): void {
 }
 
 function parseInviteCode(url: string): string | null {
-  const { hostname, path, queryParams } = Linking.parse(url);
+  const { hostname, pathname, searchParams } = new URL(url);
   // In `coverlight://join`, the route's name is in the host position.
-  const isInvite = (path || hostname) === "join";
-  return isInvite && typeof queryParams?.code === "string" ? queryParams.code : null;
+  const isInvite = hostname === "join" || pathname === "/join";
+  return isInvite ? searchParams.get("code") : null;
 }
 
 async function openPendingInvite(): Promise<void> {

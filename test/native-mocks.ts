@@ -19,10 +19,11 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
-// expo-router's testing library installs this mock of Reanimated, which lacks one hook.
+// expo-router's testing library installs this mock of Reanimated, which lacks these exports.
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => true,
+  LayoutAnimationConfig: ({ children }) => children,
 }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 

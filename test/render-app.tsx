@@ -10,6 +10,8 @@ import type { Services } from "@/libs/services/services";
 import { TOKENS } from "./fake-api/auth-handlers";
 import { FAKE_API_URL } from "./fake-api/fake-api";
 
+const TIME_STEP_MS = 250;
+
 // In fake time. It outlasts one 3 s poll and one query retry.
 configure({ asyncUtilTimeout: 5000 });
 
@@ -20,28 +22,34 @@ interface RenderAppOptions {
   services?: Partial<Services>;
 }
 
-/** Starts the whole app at `url`, with the device's services, the fake API and fake timers. */
-export async function renderApp({ url = "/", isSignedIn = true, services }: RenderAppOptions = {}) {
+/** Builds the app's providers, with the device's services and the fake API. */
+export async function createTestApp({ isSignedIn = true, services }: RenderAppOptions = {}) {
   const allServices = { ...createDeviceServices(FAKE_API_URL), ...services };
   if (isSignedIn) await allServices.tokenStorage.writeTokens(JSON.stringify(TOKENS));
   const runtime = createAppRuntime(allServices);
+  const wrapper = ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>;
+  return { runtime, wrapper };
+}
 
+/** Starts the whole app at `url`, on fake timers, and waits until the splash screen is gone. */
+export async function renderApp({ url = "/", ...options }: RenderAppOptions = {}) {
+  const { runtime, wrapper } = await createTestApp(options);
   jest.mocked(SplashScreen.hide).mockClear();
-  renderRouter("./app", {
-    initialUrl: url,
-    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
-  });
+  renderRouter("./app", { initialUrl: url, wrapper });
   await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   return runtime;
 }
 
 /** Closes the app and starts it again. Only what is in the device's storage survives. */
 export async function restartApp(options: RenderAppOptions = {}) {
-  await advanceTime(0);
+  await advanceTime(TIME_STEP_MS);
   screen.unmount();
   return renderApp({ ...options, isSignedIn: false });
 }
 
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** React renders only when an `act` ends, so time passes in steps, and effects run between them. */
+export async function advanceTime(durationMs: number) {
+  for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= TIME_STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(remainingMs, TIME_STEP_MS)));
+  }
 }

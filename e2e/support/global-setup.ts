@@ -1,11 +1,11 @@
-import { chromium, expect } from "@playwright/test";
+import { expect, request } from "@playwright/test";
 
-import { findChromium } from "./chromium";
 import { writeSampleDocuments } from "./samples";
 import { PREVIEW_URL } from "./servers";
 
 const METRO_START_TIMEOUT_MS = 120_000;
 const FIRST_BUNDLE_TIMEOUT_MS = 600_000;
+const SCRIPT_SOURCE_PATTERN = /<script src="([^"]+)"/;
 
 export default async function setUpTests() {
   await buildPreviewBundle();
@@ -14,20 +14,15 @@ export default async function setUpTests() {
 
 /** Metro bundles on the first request, which would outlast the first test's timeout. */
 async function buildPreviewBundle() {
-  await expect(() => fetch(`${PREVIEW_URL}/status`)).toPass({ timeout: METRO_START_TIMEOUT_MS });
+  const metro = await request.newContext({
+    baseURL: PREVIEW_URL,
+    timeout: FIRST_BUNDLE_TIMEOUT_MS,
+  });
+  await expect(() => metro.get("/status")).toPass({ timeout: METRO_START_TIMEOUT_MS });
 
-  const browser = await chromium.launch({ executablePath: findChromium() });
-  try {
-    const page = await browser.newPage();
-    page.setDefaultTimeout(FIRST_BUNDLE_TIMEOUT_MS);
-    const [bundle] = await Promise.all([
-      page.waitForResponse((response) => response.url().includes(".bundle")),
-      page.goto(PREVIEW_URL, { waitUntil: "commit" }),
-    ]);
-    if (!bundle.ok()) {
-      throw new Error(`Metro could not bundle the app: ${(await bundle.json()).message}`);
-    }
-  } finally {
-    await browser.close();
+  const [, bundlePath] = SCRIPT_SOURCE_PATTERN.exec(await (await metro.get("/")).text());
+  const bundle = await metro.get(bundlePath);
+  if (!bundle.ok()) {
+    throw new Error(`Metro could not bundle the app: ${(await bundle.json()).message}`);
   }
 }

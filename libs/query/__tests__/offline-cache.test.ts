@@ -1,0 +1,111 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen } from "@testing-library/react-native";
+import { http, HttpResponse } from "msw";
+
+import { setAppState, setNetworkConnected } from "@/test/device";
+import { TOKENS } from "@/test/fake-api/auth-handlers";
+import { fakeApi, recordRequests } from "@/test/fake-api/fake-api";
+import { fakePolicies } from "@/test/fake-api/policy-handlers";
+import { advanceTime, renderApp, restartApp } from "@/test/render-app";
+
+/** Long enough for a request, its retry and the write to storage. */
+const SYNC_DURATION_MS = 2000;
+
+async function renderSyncedApp() {
+  const runtime = await renderApp();
+  await advanceTime(SYNC_DURATION_MS);
+  return runtime;
+}
+
+async function refetchQueries({ queryClient }) {
+  act(() => void queryClient.invalidateQueries());
+  await advanceTime(SYNC_DURATION_MS);
+}
+
+async function readStorageText() {
+  return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
+}
+
+function failAllRequests() {
+  fakeApi.use(http.all("*", () => HttpResponse.error()));
+}
+
+describe("offline cache", () => {
+  it("shows a policy that was never opened after a cold start offline", async () => {
+    const { id } = fakePolicies.addPolicy();
+    await renderSyncedApp();
+    failAllRequests();
+    setNetworkConnected(false);
+
+    await restartApp({ url: `/policies/${id}` });
+
+    expect(await screen.findByText("Lost or stolen bags")).toBeOnTheScreen();
+  });
+
+  it("keeps the list when a refetch fails", async () => {
+    fakePolicies.addPolicy({ name: "Camper van" });
+    const runtime = await renderSyncedApp();
+    failAllRequests();
+    await refetchQueries(runtime);
+
+    await restartApp();
+
+    expect(await screen.findByRole("button", { name: /Camper van/ })).toBeOnTheScreen();
+  });
+
+  it("stores no token from a failed request", async () => {
+    const runtime = await renderSyncedApp();
+    failAllRequests();
+
+    await refetchQueries(runtime);
+
+    expect(await readStorageText()).not.toContain(TOKENS.accessToken);
+  });
+
+  it("drops a policy that was unshared while the app was closed", async () => {
+    const { id } = fakePolicies.addPolicy();
+    await renderSyncedApp();
+    expect(await readStorageText()).toContain(id);
+    fakePolicies.deletePolicy(id);
+
+    await restartApp();
+    await advanceTime(SYNC_DURATION_MS);
+
+    expect(await readStorageText()).not.toContain(id);
+  });
+
+  it("is erased on sign-out", async () => {
+    fakePolicies.addPolicy();
+    const { sessionStore } = await renderSyncedApp();
+
+    await act(() => sessionStore.endSession());
+    await advanceTime(SYNC_DURATION_MS);
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it("starts normally when a stored query is cut off", async () => {
+    await AsyncStorage.setItem("queries:0:list", '{"query":{"sta');
+
+    await renderApp();
+
+    expect(await screen.findByRole("heading", { name: "No policies yet" })).toBeOnTheScreen();
+  });
+});
+
+describe("polling", () => {
+  it.each([
+    ["active", 3],
+    ["background", 0],
+  ])("in the %s state makes %d requests in 10 seconds", async (appState, expectedCount) => {
+    fakePolicies.addPolicy({ status: "processing" });
+    await renderApp();
+    await advanceTime(500);
+    const requests = recordRequests("get", "/policies");
+
+    setAppState(appState);
+    await advanceTime(10_000);
+
+    expect(requests).toHaveLength(expectedCount);
+  });
+});
