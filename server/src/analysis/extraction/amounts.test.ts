@@ -79,6 +79,7 @@ describe("findAmounts", () => {
     "FOR 12 months",
     "10,000 pounds",
     "vanilla",
+    "$5,000,0006,10",
   ])("finds nothing in %s", (text) => {
     expect(findAmounts(text)).toEqual([]);
   });

@@ -31,7 +31,7 @@ const DATE_PATTERNS = [
   String.raw`${DAY_MONTH}[ ./-]?['’]?(?<year>${YEAR})`,
   String.raw`${MONTH_DAY}(?:, ['’]?|[/-])(?<year>${YEAR})(?!,\s\d)`,
   String.raw`(?<year>${FULL_YEAR})[ /-]${MONTH_DAY}`,
-  String.raw`(?<first>\d\d?) ?(?<separator>[./-]) ?(?<second>\d\d?) ?\k<separator> ?(?<year>${YEAR})(?!\k<separator>\d)`,
+  String.raw`(?<first>\d\d?) ?(?<separator>[./-])(?<!\d-\d\d?-) ?(?<second>\d\d?) ?\k<separator> ?(?<year>${YEAR})(?!\k<separator>\d)`,
 ].map((source) => new RegExp(String.raw`\b(?<![£$€]|\d[:./])${source}`, "gi"));
 const DATE_HINT_PATTERN = new RegExp(
   String.raw`\d ?[./-] ?\d\d? ?[./-] ?\d|${MONTH}[\s.,/'’-]{0,3}\d`,

@@ -120,7 +120,7 @@ export const EXCESS_LABELS = {
 export const DATE_LABELS = {
   start:
     splitPhrases(`start, begin, commence, commencement, inception, from, valid from, departure, depart, policy date,
-    date of risk, cover date`),
+    date of risk`),
   effective: splitPhrases("effective, eff, in force"),
   end: splitPhrases(
     "end, expiry, expire, expiration, exp, until, till, valid to, valid up to, upto, return, finish, cease, maturity",

@@ -5,8 +5,9 @@ const MAX_NAME_WORD_COUNT = 8;
 const NAME_WORD_PATTERN = /^\(?(?:\p{Lu}|\d+\p{Lu}|\p{Ll}\p{Lu})[\p{L}\d&'’.=-]*\)?[®™]?$/u;
 const CONNECTOR_PATTERN = /^(?:&|and|of)$/i;
 const CLAUSE_END_PATTERN = /(?:[,;:]|(?<=[\p{L})]{3})\.)$/u;
+/** OCR often reads "plc" as "pic". */
 const LEGAL_SUFFIX_PATTERN =
-  / (?:company|co|corporation|corp|limited|ltd|plc|inc|llc|pty|pte|dac|se|s\.?a|ag|berhad|bhd|sdn|\(pty\))(?![\p{L}-]).*$/iu;
+  / (?:company|co|corporation|corp|limited|ltd|p[li]c|inc|llc|pty|pte|dac|se|s\.?a|ag|berhad|bhd|sdn|\(pty\))(?![\p{L}-]).*$/iu;
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\d&]/gu;
 const PARENTHESIS_PATTERN = /\([^)]*\)/g;
 

@@ -93,7 +93,7 @@ function hasPersonalDates(
       (isFirstPage || ends.some(({ quote }) => quote.text.length <= MAX_ENTRY_LENGTH))) ||
     starts.some(
       ({ role, rangeEnd, quote }) =>
-        rangeEnd && (role === "period" || OWN_COVER_PATTERN.test(quote.text)),
+        rangeEnd && (role !== "start" || OWN_COVER_PATTERN.test(quote.text)),
     ) ||
     (isFirstPage &&
       ends.some(({ role, quote }) => role === "renewal" || OWN_COVER_PATTERN.test(quote.text))) ||

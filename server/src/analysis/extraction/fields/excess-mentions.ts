@@ -60,8 +60,9 @@ function readMention(
     !headerRow?.has("unrelated") &&
     part !== "total";
   const isPartColumn = part !== null && (headerRow?.has("compulsory", "voluntary") ?? false);
+  const isPartRow = label.has("compulsory", "voluntary") && label.unknownWordCount === 0;
   const isExcess = isForm
-    ? namesExcess || isUnderExcessHeading || isPartColumn
+    ? namesExcess || isUnderExcessHeading || isPartColumn || isPartRow
     : namesExcess && !heading.has("unrelated");
   if (!isExcess || label.has("unrelated")) return null;
   return {

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from "node:util";
 import type { PolicyType } from "../../policy.types.ts";
+import type { Quote } from "../../quote.types.ts";
 import { roundMoney } from "../amounts.ts";
 import { type ExcessMention, findExcessMentions } from "./excess-mentions.ts";
 import type { ExcessPart, ExtractedValue } from "./fields.types.ts";
@@ -69,12 +71,17 @@ function combineParts(mentions: ExcessMention[]): Excess | null {
   const value = roundMoney(compulsory.amount + voluntary.amount);
   if (total && total.amount !== value) return toExcess(total);
   return {
-    amount: { value, quotes: [compulsory.quote, voluntary.quote], needsCheck: false },
+    amount: { value, quotes: mergeQuotes(compulsory.quote, voluntary.quote), needsCheck: false },
     parts: [
       { kind: "compulsory", amount: compulsory.amount, quote: compulsory.quote },
       { kind: "voluntary", amount: voluntary.amount, quote: voluntary.quote },
     ],
   };
+}
+
+/** Two parts in one sentence need that sentence only once. */
+function mergeQuotes(first: Quote, second: Quote): Quote[] {
+  return isDeepStrictEqual(first, second) ? [first] : [first, second];
 }
 
 function findAgreed(mentions: ExcessMention[]): ExcessMention | null {

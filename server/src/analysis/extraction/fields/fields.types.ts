@@ -47,7 +47,7 @@ export interface PaymentOption {
 /** Evidence of what is insured, used to tell two cars or two pets apart. */
 export interface InsuredSubject {
   kind: "vehicle" | "pet" | "address" | "person" | "device";
-  /** Normalised, so that equal subjects have equal identifiers. */
+  /** Normalised, so that equal subjects have equal identifiers. A car can have two: registration and VIN. */
   identifier: string;
   quote: Quote;
 }

@@ -6,7 +6,7 @@ import {
   getVerticalOverlap,
   isOnSameLine,
 } from "../../layout/geometry.ts";
-import type { Block, PageText } from "../../layout/layout.types.ts";
+import type { Block, WordPosition } from "../../layout/layout.types.ts";
 import { sliceSpan } from "../../layout/spans.ts";
 import type { Box, Span, TextRange } from "../../quote.types.ts";
 
@@ -22,6 +22,7 @@ const DATE_CONTINUATION_PATTERN =
   /^(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*,? )?(?:19|20)\d\d\b(?![/-])/i;
 const LABEL_START_PATTERN = /^[A-Z][^:.\d]{0,40}: /;
 const PRICE_UNIT_PATTERN = /^(?:\/ ?|per |a |every )(?:mo|year|yr|annum|week|fortnight|quarter)/i;
+const WRAPPED_NUMBER_PATTERN = / [(+0][\d )]{1,12}\n\d{3}/;
 const FIGURE_START_PATTERN = /^[£$€₹]/;
 const SENTENCE_WORD_END_PATTERN =
   /(?:^| )(?:is|be|of|to|was|or|and|an?|the|pay|paid|at|for|by|from|than|including)$|,$/;
@@ -38,24 +39,44 @@ export interface Fragment {
 
 export type Direction = "left" | "right" | "above" | "below";
 
-type Line = TextRange & { box: Box };
+interface Line extends TextRange {
+  box: Box;
+  block: Block;
+  /** True for the first line of a block or cell. */
+  isFirst: boolean;
+}
 
 /**
  * Splits a page's blocks at cells, wide gaps and the line breaks between form entries. Schedules
  * place labels freely, so a value is paired with its label by position and not by reading order.
  */
-export function buildFragments(page: PageText, blocks: Block[]): Fragment[] {
-  return blocks.flatMap((block) => {
-    const spans = block.kind === "table_row" ? block.cells.map((cell) => cell.span) : [block.span];
-    return spans.flatMap((span) => joinWrappedLines(splitLines(page, span), span, block));
+export function buildFragments(pageSpan: Span, words: WordPosition[], blocks: Block[]): Fragment[] {
+  const lines = blocks.flatMap((block) => {
+    const ranges = block.kind === "table_row" ? block.cells.map((cell) => cell.span) : [block.span];
+    return ranges.flatMap((range) => splitLines(words, range, block));
   });
+  const fragments: Fragment[] = [];
+  let previousText = "";
+  for (const line of lines) {
+    const { box, block, startOffset, endOffset } = line;
+    const span = sliceSpan(pageSpan, startOffset, endOffset);
+    const fragment = fragments.at(-1);
+    if (fragment && isNextLine(fragment, line, span.text) && !isNewEntry(previousText, span.text)) {
+      fragment.span = sliceSpan(pageSpan, fragment.span.startOffset, endOffset);
+      fragment.box = getBoundingBox([fragment.box, box]);
+    } else {
+      fragments.push({ span, box, lineHeight: box.height, block, neighbors: {} });
+    }
+    previousText = span.text;
+  }
+  return fragments;
 }
 
-function splitLines(page: PageText, span: Span): Line[] {
+function splitLines(words: WordPosition[], range: TextRange, block: Block): Line[] {
   const lines: Line[] = [];
-  for (let index = findWordIndex(page, span.startOffset); index < page.words.length; index += 1) {
-    const word = page.words[index];
-    if (!word || word[0] >= span.endOffset) break;
+  for (let index = findWordIndex(words, range.startOffset); index < words.length; index += 1) {
+    const word = words[index];
+    if (!word || word[0] >= range.endOffset) break;
     const [startOffset, endOffset, x, y, width, height] = word;
     const box = { x, y, width, height };
     const line = lines.at(-1);
@@ -63,14 +84,14 @@ function splitLines(page: PageText, span: Span): Line[] {
       line.endOffset = endOffset;
       line.box.width = getRight(box) - line.box.x;
     } else {
-      lines.push({ startOffset, endOffset, box });
+      lines.push({ startOffset, endOffset, box, block, isFirst: !line });
     }
   }
   return lines;
 }
 
 /** Returns the index of the first word that ends after `offset`, by binary search. */
-function findWordIndex({ words }: PageText, offset: number): number {
+function findWordIndex(words: WordPosition[], offset: number): number {
   let low = 0;
   let high = words.length;
   while (low < high) {
@@ -86,42 +107,24 @@ function isNextWord(line: Box, word: Box): boolean {
   return word.x > line.x && word.x - getRight(line) <= maxGap && isOnSameLine(line, word);
 }
 
-function joinWrappedLines(lines: Line[], span: Span, block: Block): Fragment[] {
-  const slice = (start: number, end: number): Span =>
-    sliceSpan(span, start - span.startOffset, end - span.startOffset);
-  const fragments: Fragment[] = [];
-  let previousText = "";
-  for (const { box, startOffset, endOffset } of lines) {
-    const lineSpan = slice(startOffset, endOffset);
-    const fragment = fragments.at(-1);
-    if (
-      fragment &&
-      isNextLine(fragment, box, lineSpan.text) &&
-      !isNewEntry(previousText, lineSpan.text)
-    ) {
-      fragment.span = slice(fragment.span.startOffset, endOffset);
-      fragment.box = getBoundingBox([fragment.box, box]);
-    } else {
-      fragments.push({ span: lineSpan, box, lineHeight: box.height, block, neighbors: {} });
-    }
-    previousText = lineSpan.text;
-  }
-  return fragments;
-}
-
-/** A change of size starts a new fragment, except for the small "per month" under a large price. */
-function isNextLine({ box, lineHeight }: Fragment, line: Box, lineText: string): boolean {
-  const maxHeight = Math.max(lineHeight, line.height);
-  const isSameSize = maxHeight <= MAX_LINE_HEIGHT_RATIO * Math.min(lineHeight, line.height);
+/** A new block or size starts a new fragment, except for the small "per month" under a large price. */
+function isNextLine({ box, lineHeight, span }: Fragment, line: Line, lineText: string): boolean {
+  const maxHeight = Math.max(lineHeight, line.box.height);
   const isBelow =
-    Math.abs(line.y - getBottom(box)) <= MAX_LINE_GAP_LINES * maxHeight &&
-    getHorizontalOverlap(box, line) > 0;
-  return isBelow && (isSameSize || PRICE_UNIT_PATTERN.test(lineText));
+    Math.abs(line.box.y - getBottom(box)) <= MAX_LINE_GAP_LINES * maxHeight &&
+    getHorizontalOverlap(box, line.box) > 0;
+  if (!isBelow) return false;
+  const isSameSize = maxHeight <= MAX_LINE_HEIGHT_RATIO * Math.min(lineHeight, line.box.height);
+  return (
+    (isSameSize && !line.isFirst) ||
+    (PRICE_UNIT_PATTERN.test(lineText) && FIGURE_START_PATTERN.test(span.text))
+  );
 }
 
 function isNewEntry(previousLine: string, line: string): boolean {
   if (line.startsWith(":")) return true;
   if (!ENTRY_START_PATTERN.test(line) || DATE_CONTINUATION_PATTERN.test(line)) return false;
+  if (WRAPPED_NUMBER_PATTERN.test(`${previousLine}\n${line}`)) return false;
   if (ENTRY_END_PATTERN.test(previousLine)) return true;
   const startsEntry = LABEL_START_PATTERN.test(line) || FIGURE_START_PATTERN.test(line);
   return startsEntry && !SENTENCE_WORD_END_PATTERN.test(previousLine);

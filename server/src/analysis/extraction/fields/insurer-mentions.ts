@@ -18,7 +18,7 @@ const BRAND_PATTERN = new RegExp(
   "g",
 );
 const COMPANY_PATTERN =
-  /\b(?:insurance|assurance|indemnity|casualty|mutual|underwriting|life|general)(?: \(?[a-z]+\)?){0,2}? (?:company|co|corporation|limited|ltd|plc|inc|pty|pte|dac|berhad|exchange|society|group)\b/gi;
+  /\b(?:insurance|assurance|indemnity|casualty|mutual|underwriting|life|general)(?: \(?[a-z]+\)?){0,2}? (?:company|co|corporation|limited|ltd|p[li]c|inc|pty|pte|dac|berhad|exchange|society|group)\b/gi;
 /** Phrases that a name follows. */
 const LEAD_IN_PATTERNS = {
   underwriter:

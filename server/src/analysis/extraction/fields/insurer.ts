@@ -24,8 +24,8 @@ const DOMAIN_SCORE = 3;
 const MIN_INSURER_SCORE = 3;
 /** A shorter key is inside too many unrelated domains. */
 const MIN_PARTIAL_KEY_LENGTH = 5;
-/** A word in capitals up to this length is taken to be an abbreviation. */
-const CAPITALISED_WORD_PATTERN = /\b(?:[A-Z]{5,}|LIFE|FIRE|AUTO|HOME)\b/g;
+/** A short first word in capitals is taken to be an abbreviation. */
+const CAPITALISED_WORD_PATTERN = /^[A-Z]{5,}\b|(?<= )[A-Z]{3,}\b/g;
 const DOMAIN_PATTERN =
   /(?<![a-z\d-])[a-z\d-]{2,40}(?=\.(?:com?|net|ie|ca|in|sg|hk|my|eu|insure)\b)/g;
 

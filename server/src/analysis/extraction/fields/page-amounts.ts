@@ -5,7 +5,7 @@ import type { SourcePage } from "./source-pages.ts";
 
 /** A figure that fills its cell or follows a colon. A short or year-like integer is a count or a year. */
 const BARE_FIGURE_PATTERN =
-  /(?<=^|: )(?!20(?!00)\d\d$)(?:\d{1,3}(?:,\d\d\d?){1,3}(?:\.\d\d)?|\d{1,7}\.\d\d|[1-9]\d{2,4}|0)(?=(?: ?\/-)?$)/;
+  /(?<=^|: )(?!20(?!00)\d\d$)(?:\d{1,3}(?:,\d\d\d?){1,3}(?:\.\d\d)?|\d{1,7}\.\d\d|[1-9]\d{2,4}|0|None)(?=(?: ?\/-)?$)/;
 
 const CHANGE_PATTERN =
   /\b(?:(?:in|de)creas|reduc|chang|ris|rose|go|went|mov|fall)\w*(?: up| down)?(?: by \S+)?(?:(?: on| from)? [\w ,]{0,20}\d{4})? from $/i;
@@ -61,7 +61,7 @@ function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
       amounts.some((amount) => amount.startOffset <= startOffset && startOffset < amount.endOffset)
     )
       return [];
-    const value = Number(text.replaceAll(",", ""));
+    const value = text === "None" ? 0 : Number(text.replaceAll(",", ""));
     return [
       {
         kind: "money",

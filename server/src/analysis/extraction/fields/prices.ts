@@ -12,6 +12,8 @@ const MAX_HEADING_LENGTH = 60;
 /** "including tax at 12%" says what a price holds and not what it is. */
 const INCLUSION_PATTERN =
   /\b(?:(?:(?:vat|gst|ipt|tax(?:es)?) )?incl?(?:\b\.?|ud(?:ing|e[sd])|usive)|after (?:all )?(?:\w+ )?(?=discount|rebate)|(?:and|with|plus|&) (?=fees|tax|charges|gst|vat|surcharges))(?:(?! is | per | a month| a year| will be )[^):])*/gi;
+/** The words before the £36 of "£336 including tax of £36". */
+const COMPONENT_PATTERN = /\b(?:incl?|includ(?:ing|es)|inclusive|of which)\b(?:(?! or )[^),])*$/i;
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|so|because|compared|including) /;
 const INSTALMENT_COUNT_PATTERN =
   /\b(\d\d?) ?(?:[x×](?![a-z])|(?:(?:further|equal|monthly|subsequent|remaining) )*(?:instal?lments|(?:re)?payments|direct debits))/i;
@@ -52,7 +54,8 @@ export function findFrequency(text: string): PriceFrequency | null {
 }
 
 function readPrice(money: LabelledValue<Money>): Price | null {
-  if (money.value.value === 0) return null;
+  const isComponent = money.leadIn !== "" && COMPONENT_PATTERN.test(money.prefix);
+  if (money.value.value === 0 || isComponent) return null;
   const { texts: printedTexts, labels } = selectLabels(money);
   const texts = printedTexts.map((text) => text.replace(INCLUSION_PATTERN, ""));
   const label = readLabel(...texts);

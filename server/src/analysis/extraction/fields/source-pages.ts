@@ -22,10 +22,11 @@ export function buildSourcePages(layout: DocumentLayout): SourcePage[] {
     const { documentId, page, text } = pageText;
     const blocks = blocksByPage.get(getPageKey(pageText)) ?? [];
     let fragments: Fragment[] | undefined;
+    const span = { documentId, page, text, startOffset: 0, endOffset: text.length };
     return {
-      span: { documentId, page, text, startOffset: 0, endOffset: text.length },
+      span,
       blocks,
-      getFragments: () => (fragments ??= buildFragments(pageText, blocks)),
+      getFragments: () => (fragments ??= buildFragments(span, pageText.words, blocks)),
       getHeading: (block) => layout.blocks[block.headingIndexes.at(-1) ?? -1]?.span ?? null,
     };
   });
