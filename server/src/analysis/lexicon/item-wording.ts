@@ -14,7 +14,7 @@ const FIGURE = "\\S*\\d[\\d,.]*(?: ?(?:m|million)\\b)?";
 
 /** "We will not pay for", "You are covered for", "There is no cover for", "Excludes". */
 export const PROMISE_OPENING = new RegExp(
-  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|the insured(?: person)?|the policyholder)\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
+  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|(?:the insured|your)(?: person| pet)(?= for)|the insured(?= for| against)|the policyholder|this benefit(?= if))\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
   "i",
 );
 
@@ -41,6 +41,7 @@ export const DETAIL_REWRITES: Rewrite[] = [
   [/(?<=[a-z,] )We\b/g, "we"],
   [/\bin respect of\b/g, "for"],
   [/,? directly or indirectly,?/g, ""],
+  [/(?:,? (?:of|if|including|the|by|that))+$/, "…"],
   [/\bwhilst\b/g, "while"],
   [/\bprior to\b/g, "before"],
 ];

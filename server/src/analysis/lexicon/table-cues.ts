@@ -105,7 +105,7 @@ export function findCellStatus(text: string): CellStatus | null {
 
 /** A heading that is only the name of a cover level. */
 export const TIER_NAME =
-  /^(?:(?:fully )?comp(?:rehensive)?(?: plus|\+)?|tpft|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|policy))?$|\bplans?$/i;
+  /^(?:(?:fully )?comp(?:rehensive)?(?: plus|\+)?|tpft|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|policy))?$|(?<!\b(?:this|the|your) )\bplans?$|^plans? [a-h]\b/i;
 
 /** The header of the column that names a table's benefits. */
 export const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?|events?)\b/i;

@@ -71,8 +71,12 @@ function extractDocumentClauses(
     const rowHeader = clausesByBlock.get(block.rowHeaderIndex)?.[0] ?? null;
     const label =
       block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
+    const opensScope = clauses.at(-1)?.headingPath !== scope.headingPath;
     const blockClauses: Clause[] = [];
-    for (const statement of readStatements({ block, scope, label, parent: leadIn }, product)) {
+    for (const statement of readStatements(
+      { block, scope, label, parent: leadIn, opensScope },
+      product,
+    )) {
       const isContinuation = statement.form === "continuation";
       const last = clauses.at(-1);
       const previous = last?.headingPath === scope.headingPath ? last : null;
@@ -88,7 +92,7 @@ function extractDocumentClauses(
         ...buildClause(statement, { scope, parent, rowHeader, previous }),
       };
       if (isContinuation) parent?.quote.context.push(toContextSpan(clause.quote, "continuation"));
-      if (clause.role === "cover" && !previous) closeRoleHeading(scope);
+      if (clause.role === "cover" && previous === null) closeRoleHeading(scope);
       clauses.push(clause);
       blockClauses.push(clause);
     }

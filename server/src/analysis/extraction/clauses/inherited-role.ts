@@ -18,6 +18,8 @@ export interface BlockContext {
   label: string | null;
   /** The clause that introduces the block, or whose sentence the block completes. */
   parent: Clause | null;
+  /** True for the first block under its heading. */
+  opensScope: boolean;
 }
 
 /** Reads a run-in heading that only states a role: "Not covered: …". */
@@ -26,7 +28,13 @@ function findLabelRole(label: string | null): ClauseRole | null {
 }
 
 /** Returns the role that a block has unless its own wording states another. */
-export function getInheritedRole({ block, scope, label, parent }: BlockContext): InheritedRole {
+export function getInheritedRole({
+  block,
+  scope,
+  label,
+  parent,
+  opensScope,
+}: BlockContext): InheritedRole {
   if (parent && block.continuesIndex !== null) {
     return { role: parent.role, roleSource: "lead_in", isBinding: true };
   }
@@ -61,5 +69,9 @@ export function getInheritedRole({ block, scope, label, parent }: BlockContext):
   if (!isHeadingDefinition && findDefinedTerm(block.span.text)) {
     return { role: "definition", roleSource: "wording", isBinding: true };
   }
-  return { role: headingRole ?? "other", roleSource: "heading", isBinding: isDirect };
+  return {
+    role: headingRole ?? "other",
+    roleSource: "heading",
+    isBinding: isDirect || (headingRole === "exclusion" && !opensScope && label === null),
+  };
 }

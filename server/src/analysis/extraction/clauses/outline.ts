@@ -17,6 +17,7 @@ const MAX_HEADING_REACH_PAGES = 3;
 /** A role heading that applies to the whole policy and not to the benefit before it. */
 const POLICY_WIDE_HEADING =
   /\b(?:general|all (?:\w+ )?sections|whole|entire|policy|definitions|glossary)\b/i;
+const SECTION_WORD = /(?<!sub-?)\bsection\b/i;
 const BARE_OPTIONAL_HEADING = /^optional(?: (?:additional|extras?|covers?|benefits?))*:?$/i;
 
 export interface OutlineHeading {
@@ -121,7 +122,12 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
   return {
     headingPath: path.map(({ span }) => span.text),
     roleHeading,
-    outerSubjectHeading: outerHeadings.at(-1) ?? null,
+    outerSubjectHeading:
+      (SECTION_WORD.test(roleHeading?.span.text ?? "")
+        ? outerHeadings.findLast(isSection)
+        : null) ??
+      outerHeadings.at(-1) ??
+      null,
     innerSubjectHeading: innerHeadings.at(-1) ?? null,
     sectionHeading:
       [...outerHeadings, ...innerHeadings].findLast(isSection) ??

@@ -25,6 +25,8 @@ const MAX_ROLE_HEADER_LENGTH = 40;
 const MAX_LEADING_VALUE_OFFSET = 30;
 
 const LABELLED_VALUE = /^[A-Z][^:]{2,40}: \S/;
+const SITUATION = /^if you/i;
+const BARE_VALUE = /^(?:unlimited|nil)$/i;
 const LETTERS = /^(?![IVX]+\.?$).*[A-Za-z]{2}/;
 /** A note beside a row's values qualifies them, whatever heading the table is under. */
 const NOTE_ROLE: InheritedRole = { role: "condition", roleSource: "table", isBinding: false };
@@ -86,8 +88,16 @@ function readRow(
   const textCells = rowCells.filter(({ span }) => LETTERS.test(cleanLabel(span.text)));
   const headerCell =
     textCells.find((cell) => BENEFIT_COLUMN.test(getHeaderText(cell)) && !isValueCell(cell)) ??
+    textCells
+      .slice(0, 2)
+      .find(
+        (cell) =>
+          !SITUATION.test(cell.span.text) &&
+          !isValueCell(cell) &&
+          SITUATION.test(textCells[0]?.span.text ?? ""),
+      ) ??
     textCells[0];
-  if (!headerCell) return [];
+  if (!headerCell || BARE_VALUE.test(headerCell.span.text)) return [];
   const cells = rowCells.slice(rowCells.indexOf(headerCell) + 1);
   const label = findRowLabel(headerCell.span, block.boldPrefix);
   const valueCells = cells.slice(0, cells.findLastIndex(isValueCell) + 1);

@@ -16,6 +16,9 @@ const FIGURE_INTRODUCTION =
   /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
 const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
 const BARE_FIGURE = /^[\d,]+$/;
+const COST_SHARE_TERM = /^ (co-?insurance|co-?pay(?:ment)?)\b/i;
+const BASIS =
+  /^(?: ?\/ ?| (?:per|an?|each|for (?:each|any one)) )(individual|person|couple|family|item|day|night|week|month|year|trip|visit)\b/i;
 const TOTAL_COLUMN = /^total\b/i;
 /** A header that says when its column's figure applies. */
 const TELLING_COLUMN =
@@ -64,11 +67,17 @@ function shortenRunUp(before: string, after: string): string {
   return lastPhrase ?? FIGURE_INTRODUCTION.exec(before)?.[0] ?? "";
 }
 
-function describeProseAmount({ clause }: Passage, amount: ClauseAmount, title: string): string {
+function describeProseAmount(
+  { clause, text: passageText }: Passage,
+  amount: ClauseAmount,
+  title: string,
+): string {
   const text = clause.form === "table_row" ? (clause.cells[0]?.text ?? "") : clause.quote.text;
   const { before, after } = findAmountSentence(text, amount);
+  const list =
+    text.endsWith(after) && clause.form !== "table_row" ? (passageText.split(text)[1] ?? "") : "";
   const runUp = before.length <= MAX_RUN_UP_LENGTH ? before : shortenRunUp(before, after);
-  return formatDetail(getDescription(runUp + amount.text + after, clause.label ?? title));
+  return formatDetail(getDescription(runUp + amount.text + after + list, clause.label ?? title));
 }
 
 /** In "£1,500 (£300 an item)" the later figure qualifies the first and is no item of its own. */
@@ -107,8 +116,10 @@ function buildAmountItem(
 ): ItemDraft | null {
   const { clause } = passage;
   const kind = amount.meaning === "excess" ? "excess" : "limit";
+  const after = clause.quote.text.slice(amount.endOffset);
+  const excessTerm = COST_SHARE_TERM.exec(after)?.[1]?.toLowerCase() ?? options.excessTerm;
   const generalExcess: ItemTitle = {
-    title: capitalize(options.excessTerm),
+    title: capitalize(excessTerm),
     titleSource: "name",
     categories: [],
     isBroad: false,
@@ -119,6 +130,14 @@ function buildAmountItem(
       : findProseAmountTitle(passage, amount, options.benefitTitles.get(clause.index) ?? null);
   const title = ownTitle ?? (kind === "excess" ? generalExcess : null);
   if (!title) return null;
+  const name =
+    kind === "excess" && !EXCESS_WORD.test(title.title)
+      ? `${title.title} ${excessTerm}`
+      : title.title;
+  const hasSibling =
+    amount.tiers.length === 0 &&
+    selectAmounts(clause).some((other) => other.meaning === kind && other.value !== amount.value);
+  const basis = hasSibling ? BASIS.exec(after)?.[1] : undefined;
   const detail = amount.cell
     ? describeRowAmount(clause, amount, title.title)
     : describeProseAmount(passage, amount, title.title);
@@ -126,10 +145,7 @@ function buildAmountItem(
     { clause, quote: clause.quote },
     {
       kind,
-      title:
-        kind === "excess" && !EXCESS_WORD.test(title.title)
-          ? `${title.title} ${options.excessTerm}`
-          : title.title,
+      title: basis ? `${name}, per ${basis.toLowerCase()}` : name,
       titleSource: title.titleSource,
       categories: title.categories,
       isBroad: title.isBroad,

@@ -1,12 +1,16 @@
 import { EXCESS_WORD, LIMIT_WORD } from "../../lexicon/amount-cues.ts";
 import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { ClauseAmount } from "../clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
-import { createCategoryTitle, createTitle, type ItemTitle } from "./item-draft.ts";
+import { createCategoryTitle, createTitle, type ItemTitle, markAsPartial } from "./item-draft.ts";
 import type { Passage } from "./passages.ts";
+
+const MAX_PLAIN_LIMIT_WORD_COUNT = 3;
+const MAX_BASIS_LENGTH = 60;
 
 const BASIS =
   "(?!each\\b|example|every|any (?:one|single|event|claim)|all claims|the first|a claim|one\\b|this\\b|that\\b|these|up to|you\\b)";
@@ -46,7 +50,7 @@ export function findAmountSentence(text: string, amount: ClauseAmount): AmountSe
 function findObjectTitle(passage: Passage, objects: (string | undefined)[]): ItemTitle | null {
   for (const object of objects) {
     const phrase = object && findHeadPhrase(object);
-    if (phrase && !FIGURE.test(phrase.text)) {
+    if (phrase && isNounPhrase(phrase.text) && !FIGURE.test(phrase.text)) {
       return createTitle(phrase.text, phrase.isComplete ? "phrase" : "fragment", passage);
     }
   }
@@ -106,9 +110,16 @@ export function findProseAmountTitle(
     objectTitle.categories.length === 0 &&
     countContentWords(objectTitle.title) < 2;
   if (objectTitle && !isVague) return objectTitle;
-  if (subjectTitle) return { ...subjectTitle, titleSource: "category" };
+  // A sentence that says more than "The most we will pay is…" sets a limit for one case only.
+  const isNarrow =
+    amount.meaning === "limit" &&
+    countContentWords(before + (after.split(",", 1)[0] ?? "").slice(0, MAX_BASIS_LENGTH)) >
+      MAX_PLAIN_LIMIT_WORD_COUNT;
+  const narrow = (title: ItemTitle): ItemTitle =>
+    isNarrow && title.isBroad ? markAsPartial(title) : title;
+  if (subjectTitle) return narrow({ ...subjectTitle, titleSource: "category" });
   const benefit =
     findMainBenefit(after, product, clause.headingPath) ??
     findMainBenefit(before, product, clause.headingPath);
-  return benefit && createCategoryTitle(benefit.category);
+  return benefit && narrow(createCategoryTitle(benefit.category));
 }

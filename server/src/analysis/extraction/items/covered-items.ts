@@ -60,7 +60,13 @@ function findOwnTitle(passage: Passage): ItemTitle | null {
   )
     return fragment;
   const benefit = findMainBenefit(text.split(QUALIFIER, 1)[0] ?? "", product, clause.headingPath);
-  if (!benefit) return fragment;
+  // "You still have your car and it wasn't stolen" is a condition that only mentions a peril.
+  const isMention =
+    passage.documentKind === "booklet" &&
+    clause.roleSource !== "wording" &&
+    isFullSentence(text) &&
+    product !== "life";
+  if (!benefit || isMention) return fragment;
   return benefit.listText
     ? createTitle(toSentenceCase(benefit.listText), "category", passage)
     : createCategoryTitle(benefit.category);

@@ -45,7 +45,10 @@ export function getDescription(text: string, title: string): string {
 
 /** Describes a table's figure: "Up to £300 per item". */
 export function describeCellAmount({ cell, text, kind, meaning }: ClauseAmount): string {
-  const cellText = cell ? cleanLabel(` ${cell.text}`) : text;
+  const sentence = splitSentenceTexts(cell?.text ?? "").find((candidate) =>
+    candidate.includes(text),
+  );
+  const cellText = sentence ? cleanLabel(` ${sentence}`) : text;
   const isCeiling = meaning === "limit" && kind === "money" && cellText.startsWith(text);
   return formatDetail(isCeiling ? `Up to ${cellText}` : cellText);
 }

@@ -18,23 +18,18 @@ import {
   createTitle,
   type ItemDraft,
   type ItemTitle,
+  markAsPartial,
 } from "./item-draft.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
-const PARTIAL_SUFFIX = ", in some cases";
 const MIN_LISTED_WEIGHT = 5;
 /** A circumstance that a long clause mentions later than this is not what the clause is about. */
 const MAX_CIRCUMSTANCE_OFFSET = 220;
 
 const VERB_OPENING =
-  /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b|^(?:suffers|participates|takes|acts|rides|travels|engages|fails|commits|uses|drives)\b/i;
+  /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b|^\w+ed$|^(?:left|suffers|participates|takes|acts|rides|travels|engages|fails|commits|uses|drives)\b/i;
 const DEFINITION_VERB = /\bmeans\b/;
-
-/** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
-function markAsPartial(title: ItemTitle): ItemTitle {
-  return { ...title, title: title.title + PARTIAL_SUFFIX, isBroad: false };
-}
 
 function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
   const phrase = findHeadPhrase(statement.replace(INNER_EXCLUSION, ""));
@@ -80,7 +75,9 @@ function buildProseItem(passage: Passage): ItemDraft {
     title.title,
   );
   const isScoped =
-    scope !== null && scope !== title.title && matchCategories(scope, product).length > 0;
+    scope !== null &&
+    scope !== title.title &&
+    (passage.documentKind === "booklet" || matchCategories(scope, product).length > 0);
 
   return createItemDraft(passage, {
     ...title,

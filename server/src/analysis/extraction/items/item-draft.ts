@@ -65,3 +65,8 @@ export function createItemDraft(
     ...fields,
   };
 }
+
+/** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
+export function markAsPartial({ title, titleSource, categories }: ItemTitle): ItemTitle {
+  return { title: `${title}, in some cases`, titleSource, categories, isBroad: false };
+}

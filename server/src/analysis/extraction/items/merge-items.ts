@@ -28,7 +28,7 @@ function rankDocuments({ documents }: PolicyFacts): Map<string, number> {
 
 /** A benefit's own section explains it better than a table row, a summary or a mention does. */
 function rateCover({ clause, titleSource, detail }: ItemDraft): number {
-  const isExplained = clause.form !== "table_row" && detail !== "";
+  const isExplained = clause.form !== "table_row" && detail !== "" && titleSource !== "category";
   const isInOwnSection =
     clause.headingPath.some(isSectionHeading) ||
     findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover";

@@ -113,7 +113,7 @@ export function buildPassages(clauses: Clause[], pages: PageText[], facts: Polic
     if (!parent || clause.form !== "list_item" || !DEPENDENT_OPENING.test(clause.quote.text))
       return "";
     const leadIn = getLastSentence(parent);
-    return leadIn.endsWith(".")
+    return leadIn.endsWith(".") || removePromise(leadIn).length > MAX_LEAD_IN_LENGTH
       ? ""
       : `${readLeadIn(parent)}${trimListEnding(removePromise(leadIn))} `.trimStart();
   }

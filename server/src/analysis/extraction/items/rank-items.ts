@@ -42,6 +42,7 @@ function scoreDraft(draft: ItemDraft): number {
   const isTabled = kind !== "excluded" && clause.form === "table_row";
   return (
     getWeight(draft) +
+    Number(draft.isBroad) +
     TITLE_BONUSES[titleSource] +
     Number(isPolicyWideExclusion || isTabled) -
     3 * Number(isOptional) -

@@ -9,6 +9,7 @@ import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
 const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
+const NETWORK = /network/i;
 const LIMIT_SUFFIX = / (?:sum insured|limit)$/i;
 const COST_SHARE = /co-?insurance|co-?pay/i;
 
@@ -23,7 +24,7 @@ function describeRow({ amounts, cells }: Clause): string {
   const [ownShare = "", outOfNetworkShare = ""] = valueTexts;
   if (COST_SHARE.test(ownShare)) {
     const hasNetworks =
-      outOfNetworkShare !== "" && cells.some(({ header }) => /network/i.test(header));
+      outOfNetworkShare !== "" && cells.some(({ header, text }) => NETWORK.test(header + text));
     return formatDetail(
       hasNetworks
         ? `In network: ${ownShare}. Out of network: ${outOfNetworkShare}`
