@@ -242,6 +242,15 @@ describe("changed terms", () => {
     ]);
   });
 
+  it("pairs two versions of a benefit by its opening name", () => {
+    const text =
+      "Hired golf clubs up to £500 while your own set is lost, stolen, delayed or under repair abroad.";
+
+    expect(compareTexts("covered", null, "Hired golf clubs.", text)).toMatchObject([
+      { change: "changed" },
+    ]);
+  });
+
   it("highlights only the figure that changed", () => {
     const [change] = compareTexts(
       "covered",

@@ -1,9 +1,11 @@
 import { groupBy } from "../../group-by.ts";
 import type { Provision } from "./provisions.ts";
 import type { VersionIndex } from "./version-index.ts";
+import { isContentWord, joinStems } from "./wording.ts";
 
 /** The Dice coefficient of content words from which two provisions are versions of each other. */
 const MIN_SIMILARITY = 0.6;
+const NAME_TOKEN_COUNT = 3;
 const SAME_CATEGORY_BONUS = 0.25;
 const DIFFERENT_CATEGORY_PENALTY = 0.15;
 
@@ -32,9 +34,18 @@ export function alignProvisions(previous: VersionIndex, current: VersionIndex): 
   pairByTemplate(alignment);
   pairByKey(alignment, ({ wording }) => wording);
   pairBySimilarity(alignment);
+  pairByKey(alignment, getOpeningKey);
   pairCoverWithExclusion(alignment, previous, current);
   pairByKey(alignment, getCategoryKey);
   return alignment;
+}
+
+/** An item that opens with several content words opens with its name, as in "Hired golf clubs". */
+function getOpeningKey({ tokens, status }: Provision): string | undefined {
+  const opening = tokens.slice(0, NAME_TOKEN_COUNT).filter(isContentWord);
+  return status && opening.length === NAME_TOKEN_COUNT
+    ? `${status}|${joinStems(opening)}`
+    : undefined;
 }
 
 /** Two exclusions that each narrow one category in their own way are not the same provision. */
