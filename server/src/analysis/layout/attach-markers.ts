@@ -21,10 +21,14 @@ const LETTER_SYMBOLS = new Map<string, SymbolKind>([
 ]);
 const CAPITALIZED_WORD = /^\p{Lu}\p{Ll}/u;
 const BARE_NUMBER = /^(?:\d{1,2}|[a-zA-Z])$/;
-const MAX_NUMBER_GAP_EM = 4;
+const MAX_NUMBER_GAP_EM = 5;
 const MAX_SYMBOL_GAP_EM = 3;
 /** A drawn mark narrower than this is a bullet, whatever its colour. */
 const MIN_DRAWN_TICK_WIDTH_PT = 4.5;
+const MIN_TICK_ASPECT_RATIO = 1.2;
+const MAX_TICK_ASPECT_RATIO = 1.7;
+/** A taller drawing is an icon beside a note. */
+const MAX_BULLET_HEIGHT_EM = 1.4;
 const MAX_CELL_MARK_HEIGHT_PT = 17;
 const MAX_MARK_SIZE_DIFFERENCE_PT = 0.5;
 /** More marks than this are an illustration or outlined text. */
@@ -55,10 +59,14 @@ export function attachMarkers(
   const loneMarkers: Marker[] = [];
   for (const marker of readDrawnMarkers(shapes, lines)) {
     const target = findMarkedLine(marker, markedLines, separators);
-    if (target) attach(marker, target);
-    else if (isTickOrCross(marker)) loneMarkers.push(marker);
+    if (!target) loneMarkers.push(marker);
+    else if (isTickOrCross(marker) || marker.height <= MAX_BULLET_HEIGHT_EM * target.fontHeight)
+      attach(marker, target);
   }
-  const cellMarkers = loneMarkers.filter((marker) => isCellMark(marker, loneMarkers, lines));
+  const cellMarkers = loneMarkers
+    .filter((marker) => isCellMark(marker, loneMarkers, lines))
+    .map(readTickByShape)
+    .filter(isTickOrCross);
   return [...markedLines, ...cellMarkers.map((marker) => createTextLine([], marker))];
 }
 
@@ -132,4 +140,15 @@ function findMarkedLine(
       ? gapEm <= MAX_NUMBER_GAP_EM && !(BARE_NUMBER.test(marker.text) && isValueText(nearest.text))
       : gapEm <= MAX_SYMBOL_GAP_EM && !areSeparated(marker, nearest, separators);
   return isAttached ? nearest : null;
+}
+
+/** In a table, a mark that is wider than tall is a tick in any colour. Dots and crosses are square. */
+function readTickByShape(marker: Marker): Marker {
+  const aspectRatio = marker.width / marker.height;
+  const isTick =
+    marker.kind === "bullet" &&
+    marker.width >= MIN_DRAWN_TICK_WIDTH_PT &&
+    aspectRatio >= MIN_TICK_ASPECT_RATIO &&
+    aspectRatio <= MAX_TICK_ASPECT_RATIO;
+  return isTick ? createSymbolMarker("tick", marker) : marker;
 }

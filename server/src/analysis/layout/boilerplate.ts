@@ -1,12 +1,21 @@
 import { getBottom, getCenterY, getHorizontalOverlap, getVerticalOverlap } from "./geometry.ts";
 import { findGenericRole } from "./heading-text.ts";
-import { groupIntoColumns, groupIntoStrips, type Strip, type TextLine } from "./text-line.ts";
+import {
+  groupIntoColumns,
+  groupIntoStrips,
+  isValueLine,
+  type Strip,
+  type TextLine,
+} from "./text-line.ts";
 import { containsMoney } from "./text-patterns.ts";
 
 const MARGIN_HEIGHT_RATIO = 0.12;
 const POSITION_TOLERANCE_PT = 15;
 const MIN_TABLE_COLUMN_COUNT = 3;
+const MIN_LETTER_COUNT = 5;
+const MIN_PAGE_NUMBER_LIMIT = 49;
 const MIN_REPEAT_COUNT = 3;
+const MIN_RUNNING_PAGE_RATIO = 0.3;
 const MIN_WATERMARK_SIZE_RATIO = 3;
 const PAGE_NUMBER =
   /^(?:(?:page|p\.) ?)?[-–|( ]*\d{1,3}(?: ?(?:of|\/) ?\d{1,3})?[-–|) ]*$|\bpage \d{1,3} of \d{1,3}\b/i;
@@ -30,23 +39,28 @@ export function findBoilerplateLines(pages: PageLines[], bodyFontHeight: number)
     }
   }
   const minRepeatCount = Math.max(2, Math.min(MIN_REPEAT_COUNT, pages.length));
-  const isRunningLine = (line: TextLine): boolean => {
+  // Allows for spreads, and for a few photographed pages of a booklet.
+  const maxPageNumber = Math.max(2 * pages.length, MIN_PAGE_NUMBER_LIMIT);
+  const isRunningLine = (line: TextLine, page: PageLines): boolean => {
+    if (Number(line.text) > maxPageNumber) return false;
     if (PAGE_NUMBER.test(line.text) || PAGE_TURN_NOTE.test(line.text)) return true;
     const key = getRepeatKey(line);
     if (key === "" || containsMoney(line.text) || findGenericRole(line.text)) return false;
     const positions = positionsByKey.get(key) ?? [];
     const repeats = positions.filter((y) => Math.abs(y - line.y) <= POSITION_TOLERANCE_PT);
-    return repeats.length >= minRepeatCount;
+    if (repeats.length < minRepeatCount) return false;
+    return repeats.length >= MIN_RUNNING_PAGE_RATIO * pages.length || !touchesContent(line, page);
   };
   return new Set(
     pages.flatMap((page, pageIndex) => {
       const marginLines = page.lines.filter((line) => isInMargin(line, page));
       const headerStrips = groupIntoStrips(marginLines.filter((line) => line.y < page.height / 2));
       const footerStrips = groupIntoStrips(marginLines.filter((line) => line.y >= page.height / 2));
+      const isMatch = (line: TextLine): boolean => isRunningLine(line, page);
       return [
         // The first page's header is the letterhead, which may hold the policy's details.
-        ...(pageIndex === 0 ? [] : takeOuterLines(takeAboveTable(headerStrips), isRunningLine)),
-        ...takeOuterLines(footerStrips.toReversed(), isRunningLine),
+        ...(pageIndex === 0 ? [] : takeOuterLines(takeAboveTable(headerStrips), isMatch)),
+        ...takeOuterLines(footerStrips.toReversed(), isMatch),
         ...page.lines.filter((line) => isWatermark(line, page, bodyFontHeight)),
       ];
     }),
@@ -58,16 +72,30 @@ function isInMargin(line: TextLine, page: PageLines): boolean {
   return getCenterY(line) < marginHeight || getBottom(line) > page.height - marginHeight;
 }
 
-function getRepeatKey(line: TextLine): string {
-  return line.text.replace(NON_LETTERS, "").toLowerCase();
+/** Sections that are built alike can start or end a few pages with the same line of content. */
+function touchesContent(line: TextLine, page: PageLines): boolean {
+  return page.lines.some(
+    (other) =>
+      other !== line &&
+      getHorizontalOverlap(line, other) > 0 &&
+      getVerticalOverlap(line, other) > -line.fontHeight,
+  );
 }
 
-/** Takes matching lines from the page's edge inwards, up to the first strip with other text. */
+/** Ignores digits, which change from page to page, unless they are most of a form code. */
+function getRepeatKey({ text }: TextLine): string {
+  const letters = text.replace(NON_LETTERS, "").toLowerCase();
+  return letters === "" || letters.length >= MIN_LETTER_COUNT ? letters : text;
+}
+
+/** Takes matching lines from the page's edge inwards, up to the first strip of content. */
 function takeOuterLines(strips: Strip[], isMatch: (line: TextLine) => boolean): TextLine[] {
   const outerLines: TextLine[] = [];
-  for (const strip of strips) {
-    const matches = strip.lines.filter(isMatch);
-    if (matches.length === 0) break;
+  for (const { lines } of strips) {
+    const matches = lines.filter(isMatch);
+    const isTableRow =
+      matches.length < lines.length && matches.some(isValueLine) && outerLines.length > 0;
+    if (matches.length === 0 || isTableRow) break;
     outerLines.push(...matches);
   }
   return outerLines;

@@ -7,13 +7,14 @@ import { createDraftBlock, type DraftBlock } from "./draft-block.ts";
 import { finalizeBlocks } from "./finalize-blocks.ts";
 import { createHyphenResolver } from "./hyphenation.ts";
 import type { DocumentLayout } from "./layout.types.ts";
-import { markNavigationBlocks } from "./navigation.ts";
+import { markChapterTabs, markNavigationBlocks } from "./navigation.ts";
 import { createOpenTable } from "./open-table.ts";
 import { linkBlocks } from "./outline.ts";
 import { createPageWriter } from "./page-writer.ts";
 import { joinFragments } from "./paragraphs.ts";
 import { buildRegionBlocks } from "./region-blocks.ts";
 import { findSeparators, type Separators } from "./separators.ts";
+import { isolateSidebar } from "./sidebars.ts";
 import type { TextLine } from "./text-line.ts";
 import { separateTranslations } from "./translations.ts";
 
@@ -42,6 +43,7 @@ function buildLayout(documents: ParsedDocument[]): DocumentLayout {
   const preparedPages = pages.map(preparePage);
   const documentStyle = measureBodyStyle(preparedPages.flatMap((page) => page.lines));
   const draftsByPage = buildDraftBlocks(preparedPages, documentStyle);
+  markChapterTabs(draftsByPage);
   const contentByPage = draftsByPage.map((drafts) =>
     drafts.filter((draft) => draft.kind !== "boilerplate"),
   );
@@ -72,7 +74,8 @@ function buildDraftBlocks(pages: PreparedPage[], documentStyle: BodyStyle): Draf
     const contentLines = lines.filter((line) => !boilerplateLines.has(line));
     const body = measurePageBodyStyle(contentLines, documentStyle);
     const blocks = buildRegionBlocks(contentLines, { pageIndex, separators, body }, table);
-    markNavigationBlocks(blocks);
+    markNavigationBlocks(blocks, pages.length);
+    isolateSidebar(blocks);
     const boilerplateBlocks = [translations, lines.filter((line) => boilerplateLines.has(line))]
       .flatMap(joinFragments)
       .map((line) => createDraftBlock("boilerplate", [line], pageIndex));

@@ -1,23 +1,27 @@
 import type { Word } from "../parsing/parsing.types.ts";
 import { getCenterY, getRight, isOnSameLine } from "./geometry.ts";
+import { isSectionTitle } from "./heading-text.ts";
 import { areSeparated, type Separators } from "./separators.ts";
 import { createTextLine, type TextLine } from "./text-line.ts";
+import { isValueText } from "./text-patterns.ts";
 
 /** Narrower than any column gap. Justified lines that break here are joined again per column. */
 const MAX_WORD_GAP_EM = 0.7;
+const MAX_TAB_GAP_EM = 4;
 const MAX_WORD_OVERLAP_EM = 1;
 const MAX_FONT_HEIGHT_RATIO = 2.5;
 const BUCKET_HEIGHT_PT = 2;
 const MAX_BUCKET_DISTANCE = 3;
 const DOT_LEADER = /[.·]{4,}|[.…]*…[.…]+|_{3,}|-{4,}/;
 const LEADER_CHARACTER_WIDTH_EM = 0.5;
+const ATTACHED_BULLET = /^[•●▪✓✔✗✘\uF000-\uF0FF][\p{L}\d$£€]/u;
 const LEADER_DOTS = new Set([".", "..", "...", "…", "·"]);
 
 /** Chains words into lines that stop at a wide gap, a dot leader or a vertical separator. */
 export function buildLines(words: Word[], separators: Separators): TextLine[] {
   const chains: Word[][] = [];
   const chainByBucket = new Map<number, Word[]>();
-  for (const word of removeLeaders(words).sort((first, second) => first.x - second.x)) {
+  for (const word of cleanWords(words).sort((first, second) => first.x - second.x)) {
     const bucket = Math.round(getCenterY(word) / BUCKET_HEIGHT_PT);
     let chain: Word[] | undefined;
     for (let distance = 0; !chain && distance <= MAX_BUCKET_DISTANCE; distance++) {
@@ -38,12 +42,19 @@ export function buildLines(words: Word[], separators: Separators): TextLine[] {
 
 function canAppend(chain: Word[] | undefined, word: Word, separators: Separators): boolean {
   const previous = chain?.at(-1);
-  if (!previous) return false;
+  if (!chain || !previous) return false;
   const smallerHeight = Math.min(previous.fontHeight, word.fontHeight);
   const largerHeight = Math.max(previous.fontHeight, word.fontHeight);
   const gap = word.x - getRight(previous);
+  if (gap > MAX_WORD_GAP_EM * largerHeight) {
+    const followsLoneColon = chain.length === 1 && previous.text === ":";
+    if (
+      gap > MAX_TAB_GAP_EM * largerHeight ||
+      !(followsLoneColon || continuesSectionTitle(chain, word))
+    )
+      return false;
+  }
   return (
-    gap <= MAX_WORD_GAP_EM * largerHeight &&
     gap >= -MAX_WORD_OVERLAP_EM * smallerHeight &&
     largerHeight <= MAX_FONT_HEIGHT_RATIO * smallerHeight &&
     isOnSameLine(previous, word) &&
@@ -51,12 +62,13 @@ function canAppend(chain: Word[] | undefined, word: Word, separators: Separators
   );
 }
 
-/** Turns leaders into white space, so that their label and value read as table cells. */
-function removeLeaders(words: Word[]): Word[] {
+/** Turns leaders into white space, so that label and value read as cells, and detaches bullets. */
+function cleanWords(words: Word[]): Word[] {
   const remainingWords: Word[] = [];
   const isDot = (index: number): boolean => LEADER_DOTS.has(words[index]?.text ?? "");
   words.forEach((word, index) => {
     if (DOT_LEADER.test(word.text)) remainingWords.push(...splitAtLeader(word));
+    else if (ATTACHED_BULLET.test(word.text)) remainingWords.push(...splitAfterBullet(word));
     else if (!isDot(index) || !(isDot(index - 1) || isDot(index + 1))) remainingWords.push(word);
   });
   return remainingWords;
@@ -71,4 +83,22 @@ function splitAtLeader(word: Word): Word[] {
     { ...word, text: label, width: estimateWidth(label) },
     { ...word, text: value, x: getRight(word) - estimateWidth(value), width: estimateWidth(value) },
   ].filter((part) => part.text !== "");
+}
+
+/** True for the tab in "Section 4 <tab> Baggage". */
+function continuesSectionTitle([label, number, ...otherWords]: Word[], word: Word): boolean {
+  if (!label || !number || otherWords.length > 0 || !label.isBold) return false;
+  return (
+    isSectionTitle(`${label.text} ${number.text}`) &&
+    !isValueText(word.text) &&
+    word.text !== label.text
+  );
+}
+
+function splitAfterBullet(word: Word): Word[] {
+  const bulletWidth = word.width / word.text.length;
+  return [
+    { ...word, text: word.text.slice(0, 1), width: bulletWidth },
+    { ...word, text: word.text.slice(1), x: word.x + bulletWidth, width: word.width - bulletWidth },
+  ];
 }

@@ -1,7 +1,7 @@
 import { getBottom, getCenterY, getRight, type Interval } from "./geometry.ts";
 import { areSeparated, type Separator, type Separators, sliceSeparators } from "./separators.ts";
-import type { Strip, TextLine } from "./text-line.ts";
-import { startsInLowercase } from "./text-patterns.ts";
+import { isValueLine, type Strip, type TextLine } from "./text-line.ts";
+import { startsInLowercase, startsWithLabel } from "./text-patterns.ts";
 
 const MIN_GUTTER_WIDTH_PT = 3;
 /** A gap this wide separates cells even on a single line. */
@@ -10,6 +10,7 @@ const MIN_CELL_GAP_EM = 1.6;
 const MAX_JUSTIFIED_GAP_EM = 4;
 /** A narrower gap counts once this many lines start at its right edge. */
 const MIN_ALIGNED_LINE_COUNT = 4;
+const NEARBY_STRIP_COUNT = 4;
 const ALIGNMENT_TOLERANCE_PT = 2;
 const EQUAL_GAP_TOLERANCE_PT = 1;
 
@@ -98,11 +99,14 @@ function isSupported(
   strips: Strip[],
   separators: Separators,
 ): boolean {
+  const isJustified = isJustifiedText(gutter, strips);
   const hasCellGap = gaps.some(({ left, right, start, end }) => {
     if (!left || !right) return false;
+    if (areSeparated(left, right, separators)) return true;
+    if (startsWithLabel(left.text) && startsWithLabel(right.text)) return true;
     const minGapEm = startsInLowercase(right.text) ? MAX_JUSTIFIED_GAP_EM : MIN_CELL_GAP_EM;
     const fontHeight = Math.min(left.fontHeight, right.fontHeight);
-    return end - start >= minGapEm * fontHeight || areSeparated(left, right, separators);
+    return !isJustified && end - start >= minGapEm * fontHeight;
   });
   if (hasCellGap) return true;
   const alignedLines = strips
@@ -110,6 +114,27 @@ function isSupported(
     .flatMap((strip) => strip.lines)
     .filter((line) => Math.abs(line.x - gutter.end) <= ALIGNMENT_TOLERANCE_PT);
   return alignedLines.length >= MIN_ALIGNED_LINE_COUNT;
+}
+
+/**
+ * True for the lines of a justified paragraph. All spaces of such a line are equally wide, so it
+ * falls apart into single words, and it ends flush with the text around it.
+ */
+function isJustifiedText({ startIndex, endIndex }: Gutter, strips: Strip[]): boolean {
+  const brokenStrips = strips.slice(startIndex, endIndex).filter((strip) => strip.lines.length > 1);
+  const nearbyStrips = strips.slice(
+    Math.max(startIndex - NEARBY_STRIP_COUNT, 0),
+    endIndex + NEARBY_STRIP_COUNT,
+  );
+  const isFlush = (strip: Strip): boolean =>
+    nearbyStrips.some(
+      (other) =>
+        other.lines.length === 1 &&
+        Math.abs(getRight(other) - getRight(strip)) <= ALIGNMENT_TOLERANCE_PT,
+    );
+  const isWord = (line: TextLine): boolean =>
+    !isValueLine(line) && (line.words.length === 1 || brokenStrips.length === 1);
+  return brokenStrips.every((strip) => strip.lines.every(isWord) && isFlush(strip));
 }
 
 /** Gives back the short lines at either end that belong to the full-width text beyond them. */

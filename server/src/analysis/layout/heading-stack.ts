@@ -15,6 +15,8 @@ const MIN_CHAPTER_FONT_HEIGHT_PT = 14;
 const SUMMARY_QUESTION =
   /^(?:what is this type of insurance|what is (?:not )?insured|are there any restrictions on cover(?:age)?|where am i (?:covered|insured)|what are my obligations|when and how do i pay|when does (?:the )?cover start and end|how do i cancel[a-z ]*) ?\?/i;
 
+/** As in "Exclusions that apply to Section 2", which is not about the last benefit alone. */
+const SECTION_REFERENCE = / (?:to|under) sections? [\dA-Z]{1,2}\b/i;
 const GENERAL_TITLE =
   /^general (?:policy )?(?:exclusions|exceptions|conditions|provisions)(?!.*section)/i;
 
@@ -34,7 +36,7 @@ export interface OpenHeading {
 export function describeHeading(block: DraftBlock, bodyFontHeight: number): OpenHeading {
   const { text, lines, marker, fontHeight } = block;
   const sectionWord = isSectionTitle(text) ? text.slice(0, text.indexOf(" ")).toLowerCase() : null;
-  const isCapitalized = isUppercase(text);
+  const isCapitalized = isUppercase(text.split("(", 1).join());
   const isBold = lines[0]?.isBold ?? false;
   const isColored =
     fontHeight < MIN_CHAPTER_FONT_HEIGHT_PT && isAccentColor(lines[0]?.color ?? null);
@@ -70,7 +72,14 @@ export function findParentHeadings(
   const roleIndex = parents.findLastIndex((open) => open.genericRole !== null);
   const openRole = parents[roleIndex];
   if (heading.genericRole) {
-    if (openRole && !outranks(openRole, heading)) return parents.slice(0, roleIndex);
+    if (SECTION_REFERENCE.test(heading.block.text))
+      return keepThrough(parents, (open) => open.sectionWord !== null || isLarger(open, heading));
+    if (openRole && !outranks(openRole, heading)) {
+      return keepThrough(
+        parents.slice(0, roleIndex),
+        (open) => !open.genericRole || outranks(open, heading),
+      );
+    }
     if (heading.genericRole === "cover" && namesBenefit(parents.at(-1), heading)) return parents;
   } else if (openRole && !isLarger(openRole, heading)) {
     if (nextHeading?.genericRole === "cover" && !nextHeading.isSummaryQuestion) {
@@ -108,7 +117,15 @@ function closeByStyle(stack: OpenHeading[], heading: OpenHeading): OpenHeading[]
     (open) => open.style === heading.style && !isLarger(open, heading),
   );
   if (siblingIndex !== -1) return stack.slice(0, siblingIndex);
-  return stack.slice(0, stack.findLastIndex((open) => !outranks(heading, open)) + 1);
+  return keepThrough(stack, (open) => !outranks(heading, open));
+}
+
+/** Closes headings from the innermost one outwards, up to the first that `staysOpen`. */
+function keepThrough(
+  stack: OpenHeading[],
+  staysOpen: (open: OpenHeading) => boolean,
+): OpenHeading[] {
+  return stack.slice(0, stack.findLastIndex(staysOpen) + 1);
 }
 
 function isLarger(first: OpenHeading, second: OpenHeading): boolean {

@@ -62,7 +62,10 @@ export interface TableCell {
   span: Span;
   box: Box;
   mark: "tick" | "cross" | null;
-  /** The headers of the columns that the cell spans: several for a merged cell, none without a header row. */
+  /**
+   * The headers of the columns that the cell spans: several for a merged cell, none without a
+   * header row. A header that repeats across the table follows that of its group ("Plan A", "Family").
+   */
   columnHeaders: Span[];
 }
 

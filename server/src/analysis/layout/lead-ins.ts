@@ -54,7 +54,9 @@ function measureColumnShift(levels: OpenLevel[], previous: DraftBlock, block: Dr
 function isParent(level: OpenLevel, block: DraftBlock, levels: OpenLevel[]): boolean {
   const indentEm = (block.box.x - level.x) / block.fontHeight;
   if (!level.block.marker) return block.marker !== null && indentEm > -MIN_INDENT_EM * 2;
-  if (block.marker?.kind === "number" && isSibling(level.block, block)) return false;
+  // Equal symbols nest only after a lead-in, since lists are often indented unevenly.
+  const canNestSibling = block.marker?.kind !== "number" && !level.block.text.endsWith(".");
+  if (isSibling(level.block, block) && !canNestSibling) return false;
   if (Math.abs(indentEm) >= MIN_INDENT_EM) return indentEm > 0;
   // Some lists nest without an indent, and only their markers differ.
   const outerLevels = levels.slice(0, levels.indexOf(level) + 1);

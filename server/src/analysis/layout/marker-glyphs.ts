@@ -34,15 +34,15 @@ const NUMBER_STYLES: [style: string, pattern: RegExp][] = [
   ["1.1.1", /^[A-Z]?\d{1,2}(?:\.\d{1,2}){2,3}\.?$/],
   ["1.1", /^[A-Z]?\d{1,2}\.[1-9]\d?\.?$/],
   ["1.", /^\d{1,2}[a-z]?\.$/],
-  ["(1)", /^\(?\d{1,2}\)$/],
-  ["(i)", /^\(?[ivx]{1,5}\)$/],
+  ["(1)", /^[([]?\d{1,2}[)\]）]$/],
+  ["(i)", /^[([]?[ivx]{1,5}[)\]]$/],
   ["i.", /^[ivx]{1,5}\.$/],
-  ["(a)", /^\(?([a-z])\1?\)\.?$/],
+  ["(a)", /^[([]?([a-z])\1?[)\]]\.?$/],
   ["a.", /^[a-z]\.$/],
   ["(A)", /^\(?[A-Z]\)$/],
   ["A.", /^(?:[A-Z]|[IVX]{2,4})\.$/],
 ];
-const MAX_NUMBER_LENGTH = 10;
+const NUMBER_PUNCTUATION = /[.)\]）]/;
 
 /** Returns the kind of list symbol that `word` is, or null for ordinary text. */
 export function findSymbolKind({ text, fontName }: Word): SymbolKind | null {
@@ -64,6 +64,6 @@ export function findSymbolKind({ text, fontName }: Word): SymbolKind | null {
 
 /** Returns the first number of the style that `text` is in ("(a)" for "(c)"), or null. */
 export function findNumberStyle(text: string): string | null {
-  if (text.length > MAX_NUMBER_LENGTH || !(text.includes(".") || text.includes(")"))) return null;
+  if (!NUMBER_PUNCTUATION.test(text)) return null;
   return NUMBER_STYLES.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }

@@ -17,11 +17,13 @@ export interface ProseColumn extends Interval {
 /** What the table being read hands on to its later rows, also those on the next page. */
 export interface OpenTable {
   headers: DraftCell[];
+  /** The cells of the latest row below `headers` that fills the most columns. */
+  fullestRow: DraftCell[];
   proseColumns: ProseColumn[];
 }
 
 export function createOpenTable(): OpenTable {
-  return { headers: [], proseColumns: [] };
+  return { headers: [], fullestRow: [], proseColumns: [] };
 }
 
 export function isPairedTable(table: OpenTable): boolean {

@@ -2,6 +2,7 @@ import type { CellScope, DraftBlock } from "./draft-block.ts";
 import { describeHeading, findParentHeadings, type OpenHeading } from "./heading-stack.ts";
 import { linkRunningText, type OpenLevel } from "./lead-ins.ts";
 import { findResumedColumns } from "./resumed-columns.ts";
+import { findResumedItems } from "./resumed-lists.ts";
 import { isLargerFont } from "./text-line.ts";
 
 const FRONT_MATTER_PAGE_COUNT = 3;
@@ -22,7 +23,7 @@ export function linkBlocks(blocksByPage: DraftBlock[][], bodyFontHeight: number)
     .map((block) => describeHeading(block, bodyFontHeight));
   const coverTitles =
     blocksByPage.length >= MIN_BOOKLET_PAGE_COUNT ? findCoverTitles(headings) : new Set();
-  const predecessors = findResumedColumns(blocksByPage);
+  const predecessors = new Map([...findResumedItems(blocks), ...findResumedColumns(blocksByPage)]);
   const stateByBlock = new Map<DraftBlock | undefined, ReadingState>();
   const stateByScope = new Map<CellScope | null, ReadingState>();
   let headingIndex = 0;
@@ -34,7 +35,8 @@ export function linkBlocks(blocksByPage: DraftBlock[][], bodyFontHeight: number)
       (open) => open.block.pageIndex === block.pageIndex || !coverTitles.has(open),
     );
     const heading = block.kind === "heading" ? headings[headingIndex++] : undefined;
-    if (heading) parents = findParentHeadings(parents, heading, headings[headingIndex]);
+    if (heading && !isIntroducedBy(block, previous?.block))
+      parents = findParentHeadings(parents, heading, headings[headingIndex]);
 
     const tableHeadings = scope ? (stateByScope.get(null)?.headings ?? []) : [];
     block.headings = [
@@ -50,6 +52,16 @@ export function linkBlocks(blocksByPage: DraftBlock[][], bodyFontHeight: number)
     stateByBlock.set(block, state);
     stateByScope.set(scope, state);
   }
+}
+
+/** True for the first of the titled exclusions below a heading such as "We won't pay for:". */
+function isIntroducedBy(heading: DraftBlock, previous: DraftBlock | undefined): boolean {
+  return (
+    previous?.kind === "heading" &&
+    previous.text.endsWith(":") &&
+    !heading.text.endsWith(":") &&
+    !isLargerFont(heading.fontHeight, previous.fontHeight)
+  );
 }
 
 /** The display type of a booklet's first pages would otherwise stay open to the last page. */

@@ -1,6 +1,7 @@
 import type { Word } from "../parsing/parsing.types.ts";
 import type { Box } from "../quote.types.ts";
 import { getBoundingBox, getRight } from "./geometry.ts";
+import { findGenericRole } from "./heading-text.ts";
 import {
   createTextLine,
   getLineGapEm,
@@ -10,7 +11,12 @@ import {
   isSameFontSize,
   type TextLine,
 } from "./text-line.ts";
-import { endsMidPhrase, endsSentence, startsInLowercase } from "./text-patterns.ts";
+import {
+  endsMidPhrase,
+  endsSentence,
+  startsInLowercase,
+  startsWithLabel,
+} from "./text-patterns.ts";
 
 const DEFAULT_LINE_GAP_EM = 0.35;
 const MAX_LINE_GAP_EM = 1.3;
@@ -26,9 +32,9 @@ const MAX_WORD_SPACE_EM = 0.45;
 const RAGGED_MARGIN_EM = 3;
 const NEARBY_LINE_COUNT = 4;
 const MIN_WRAP_WIDTH_RATIO = 0.6;
+const MAX_TITLE_REST_WORD_COUNT = 2;
 const MIN_ENTRY_COUNT = 6;
 const MAX_ENTRY_WORD_COUNT = 3;
-const LEADING_LABEL = /^\p{Lu}[\p{L}/()' ]{1,30}:/u;
 
 interface ColumnMetrics {
   right: number;
@@ -128,11 +134,14 @@ function startsParagraph(
   if (isLowercase) return isFinished && hasRoom;
   if (!isSameFontSize(previous.fontHeight, line.fontHeight)) return true;
   if (endsMidPhrase(previous.text)) return false;
+  if (line.isBold && line.words.length > MAX_TITLE_REST_WORD_COUNT && findGenericRole(line.text))
+    return true;
   if (changesEmphasis(paragraph, previous, line)) return true;
-  if (LEADING_LABEL.test(line.text) && LEADING_LABEL.test(paragraph[0]?.text ?? "")) return true;
+  if (startsWithLabel(line.text) && startsWithLabel(paragraph[0]?.text ?? "")) return true;
   // A title is often broken by hand, well short of the column's edge.
-  const isTitle = previous.isBold && line.isBold && line.words.length <= 2 && !isFinished;
-  return hasRoom && !isTitle;
+  const isTitle =
+    previous.isBold && line.isBold && line.words.length <= MAX_TITLE_REST_WORD_COUNT && !isFinished;
+  return hasRoom && !(isTitle && findGenericRole(line.text) === null);
 }
 
 /** True when `line` returns to the margin after the hanging text of a list item. */

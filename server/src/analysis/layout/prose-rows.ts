@@ -1,10 +1,12 @@
 import { MAX_QUOTE_LENGTH } from "../quote.types.ts";
+import type { BodyStyle } from "./body-style.ts";
 import type { DraftBlock, DraftCell } from "./draft-block.ts";
 import { canBeHeading } from "./flow-blocks.ts";
 import { findGenericRole } from "./heading-text.ts";
 import { getLineGapEm, joinLineTexts, type TextLine } from "./text-line.ts";
-import { countWords, isValueText } from "./text-patterns.ts";
+import { countWords, isValueText, startsWithLabel } from "./text-patterns.ts";
 
+const MIN_TITLE_SIZE_RATIO = 1.4;
 const MAX_HEADER_LENGTH = 300;
 const MIN_PROSE_WORD_COUNT = 12;
 const MIN_PARAGRAPH_GAP_EM = 0.9;
@@ -28,11 +30,18 @@ export function getTitleLines({ lines }: DraftCell): TextLine[] {
 }
 
 /** True when a row's cells hold lists or long text, and so read better as blocks of their own. */
-export function isProseRow({ cells, text }: DraftBlock): boolean {
-  if (hasValueCell(cells)) return false;
+export function isProseRow({ cells, text }: DraftBlock, body: BodyStyle): boolean {
+  const isBoldHeader =
+    cells.length > 2 && cells.every((cell) => cell.lines.every((line) => line.isBold));
+  if (hasValueCell(cells) || isBoldHeader) return false;
+  const isLetterhead =
+    cells.length === 2 &&
+    !startsWithLabel(text) &&
+    cells.some(({ lines: [line] }) => line && isTitleLine(line, body));
+  if (isLetterhead) return true;
   if (text.length > MAX_QUOTE_LENGTH && cells.length === 2) return true;
   if (cells.every((cell) => isListItem(cell.lines[0]))) return true;
-  if (cells.slice(1).some(hasSeveralBlocks)) return true;
+  if (cells.slice(cells.length === 2 ? 0 : 1).some(hasSeveralBlocks)) return true;
   const role = findGenericRole(cells[0]?.text ?? "");
   return (role === "cover" || role === "exclusion") && countWords(text) >= MIN_PROSE_WORD_COUNT;
 }
@@ -43,12 +52,16 @@ export function findOverlongCell({ cells, text }: DraftBlock): DraftCell | undef
   return cells.slice(1).sort((first, second) => second.text.length - first.text.length)[0];
 }
 
-/** True when `cell` only names the subject of its row. */
-export function isRowLabel(cell: DraftCell): boolean {
-  const marker = cell.lines[0]?.marker;
-  return (
-    canBeHeading(cell.text) && !hasSeveralBlocks(cell) && (!marker || marker.kind === "number")
-  );
+/** True when `cell` only names the subject of its row. A title governs more than that row. */
+export function isRowLabel(cell: DraftCell, body: BodyStyle): boolean {
+  const [line] = cell.lines;
+  if (!line || isTitleLine(line, body) || (line.marker && line.marker.kind !== "number"))
+    return false;
+  return canBeHeading(cell.text) && !hasSeveralBlocks(cell);
+}
+
+function isTitleLine(line: TextLine, body: BodyStyle): boolean {
+  return line.fontHeight >= MIN_TITLE_SIZE_RATIO * body.fontHeight;
 }
 
 function hasValueCell(cells: DraftCell[]): boolean {
@@ -56,6 +69,7 @@ function hasValueCell(cells: DraftCell[]): boolean {
 }
 
 function hasSeveralBlocks({ lines }: DraftCell): boolean {
+  if (lines.filter((line) => startsWithLabel(line.text)).length > 1) return true;
   const hasDashList = lines.filter((line) => line.marker).length > 1;
   return lines.some((line, index) => {
     const previous = lines[index - 1];

@@ -24,7 +24,8 @@ import {
 import { findRegions } from "./regions.ts";
 import { buildCells, createRowBlock } from "./row-blocks.ts";
 import type { Separators } from "./separators.ts";
-import { assignColumnHeaders, isHeaderRow, stackHeaders } from "./table-headers.ts";
+import { isHeaderRow } from "./header-rows.ts";
+import { assignColumnHeaders, continuesTable, stackHeaders } from "./column-headers.ts";
 import { isLargerFont, type TextLine } from "./text-line.ts";
 import { startsInLowercase } from "./text-patterns.ts";
 
@@ -68,7 +69,12 @@ function readFlow(lines: TextLine[], page: PageContext, table: OpenTable): Draft
   );
   const column = hasTitle ? undefined : findContainingColumn(table, getBoundingBox(lines));
   if (column) return assignScope(blocks, column.scope);
-  if (hasTitle || lines.length > MAX_TABLE_NOTE_LINE_COUNT) Object.assign(table, createOpenTable());
+  const valueColumnX = table.fullestRow[1]?.box.x ?? Infinity;
+  const hasNewHeader = blocks.some(
+    (block) => block.kind === "heading" && block.box.x >= valueColumnX,
+  );
+  if (hasTitle || hasNewHeader || lines.length > MAX_TABLE_NOTE_LINE_COUNT)
+    Object.assign(table, createOpenTable());
   else if (!isPairedTable(table)) table.proseColumns = [];
   return blocks;
 }
@@ -81,7 +87,7 @@ function readRow(
   table: OpenTable,
 ): DraftBlock[] {
   if (isPairedHeaderRow(row, nextCells)) return openPairedTable(row, !previous, page, table);
-  if (isPairedTable(table) || isProseRow(row)) return expandProseRow(row, page, table);
+  if (isPairedTable(table) || isProseRow(row, page.body)) return expandProseRow(row, page, table);
 
   table.proseColumns = [];
   const overlongCell = findOverlongCell(row);
@@ -101,9 +107,17 @@ function readRow(
     nextCells,
     previous?.kind !== "table_row" || previous.isHeaderRow,
   );
-  if (row.isHeaderRow)
+  if (row.isHeaderRow) {
     table.headers = stackHeaders(previous?.isHeaderRow ? table.headers : [], row.cells);
-  else if (!assignColumnHeaders(row, table.headers)) table.headers = [];
+    table.fullestRow = [];
+  } else if (
+    continuesTable(row, table.headers, table.fullestRow) &&
+    assignColumnHeaders(row, table.headers)
+  ) {
+    if (row.cells.length >= table.fullestRow.length) table.fullestRow = row.cells;
+  } else {
+    table.headers = [];
+  }
   return [row];
 }
 
@@ -131,7 +145,7 @@ function expandProseRow(row: DraftBlock, page: PageContext, table: OpenTable): D
   for (const [index, cell] of row.cells.entries()) {
     const centerX = getCenterX(cell.box);
     const column = table.proseColumns.find(({ start, end }) => start <= centerX && centerX < end);
-    if (index === 0 && !column && isRowLabel(cell)) {
+    if (index === 0 && !column && isRowLabel(cell, page.body)) {
       blocks.push(createCellHeading(cell.lines, cell, page));
       continue;
     }

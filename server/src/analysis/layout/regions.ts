@@ -1,6 +1,7 @@
-import { isColumnBreak } from "./column-breaks.ts";
+import { findColumnBreakIndex, isColumnBreak, isProse } from "./column-breaks.ts";
 import { findTallestGutter } from "./gutters.ts";
 import type { Separators } from "./separators.ts";
+import { splitIntoBands } from "./table-bands.ts";
 import { splitIntoRows } from "./table-rows.ts";
 import {
   groupByBaseline,
@@ -40,30 +41,47 @@ function getLines(strips: Strip[]): TextLine[] {
 
 function findColumnRegions(lines: TextLine[], separators: Separators, depth: number): Region[] {
   const columns = groupIntoColumns(lines);
-  const breakIndex = columns.findIndex((column, index) => {
-    const previous = columns[index - 1];
-    return previous && isColumnBreak(previous, column, separators);
-  });
+  const breakIndex = findColumnBreakIndex(columns, separators);
   if (breakIndex === -1) return findTableRegions(lines, separators, depth);
   return [columns.slice(0, breakIndex), columns.slice(breakIndex)].flatMap((side) =>
     findRegions(side.flat(), separators, depth),
   );
 }
 
-/** Consecutive rows of one cell are running text between the table's real rows. */
 function findTableRegions(lines: TextLine[], separators: Separators, depth: number): Region[] {
-  const regions: Region[] = [];
-  for (const row of splitIntoRows(lines, separators)) {
+  const bands = splitIntoBands(lines, separators);
+  return bands.flatMap((band) => {
+    if (!band.isRow && bands.length > 1) return findRegions(band.lines, separators, depth);
+    const rows =
+      band.isRow && isOneRow(band.lines, separators) ? [band.lines] : splitIntoRows(band);
+    return joinSingleCellRows(rows).flatMap((cells) =>
+      cells.length > 1 ? splitGroupTitles(cells) : findRegions(cells.flat(), separators, depth),
+    );
+  });
+}
+
+/** Cells of running text stay whole, even where their paragraphs happen to start level. */
+function isOneRow(lines: TextLine[], separators: Separators): boolean {
+  const columns = groupIntoColumns(lines);
+  const [left, right] = columns;
+  if (!left || !right || columns.filter(isProse).length > 1) return true;
+  return columns.length === 2 && isColumnBreak(left, right, separators);
+}
+
+/** Returns the cells of each row. Consecutive rows of one cell are running text, and become one. */
+function joinSingleCellRows(rows: TextLine[][]): TextLine[][][] {
+  const cellsByRow: TextLine[][][] = [];
+  for (const row of rows) {
     const cells = groupIntoColumns(row);
-    const previous = regions.at(-1);
-    if (cells.length > 1) regions.push(...splitGroupTitles(cells));
-    else if (previous?.kind === "flow" && isOneColumn([...previous.lines, ...row])) {
-      previous.lines.push(...row);
-    } else regions.push({ kind: "flow", lines: row });
+    const previousCells = cellsByRow.at(-1);
+    const joinedCells =
+      cells.length === 1 && previousCells?.length === 1
+        ? groupIntoColumns([...previousCells.flat(), ...row])
+        : [];
+    if (joinedCells.length === 1) cellsByRow.splice(-1, 1, joinedCells);
+    else cellsByRow.push(cells);
   }
-  return regions.flatMap((region) =>
-    region.kind === "flow" ? findRegions(region.lines, separators, depth) : region,
-  );
+  return cellsByRow;
 }
 
 function isOneColumn(lines: TextLine[]): boolean {

@@ -14,6 +14,7 @@ const MAX_POSITION_DIFFERENCE_PT = 1.5;
 /** Tables often leave a hairline of white between the fills or rules of adjacent cells. */
 const MAX_JOINT_GAP_PT = 4;
 const MIN_LENGTH_PT = 7;
+const MIN_COVERED_WIDTH_RATIO = 0.9;
 const PAPER_COLOR = "#ffffff";
 /** The fill behind a panel is drawn shortly before it. */
 const MAX_BACKGROUND_DISTANCE = 100;
@@ -63,6 +64,13 @@ export function sliceSeparators(
 
 export function coversCoordinate(separator: Separator, coordinate: number): boolean {
   return separator.start <= coordinate && coordinate <= separator.end;
+}
+
+/** True when a horizontal separator runs along nearly the whole width of `box`. */
+export function coversWidth({ start, end }: Separator, box: Box): boolean {
+  return (
+    Math.min(end, getRight(box)) - Math.max(start, box.x) >= MIN_COVERED_WIDTH_RATIO * box.width
+  );
 }
 
 /** True when a vertical separator runs between two boxes of one line. */

@@ -4,6 +4,8 @@ import { getBottom, getBoundingBox, getCenterY, getRight, isOnSameLine } from ".
 import type { ListMarker } from "./layout.types.ts";
 import { isValueText } from "./text-patterns.ts";
 
+/** The widest white space between the wrapped lines of ordinary text. */
+export const MAX_WRAP_GAP_EM = 0.6;
 const MAX_SAME_SIZE_RATIO = 1.1;
 const WORD_SPACE_EM = 0.6;
 /** Tightly set lines touch or overlap by up to this share of their height. */

@@ -1,16 +1,25 @@
 const LOWERCASE_START = /^["“‘'(]?\p{Ll}/u;
+const LEADING_LABEL = /^\p{Lu}[\p{L}/()'. ]{1,30}:/u;
 const SENTENCE_END = /[.!?:;]["”’')\]*]*$/;
 const LIST_ITEM_END = /[;,] (?:and|or|and\/or)$/;
 const OPEN_ENDING =
   /(?:[,&/]|\p{L}-|(?:^| )(?:a|an|and|any|are|as|at|by|for|from|if|in|is|of|on|or|our|per|than|that|the|to|under|with|your))$/u;
-const MONEY = /[$£€¥₹] ?\d|\d ?€|\b(?:R|RM|USD|EUR|GBP|AUD|HKD|NZD|SGD|CAD) ?\d/;
-const NUMERIC_START = /^(?:up to |max(?:imum|\.)? )?[(+-]?\d/i;
+const MONEY = /[$£€¥₹] ?\d|\d ?€|\b(?:R|RM|Rs\.?|USD|EUR|GBP|AUD|HKD|NZD|SGD|CAD) ?\d/;
+/** Some forms print the label's colon at the start of the value. */
+const VALUE_START = /^(?:up to |max(?:imum|\.)? )?[(+-]?\d|^: /i;
 const VALUE_WORD =
   /^(?:yes|no|nil|none|n\/a|off|on|unlimited|optional|(?:not )?(?:incl(?:uded|\.)?|covered|insured|applicable|available|selected)|excluded|no (?:cover(?:age)?|charge|limit|excess)|[-–—]+)[.*^#†]*$/i;
+const IDENTIFIER = /^[A-Z/-]{1,8} ?\d{4}\S*$/;
+const REFERENCE = /^(?:See|As (?:per|shown|stated)|Refer to)\b/;
 const MAX_VALUE_WORD_COUNT = 8;
 
 export function startsInLowercase(text: string): boolean {
   return LOWERCASE_START.test(text);
+}
+
+/** True for "Policy number: 1234". */
+export function startsWithLabel(text: string): boolean {
+  return LEADING_LABEL.test(text);
 }
 
 /** True after closing punctuation, including the "; or" that ends a list item. */
@@ -31,12 +40,16 @@ export function containsMoney(text: string): boolean {
 
 /** True for what a table states about a row: a short amount, number, date or yes/no answer. */
 export function isValueText(text: string): boolean {
-  if (VALUE_WORD.test(text)) return true;
-  return (NUMERIC_START.test(text) || MONEY.test(text)) && countWords(text) <= MAX_VALUE_WORD_COUNT;
+  return (
+    countWords(text) <= MAX_VALUE_WORD_COUNT &&
+    [VALUE_WORD, VALUE_START, MONEY, IDENTIFIER, REFERENCE].some((pattern) => pattern.test(text))
+  );
 }
 
 export function countWords(text: string): number {
-  return text === "" ? 0 : text.split(" ").length;
+  let count = text === "" ? 0 : 1;
+  for (let index = text.indexOf(" "); index !== -1; index = text.indexOf(" ", index + 1)) count++;
+  return count;
 }
 
 export function isUppercase(text: string): boolean {
