@@ -18,7 +18,7 @@ const EXAMPLE_PHRASES = splitPhrases(
 export const PRICE_LABELS = {
   premium: splitPhrases(
     `premium, price, cost, contribution, subscription, renewal quote, renewal amount,
-    insurance charge, your quote, offer you cover, renew for, renew your policy for, renew your cover for`,
+    insurance charge, amount charged, your quote, offer you cover, renew for, renew your policy for, renew your cover for`,
   ),
   payable: splitPhrases(
     "payable, pay, paid, payment, amount due, total due, total charge, direct debit, debit order, collect, debit, withdrawal",
@@ -32,7 +32,7 @@ export const PRICE_LABELS = {
   previous: [
     ...PREVIOUS_TERM_PHRASES,
     ...splitPhrases(
-      "expiring premium, expiring, was, were, compared to, compared with, up from, down from",
+      "expiring premium, expiring, currently pay, was, were, compared to, compared with, up from, down from",
     ),
   ],
   gross: ["gross"],
@@ -70,12 +70,13 @@ export const PRICE_LABELS = {
       limit, sum insured, sum assured, amount of cover, cover amount, benefit, value, idv, excess, deductible, ded, copay,
       co payment, claim, we pay, we will pay, purchase price, trip cost, cost of trip, cost of your trip, rebuild, rebuilding cost,
       replacement, reconstruction, repair, legal costs, cancel, cancellation, outstanding, balance, arrears, overdue, rent,
-      salary, income, loan, number, receipt no, mileage, voucher, cashback, add, upgrade, could, would, for every`),
+      salary, income, loan, number, receipt no, mileage, voucher, cashback, add, upgrade, could, would, for every, over the term`),
   ],
   neutral: [
     ...NEUTRAL_WORDS,
     ...splitPhrases(
-      "term, period, next, due, regular, each, per, every, then, followed, further, current, option, choose, s",
+      `term, period, next, due, regular, each, per, every, then, followed, further, current, option, choose,
+      making, giving, bringing, comes, receipt, billed`,
     ),
   ],
 };
@@ -113,7 +114,7 @@ export const EXCESS_LABELS = {
     ...splitPhrases(`per, each, every, any, one, all, claim, loss, event, incident, occurrence, condition, person, individual, single,
       adult, member, admission, year, annual, calendar, period, term, payable, pay, must, need, apply, applicable, subject, there,
       what, which, make, chosen, choose, selected, fixed, new, revised, renewal, successful, approved, accepted, valid, made up, towards, first, in network, network,
-      providers, driver, named driver, policyholder, waiver, actual cash value, acv, less, plus, type, rs, inr, s`),
+      providers, driver, named driver, policyholder, waiver, actual cash value, acv, less, plus, type, rs, inr`),
   ],
 };
 
@@ -123,7 +124,7 @@ export const DATE_LABELS = {
     date of risk`),
   effective: splitPhrases("effective, eff, in force"),
   end: splitPhrases(
-    "end, expiry, expire, expiration, exp, until, till, valid to, valid up to, upto, return, finish, cease, maturity",
+    "end, expiry, expire, expiration, exp, until, till, valid to, valid up to, upto, return, finish, cease, terminate, maturity",
   ),
   renewal:
     splitPhrases(`renewal date, date of renewal, renew on, renew at, will renew, renew automatically, automatically renew,

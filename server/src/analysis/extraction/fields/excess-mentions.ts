@@ -50,16 +50,17 @@ function readMention(
   const headingSpan = money.page.getHeading(money.fragment.block);
   const heading = readLabel(headingSpan?.text);
   const part = findPart(label);
-  const headerRow = labels.column ? readHeaderRow(money, labels.column) : null;
+  const headerTexts = labels.column ? listHeaderTexts(money, labels.column) : [];
+  const headerRow = readLabel(...headerTexts);
 
   const namesExcess = label.has("excess") && EXCESS_WORD_PATTERN.test(texts.join(" "));
   // A price table without a heading of its own can follow the excesses.
   const isUnderExcessHeading =
     heading.has("excess") &&
     !heading.has("unrelated") &&
-    !headerRow?.has("unrelated") &&
+    !headerRow.has("unrelated") &&
     part !== "total";
-  const isPartColumn = part !== null && (headerRow?.has("compulsory", "voluntary") ?? false);
+  const isPartColumn = part !== null && headerRow.has("compulsory", "voluntary");
   const isPartRow = label.has("compulsory", "voluntary") && label.unknownWordCount === 0;
   const isExcess = isForm
     ? namesExcess || isUnderExcessHeading || isPartColumn || isPartRow
@@ -67,7 +68,7 @@ function readMention(
   if (!isExcess || label.has("unrelated")) return null;
   return {
     amount: money.value.value,
-    scope: headerRow && isPartColumn ? getTableScope(label, headerRow) : getScope(label),
+    scope: isPartColumn ? getTableScope(label, readLabel(headerTexts.at(-1))) : getScope(label),
     part,
     isExplicit: label.has("general"),
     quote: buildFieldQuote(money.page, money.sentence, {
@@ -109,11 +110,9 @@ function findPart(label: ExcessLabel): ExcessMention["part"] {
   return (["compulsory", "voluntary", "total"] as const).find((part) => label.has(part)) ?? null;
 }
 
-/** Reads `header` together with the headers to its left. */
-function readHeaderRow({ page }: LabelledValue<Money>, header: Fragment): ExcessLabel {
-  return readLabel(
-    ...[header, ...listLeftNeighbors(page.getFragments(), header)].map(({ span }) => span.text),
-  );
+/** Returns the text of `header` and of the headers to its left, the table's corner last. */
+function listHeaderTexts({ page }: LabelledValue<Money>, header: Fragment): string[] {
+  return [header, ...listLeftNeighbors(page.getFragments(), header)].map(({ span }) => span.text);
 }
 
 /** Passes over a limit in words, as in "Collision | Actual cash value | $500". */
@@ -136,7 +135,8 @@ function getScope(label: ExcessLabel): ExcessMention["scope"] {
 }
 
 /** The rows of a table of compulsory and voluntary excesses can be drivers' names, which narrow nothing. */
-function getTableScope(label: ExcessLabel, header: ExcessLabel): ExcessMention["scope"] {
-  if (label.has("mainCover") || header.has("mainCover")) return "mainCover";
-  return label.has("section") || header.has("section") ? "section" : "general";
+function getTableScope(label: ExcessLabel, corner: ExcessLabel): ExcessMention["scope"] {
+  const narrowest = label.has("mainCover", "section") ? label : corner;
+  if (narrowest.has("mainCover")) return "mainCover";
+  return narrowest.has("section") ? "section" : "general";
 }

@@ -22,6 +22,7 @@ describe("excess on a schedule", () => {
     "Comprehensive | $100 deductible | $88.00\nCollision | $250 deductible | $311.00",
     "**Cover** | **Limit** | **Deductible**\nComprehensive | Actual cash value | $100\nCollision | Actual cash value | $250",
     "Your excess has increased from £100 to £250.",
+    "**Item** | **Current policy** | **Renewal offer**\nExcess | £100 | £250",
     "**Item** | **Last year** | **This year**\nExcess | £100 | £250",
     "## Your excesses\nBasic excess: $250\n**Premium** | **GST** | **Total**\n$400.00 | $40.00 | $440.00",
   ])("reads the general excess of %j", (markup) => {
@@ -63,6 +64,7 @@ describe("excess on a schedule", () => {
 
   it.each([
     "Windscreen excess | £95",
+    "## Excesses\n**Accidental damage** | **Compulsory** | **Voluntary**\nAged 17 to 20 | £450 | £100",
     "Excess | 10% of the claim (minimum £50)",
     "Rental vehicle excess | $5,000",
     "Buildings excess | £250\nContents excess | £100",

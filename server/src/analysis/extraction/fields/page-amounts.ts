@@ -1,5 +1,6 @@
 import type { Amount } from "../amount.types.ts";
 import { findAmounts } from "../amounts.ts";
+import { findNeighbor } from "./fragments.ts";
 import { type LabelledValue, labelValues } from "./labelled-values.ts";
 import type { SourcePage } from "./source-pages.ts";
 
@@ -10,6 +11,8 @@ const BARE_FIGURE_PATTERN =
 const CHANGE_PATTERN =
   /\b(?:(?:in|de)creas|reduc|chang|ris|rose|go|went|mov|fall)\w*(?: up| down)?(?: by \S+)?(?:(?: on| from)? [\w ,]{0,20}\d{4})? from $/i;
 
+const OLD_COLUMN_PATTERN = /^(?:your )?(?:current|existing|expiring|before|from)\b/i;
+const NEW_COLUMN_PATTERN = /^(?:your )?(?:new|renewal|next|proposed|revised|after|to)\b/i;
 const TERM_YEAR_PATTERN =
   /^(?:(?:premium|price) (?:for |in )?)?(20\d\d)(?: ?[/-] ?\d{2,4})?(?: (?:premium|price|renewal))?:?$/i;
 
@@ -35,11 +38,17 @@ export function findLabelledMoney(
     (latest, figure) => Math.max(latest, findTermYear(figure) ?? 0),
     0,
   );
-  // "from £100" is the old value of a change or the bottom of a range.
   return figures.filter(
-    (figure) =>
-      (findTermYear(figure) ?? latestYear) === latestYear &&
-      !figure.prefix.toLowerCase().endsWith("from "),
+    (figure) => (findTermYear(figure) ?? latestYear) === latestYear && !isOldValue(figure),
+  );
+}
+
+/** "Current" is the old column only beside a "New" one: beside "Previous" it is the new column. */
+function isOldValue({ prefix, column, page }: LabelledValue<Money>): boolean {
+  if (prefix.toLowerCase().endsWith("from ")) return true;
+  if (!column.label || !OLD_COLUMN_PATTERN.test(column.label.span.text)) return false;
+  return NEW_COLUMN_PATTERN.test(
+    findNeighbor(page.getFragments(), column.label, "right")?.span.text ?? "",
   );
 }
 

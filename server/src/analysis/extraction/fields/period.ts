@@ -16,7 +16,8 @@ const NUMBER_WORDS: Record<string, number> = { a: 1, one: 1, six: 6, twelve: 12 
 
 const TERM_LABEL_PATTERN =
   /\b(?:(?:policy|plan|cover(?:age)?|insurance|benefit) (?:term|period|duration|length)|(?:period|term|length|duration) of (?:insurance|cover(?:age)?|(?:the |your )?policy)|^term|^duration|(?:runs|lasts|renews?|valid|covered|continues?|\d{4}) for(?: a (?:further|period of)| another)?|for (?:another|a further))\b/i;
-const TERM_LENGTH_PATTERN = /^(?:(\d\d?|a|one|six|twelve)[ -])?(?:calendar )?(month|year)s?\b/i;
+const TERM_LENGTH_PATTERN =
+  /^(?:(\d\d?|a|one|six|twelve)[ -])?(?:calendar )?(month|year|annual)s?\b/i;
 
 type DateValue = ExtractedValue<IsoDate>;
 
@@ -126,7 +127,7 @@ function parseMonthCount(text: string): number | null {
   const [, count = "one", unit] = TERM_LENGTH_PATTERN.exec(text.toLowerCase()) ?? [];
   if (!unit) return null;
   const monthCount =
-    (NUMBER_WORDS[count] ?? Number(count)) * (unit === "year" ? MONTHS_PER_PERIOD.year : 1);
+    (NUMBER_WORDS[count] ?? Number(count)) * (unit === "month" ? 1 : MONTHS_PER_PERIOD.year);
   return monthCount > 1 ? monthCount : null;
 }
 

@@ -9,13 +9,13 @@ const NUMBER_WORD = String.raw`(?:(?:reference |ref |id )?(?:number|num|nbr|no)\
 const OTHER_POLICY_QUALIFIER = String.raw`(?<!\b(?:previous|prev\.?|prior|old|expiring|replaces|master|group|underlying|other|tp) )`;
 
 /** "under contract reference B0123" in a sentence is the insurer's own contract. */
-const ENTRY_START = String.raw`(?<!\b(?:under|this|the|insurance|privacy) )`;
+const PROSE_QUALIFIER = String.raw`(?<!\b(?:under|this|the) )`;
 
 /** The most specific label comes first. */
 const LABEL_PATTERNS = [
   String.raw`policy(?: ?/ ?certificate| or certificate| schedule)?[ .]?${NUMBER_WORD}`,
-  String.raw`${ENTRY_START}(?:certificate|cover note|plan|contract|schedule|insurance|cover)[ .]?${NUMBER_WORD}`,
-  String.raw`(?:member(?:ship)?|confirmation|subscriber)[ .]?${NUMBER_WORD}|${ENTRY_START}policy(?=:|$| [A-Z]{0,5}[/-]?\d{6})`,
+  String.raw`${PROSE_QUALIFIER}(?:certificate|cover note|plan|contract|schedule|insurance|cover)[ .]?${NUMBER_WORD}`,
+  String.raw`(?:member(?:ship)?|confirmation|subscriber)[ .]?${NUMBER_WORD}|^policy(?=:|$| [A-Z]{0,5}[/-]?\d{6})`,
 ].map((source) => new RegExp(String.raw`\b${OTHER_POLICY_QUALIFIER}(?:${source})`, "im"));
 
 /** Up to five groups: "HM-204417", "PC 4410 2291" or "482 1937-C14-22". Every group after the first has a digit. */

@@ -18,6 +18,10 @@ describe("premium", () => {
   it.each([
     ["its tax", "Premium | £300.00\nInsurance Premium Tax | £36.00\nTotal | £336.00"],
     ["the tax that it includes", "Your annual premium is £336.00 including tax of £36.00."],
+    [
+      "its parts in a sentence",
+      "Your premium is £300.00 plus tax of £36.00, making a total of £336.00.",
+    ],
     ["fees", "Total premium | £311.00\nBroker fee | £25.00\nTotal payable | £336.00"],
     [
       "a discount",
@@ -62,6 +66,12 @@ describe("premium", () => {
     "First payment | £31.50\nInstalments | 11 x £28.00",
   ])("reads %j as a monthly price", (markup) => {
     expect(getPremium(readYearlySchedule(markup))).toEqual([28, "month"]);
+  });
+
+  it("does not take the total of many years as the yearly price", () => {
+    expect(
+      getPremium(readScheduleFacts("Monthly premium | £20.00", "Total premiums | £6,000.00")),
+    ).toEqual([20, "month"]);
   });
 
   it("reads the small unit under a large price", () => {

@@ -17,6 +17,8 @@ import { countDays, findTermPeriod } from "./terms.ts";
 const MAX_SINGLE_TRIP_DAYS = 360;
 const MAX_FREQUENCY_TEXT_LENGTH = 40;
 const MIN_INSTALMENTS_PER_TERM = 4;
+/** A deposit lifts a year above twelve instalments. Beyond this, a total is for several years. */
+const MAX_INSTALMENTS_PER_TERM = 18;
 const MAX_CREDIT_COST_RATIO = 1.4;
 /** These are priced by the term, so "Paid monthly" beside a premium doesn't make it a monthly figure. */
 const TERM_PRICED_TYPES: PolicyType[] = ["car", "home", "contents", "travel", "liability"];
@@ -88,9 +90,12 @@ function readPremium(document: SourceDocument, context: PremiumContext): Premium
 function chooseTermPrice(prices: Price[], plan: InstalmentPlan | null): Price | null {
   const termPrices = prices.filter(isTermPrice);
   if (!plan) return choosePrice(termPrices);
-  const wholePrices = termPrices.filter(
-    ({ amount }) => amount.value >= MIN_INSTALMENTS_PER_TERM * plan.option.amount,
-  );
+  const wholePrices = termPrices.filter(({ amount }) => {
+    const instalmentCount = amount.value / plan.option.amount;
+    return (
+      instalmentCount >= MIN_INSTALMENTS_PER_TERM && instalmentCount <= MAX_INSTALMENTS_PER_TERM
+    );
+  });
   const minCashPrice = (plan.option.totalAmount ?? 0) / MAX_CREDIT_COST_RATIO;
   const cashPrices = wholePrices.filter(
     (price) => !plan.creditTotals.includes(price) && price.amount.value >= minCashPrice,

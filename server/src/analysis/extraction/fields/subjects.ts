@@ -19,7 +19,7 @@ const PERSON_TITLE_PATTERN = /^(?:mr|mrs|ms|miss|mx|dr|mdm|master|prof|shri|smt)
 const NAME_SEPARATOR_PATTERN = /[,;] | (?:and|&) | (?=(?:Mr|Mrs|Ms|Miss|Master)\b)/;
 /** A neighbouring label reads like a name, so its words rule a name out. */
 const LABEL_WORD_PATTERN =
-  /\b(?:name|date|birth|dob|age|address|policy|number|insured|insurance|drivers?|details|type|breed|species|sex|gender|dog|cat|status|period|cover(?:age)?|premium|email|phone|agent|vehicle|information|relationship|occupation|plan|id|limited|ltd|your|only)\b/i;
+  /\b(?:name|date|birth|dob|age|address|policy|number|insured|insurance|drivers?|details|type|breed|species|sex|gender|dog|cat|status|period|cover(?:age)?|premium|excess|deductible|fees|limit|colou?r|microchip|email|phone|agent|vehicle|information|relationship|occupation|plan|id|limited|ltd|your|only)\b/i;
 const STREET_PATTERN =
   /^(?:(?:flat|apt|apartment|unit|blk|block)\.? )?(\d+[a-z]?(?:(?:, ?|[/ -])\d+[a-z]?)?),? (\p{L}[\p{L}'’]+)/iu;
 const HOUSE_NAME_PATTERN = /^(\p{Lu}[\p{L}'’ ]{3,30}), .*\d/u;
