@@ -11,8 +11,11 @@ export function selectOcrPages(pages: TextLayerPage[]): TextLayerPage[] {
   return isBooklet ? candidates.filter((candidate) => !isTitlePage(candidate)) : candidates;
 }
 
-/** A sound text layer is exact, so it is kept unless OCR found more text or text that it cannot read. */
-export function selectReading(textLayer: TextLayerPage, recognized: ParsedPage): ParsedPage {
+/** Combines a page's OCR result with its text layer, which is null for an image. */
+export function selectReading(textLayer: TextLayerPage | null, recognized: ParsedPage): ParsedPage {
+  // A scan may include a blank page, but a photo without words is a failed photo.
+  if (!textLayer) return { ...recognized, isReadable: recognized.words.length > 0 };
+
   const addsNothing =
     recognized.isReadable && recognized.words.length <= textLayer.page.words.length;
   return textLayer.quality === "incomplete" && addsNothing ? textLayer.page : recognized;

@@ -1,4 +1,3 @@
-import { constants } from "node:os";
 import { extname } from "node:path";
 import { createProcessPool, type ProcessPool } from "./pool/process-pool.ts";
 import type { OcrTasks } from "./processes/ocr-process.ts";
@@ -11,7 +10,8 @@ const BACKGROUND_OPTIONS = {
   maxProcessCount: 2,
   taskTimeoutMs: 120_000,
   idleTimeoutMs: 60_000,
-  priority: constants.priority.PRIORITY_BELOW_NORMAL,
+  // A third of the normal CPU share. Less would starve OCR on a busy machine.
+  niceness: 5,
 };
 
 /** Separate queues, so that a request never waits behind a booklet, nor a booklet behind photos. */

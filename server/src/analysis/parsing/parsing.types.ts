@@ -49,7 +49,7 @@ export interface ParsedPage {
   /** Not in reading order. Text that is not upright, such as a watermark, is left out. */
   words: Word[];
   shapes: Shape[];
-  /** False when the page has content that could not be read. A blank page is readable. */
+  /** False when the page has content that could not be read. A blank PDF page is readable. */
   isReadable: boolean;
   /** Null when the page was read from an upright text layer. */
   correction: ImageCorrection | null;

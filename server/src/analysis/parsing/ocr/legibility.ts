@@ -3,18 +3,21 @@ import { sumBy } from "../statistics.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
 const MIN_WORD_CONFIDENCE = 70;
-const MIN_TEXT_PATCH_HEIGHT_PX = 12;
-/** Less ink than about two words is dust, punch holes or a page number. */
-const MAX_BLANK_INK_WIDTH_PX = 300;
+const MIN_READ_SHARE = 0.6;
+/** About three lines of text. Logos and pictures leave less word-like ink than this. */
+const MAX_DECORATION_WIDTH_PX = 4000;
 
-/** Returns the share, from 0 to 1, of the page's ink that was read with confidence. A blank page has 1. */
-export function measureLegibility(words: RecognizedWord[], inkPatches: Box[]): number {
-  const inkWidth = sumBy(inkPatches, ({ width, height }) =>
-    height >= MIN_TEXT_PATCH_HEIGHT_PX ? width : 0,
-  );
-  if (inkWidth <= MAX_BLANK_INK_WIDTH_PX) return 1;
-  const readWidth = sumBy(words, ({ width, confidence }) =>
-    confidence >= MIN_WORD_CONFIDENCE ? width : 0,
-  );
-  return Math.min(1, readWidth / inkWidth);
+/** `sparse`: little was read, but there is little to read, as on a blank page or a cover. */
+export type Legibility = "legible" | "sparse" | "illegible";
+
+/** Compares the words that were read with confidence with the ink that is shaped like words. */
+export function assessLegibility(words: RecognizedWord[], textPatches: Box[]): Legibility {
+  const textWidth = sumBy(textPatches, ({ width }) => width);
+  const readWidth = sumBy(words.filter(isConfident), ({ width }) => width);
+  if (readWidth > textWidth * MIN_READ_SHARE) return "legible";
+  return textWidth - readWidth <= MAX_DECORATION_WIDTH_PX ? "sparse" : "illegible";
+}
+
+export function isConfident({ confidence }: RecognizedWord): boolean {
+  return confidence >= MIN_WORD_CONFIDENCE;
 }

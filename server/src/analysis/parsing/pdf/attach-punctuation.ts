@@ -3,13 +3,16 @@ import type { Word } from "../parsing.types.ts";
 
 /** The narrowest real word space, in condensed or tightly justified text, is about 0.12 em. */
 const MAX_LETTER_GAP_EM = 0.07;
+/** Punctuation that stands alone belongs to the word before it even across a narrow space. */
+const MAX_PUNCTUATION_GAP_EM = 0.2;
 const MAX_KERNING_OVERLAP_EM = 0.25;
 const MAX_BASELINE_SHIFT_EM = 0.2;
 
-const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)\]"']+$/;
+const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)\]"']{1,2}$/;
+const DOTTED_SUFFIX_PATTERN = /^\.[^.]/;
 const OPENING_PUNCTUATION_PATTERN = /^[(["'£$€]$/;
 
-/** Rejoins punctuation that liteparse split from its word at a font change or a space without width. */
+/** Rejoins words that liteparse split at a font change or before a dot, as in "$2" and ".48". */
 export function attachPunctuation(fragments: Word[]): Word[] {
   const words: Word[] = [];
   for (const fragment of fragments) {
@@ -29,10 +32,12 @@ export function attachPunctuation(fragments: Word[]): Word[] {
 
 function continuesWord(word: Word, fragment: Word): boolean {
   const gapEm = (fragment.x - word.x - word.width) / word.fontHeight;
+  const isSameLine = Math.abs(fragment.y - word.y) < MAX_BASELINE_SHIFT_EM * word.fontHeight;
+  if (!isSameLine || gapEm < -MAX_KERNING_OVERLAP_EM || gapEm > MAX_PUNCTUATION_GAP_EM)
+    return false;
+  if (CLOSING_PUNCTUATION_PATTERN.test(fragment.text)) return true;
   return (
     gapEm < MAX_LETTER_GAP_EM &&
-    gapEm > -MAX_KERNING_OVERLAP_EM &&
-    Math.abs(fragment.y - word.y) < MAX_BASELINE_SHIFT_EM * word.fontHeight &&
-    (CLOSING_PUNCTUATION_PATTERN.test(fragment.text) || OPENING_PUNCTUATION_PATTERN.test(word.text))
+    (DOTTED_SUFFIX_PATTERN.test(fragment.text) || OPENING_PUNCTUATION_PATTERN.test(word.text))
   );
 }

@@ -15,8 +15,8 @@ interface ProcessPoolOptions {
   /** Counts from the moment that a task gets a process, so time in the queue is excluded. */
   taskTimeoutMs: number;
   idleTimeoutMs: number;
-  /** An `os.constants.priority` value. A child never gets a higher priority than its parent. */
-  priority?: number;
+  /** From 1 to 19: how far the processes yield the CPU. They never outrank their parent. */
+  niceness?: number;
 }
 
 export interface ProcessPool<Tasks extends TaskTable> {
@@ -51,8 +51,9 @@ export function createProcessPool<Tasks extends TaskTable>(
   function startChild(): ChildProcess {
     const child = forkModule(moduleUrl);
     // On Linux a priority applies to one thread, so it is set before the child starts its others.
-    if (child.pid && options.priority)
-      setPriority(child.pid, Math.max(options.priority, getPriority()));
+    if (child.pid && options.niceness) {
+      setPriority(child.pid, Math.max(options.niceness, getPriority()));
+    }
     children.add(child);
     child.once("close", () => {
       children.delete(child);

@@ -2,34 +2,14 @@ import type { Box } from "../../quote.types.ts";
 import type { Raster } from "../image/raster.ts";
 import type { Shape } from "../parsing.types.ts";
 import { formatColor, type InkColorSampler, type Rgb } from "./color-sampler.ts";
-import {
-  applyMorphology,
-  cv,
-  findComponents,
-  maskDarkPixels,
-  toMat,
-  withMatScope,
-  type Component,
-} from "./opencv.ts";
-import { MAX_INK_LEVEL, visitPixels } from "../image/pixels.ts";
+import { visitPixels } from "../image/pixels.ts";
 
-/** Joins the letters of a word, and the dot of an "i" or "!" to its stem. */
-const JOIN_KERNEL_PX = 5;
 const MIN_MARK_HEIGHT_PX = 14;
 const MAX_MARK_SIZE_PX = 60;
 const MAX_MARK_ASPECT_RATIO = 1.6;
 const MAX_WORD_GAP_SHARE = 1.2;
 const MIN_SATURATION = 0.25;
 const MIN_CHROMA_LEVELS = 22;
-
-/** Returns the patches of ink on a cleaned page: mostly words, a little larger than their ink. */
-export function findInkPatches(page: Raster): Component[] {
-  return withMatScope(() =>
-    findComponents(
-      applyMorphology(maskDarkPixels(toMat(page), MAX_INK_LEVEL), cv.MORPH_DILATE, JOIN_KERNEL_PX),
-    ),
-  );
-}
 
 /**
  * Erases green, red and amber ticks, crosses and warning signs in place, since Tesseract reads them

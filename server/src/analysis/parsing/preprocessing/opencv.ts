@@ -62,26 +62,12 @@ export function shrinkMat(source: Mat, factor: number): Mat {
   return resizeMat(source, { width: source.cols / factor, height: source.rows / factor });
 }
 
-/** Applies a `cv.MORPH_*` operation with a rectangular kernel. */
-export function applyMorphology(
-  source: Mat,
-  operation: number,
-  width: number,
-  height = width,
-): Mat {
-  const kernel = trackAllocation(
-    cv.getStructuringElement(cv.MORPH_RECT, new cv.Size(width, height)),
-  );
+/** Applies a `cv.MORPH_*` operation with a square kernel. */
+export function applyMorphology(source: Mat, operation: number, size: number): Mat {
+  const kernel = trackAllocation(cv.getStructuringElement(cv.MORPH_RECT, new cv.Size(size, size)));
   const result = createMat();
   cv.morphologyEx(source, result, operation, kernel);
   return result;
-}
-
-/** Returns a mask of the pixels whose value is at most `level`. */
-export function maskDarkPixels(source: Mat, level: number): Mat {
-  const mask = createMat();
-  cv.threshold(source, mask, level, 255, cv.THRESH_BINARY_INV);
-  return mask;
 }
 
 /** `labels` receives each pixel's component label as a 32-bit integer, 0 for the background. */

@@ -8,7 +8,8 @@ import { invertBanners } from "./banners.ts";
 import { createInkColorSampler } from "./color-sampler.ts";
 import { findCorners } from "./find-corners.ts";
 import { flattenBackground } from "./flatten-background.ts";
-import { extractMarks, findInkPatches } from "./marks.ts";
+import { findInkPatches, isWordLike } from "./ink-patches.ts";
+import { extractMarks } from "./marks.ts";
 import { extractRules } from "./rules.ts";
 
 /** A4 at about 220 dpi. The pixel thresholds of the cleaning steps assume this size. */
@@ -24,7 +25,8 @@ export interface CleanPage {
   /** Black text on white, without the shapes. */
   raster: Raster;
   shapes: Shape[];
-  inkPatches: Box[];
+  /** Ink that is shaped like words, whether or not it is legible. */
+  textPatches: Box[];
 }
 
 /** Straightens a photo, a scan or a PDF page, and separates its text from its graphics. */
@@ -62,5 +64,9 @@ function separateGraphics(grey: Raster, rgb: Raster): Omit<CleanPage, "page" | "
   const rules = extractRules(raster).map((box): Shape => ({ ...box, kind: "rule", color: null }));
   const inkPatches = findInkPatches(raster);
   const marks = extractMarks(raster, inkPatches, createInkColorSampler(rgb, raster));
-  return { raster, shapes: [...panels, ...rules, ...marks], inkPatches };
+  return {
+    raster,
+    shapes: [...panels, ...rules, ...marks],
+    textPatches: inkPatches.filter(isWordLike),
+  };
 }
