@@ -1,7 +1,7 @@
 import { defineConfig } from "vitest/config";
 
 const sharedOptions = {
-  // No test mocks a module, so files can share one module graph, which halves the run time.
+  // No test mocks a module, so the files of one worker can share their imports.
   isolate: false,
   // The tests start parser processes and run OCR, which is slow on a busy two-core machine.
   testTimeout: 120_000,

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createAccount, createHousehold } from "../../../test/accounts.ts";
 import { dumpDatabase, startTestServer } from "../../../test/test-server.ts";
 import { createSampleFile } from "../../../test/upload-files.ts";
+import { sendSignInMail } from "../auth/email-sign-in.service.ts";
 
 const server = await startTestServer();
 
@@ -17,7 +18,7 @@ describe("deleting an account", () => {
   it("leaves no row and no file", async () => {
     const emptyState = [await dumpDatabase(server), await server.listStoredPaths()];
     const account = await createAccount(server);
-    await server.api.post("/auth/email/start").send({ email: account.email });
+    await sendSignInMail(server.dependencies, account.email);
     await account.api.post("/household/invites");
     const previous = await account.addPolicy("travel");
     await account.saveReminder(
