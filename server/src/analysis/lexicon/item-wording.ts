@@ -6,7 +6,7 @@ const CONTRACT =
 const AUXILIARY =
   "(?:['’]ll| will| shall| do| does| can| agrees? to)?(?: also)?(?: not|n['’]t| won['’]t| cannot)?(?: also| still)?";
 const PAYING_VERB =
-  "(?:pays?|covers?|insures?|reimburses?|indemnify|compensate|includes?|excludes?|apply to|be liable|be responsible|provides? (?:any )?cover(?:age)?|make any payment|(?:is )?extend(?:s|ed) to(?: cover| include)?)";
+  "(?:pays?|covers?|insures?|reimburses?|indemnify|compensate|includes?|excludes?|apply to|be liable(?: to (?:pay|make any payment))?|be responsible|provides? (?:[\\w/]+ ){0,4}cover(?:age)?|make any payment|(?:is )?extend(?:s|ed) to(?: cover| include)?)";
 const SCHEDULED_LIMIT =
   "(?:an amount not exceeding )?the (?:\\w+ ){0,3}?(?:amounts?|limits?|sums? insured|benefit) (?:as )?(?:shown|stated|specified|set out|listed)(?: (?:in|on))?(?: the| your)+ (?:policy )?(?:schedule|certificate|table|summary)(?: of (?:insurance|benefits|cover))?";
 const PURPOSE = "(?:for |towards |to cover |in respect of )";
@@ -14,7 +14,7 @@ const FIGURE = "\\S*\\d[\\d,.]*(?: ?(?:m|million)\\b)?";
 
 /** "We will not pay for", "You are covered for", "There is no cover for", "Excludes". */
 export const PROMISE_OPENING = new RegExp(
-  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|(?:the insured|your)(?: person| pet)(?= for)|the insured(?= for| against)|the policyholder|this benefit(?= if))\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?\\s*`,
+  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|(?:the insured|your)(?: person| pet)(?= for)|the insured(?= for| against)|the policyholder|this benefit(?= if))\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?-?\\s*`,
   "i",
 );
 
@@ -64,7 +64,7 @@ export const TITLE_REWRITES: Rewrite[] = [
   ],
   [/^(?:(?:reasonable|necessary|actual)(?:,| and)? )+/i, ""],
   [/^(?:where|when)\b/i, "If"],
-  [/^unlimited cover for /i, ""],
+  [/^(?:unlimited cover for |(?:of the )?following [\w ]{0,30}: )/i, ""],
   [
     /^(?:accidental )?loss(?: of)?,? theft(?: of)?,? (?:or|and) damage to\b/i,
     "Lost, stolen or damaged",

@@ -5,16 +5,16 @@ const INSURER = "(?:we|(?:the|your) (?:company|insurers?|underwriters?))";
 const CONTRACT =
   "(?:this|the|your) (?:policy|insurance|section|plan|contract|cover|coverage|benefit|extension|option)";
 const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate)";
-/** "If we pay a claim" and "the amount we will pay" promise nothing. */
+/** "If we pay a claim" and "the amount we will pay" promise nothing. The lookahead is for speed. */
 const NOT_SUBORDINATE =
-  "(?<!\\b(?:if|because|when|before|after|once|until|unless|whether|that|which|what|how|much|amounts?|claims?|anything|car|vehicle|property|benefits?|costs?) )";
+  "(?=we |th|you)(?<!\\b(?:if|because|when|before|after|once|until|unless|whether|that|which|what|how|much|amounts?|claims?|anything|car|vehicle|property|benefits?|costs?) )";
 
 /** "See 'What is not covered'" refers to a heading and excludes nothing. */
 const CITED_HEADING =
   /\bwhat (?:is|you are|we(?: do| will)?)(?: and is)?(?: not)? (?:cover|insure|pay)(?:e?d)?(?: and (?:do|is) not(?: cover(?:ed)?)?)?/g;
 
 /** "Frost (though we do cover burst pipes)" takes no role from its aside. */
-const LONG_PARENTHESIS = /(?<=.{5})\([^()]{20,}\)/g;
+const LONG_PARENTHESIS = / \([^()]{20,}\)/g;
 /** A cue inside "If the premium is not paid," is not the sentence's own. */
 const OPENING_CONDITION = /^(?:if|when|where|unless|once) (?:(?!\bwe (?:will|shall)\b)[^,])*,/;
 
@@ -44,7 +44,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
   [
     "exclusion",
     compileCues([
-      `${NOT_SUBORDINATE}${INSURER} (?:also )?(?:will|shall|do|does|can|would) (?:also )?not,? (?:however,? )?(?:${PAYING_VERB}|provide (?:any )?(?:cover|coverage|benefits?)|make any payment|accept (?:any |a )?claims?)`,
+      `${NOT_SUBORDINATE}${INSURER} (?:also )?(?:will|shall|do|does|can|would) (?:also )?not,? (?:however,? )?(?:${PAYING_VERB}|(?:provide|extend) (?:[\\w/]+ ){0,4}(?:cover|coverage|benefits?)|make any payment|accept (?:any |a )?claims?)`,
       `${INSURER} (?:(?:will|shall) not be|are not|is not) (?:liable|responsible)`,
       "(?<!\\b(?:that|which|who|if you|if they|if it|what) )(?:is|are|will|shall) (?:also )?not (?:be )?(?:covered|insured|payable|paid|reimbursed|included)",
       "(?<!\\b(?:that|which|you) )(?:does|do|will|shall) not (?:cover|insure|pay for|provide (?:any )?(?:cover|coverage))",
@@ -55,6 +55,8 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `(?:^|${CONTRACT} |this |it |we )exclud(?:es?|ing)`,
       "^(?:but )?not (?:covered|insured|included)",
       "^but not",
+      "(?:you|they) (?:can|will) not (?:be able to )?(?:make a )?claim",
+      "you will not (?:get|receive|be eligible|be entitled)",
       "^(?!general|the |this |an? )[a-z ,/-]{3,70} exclusion(?: endorsement)?$",
       "^waiting periods?:? \\d+",
     ]),
@@ -74,7 +76,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
     "cover",
     compileCues([
       `${NOT_SUBORDINATE}${INSURER} (?:(?:will|shall|do|agrees? to) )?(?:also |still |then )?${PAYING_VERB}s?`,
-      `${NOT_SUBORDINATE}${INSURER} (?:will|shall) (?:also |either )?(?:repair|replace|arrange|contribute|provide (?:cover|coverage|you with|an? )|extend|put things right|meet|get you|take you|give you an? )`,
+      `${NOT_SUBORDINATE}${INSURER} (?:will|shall) (?:also |either )?(?:repair|replace|arrange|contribute|provide (?:cover|coverage|you with|an? )|extend|put things right|meet|bear|get you|take you|give you an? )`,
       `${NOT_SUBORDINATE}${CONTRACT} (?:also |will )?(?:covers?|insures|pays|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
       `${NOT_SUBORDINATE}you (?:are|will be) (?:also |automatically |still )?(?:covered|insured)`,
       "you can (?:also )?claim",
@@ -84,7 +86,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       "(?<=is an? [a-z ]{0,30})(?:policy|plan|insurance) (?:which|that) (?:covers|pays)",
       "you will (?:get|receive|be (?:given|paid|provided with|reimbursed))(?! (?:an? |your |the )?(?:\\w+ )?(?:refund|letter|notice|email|confirmation|renewal|discount|response|written))",
       `${INSURER} (?:can|may|will) (?:choose|decide|elect) to(?=:| either| repair| replace)`,
-      "(?<!\\b(?:that|which|who|you|they|it|not|if \\w+|if \\w+ \\w+) )(?:is|are|will be) (?:also |automatically )?(?:covered|insured)(?= (?:for|against|up to|if|when|while|whilst|anywhere)\\b|\\.?$)",
+      "(?=is |are |will )(?<!\\b(?:that|which|who|you|they|it|not|if \\w+|if \\w+ \\w+) )(?:is|are|will be) (?:also |automatically )?(?:covered|insured)(?= (?:for|against|up to|if|when|while|whilst|anywhere)\\b|\\.?$)",
       "(?:benefit|lump sum|sum (?:insured|assured)) (?:is|will be|shall be) (?:paid|payable) (?:if|when|on|upon|in the event)",
       "(?:cover|coverage) (?:is provided|extends|includes)",
       "^(?:covers|pays|cover for|reimbursement of)",
@@ -94,19 +96,19 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
 
 /** A lead-in whose list undoes it: "We cover X except:", "We won't pay unless:". */
 export const EXCEPTION_LEAD_IN =
-  /\b(?:unless|except|but not|excluding|other than|apart from)(?: (?:for|to|if|when|where|you|your \w+|it|they|is|are|have|the following|caused by|in|as|all of|of|apply))*\s*[:–-]?$/i;
+  /\b(?:unless|except|but not|excluding|other than|apart from)(?: (?:for|to|if|when|where|you|your \w+|it|they|is|are|have|the following|caused by|in|as|all of|of|apply))*[\s:–-]*$/i;
 
 /** A lead-in whose list completes a condition of it: "…except where the rot was caused by:". */
 export const CONDITIONAL_EXCEPTION_LEAD_IN =
-  /\b(?:unless|except (?:where|when|if))\b[^.,;()]{0,80}:$/i;
+  /\b(?:unless|except (?:where|when|if))\b[^.,;()]{0,80}:-?$/i;
 
 /** A lead-in to a list of excesses. */
 export const EXCESS_LEAD_IN =
-  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)[^.:]{0,30}:$|\bpay the first:$/i;
+  /(?<!\b(?:in|vehicle|car) )\b(?:excess(?:es)?|deductibles?)[^.:]{0,30}:-?$|\bpay the first:$/i;
 
 /** A lead-in whose list states what must be true for the cover to apply. */
 export const CONDITION_LEAD_IN =
-  /\b(?:provided|providing|as long as|so long as|on condition|only if|subject to)(?: \w+){0,3}\s*[:–-]?$/i;
+  /\b(?:provided|providing|as long as|so long as|on condition|only if|subject to)(?: \w+){0,3}[\s:–-]*$/i;
 
 /** Wording that makes cover depend on having bought it. */
 export const OPTIONAL_WORDING = compileCues(

@@ -90,7 +90,7 @@ export const NON_COVER_LABEL = compileCues(
     "(?:monthly|annual|first|next|last) (?:payments?|cost)",
     "balance",
     "^(?:underwritten by|insurer|effective|policy (?:number|term|period))",
-    "^(?:individual|family|single|couple|adult|child|group)$",
+
     "(?:last|this) year",
     "(?:auto\\w*).renew\\w*",
     "paperless",
@@ -109,3 +109,7 @@ export const TIER_NAME =
 
 /** The header of the column that names a table's benefits. */
 export const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?|events?)\b/i;
+
+/** A row header that says whom a benefit's figure is for, and names no benefit itself. */
+export const BASIS_LABEL =
+  /^(?:(?:each|per|for|an?|one|total|limit|in) )*(?:individual|family|single|couple|adults?|child(?:ren)?|group|insured persons?)(?: (?:insured|person|cover|plan|aged?|below|above|under|over|years?|old|and|or|to|in|total|\d+))*$/i;

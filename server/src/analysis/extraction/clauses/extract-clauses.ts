@@ -12,12 +12,15 @@ import { createScopeReader, type OutlineHeading } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
 import { findSeparator, toContextSpan } from "./quote-context.ts";
 import { markOptionalSections, resolveImpliedCover } from "./section-rules.ts";
-import { readTableStatements } from "./table-statements.ts";
+import { findInlineRow, readTableStatements } from "./table-statements.ts";
 
 function readStatements(context: BlockContext, product: Product): Statement[] {
   const { block, label } = context;
   const inherited = getInheritedRole(context);
-  if (block.kind === "table_row") return readTableStatements(block, inherited, product);
+  const canBeRow =
+    block.kind === "paragraph" && block.continuesIndex === null && inherited.role !== "exclusion";
+  const row = block.kind === "table_row" ? block : canBeRow && findInlineRow(block, product);
+  if (row) return readTableStatements(row, inherited, product);
   const ownForm = block.kind === "list_item" ? "list_item" : "paragraph";
   const form = block.continuesIndex === null ? ownForm : "continuation";
   return readProseStatements(block.span, inherited, { form, label });
@@ -72,9 +75,11 @@ function extractDocumentClauses(
     const label =
       block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
     const opensScope = clauses.at(-1)?.headingPath !== scope.headingPath;
+    const followsLimitRow =
+      !opensScope && clauses.at(-1)?.form === "table_row" && clauses.at(-1)?.role === "limit";
     const blockClauses: Clause[] = [];
     for (const statement of readStatements(
-      { block, scope, label, parent: leadIn, opensScope },
+      { block, scope, label, parent: leadIn, opensScope, followsLimitRow },
       product,
     )) {
       const isContinuation = statement.form === "continuation";

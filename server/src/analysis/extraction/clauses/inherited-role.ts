@@ -20,6 +20,7 @@ export interface BlockContext {
   parent: Clause | null;
   /** True for the first block under its heading. */
   opensScope: boolean;
+  followsLimitRow: boolean;
 }
 
 /** Reads a run-in heading that only states a role: "Not covered: …". */
@@ -34,11 +35,15 @@ export function getInheritedRole({
   label,
   parent,
   opensScope,
+  followsLimitRow,
 }: BlockContext): InheritedRole {
   if (parent && block.continuesIndex !== null) {
     return { role: parent.role, roleSource: "lead_in", isBinding: true };
   }
   const headingRole = scope.roleHeading?.role ?? null;
+  // A table of limits needs no heading to be one.
+  if (followsLimitRow && block.kind === "table_row" && headingRole === null)
+    return { role: "limit", roleSource: "heading", isBinding: false };
   const marker = block.kind === "list_item" ? block.marker : null;
   if (marker === "cross") return { role: "exclusion", roleSource: "marker", isBinding: true };
   const isBareLeadIn =

@@ -26,7 +26,7 @@ const LETTER_SUFFIX = / A$/;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;
 /** A figure, its basis or an example after a row's name. */
 const ROW_LABEL_NOTE =
-  /^\S*[$£€]\S+ | \(?(?:[$£€₹]|rs\.? ?\d|up to\b|each (?:person|occurrence|accident)|state minimum|e\.?g\b|per (?:any|person|claim|item)\b).*$/gi;
+  /^\S*[$£€]\S+ | \(?(?:[$£€₹]|rs\.? ?\d|up to\b|each (?:person|occurrence|accident)|state minimum|(?<!\()e\.?g\b|per (?:any|person|claim|item)\b).*$/gi;
 const LABEL_END = /[:.–—-]$/;
 const TEXT_AFTER_LABEL = /^(?:$|\s*[:–—(-]|\s+[A-Z“"])/;
 const SENTENCE_WORD =

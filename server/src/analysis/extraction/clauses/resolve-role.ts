@@ -58,7 +58,7 @@ export function resolveRole(sentence: string, inherited: InheritedRole): RoleEvi
   // "Trips where you must…" and "Frost, though we cover pipes" are still entries of their list.
   const isListEntry =
     role === "exclusion" && isBinding && isNounPhrase(sentence) && !PROMISE_OPENING.test(sentence);
-  if (isListEntry && (statedRole === "cover" || statedRole === "condition"))
+  if (isListEntry && statedRole !== "exclusion" && statedRole !== "excess")
     return { role, roleSource };
   if (statedRole === "cover" && role === "exclusion") {
     const isException = isBinding || EXCEPTION_OPENING.test(sentence);

@@ -1,8 +1,10 @@
-import type { TableCell, TableRowBlock } from "../../layout/layout.types.ts";
+import type { Block, TableCell, TableRowBlock } from "../../layout/layout.types.ts";
 import { sliceSpan } from "../../layout/spans.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
+import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { BENEFIT_COLUMN, findCellStatus } from "../../lexicon/table-cues.ts";
 import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 import type { Statement } from "./clauses.types.ts";
@@ -20,11 +22,14 @@ import { findCellAmounts, getHeaderContext, getHeaderText } from "./table-cells.
 import { readValueRow } from "./value-rows.ts";
 
 const MAX_VALUE_CELL_LENGTH = 60;
+const MAX_INLINE_ROW_LENGTH = 100;
 const MAX_ROLE_HEADER_LENGTH = 40;
 /** A long cell is still a value when a figure or a status starts within this many characters. */
 const MAX_LEADING_VALUE_OFFSET = 30;
 
 const LABELLED_VALUE = /^[A-Z][^:]{2,40}: \S/;
+const INLINE_ROW =
+  /^([A-Z][^\d:.]{2,60}?)((?::| [–-])? )(?=(?:[A-Z]{0,3}[$£€₹]|Rs?\.?|RM|[A-Z]{3}) ?\d[^.]*(?:\.\d\d)?$|(?:Not )?(?:[Ii]ncluded|[Cc]overed|[Ss]elected)$)/;
 const SITUATION = /^if you/i;
 const BARE_VALUE = /^(?:unlimited|nil)$/i;
 const LETTERS = /^(?![IVX]+\.?$).*[A-Za-z]{2}/;
@@ -125,6 +130,25 @@ function readRow(
   if (!opening) return [];
   const noteCells = cells.slice(ownCells.length).filter((cell) => LETTERS.test(cell.span.text));
   return [...statements, ...noteCells.flatMap((cell) => readNoteCell(cell, opening, NOTE_ROLE))];
+}
+
+/** Reads "Personal property $20,000" as the row that it is, although no gap sets its cells apart. */
+export function findInlineRow(block: Block, product: Product): TableRowBlock | null {
+  const { span, box } = block;
+  const [, label = "", separator = ""] =
+    span.text.length <= MAX_INLINE_ROW_LENGTH ? (INLINE_ROW.exec(span.text) ?? []) : [];
+  if (label === "" || !isNounPhrase(label) || matchCategories(label, product).length === 0)
+    return null;
+  const cells = [
+    sliceSpan(span, 0, label.length),
+    sliceSpan(span, label.length + separator.length, span.text.length),
+  ];
+  return {
+    ...block,
+    kind: "table_row",
+    isHeaderRow: false,
+    cells: cells.map((cell) => ({ span: cell, box, mark: null, columnHeaders: [] })),
+  };
 }
 
 /** A row gives one statement for its header and values, and more for each note beside them. */

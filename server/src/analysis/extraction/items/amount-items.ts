@@ -1,6 +1,7 @@
 import { formatMoney } from "../../format.ts";
 import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
 import { findAmountMeaning } from "../clauses/amount-meanings.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { findAmountSentence, findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
@@ -38,7 +39,11 @@ function formatAmount({ kind, text, value }: ClauseAmount, currency: string | nu
   return value !== null && BARE_FIGURE.test(text) ? formatMoney(value, currency) : text;
 }
 
-function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: string): string {
+function describeRowAmount(
+  { amounts, label }: Clause,
+  amount: ClauseAmount,
+  title: string,
+): string {
   const header = amount.cell?.header ?? "";
   if (TOTAL_COLUMN.test(header)) {
     const parts = amounts.filter((part) => part !== amount && part.meaning === amount.meaning);
@@ -48,6 +53,8 @@ function describeRowAmount({ amounts }: Clause, amount: ClauseAmount, title: str
         .join(" + ");
   }
   const description = describeCellAmount(amount);
+  if (label && BASIS_LABEL.test(label))
+    return `${toSentenceCase(label)}: ${description.replace("Up to ", "")}`;
   const isHeaderTelling =
     amount.tiers.length === 0 &&
     header.length <= 30 &&

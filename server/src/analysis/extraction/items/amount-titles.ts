@@ -2,7 +2,8 @@ import { EXCESS_WORD, LIMIT_WORD } from "../../lexicon/amount-cues.ts";
 import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
-import { TIER_NAME } from "../../lexicon/table-cues.ts";
+import { BASIS_LABEL, TIER_NAME } from "../../lexicon/table-cues.ts";
+import { findAmountMeaning } from "../clauses/amount-meanings.ts";
 import type { ClauseAmount } from "../clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
@@ -29,7 +30,7 @@ const OBJECTS_BEFORE = [
   /^([^\d]{3,60}?),?(?: [–-])? \(?(?:up to )?$/i,
 ];
 const OBJECT_AFTER = new RegExp(
-  `^(?: excess| in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for|on|towards|to cover|in respect of|in the event of) ${BASIS}(.+)`,
+  `^(?: excess| in total| (?:per|an?|for each) (?:insured )?\\w+)*,? (?:for|on|towards|to cover|in respect of|in the event of) ${BASIS}(.+)`,
   "i",
 );
 const QUESTION_OPENING = /^what (?:is|are) (?:the|my|your) |\?$/gi;
@@ -77,6 +78,7 @@ export function findRowAmountTitle(passage: Passage, amount: ClauseAmount): Item
   const namesCover = (text: string): boolean => matchCategories(text, product).length > 0;
   const labelColumn = clause.cells[0]?.header ?? "";
   const column = amount.cell?.header ?? "";
+  if (BASIS_LABEL.test(label)) return findSubjectTitle(passage);
   if (!namesCover(label) && !EXCESS_WORD.test(label)) {
     if (amount.meaning === "excess" && namesCover(labelColumn))
       return findNameTitle(passage, labelColumn);
@@ -104,6 +106,13 @@ export function findProseAmountTitle(
     benefitTitle ??
     (countContentWords(clause.label ?? "") > 0 ? findNameTitle(passage, clause.label) : null);
   if (ownName && isFirstAmount && (opensClause || !objectTitle)) return ownName;
+  // "…£1,000 an item, up to £5,000" gives two figures for one thing.
+  const earlierAmount = clause.amounts.find(
+    ({ meaning, startOffset }) =>
+      meaning === amount.meaning && startOffset >= amount.startOffset - before.length,
+  );
+  if (!objectTitle && earlierAmount && earlierAmount !== amount)
+    return findProseAmountTitle(passage, earlierAmount, benefitTitle);
   const subjectTitle = ownName ?? findSubjectTitle(passage);
   const isVague =
     objectTitle?.titleSource === "fragment" &&
@@ -115,11 +124,15 @@ export function findProseAmountTitle(
     amount.meaning === "limit" &&
     countContentWords(before + (after.split(",", 1)[0] ?? "").slice(0, MAX_BASIS_LENGTH)) >
       MAX_PLAIN_LIMIT_WORD_COUNT;
-  const narrow = (title: ItemTitle): ItemTitle =>
-    isNarrow && title.isBroad ? markAsPartial(title) : title;
+  const narrow = (title: ItemTitle): ItemTitle => (isNarrow ? markAsPartial(title) : title);
   if (subjectTitle) return narrow({ ...subjectTitle, titleSource: "category" });
   const benefit =
     findMainBenefit(after, product, clause.headingPath) ??
     findMainBenefit(before, product, clause.headingPath);
-  return benefit && narrow(createCategoryTitle(benefit.category));
+  if (benefit) return narrow(createCategoryTitle(benefit.category));
+  const isStatedLimit =
+    amount.kind === "money" &&
+    findAmountMeaning(clause.quote.text, amount) === "limit" &&
+    clause.headingRole !== "other";
+  return objectTitle ?? (isStatedLimit ? createTitle("Other limit", "fallback", passage) : null);
 }

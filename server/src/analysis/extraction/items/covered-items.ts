@@ -22,6 +22,7 @@ import { formatDetail, toSentenceCase } from "./plain-text.ts";
 /** The longest text between two adjacent clauses: a line break and a list marker. */
 const MAX_MARKER_LENGTH = 10;
 const MAX_PREAMBLE_COUNT = 4;
+const MAX_PERIL_LENGTH = 80;
 const PROCEDURE_ROLES: (ClauseRole | null)[] = [
   "claims",
   "condition",
@@ -134,9 +135,24 @@ function findBenefitTitle(passages: Passage[]): ItemTitle | null {
   return isBenefit ? title : null;
 }
 
+/** A promise right under "If you cause an accident" takes that heading as its title. */
+function findSituationTitle(passage: Passage, previous: Passage | undefined): ItemTitle | null {
+  const { headingPath, roleSource, headingRole } = passage.clause;
+  const heading = headingPath
+    .slice(-2)
+    .find((text) => SITUATION.test(text) && !previous?.clause.headingPath.includes(text));
+  const phrase =
+    heading && roleSource === "wording" && !PROCEDURE_ROLES.includes(headingRole)
+      ? findHeadPhrase(heading)
+      : null;
+  return phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
+}
+
 /** Returns the statement that grants a benefit: an early promise, or else the first statement. */
 function findOpening(passages: Passage[]): Passage | undefined {
-  const candidates = passages.slice(0, MAX_PREAMBLE_COUNT).filter(({ clause }) => !clause.label);
+  const candidates = passages
+    .slice(0, MAX_PREAMBLE_COUNT)
+    .filter(({ clause, isAbsorbed }) => !clause.label && !isAbsorbed);
   return (
     candidates.find(
       ({ clause, text }) =>
@@ -167,8 +183,20 @@ function buildBenefitItems(passages: Passage[]): ItemDraft[] {
     benefitTitle && (!isBareList || benefitTitle.categories.length > 0)
       ? findOpening(passages)
       : undefined;
-  return passages.flatMap((passage) => {
+  return passages.flatMap((passage, index) => {
     const { clause } = passage;
+    if (passage.isAbsorbed) {
+      // An entry of another item's list is an item too when it is a well-known peril.
+      const perilTitle =
+        clause.form === "list_item" &&
+        clause.quote.text.length <= MAX_PERIL_LENGTH &&
+        !isFullSentence(clause.quote.text)
+          ? findOwnTitle({ ...passage, text: clause.quote.text })
+          : null;
+      return perilTitle?.isBroad && !perilTitle.categories[0]?.isCircumstance
+        ? createProseItem(passage, perilTitle)
+        : [];
+    }
     const labelTitle = findLabelTitle(passage);
     if (labelTitle) {
       const isOption =
@@ -184,6 +212,8 @@ function buildBenefitItems(passages: Passage[]): ItemDraft[] {
         benefitTitle,
       );
     }
+    const situationTitle = findSituationTitle(passage, passages[index - 1]);
+    if (situationTitle) return createProseItem(passage, situationTitle);
     const ownTitle = statesCover(passage) ? findOwnTitle(passage) : null;
     if (!ownTitle) return [];
     const hasOwnCategory = ownTitle.categories.some(
@@ -208,8 +238,8 @@ function buildBenefitItems(passages: Passage[]): ItemDraft[] {
 
 export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
   const statements = passages.filter(
-    ({ clause, isAbsorbed }) =>
-      clause.role === "cover" && clause.form !== "table_row" && !isAbsorbed,
+    ({ clause }) =>
+      clause.role === "cover" && (clause.form === "paragraph" || clause.form === "list_item"),
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
   const isSchedule = new Map(

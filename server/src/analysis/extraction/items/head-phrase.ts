@@ -24,6 +24,7 @@ const MAX_LIST_ENTRY_WORD_COUNT = 5;
 const PARENTHESIS_OR_QUOTE_MARK = / ?\([^()]*(?:\)|$)|["“”*]/g;
 /** A phrase with one of these can end in a preposition: "work that you are engaged in". */
 const RELATIVE_CLAUSE = /\b(?:that|which|who|you|they|we|it)\b/i;
+const EXAMPLE_SUFFIX = / \(e\.g\..*\)$/;
 const LIST_SEPARATOR = /, (?:and |or )?| (?:and\/or|and|or) /;
 /** Openings that make a title without being a noun: "If you drive unlicensed", "Outside Europe". */
 const SITUATION_OPENING = /^(?:if|when|while|whilst|where|in|outside|during|after|as an?)\b/i;
@@ -115,7 +116,8 @@ export function findHeadPhrase(statement: string): HeadPhrase | null {
 /** Turns a heading or a row header into a title. */
 export function formatName(name: string | null): string | null {
   const text = name?.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim();
-  if (!text) return null;
+  if (!name || !text) return null;
+  if (name.length <= MAX_TITLE_LENGTH && EXAMPLE_SUFFIX.test(name)) return toSentenceCase(name);
   return text.length <= MAX_SHORTENED_LENGTH && isNounPhrase(text)
     ? toSentenceCase(text)
     : (findHeadPhrase(text)?.text ?? null);

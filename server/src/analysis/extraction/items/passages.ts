@@ -11,12 +11,13 @@ import { removePromise, trimListEnding } from "./plain-text.ts";
 
 const MAX_LEAD_IN_LENGTH = 90;
 
+const LEAD_IN_END = /:-?$/;
 /** A lead-in whose list items are each a peril, a benefit or an exclusion of their own. */
 const OPEN_LEAD_IN =
   /\b(?:caused by|(?:arising|resulting)(?: \w+){0,3} (?:from|out of)|result of|due to|event of|the following|these|below|as follows|towards|plus)\b[^,;]{0,40}$/i;
 /** A list item that can't be read without its lead-in: "to gates, fences or hedges". */
 const DEPENDENT_OPENING =
-  /^(?:to|by|from|of|in|on|at|for|while|whilst|if|when|where|that|which|caused|arising|resulting|due|incurred|as a|unless|after|during|because|occurring)\b/i;
+  /^(?:to|by|from|of|in|on|at|for|while|whilst|if|when|where|that|which|who|caused|arising|resulting|due|incurred|as a|unless|after|during|because|occurring)\b/i;
 
 /** A statement as the summary reads it: a clause, or a lead-in together with its list. */
 export interface Passage {
@@ -52,7 +53,7 @@ function readNarrowingLeadIn(parent: Clause | undefined): string {
   const isTelling =
     leadIn.length <= MAX_LEAD_IN_LENGTH &&
     countContentWords(leadIn) > 0 &&
-    parent?.quote.text.endsWith(":");
+    LEAD_IN_END.test(parent?.quote.text ?? "");
   return isTelling ? `${leadIn}: ` : "";
 }
 
@@ -110,7 +111,12 @@ export function buildPassages(clauses: Clause[], pages: PageText[], facts: Polic
 
   function readLeadIn(clause: Clause): string {
     const parent = clauses[clause.parentIndex ?? -1];
-    if (!parent || clause.form !== "list_item" || !DEPENDENT_OPENING.test(clause.quote.text))
+    if (
+      !parent ||
+      clause.form !== "list_item" ||
+      clause.roleSource === "wording" ||
+      !DEPENDENT_OPENING.test(clause.quote.text)
+    )
       return "";
     const leadIn = getLastSentence(parent);
     return leadIn.endsWith(".") || removePromise(leadIn).length > MAX_LEAD_IN_LENGTH

@@ -1,6 +1,6 @@
 import { LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
+import { BASIS_LABEL, findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { describeCellAmount } from "./details.ts";
 import { formatName } from "./head-phrase.ts";
@@ -45,7 +45,7 @@ function buildCoveredRow(passage: Passage): ItemDraft | null {
   const isDeclared =
     role === "excess" && headingRole !== "excess" && passage.documentKind === "schedule";
   const fullName = role === "cover" || role === "limit" || isDeclared ? formatName(label) : null;
-  if (!fullName || namesExcess(fullName)) return null;
+  if (!fullName || namesExcess(fullName) || BASIS_LABEL.test(fullName)) return null;
   // "Buildings sum insured" shows cover for buildings, while "Single item limit" shows none.
   const title = createTitle(fullName.replace(LIMIT_SUFFIX, ""), "name", passage);
   const needsCategory =

@@ -158,7 +158,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "self_harm",
         "Suicide or self-harm",
         7,
-        "suicide, self inflicted, self injury, self harm, own life",
+        "suicide, intentional self injury, intentionally self inflicted, wilful self inflicted, self inflicted, self injury, self harm, own life",
       ],
       [
         "mental_health",

@@ -10,9 +10,14 @@ export const VEHICLE_CATEGORY_GROUPS: CategoryGroup[] = [
         "vehicle_damage",
         "Damage to your vehicle",
         10,
-        "accidental damage, accidentally damaged, collision, damage to your car, damage to your vehicle, own damage, accidental loss or damage",
+        "accidental damage, accidentally damaged, collision, damage to your car, damage to your vehicle, own damage, accidental loss or damage, accidental external, damage to the vehicle",
       ],
-      ["vehicle_theft", "Theft of your vehicle", 9, "theft, stolen, attempted theft, hijacking"],
+      [
+        "vehicle_theft",
+        "Theft of your vehicle",
+        9,
+        "theft, stolen, burglary, attempted theft, hijacking",
+      ],
       ["vehicle_fire", "Fire", 9, "fire, lightning, explosion"],
       [
         "vehicle_non_collision",
