@@ -6,7 +6,7 @@ export type SampleBlock =
   | { header?: string[]; rows: string[][] };
 
 /** Starts on a new page and flows through as many columns and pages as it needs. */
-export interface SampleSection {
+interface SampleSection {
   columnCount: 1 | 2;
   blocks: SampleBlock[];
 }

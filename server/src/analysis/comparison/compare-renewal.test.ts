@@ -370,6 +370,13 @@ describe("text that didn't change", () => {
     ).toEqual([]);
   });
 
+  it("doesn't take one tier's exclusion for lost cover while no tier is selected", () => {
+    const row = createItem("covered", "winter_sports", "Skiing Yes");
+    const tierRow = createItem("excluded", "winter_sports", "Skiing Yes", { tiers: ["Bronze"] });
+
+    expect(compareItems([SKIING, row], [SKIING, tierRow])).toEqual([]);
+  });
+
   it("ignores the same words read as another kind of item", () => {
     expect(compareItems([SKIING], [{ ...SKIING, kind: "excluded" }])).toEqual([]);
   });

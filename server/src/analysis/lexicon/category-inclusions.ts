@@ -11,7 +11,7 @@ export const PERIL_PHRASES: { value: Peril; phrases: string[] }[] = [
   { value: "damage", phrases: ["damage", "breakage"] },
 ];
 
-export interface CategoryInclusion {
+interface CategoryInclusion {
   /** The wider categories that also give this cover, most specific first. */
   includedBy: string[];
   /** Wider cover that names its perils includes this category only if it names this one. */

@@ -5,7 +5,7 @@ import { formatList } from "../phrasing.ts";
 import type { IndexedPolicy } from "./cover-index.ts";
 import { getDuplicateFactors, getWeightedShare, type PolicyPair } from "./match-cover.ts";
 
-export interface OverlapEstimate {
+interface OverlapEstimate {
   estimate: NonNullable<Finding["estimate"]>;
   /** The policy against whose premium the estimate counts. */
   smallerPolicyId: string;

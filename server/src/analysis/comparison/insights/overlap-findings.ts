@@ -81,8 +81,10 @@ function describeOverlap(pair: PolicyPair, mainMatch: SharedCover, today: IsoDat
 /** Names the own cover of the policy that is more fully shared; the other's is long and obvious. */
 function composeBody(pair: PolicyPair): string {
   const sharedTitles = new Set(pair.shared.map(({ cover }) => lowerFirst(cover.category.title)));
-  const verb = pair.shared.every(({ cover }) => cover.category.isFixedBenefit) ? "list" : "cover";
-  const sharedSentence = `Both ${verb} ${formatList([...sharedTitles], MAX_SHARED_TITLE_COUNT)}.`;
+  const sharedList = formatList([...sharedTitles], MAX_SHARED_TITLE_COUNT);
+  const sharedSentence = pair.shared.every(({ cover }) => cover.category.isFixedBenefit)
+    ? `Each pays its own set amount: ${sharedList}.`
+    : `Both cover ${sharedList}.`;
   const [first, second] = pair.policies;
   const narrower =
     getSharedPart(first, pair.shared) >= getSharedPart(second, pair.shared) ? first : second;

@@ -14,7 +14,7 @@ export interface ProvisionPair {
   current: Provision;
 }
 
-export interface Alignment {
+interface Alignment {
   pairs: ProvisionPair[];
   /** The provisions that only the previous version has. */
   removed: Set<Provision>;

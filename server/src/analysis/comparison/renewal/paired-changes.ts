@@ -29,7 +29,7 @@ import { diffTokens, getRunRange, isContentWord } from "./wording.ts";
 
 const MAX_EXCERPT_TOKEN_COUNT = 5;
 
-export interface VersionPair {
+interface VersionPair {
   previous: VersionIndex;
   current: VersionIndex;
 }

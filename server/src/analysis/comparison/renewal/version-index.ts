@@ -34,19 +34,20 @@ export function indexVersion(version: PolicyVersion, otherVersion: PolicyVersion
     headingTokens,
     text: ` ${joinStems(tokens)} `,
     shingles: new Set(listShingles(tokens)),
-    coveredCategoryIds: findCoveredCategoryIds(provisions),
+    coveredCategoryIds: findCoveredCategoryIds(provisions, version.selectedTier),
     comparableDocumentIds: findComparableDocumentIds(version, otherVersion),
   };
 }
 
-/** A tier table's "Not covered" outranks the wording, which describes the cover for every tier. */
-function findCoveredCategoryIds(provisions: Provision[]): Set<string> {
+/** The selected tier's "Not covered" outranks wording that describes the cover for every tier. */
+function findCoveredCategoryIds(provisions: Provision[], selectedTier: string | null): Set<string> {
   const coveredItems = provisions.flatMap(({ status, items }) =>
     status === "covered" ? items : [],
   );
   const ids = new Set(coveredItems.flatMap(getItemCategories).map(({ id }) => id));
   for (const { status, item, category } of provisions) {
-    if (category && status === "excluded" && item?.tiers.length && !item.isPartial)
+    const isForSelectedTier = selectedTier !== null && item?.tiers.includes(selectedTier);
+    if (category && status === "excluded" && isForSelectedTier && !item?.isPartial)
       ids.delete(category.id);
   }
   return ids;
