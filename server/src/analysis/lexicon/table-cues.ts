@@ -112,4 +112,4 @@ export const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?|events?)
 
 /** A row header that says whom a benefit's figure is for, and names no benefit itself. */
 export const BASIS_LABEL =
-  /^(?:(?:each|per|for|an?|one|total|limit|in) )*(?:individual|family|single|couple|adults?|child(?:ren)?|group|insured persons?)(?: (?:insured|person|cover|plan|aged?|below|above|under|over|years?|old|and|or|to|in|total|\d+))*$/i;
+  /^(?:(?:each|per|for|an?|one|total|limit|in) )*(?:individual|family|single|couple|adults?|child(?:ren)?|group|insured persons?)(?: (?:insured|person|family|cover|plan|aged?|below|above|under|over|years?|old|and|or|to|in|total|\d+))*$/i;

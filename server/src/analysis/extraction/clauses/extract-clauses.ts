@@ -85,10 +85,9 @@ function extractDocumentClauses(
       const isContinuation = statement.form === "continuation";
       const last = clauses.at(-1);
       const previous = last?.headingPath === scope.headingPath ? last : null;
-      const parent =
-        (isContinuation ? blockClauses.at(-1) : null) ??
-        findNamingClause(statement, previous) ??
-        leadIn;
+      const name = findNamingClause(statement, previous);
+      if (name) name.label ??= readBareName(name.quote.text);
+      const parent = (isContinuation ? blockClauses.at(-1) : null) ?? name ?? leadIn;
       index += 1;
       const clause = {
         index,

@@ -33,6 +33,8 @@ export interface RowContext {
   headingRole: ClauseRole | null;
   /** True when the label or its surroundings show that the row is about cover. */
   isBenefit: boolean;
+  /** True when the label at least mentions a benefit or a peril. */
+  mentionsCover: boolean;
   /** The cells that hold last year's values. */
   supersededCells: TableCell[];
 }
@@ -69,13 +71,13 @@ function readTierNames(cell: TableCell): string[] {
 
 export function findCellAmounts(cell: TableCell): Amount[] {
   const amounts = findAmounts(cell.span.text);
-  const figure = cell.columnHeaders.length > 0 && BARE_FIGURE.exec(cell.span.text)?.[0];
+  const figure = BARE_FIGURE.exec(cell.span.text)?.[0];
   if (amounts.length > 0 || !figure) return amounts;
   const isMoneyColumn =
     LIMIT_WORD.test(getHeaderText(cell)) ||
     EXCESS_WORD.test(getHeaderText(cell)) ||
     readTierNames(cell).length > 0;
-  if (!isMoneyColumn) return [];
+  if (!isMoneyColumn && !figure.includes(",")) return [];
   const value = Number(figure.replaceAll(",", ""));
   return [
     {
@@ -104,7 +106,8 @@ function getCellAmountMeaning(amount: Amount, cell: TableCell, row: RowContext):
   if (statedMeaning) return statedMeaning;
   if (isLimitColumn || LIMIT_WORD.test(row.label)) return "limit";
   if (isUnderExcessHeading) return "excess";
-  const isBenefitCell = row.isBenefit || cell.mark === "tick" || readTierNames(cell).length > 0;
+  const isBenefitCell =
+    row.isBenefit || row.mentionsCover || cell.mark === "tick" || readTierNames(cell).length > 0;
   return isBenefitCell && !SMALL_PRICE.test(amount.text) ? "limit" : "other";
 }
 

@@ -1,7 +1,7 @@
 import type { TableCell } from "../../layout/layout.types.ts";
 import { namesExcess } from "../../lexicon/amount-cues.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
-import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { matchCategories, namesOnlyCategories } from "../../lexicon/categories/match-categories.ts";
 import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
 import { BENEFIT_COLUMN, NON_COVER_LABEL } from "../../lexicon/table-cues.ts";
 import type { Span } from "../../quote.types.ts";
@@ -96,7 +96,8 @@ export function readValueRow(row: ValueRow, inherited: RoleEvidence, product: Pr
       inherited.role === "limit" ||
       BENEFIT_COLUMN.test(getHeaderText(headerCell)) ||
       BENEFIT_NAME.test(label) ||
-      matchCategories(label, product).length > 0,
+      namesOnlyCategories(label, product),
+    mentionsCover: matchCategories(label, product).length > 0,
     supersededCells: findSupersededCells(valueCells),
   };
   const readings = valueCells.map((cell) => readCell(cell, context));

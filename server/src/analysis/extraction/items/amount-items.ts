@@ -148,21 +148,19 @@ function buildAmountItem(
   const detail = amount.cell
     ? describeRowAmount(clause, amount, title.title)
     : describeProseAmount(passage, amount, title.title);
-  return createItemDraft(
-    { clause, quote: clause.quote },
-    {
-      kind,
-      title: basis ? `${name}, per ${basis.toLowerCase()}` : name,
-      titleSource: title.titleSource,
-      categories: title.categories,
-      isBroad: title.isBroad,
-      detail: detail.toLowerCase() === amount.text.toLowerCase() ? "" : detail,
-      amount: amount.kind === "money" ? amount.value : null,
-      amountText: formatAmount(amount, options.currency),
-      currency: amount.currency,
-      tiers: amount.tiers,
-    },
-  );
+  return createItemDraft(passage, {
+    quote: clause.quote,
+    kind,
+    title: basis ? `${name}, per ${basis.toLowerCase()}` : name,
+    titleSource: title.titleSource,
+    categories: title.categories,
+    isBroad: title.isBroad,
+    detail: detail.toLowerCase() === amount.text.toLowerCase() ? "" : detail,
+    amount: amount.kind === "money" ? amount.value : null,
+    amountText: formatAmount(amount, options.currency),
+    currency: amount.currency,
+    tiers: amount.tiers,
+  });
 }
 
 /** Returns the items of the kinds `limit` and `excess`. */

@@ -34,7 +34,7 @@ const PROCEDURE_ROLES: (ClauseRole | null)[] = [
 const PURPOSE_OR_CONDITION =
   /,? (?:if|when|while|that|which|following|caused|to (?:relieve|recover|cover|pay|help|get|replace|repair|enable|defend|pursue))\b/;
 const CAUSE_LEAD_IN = /\b(?:caused by|due to|result of|from):?$/;
-const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b/i;
+const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b|^\S*[$£€]/i;
 
 function hasLimit({ clause }: Passage): boolean {
   return clause.amounts.some(({ meaning }) => meaning === "limit");
@@ -140,7 +140,7 @@ function findSituationTitle(passage: Passage, previous: Passage | undefined): It
   const { headingPath, roleSource, headingRole } = passage.clause;
   const heading = headingPath
     .slice(-2)
-    .find((text) => SITUATION.test(text) && !previous?.clause.headingPath.includes(text));
+    .find((text) => text.startsWith("If ") && !previous?.clause.headingPath.includes(text));
   const phrase =
     heading && roleSource === "wording" && !PROCEDURE_ROLES.includes(headingRole)
       ? findHeadPhrase(heading)
@@ -204,7 +204,11 @@ function buildBenefitItems(passages: Passage[]): ItemDraft[] {
         clause.parentIndex !== null &&
         labelTitle.categories.length === 0 &&
         clause.roleSource === "wording";
-      return isOption ? [] : createProseItem(passage, labelTitle);
+      const isTerm =
+        PROCEDURE_ROLES.includes(clause.headingRole) &&
+        !hasLimit(passage) &&
+        !(labelTitle.isBroad && !labelTitle.categories[0]?.isCircumstance);
+      return isOption || isTerm ? [] : createProseItem(passage, labelTitle);
     }
     if (benefitTitle && passage === opening) {
       return createProseItem(
@@ -242,14 +246,12 @@ export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
       clause.role === "cover" && (clause.form === "paragraph" || clause.form === "list_item"),
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
-  const isSchedule = new Map(
-    statements.map(({ clause, documentKind }) => [clause, documentKind === "schedule"]),
-  );
+
   // A schedule prints names and addresses under the same headings as its cover.
   return [...benefits.values()]
     .flatMap(buildBenefitItems)
     .filter(
-      ({ clause, categories }) =>
-        !isSchedule.get(clause) || clause.roleSource !== "heading" || categories.length > 0,
+      ({ clause, categories, documentKind }) =>
+        documentKind !== "schedule" || clause.roleSource !== "heading" || categories.length > 0,
     );
 }

@@ -23,6 +23,7 @@ export interface ItemTitle {
 export interface ItemDraft
   extends ItemTitle, Omit<CoverageItem, "category" | "otherCategories" | "topic" | "isKey"> {
   clause: Clause;
+  documentKind: Passage["documentKind"];
   /** The benefits that an exclusion is confined to; empty when it applies to the whole policy. */
   scopes: string[];
 }
@@ -49,12 +50,13 @@ export function createCategoryTitle(category: CoverageCategory): ItemTitle {
 }
 
 export function createItemDraft(
-  { clause, quote }: Pick<Passage, "clause" | "quote">,
+  { clause, quote, documentKind }: Passage,
   fields: ItemTitle & Pick<ItemDraft, "kind" | "detail"> & Partial<ItemDraft>,
 ): ItemDraft {
   return {
     clause,
     quote,
+    documentKind,
     scopes: [],
     amount: null,
     amountText: null,

@@ -36,7 +36,7 @@ function rateCover({ clause, titleSource, detail }: ItemDraft): number {
     isExplained,
     titleSource === "name",
     isInOwnSection && clause.subject !== null,
-    clause.roleSource !== "heading",
+    clause.roleSource !== "heading" || clause.label !== null,
   ];
   return signals.reduce((rating, signal) => 2 * rating + Number(signal), 0);
 }

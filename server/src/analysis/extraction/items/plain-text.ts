@@ -17,6 +17,7 @@ const MAX_FORMULAIC_OPENING_LENGTH = 200;
 const HARM_WORD =
   /\b(?:accidental|accidents|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|incidents?|whole|part|would)\b/gi;
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
+const CONDITIONAL_OPENING = /^if\b/i;
 const BRAND_OPENING = /^[a-z][A-Z]/;
 const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
@@ -48,6 +49,7 @@ export function isFormulaic(text: string): boolean {
 
 /** Drops "Any loss or damage caused by" when no word before the cause says anything. */
 function removeCausation(text: string): string {
+  if (CONDITIONAL_OPENING.test(text)) return text;
   const causation = [...text.slice(0, MAX_FORMULAIC_OPENING_LENGTH).matchAll(CAUSATION)].findLast(
     ({ index }) => isFormulaic(text.slice(0, index)),
   );

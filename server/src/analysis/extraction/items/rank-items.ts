@@ -35,18 +35,28 @@ function getWeight({ kind, categories, isPartial, isBroad, title, amount }: Item
   return (category.weight + UNCATEGORIZED_WEIGHT) / 2.5;
 }
 
+/** What raises or lowers an item's importance, besides its category and its title. */
+const ADJUSTMENTS: [applies: (draft: ItemDraft) => boolean, points: number][] = [
+  [({ isBroad }) => isBroad, 1],
+  [({ kind, clause }) => kind !== "excluded" && clause.form === "table_row", 1],
+  [({ kind, scopes, tiers }) => kind === "excluded" && scopes.length + tiers.length === 0, 1],
+  [
+    ({ kind, titleSource, documentKind }) =>
+      kind === "covered" && titleSource === "category" && documentKind === "booklet",
+    -3,
+  ],
+  [
+    ({ kind, amount, amountText }) =>
+      kind === "limit" && amount === null && amountText !== "Unlimited",
+    -3,
+  ],
+  [({ isOptional }) => isOptional, -3],
+];
+
 function scoreDraft(draft: ItemDraft): number {
-  const { kind, clause, titleSource, isOptional, tiers } = draft;
-  const isPolicyWideExclusion =
-    kind === "excluded" && draft.scopes.length === 0 && tiers.length === 0;
-  const isTabled = kind !== "excluded" && clause.form === "table_row";
-  return (
-    getWeight(draft) +
-    Number(draft.isBroad) +
-    TITLE_BONUSES[titleSource] +
-    Number(isPolicyWideExclusion || isTabled) -
-    3 * Number(isOptional) -
-    3 * Number(kind === "limit" && draft.amount === null && draft.amountText !== "Unlimited")
+  return ADJUSTMENTS.reduce(
+    (score, [applies, points]) => (applies(draft) ? score + points : score),
+    getWeight(draft) + TITLE_BONUSES[draft.titleSource],
   );
 }
 

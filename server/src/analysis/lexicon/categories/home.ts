@@ -1,9 +1,10 @@
 import type { CategoryGroup } from "./categories.types.ts";
 
-const FIRE = "fire, bushfire, wildfire, fire and explosion, fire or lightning";
+const FIRE = "fire, fire smoke, bushfire, wildfire, fire and explosion, fire or lightning";
 const STORM = "storm, windstorm, hail, cyclone, typhoon, hurricane, tornado, rainwater";
 const FLOOD = "flood, surface water, flash flood";
-const THEFT = "theft, stolen, stealing, burglary, robbery, housebreaking, attempted theft";
+const THEFT =
+  "theft, stolen, stealing, burglary, robbery, housebreaking, attempted theft, attempted stealing";
 const WATER =
   "escape of water, escape of liquid, water escaping, water leaking, burst pipe, water damage, bursting, discharge or overflow of water, water or oil leaking, leaking water, water leak, leaks";
 const OIL = "escape of oil, leakage of oil, oil leaking, oil escaping, oil leak";
@@ -13,7 +14,7 @@ const RIOT = "riot, civil commotion, civil unrest, labour disturbance";
 const IMPACT =
   "impact, collision, falling objects, falling trees, falling aerials, falling branches";
 const EARTHQUAKE = "earthquake, tsunami, volcanic eruption, earth movement";
-const SUBSIDENCE = "subsidence, heave, landslip, landslide, sinkhole";
+const SUBSIDENCE = "subsidence, heave, ground heave, landslip, landslide, sinkhole";
 const ACCIDENTAL_DAMAGE = "accidental damage, accidental loss, accidentally damaged";
 
 export const HOME_CATEGORY_GROUPS: CategoryGroup[] = [
