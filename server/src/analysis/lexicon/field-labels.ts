@@ -113,7 +113,7 @@ export const EXCESS_LABELS = {
     ...NEUTRAL_WORDS,
     ...splitPhrases(`per, each, every, any, one, all, claim, loss, event, incident, occurrence, condition, person, individual, single,
       adult, member, admission, year, annual, calendar, period, term, payable, pay, must, need, apply, applicable, subject, there,
-      what, which, make, chosen, choose, selected, fixed, new, revised, renewal, successful, approved, accepted, valid, made up, towards, first, in network, network,
+      what, which, make, chosen, choose, selected, fixed, new, revised, renewal, offer, current, successful, approved, accepted, valid, made up, towards, first, in network, network,
       providers, driver, named driver, policyholder, waiver, actual cash value, acv, less, plus, type, rs, inr`),
   ],
 };

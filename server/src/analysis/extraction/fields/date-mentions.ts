@@ -31,7 +31,7 @@ const WORD_PATTERN = /[a-z]{2,}/gi;
 const readLabel = createLabelReader(DATE_LABELS);
 
 /** `period` labels a range without naming one of its ends. */
-export type DateRole = Exclude<keyof typeof DATE_LABELS, "neutral"> | "unlabelled";
+export type DateRole = Exclude<keyof typeof DATE_LABELS, "neutral" | "renewalWord"> | "unlabelled";
 
 export interface DateMention {
   role: DateRole;

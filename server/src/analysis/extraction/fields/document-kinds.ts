@@ -20,7 +20,7 @@ const LETTER_PATTERN = /[a-z]{2}/i;
 const OWN_COVER_PATTERN = /\byour (?:\w+ ){0,3}(?:policy|cover|coverage|insurance|plan)\b/i;
 const SUMMARY_NOTICE_PATTERN = /\bis (?:just|only) a summary\b|\bis a summary only\b/i;
 const WORDING_CUE_PATTERN =
-  /\bwe(?: will| do|['’]ll| won['’]t| don['’]t)?(?: not)? (?:pay|cover|insure|indemnify)\b|\bwhat(?: is|['’]s) (?:not )?covered\b|\bgeneral (?:exclusions|exceptions|conditions)\b|\bcompany (?:shall|will)\b/gi;
+  /\bwe(?: will| do|['’]ll| won['’]t| don['’]t)?(?: not)? (?:pay|cover|insure|indemnify)\b|\bwhat(?: is|['’]s) (?:not )?covered\b|\bgeneral (?:exclusions|exceptions|conditions)\b|\bcompany (?:shall|will)\b|\b(?:definitions|special meanings?)\b/gi;
 const RENEWAL_OFFER_PATTERN =
   /\b(?:is due (?:for renewal|to renew)|time to renew|renewal (?:notice|invitation|invite|offer|quote|price|premium)|last year['’]s (?:price|premium))\b/i;
 const PERSONAL_PRICE_PATTERN =

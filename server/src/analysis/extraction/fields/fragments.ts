@@ -37,7 +37,7 @@ export interface Fragment {
   neighbors: Partial<Record<Direction, Fragment | null>>;
 }
 
-export type Direction = "left" | "right" | "above" | "below";
+type Direction = "left" | "right" | "above" | "below";
 
 interface Line extends TextRange {
   box: Box;

@@ -41,7 +41,7 @@ export interface LabelledValue<Value> {
   column: LabelSearch;
 }
 
-export interface LabelSearch {
+interface LabelSearch {
   label: Fragment | null;
   /** True when no other cell is between the label and the value. */
   isAdjacent: boolean;

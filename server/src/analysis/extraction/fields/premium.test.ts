@@ -22,6 +22,7 @@ describe("premium", () => {
       "its parts in a sentence",
       "Your premium is £300.00 plus tax of £36.00, making a total of £336.00.",
     ],
+    ["a net premium above a bare total", "Net premium | £300.00\nTaxes | £36.00\nTotal | £336.00"],
     ["fees", "Total premium | £311.00\nBroker fee | £25.00\nTotal payable | £336.00"],
     [
       "a discount",

@@ -21,7 +21,10 @@ const MAX_GRAND_TOTAL_RATIO = 1.6;
 export function choosePrice(prices: Price[]): Price | null {
   const bestPrices = filterHighest(prices, scorePrice);
   const [first] = bestPrices;
-  if (!first || scorePrice(first) < MIN_PRICE_SCORE) return null;
+  if (!first || scorePrice(first) < MIN_PRICE_SCORE) {
+    const netPremiums = prices.filter(({ label }) => label.has("net") && label.has("premium"));
+    return prices.findLast((price) => isGrandTotal(price, netPremiums)) ?? null;
+  }
   const grandTotal = prices
     .slice(prices.indexOf(first))
     .findLast((price) => isGrandTotal(price, bestPrices));

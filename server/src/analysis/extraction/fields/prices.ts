@@ -13,14 +13,15 @@ const MAX_HEADING_LENGTH = 60;
 const INCLUSION_PATTERN =
   /\b(?:(?:(?:vat|gst|ipt|tax(?:es)?) )?incl?(?:\b\.?|ud(?:ing|e[sd])|usive)|after (?:all )?(?:\w+ )?(?=discount|rebate)|(?:and|with|plus|&) (?=fees|tax|charges|gst|vat|surcharges))(?:(?! is | per | a month| a year| will be )[^):])*/gi;
 /** The words before the £36 of "£336 including tax of £36". */
-const COMPONENT_PATTERN = /\b(?:incl?|includ(?:ing|es)|inclusive|of which)\b(?:(?! or )[^),])*$/i;
+const COMPONENT_PATTERN =
+  /\b(?:incl?|includ(?:ing|es)|inclusive|of which|(?:and|with|plus) (?:fees|tax(?:es)?|charges|gst|vat|surcharges))\b(?:(?! or )[^),])*$/i;
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|so|because|compared|including) /;
 const INSTALMENT_COUNT_PATTERN =
   /\b(\d\d?) ?(?:[x×](?![a-z])|(?:(?:further|equal|monthly|subsequent|remaining) )*(?:instal?lments|(?:re)?payments|direct debits))/i;
 
 const readLabel = createLabelReader(PRICE_LABELS);
 
-export type PriceLabel = LabelMeanings<keyof typeof PRICE_LABELS>;
+type PriceLabel = LabelMeanings<keyof typeof PRICE_LABELS>;
 export type PriceFrequency = PremiumPeriod | "otherFrequency";
 
 /** A figure that the customer pays for this term's insurance, or a part of it. */

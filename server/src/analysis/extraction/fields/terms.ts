@@ -2,7 +2,7 @@ import { addMonths, differenceInCalendarDays, parseISO } from "date-fns";
 import type { IsoDate } from "../../policy.types.ts";
 
 export const MONTHS_PER_PERIOD = { month: 1, half_year: 6, year: 12 } as const;
-export type RecurringPeriod = keyof typeof MONTHS_PER_PERIOD;
+type RecurringPeriod = keyof typeof MONTHS_PER_PERIOD;
 
 export function countDays(startDate: IsoDate, endDate: IsoDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
