@@ -10,6 +10,8 @@ const DATE_STYLES = {
   medium: { day: "numeric", month: "short", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+export const NO_BREAK_SPACE = "\u00A0";
+
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -62,4 +64,14 @@ export function joinCaption(...parts: (string | null | undefined | false)[]): st
 /** "a", "a and b", "a, b and c". Hermes has no `Intl.ListFormat`. */
 export function joinList(parts: string[]): string {
   return [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
+}
+
+/** Shortens a name inside a longer line, where `numberOfLines` would cut the end of the line instead. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) return text;
+  return `${characters
+    .slice(0, maxLength - 1)
+    .join("")
+    .trimEnd()}…`;
 }

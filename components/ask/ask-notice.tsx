@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { useIsOnline } from "@/hooks/use-is-online";
-import type { QuestionAllowance } from "@/libs/ask/question-scopes";
+import { isAllowanceSpent, type QuestionAllowance } from "@/libs/ask/question-scopes";
 import { LIMIT_MESSAGES } from "@/libs/error-messages";
 import { getCodeMessage } from "@/libs/errors";
 
@@ -23,7 +23,7 @@ export function AskNotice({
   if (!isOnline) return <OfflineBanner message="You're offline. Connect to ask a question." />;
   if (allowance?.kind === "readOnly")
     return <Banner tone="warning" message={getCodeMessage("household_read_only")} />;
-  if (allowance?.kind === "limited" && allowance.remainingCount === 0) {
+  if (isAllowanceSpent(allowance)) {
     return <Banner tone="warning" message={LIMIT_MESSAGES.questions} action={SEE_PREMIUM_ACTION} />;
   }
   return null;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { BottomInsetContext, ScrollContent } from "@/components/ui/screen-content";
-import { useConversation } from "@/hooks/use-conversation";
+import { useConversation, type ThreadEntry } from "@/hooks/use-conversation";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useSuggestedQuestions } from "@/hooks/use-questions";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
-import type { QuestionAllowance } from "@/libs/ask/question-scopes";
+import { isAllowanceSpent, type QuestionAllowance } from "@/libs/ask/question-scopes";
 import { SPACING } from "@/libs/theme";
 
 import { AskNotice } from "./ask-notice";
@@ -19,6 +19,16 @@ import { Thread } from "./thread";
 
 /** A question among this many latest ones is not suggested again. */
 const RECENT_ENTRY_COUNT = 5;
+
+/** The follow-ups of the last answer, or `suggestions` when it has none. */
+function listNextQuestions(entries: ThreadEntry[], suggestions: string[]): string[] {
+  const lastEntry = entries.at(-1);
+  if (lastEntry?.status !== "answered") return [];
+  const { followUpQuestions } = lastEntry.question;
+  const recentTexts = entries.slice(-RECENT_ENTRY_COUNT).map(({ text }) => text);
+  const candidates = followUpQuestions.length > 0 ? followUpQuestions : suggestions;
+  return candidates.filter((text) => !recentTexts.includes(text));
+}
 
 interface ConversationViewProps {
   scopePolicyId: string | undefined;
@@ -34,19 +44,15 @@ export function ConversationView({
   const { data: suggestions = [] } = useSuggestedQuestions(scopePolicyId);
   const tabBarInset = useTabBarInset();
   const canAsk = useIsOnline() && allowance?.kind !== "readOnly";
-
-  const lastEntry = entries.at(-1);
-  const followUps = lastEntry?.status === "answered" ? lastEntry.question.followUpQuestions : [];
-  const nextQuestions = (followUps.length > 0 ? followUps : suggestions).filter(
-    (text) => !entries.slice(-RECENT_ENTRY_COUNT).some((entry) => entry.text === text),
-  );
-  const hasChips =
-    canAsk && lastEntry?.status === "answered" && draft === "" && nextQuestions.length > 0;
+  const nextQuestions =
+    canAsk && !isAllowanceSpent(allowance) && draft === ""
+      ? listNextQuestions(entries, suggestions)
+      : [];
 
   return (
     // The composer, and not the thread, keeps clear of the tab bar.
     <BottomInsetContext value={0}>
-      {lastEntry ? (
+      {entries.length > 0 ? (
         <Thread key={scopePolicyId} entries={entries} history={history} />
       ) : (
         <ScrollContent>
@@ -62,7 +68,7 @@ export function ConversationView({
         </ScrollContent>
       )}
       <View style={[styles.footer, { paddingBottom: tabBarInset + SPACING.cardGap }]}>
-        {hasChips && (
+        {nextQuestions.length > 0 && (
           <ChipRow>
             {nextQuestions.map((text) => (
               <Chip key={text} label={text} onPress={() => askQuestion(text)} />

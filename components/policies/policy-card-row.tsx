@@ -1,46 +1,42 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import type { PolicyState } from "@/libs/policies/policy-state";
 
 import { PolicyBadge } from "./policy-badge";
 
-/** Below this window width, divided by the text scale, the price and badge move under the title. */
-const MIN_TWO_COLUMN_WIDTH_PT = 350;
-
 interface PolicyCardRowProps {
   icon: ReactNode;
   title: string;
-  captions: string[];
+  caption: string;
   price?: ReactNode;
   state: PolicyState;
 }
 
+/** The price and the badge sit right of the title, or under it on a narrow screen. */
 export function PolicyCardRow({
   icon,
   title,
-  captions,
+  caption,
   price,
   state,
 }: PolicyCardRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH_PT;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
       {icon}
-      <View style={[styles.content, !isStacked && styles.row]}>
-        <View style={[styles.text, !isStacked && styles.fill]}>
+      <View style={[styles.content, !isNarrow && styles.row]}>
+        <View style={[styles.text, !isNarrow && styles.fill]}>
           <AppText variant="row" numberOfLines={2}>
             {title}
           </AppText>
-          {captions.map((caption) => (
-            <AppText key={caption} variant="caption" color="textMuted">
-              {caption}
-            </AppText>
-          ))}
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
         </View>
-        <View style={isStacked ? styles.statusRow : styles.statusColumn}>
+        <View style={isNarrow ? styles.statusRow : styles.statusColumn}>
           {price}
           <PolicyBadge state={state} style={styles.badge} />
         </View>

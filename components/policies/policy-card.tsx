@@ -1,15 +1,16 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { PolicyOverview } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { PolicyTypeIcon } from "@/components/ui/policy-type-icon";
 import { StatusFade } from "@/components/ui/status-fade";
 import { useToday } from "@/hooks/use-today";
-import { formatPrice, joinCaption } from "@/libs/format";
+import { formatPrice, joinCaption, NO_BREAK_SPACE, truncateText } from "@/libs/format";
 import { FAILURE_MESSAGES } from "@/libs/policies/failure-messages";
 import { describeKeyDate } from "@/libs/policies/policy-labels";
 import { getPolicyState } from "@/libs/policies/policy-state";
@@ -18,19 +19,29 @@ import { getMonthlyPremium } from "@/libs/policies/premiums";
 import { PolicyCardRow } from "./policy-card-row";
 import { ReadingProgress } from "./reading-progress";
 
+const MAX_INSURER_LENGTH = 22;
+
 export function PolicyCard({ policy }: { policy: PolicyOverview }): ReactElement {
   return (
     <Card onPress={() => router.navigate(`/policies/${policy.id}`)} style={styles.card}>
       <StatusFade itemKey={policy.id} status={policy.status}>
         <PolicyCardContent policy={policy} />
       </StatusFade>
+      {!policy.isOwner && (
+        <View style={styles.owner}>
+          <Icon name="people" size={15} color="textMuted" />
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.ownerText}>
+            Shared by {policy.ownerEmail}
+          </AppText>
+        </View>
+      )}
     </Card>
   );
 }
 
 function PolicyCardContent({ policy }: { policy: PolicyOverview }): ReactElement {
   const today = useToday();
-  const ownerCaptions = policy.isOwner ? [] : [`Shared by ${policy.ownerEmail}`];
+  const insurer = policy.insurer && truncateText(policy.insurer, MAX_INSURER_LENGTH);
 
   if (policy.progress) {
     return (
@@ -42,7 +53,7 @@ function PolicyCardContent({ policy }: { policy: PolicyOverview }): ReactElement
       <PolicyCardRow
         icon={<IconCircle icon="document-text" tone="error" />}
         title={policy.name}
-        captions={[FAILURE_MESSAGES[policy.failure.reason].title, ...ownerCaptions]}
+        caption={FAILURE_MESSAGES[policy.failure.reason].title}
         state="failed"
       />
     );
@@ -51,7 +62,7 @@ function PolicyCardContent({ policy }: { policy: PolicyOverview }): ReactElement
     <PolicyCardRow
       icon={<PolicyTypeIcon type={policy.type} subtype={policy.subtype} />}
       title={policy.name}
-      captions={[joinCaption(policy.insurer, describeKeyDate(policy, today)), ...ownerCaptions]}
+      caption={joinCaption(insurer, describeKeyDate(policy, today).replaceAll(" ", NO_BREAK_SPACE))}
       price={<PolicyPrice policy={policy} />}
       state={getPolicyState(policy, today)}
     />
@@ -73,5 +84,7 @@ function PolicyPrice({ policy }: { policy: PolicyOverview }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 14 },
+  card: { gap: 6, paddingVertical: 14 },
+  owner: { flexDirection: "row", alignItems: "center", gap: 5, marginLeft: 52 },
+  ownerText: { flex: 1 },
 });

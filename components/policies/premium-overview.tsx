@@ -6,9 +6,11 @@ import { AppText } from "@/components/ui/app-text";
 import { Divider } from "@/components/ui/divider";
 import { OverviewCard } from "@/components/ui/overview-card";
 import { useToday } from "@/hooks/use-today";
-import { formatPrice } from "@/libs/format";
+import { formatPrice, NO_BREAK_SPACE, truncateText } from "@/libs/format";
 import { describeCountdown, describeOmissions } from "@/libs/policies/policy-labels";
 import { findNextRenewal, MONTH_COUNT_BY_PERIOD, sumPremiums } from "@/libs/policies/premiums";
+
+const MAX_POLICY_NAME_LENGTH = 18;
 
 /** Renders nothing until a policy is ready. */
 export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): ReactElement | null {
@@ -32,7 +34,7 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
         </AppText>
         {otherPrices.length > 0 && (
           <AppText variant="amountMedium" color="overviewText">
-            {otherPrices.map((price) => `+\u00A0${price}`).join("  ")}
+            {otherPrices.map((price) => `+${NO_BREAK_SPACE}${price}`).join("  ")}
           </AppText>
         )}
         {omissionReasons.length > 0 && (
@@ -58,7 +60,8 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
               <View style={styles.wideColumn}>
                 <Statistic label="Next renewal">
                   <AppText variant="amount" color="overviewText">
-                    {nextRenewal.policyName}, {describeCountdown(nextRenewal.date, today)}
+                    {truncateText(nextRenewal.policyName, MAX_POLICY_NAME_LENGTH)},{" "}
+                    {describeCountdown(nextRenewal.date, today)}
                   </AppText>
                 </Statistic>
               </View>

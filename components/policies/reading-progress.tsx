@@ -31,7 +31,7 @@ export function ReadingProgress({ progress, isRenewal }: ReadingProgressProps): 
       <PolicyCardRow
         icon={<IconCircle icon="document-text" />}
         title={isRenewal ? "Reading your renewal…" : "Reading your policy…"}
-        captions={[describeProgress(progress)]}
+        caption={describeProgress(progress)}
         state="reading"
       />
       <ProgressBar fraction={fraction} label="Reading progress" />

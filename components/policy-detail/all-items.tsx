@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { CoverageItem, Policy } from "@/api/generated";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListCell } from "@/components/ui/list-group";
 import { ScrollContent, useContentPadding } from "@/components/ui/screen-content";
@@ -32,6 +33,9 @@ export function AllItems({
   const query = useDeferredValue(searchText.trim());
   const items = useMemo(() => searchItems(listApplicableItems(policy), query), [policy, query]);
   const sectionItems = items.filter((item) => item.kind === kind);
+  const otherKinds = SECTION_KINDS.filter((otherKind) =>
+    items.some((item) => item.kind === otherKind),
+  );
 
   return (
     <>
@@ -47,8 +51,19 @@ export function AllItems({
           <EmptyState
             illustration="search"
             title={`Nothing under ${SECTION_TITLES[kind]}`}
-            message="Your policy may use other words. Try another section, or ask in your own."
+            message={
+              otherKinds.length > 0
+                ? "There's something in another section."
+                : "Your policy may use other words. Try asking in your own."
+            }
           >
+            {otherKinds.map((otherKind) => (
+              <Button
+                key={otherKind}
+                label={`Look under ${SECTION_TITLES[otherKind]}`}
+                onPress={() => setKind(otherKind)}
+              />
+            ))}
             <AskPolicyButton policyId={policy.id} variant="tinted" />
           </EmptyState>
         </ScrollContent>

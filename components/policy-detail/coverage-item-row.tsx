@@ -6,10 +6,12 @@ import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useOpenViewer } from "@/hooks/use-open-viewer";
 import { formatItemAmount } from "@/libs/policies/coverage-items";
-import { getDisplayPageNumber } from "@/libs/policies/document-pages";
 import type { ColorToken } from "@/libs/theme";
+
+import { PageLabel } from "./page-label";
 
 interface ItemIcon {
   name: IconName;
@@ -32,12 +34,13 @@ export function CoverageItemRow({
   item: CoverageItem;
 }): ReactElement {
   const openViewer = useOpenViewer();
+  const isNarrow = useIsNarrow();
   const icon =
     item.kind === "covered" && item.isOptional ? OPTIONAL_COVER_ICON : KIND_ICONS[item.kind];
   const isFigure = item.kind === "limit" || item.kind === "excess";
-  const amount = isFigure ? formatItemAmount(item, policy.currency) : null;
+  const amountText = isFigure ? formatItemAmount(item, policy.currency) : null;
+  const amount = amountText ? <AppText variant="amount">{amountText}</AppText> : null;
   const tiers = policy.selectedTier === null ? item.tiers : [];
-  const pageNumber = getDisplayPageNumber(policy.documents, item);
 
   return (
     <Touchable
@@ -47,12 +50,8 @@ export function CoverageItemRow({
     >
       <Icon {...icon} size={22} />
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="row" style={styles.title}>
-            {item.title}
-          </AppText>
-          {amount && <AppText variant="amount">{amount}</AppText>}
-        </View>
+        <AppText variant="row">{item.title}</AppText>
+        {isNarrow && amount}
         {item.detail ? (
           <AppText variant="caption" color="textMuted">
             {item.detail}
@@ -68,15 +67,8 @@ export function CoverageItemRow({
         )}
       </View>
       <View style={styles.source}>
-        <AppText
-          aria-label={`page ${pageNumber}`}
-          variant="caption"
-          color="textMuted"
-          maxFontSizeMultiplier={1.3}
-        >
-          p. {pageNumber}
-        </AppText>
-        <Icon name="chevron-forward" size={17} color="iconMuted" />
+        {!isNarrow && amount}
+        <PageLabel policy={policy} source={item} />
       </View>
     </Touchable>
   );
@@ -85,13 +77,6 @@ export function CoverageItemRow({
 const styles = StyleSheet.create({
   row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 11 },
   text: { flex: 1, gap: 1 },
-  titleLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: 8,
-  },
-  title: { flexShrink: 1 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 4, marginTop: 4 },
-  source: { flexDirection: "row", alignItems: "center", gap: 4 },
+  source: { alignItems: "flex-end" },
 });

@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import type { ExcessPart, Policy } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ListGroup } from "@/components/ui/list-group";
+import { QuoteCard } from "@/components/ui/quote-card";
 import { ScrollContent } from "@/components/ui/screen-content";
 import { SectionFootnote, SectionLabel } from "@/components/ui/section-label";
 import { formatMoney } from "@/libs/format";
 import { listOtherExcesses } from "@/libs/policies/coverage-items";
+import { getFieldSources } from "@/libs/policies/field-evidence";
 
 import { CoverageItemRow } from "./coverage-item-row";
 import { QuotedFigure } from "./quoted-figure";
@@ -20,6 +23,7 @@ const PART_LABELS: Record<ExcessPart["kind"], string> = {
 export function ExcessBreakdown({ policy }: { policy: Policy }): ReactElement {
   const { excessAmount, excessParts, currency } = policy;
   const otherExcesses = listOtherExcesses(policy);
+  const source = getFieldSources(policy, "excessAmount").at(0);
   const sum = excessParts
     .map(({ amount, kind }) => `${formatMoney(amount, currency)} ${kind}`)
     .join(" + ");
@@ -27,12 +31,16 @@ export function ExcessBreakdown({ policy }: { policy: Policy }): ReactElement {
   return (
     <ScrollContent>
       {excessAmount !== null && (
-        <Card>
+        <Card style={styles.total}>
           <AppText variant="callout" color="textMuted">
             General excess
           </AppText>
           <AppText variant="amountLarge">{formatMoney(excessAmount, currency)}</AppText>
-          {sum ? <AppText>{sum}</AppText> : null}
+          {sum ? (
+            <AppText>{sum}</AppText>
+          ) : (
+            source && <QuoteCard label="Your policy" source={source} />
+          )}
         </Card>
       )}
       <SectionFootnote>
@@ -56,3 +64,7 @@ export function ExcessBreakdown({ policy }: { policy: Policy }): ReactElement {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { gap: 4 },
+});

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 
 import type { CoverageItem } from "@/api/generated";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { playHaptic } from "@/libs/haptics";
 import { SECTION_KINDS, type SectionKind } from "@/libs/policies/coverage-items";
 import { useServices } from "@/libs/services/services-context";
@@ -24,9 +26,12 @@ export function SectionSwitcher({
   onChange,
 }: SectionSwitcherProps): ReactElement {
   const { SegmentedControl } = useServices();
-  const labels = SECTION_KINDS.map(
-    (kind) => `${SECTION_TITLES[kind]} ${items.filter((item) => item.kind === kind).length}`,
-  );
+  // A Material segment reserves room for a check mark, which leaves none for a count.
+  const hasCounts = !useIsNarrow() && Platform.OS !== "android";
+  const labels = SECTION_KINDS.map((kind) => {
+    const itemCount = items.filter((item) => item.kind === kind).length;
+    return hasCounts ? `${SECTION_TITLES[kind]} ${itemCount}` : SECTION_TITLES[kind];
+  });
   return (
     <SegmentedControl
       labels={labels}

@@ -118,7 +118,7 @@ function PremiumPeriodField({ control }: FieldsProps): ReactElement {
   const { field } = useController({ control, name: "premiumPeriod" });
   const periods = zPremiumPeriod.options;
   return (
-    <FormField label="How often you pay that">
+    <FormField label="How often you pay it">
       <SegmentedControl
         labels={periods.map((period) => PERIOD_LABELS[period])}
         selectedIndex={periods.indexOf(field.value)}

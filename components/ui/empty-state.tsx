@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     width: "100%",
     maxWidth: 320,
-    paddingVertical: 24,
+    paddingVertical: 12,
   },
   title: { marginTop: 16, marginBottom: 6 },
   actions: { marginTop: 20, gap: SPACING.cardGap },

@@ -45,8 +45,8 @@ export function PageView({ policy, page, boxes }: PageViewProps): ReactElement {
     <View style={[styles.frame, { backgroundColor }]}>
       <WebView
         accessibilityLabel={`Page ${page.displayNumber} of your document`}
-        html={buildPageHtml({ imageDataUri: query.data, boxes, zoom, backgroundColor })}
-        style={{ backgroundColor }}
+        html={buildPageHtml({ imageDataUri: query.data, boxes, zoom })}
+        style={styles.webView}
       />
       <View style={styles.zoomButton}>
         <IconButton
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     borderCurve: "continuous",
     overflow: "hidden",
   },
+  webView: { backgroundColor: "transparent" },
   zoomButton: {
     position: "absolute",
     right: 10,

@@ -18,6 +18,8 @@ interface ViewerQuoteProps {
 
 export function ViewerQuote({ source, onReturn }: ViewerQuoteProps): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  // The page above shows the headings.
+  const context = source.context.filter(({ role }) => role !== "heading");
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -27,7 +29,7 @@ export function ViewerQuote({ source, onReturn }: ViewerQuoteProps): ReactElemen
         {onReturn && <TextLink label="Back to its page" onPress={onReturn} />}
       </View>
       <ScrollView persistentScrollbar alwaysBounceVertical={false} style={{ maxHeight }}>
-        <QuoteText source={source} />
+        <QuoteText source={{ ...source, context }} />
       </ScrollView>
     </Card>
   );

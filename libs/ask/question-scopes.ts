@@ -33,6 +33,10 @@ export type QuestionAllowance =
   | { kind: "readOnly" }
   | { kind: "limited"; remainingCount: number; limit: number };
 
+export function isAllowanceSpent(allowance: QuestionAllowance | undefined): boolean {
+  return allowance?.kind === "limited" && allowance.remainingCount === 0;
+}
+
 /** A question that includes a shared policy is paid for by the household, unless that is read-only. */
 export function getQuestionAllowance(
   account: Account,

@@ -11,7 +11,6 @@ interface PageHtmlOptions {
   boxes: Box[];
   /** The width of the page as a multiple of the viewport's. Pinching zooms further. */
   zoom: number;
-  backgroundColor: string;
 }
 
 function formatPercentage(fraction: number): string {
@@ -26,12 +25,7 @@ function buildMarkHtml({ x, y, width, height }: Box): string {
 }
 
 /** Builds the viewer's page. It holds an image and numbers, and no text from the user or a document. */
-export function buildPageHtml({
-  imageDataUri,
-  boxes,
-  zoom,
-  backgroundColor,
-}: PageHtmlOptions): string {
+export function buildPageHtml({ imageDataUri, boxes, zoom }: PageHtmlOptions): string {
   const target = getBoundingBox(boxes) ?? { x: 0, y: 0, width: 0, height: 0 };
   return `<!doctype html>
 <html lang="en">
@@ -40,7 +34,7 @@ export function buildPageHtml({
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=5">
 <style>
-  body { display: flex; min-height: 100vh; margin: 0; background: ${backgroundColor}; }
+  body { display: flex; min-height: 100vh; margin: 0; }
   main { position: relative; flex: none; width: ${formatPercentage(zoom)}; margin: auto 0; }
   img { display: block; width: 100%; }
   #marks { position: absolute; inset: 0; mix-blend-mode: multiply; }
@@ -55,13 +49,14 @@ export function buildPageHtml({
   function getScrollOffset(start, length, pageLength, viewportLength) {
     return start * pageLength - Math.max(12, (viewportLength - length * pageLength) / 2);
   }
-  addEventListener("load", () => {
-    const page = document.querySelector("main");
+  // The page gets its size when the image has loaded and the web view has been laid out.
+  const page = document.querySelector("main");
+  new ResizeObserver(() => {
     scrollTo(
       getScrollOffset(target.x, target.width, page.offsetWidth, visualViewport.width),
       getScrollOffset(target.y, target.height, page.offsetHeight, visualViewport.height),
     );
-  });
+  }).observe(page);
 </script>
 </body>
 </html>`;

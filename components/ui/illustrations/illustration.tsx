@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
 
 import { useTheme } from "@/hooks/use-theme";
@@ -11,6 +11,9 @@ import { PageDrawing } from "./page-drawing";
 const WIDTH_PT = 200;
 const HEIGHT_PT = 168;
 const EMBLEM_SIZE_PT = 46;
+/** In a shorter window the picture shrinks, to leave room for the action below it. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT_PT = 700;
+const SMALL_SCALE = 0.6;
 
 const PAGE_ARRANGEMENTS = {
   stack: {
@@ -66,8 +69,9 @@ export function Illustration({ name }: { name: IllustrationName }): ReactElement
   const { colors } = useTheme();
   const { arrangement, icon, color } = SCENES[name];
   const { pages, emblemX } = PAGE_ARRANGEMENTS[arrangement];
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT_PT;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isShortWindow && styles.small]}>
       <Svg width={WIDTH_PT} height={HEIGHT_PT}>
         {pages.map((page) => (
           <PageDrawing key={page.x} {...page} />
@@ -82,6 +86,10 @@ export function Illustration({ name }: { name: IllustrationName }): ReactElement
 
 const styles = StyleSheet.create({
   frame: { width: WIDTH_PT, height: HEIGHT_PT, alignSelf: "center" },
+  small: {
+    transform: [{ scale: SMALL_SCALE }],
+    marginVertical: (HEIGHT_PT * (SMALL_SCALE - 1)) / 2,
+  },
   emblem: {
     position: "absolute",
     bottom: 4,
