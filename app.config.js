@@ -28,8 +28,7 @@ module.exports = ({ projectRoot }) => {
     name: "Coverlight",
     slug: "coverlight",
     version,
-    // Google sign-in returns through the application id's scheme.
-    scheme: ["coverlight", APPLICATION_ID],
+    scheme: "coverlight",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
@@ -41,6 +40,8 @@ module.exports = ({ projectRoot }) => {
     },
     android: {
       package: APPLICATION_ID,
+      // Google sign-in returns through this scheme. On iOS, Expo registers it by default.
+      scheme: APPLICATION_ID,
       // The offline cache holds policies, which must not be copied to a cloud backup.
       allowBackup: false,
       adaptiveIcon: {
@@ -55,6 +56,8 @@ module.exports = ({ projectRoot }) => {
       ],
     },
     plugins: [
+      // An app built with the iOS 27 SDK must use the scene life cycle.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       ["expo-router", { sitemap: false }],
       ["expo-secure-store", { faceIDPermission: false }],
       [

@@ -6,7 +6,8 @@ import concurrently from "concurrently";
 // Expo would look for this file in dev/, which is its project root here.
 if (existsSync(".env")) process.loadEnvFile(".env");
 
-const { PORT: apiPort = "4000", PREVIEW_PORT: previewPort = "8081" } = process.env;
+const apiPort = process.env.PORT ?? "4000";
+const previewPort = process.env.PREVIEW_PORT ?? "8081";
 const previewOrigin = `http://localhost:${previewPort}`;
 
 console.log(`
