@@ -33,7 +33,7 @@ export interface Provision {
 }
 
 export function buildProvisions(version: PolicyVersion): Provision[] {
-  const items = version.items.filter(({ tiers }) => appliesToTier(tiers, version.selectedTier));
+  const items = version.items.filter((item) => isApplicable(item, version.selectedTier));
   const itemsByPage = groupBy(items, ({ quote }) => quote.page);
   const { premiumAmount, excessAmount } = version.facts.fields;
   const fieldQuotes = [premiumAmount, excessAmount].flatMap((field) => field?.quotes ?? []);
@@ -50,6 +50,12 @@ export function buildProvisions(version: PolicyVersion): Provision[] {
       isSummaryField: fieldQuotes.some(isInClause),
     };
   });
+}
+
+/** While no tier is selected, one tier's "Not covered" says nothing about the user's cover. */
+function isApplicable({ kind, tiers }: CoverageItem, selectedTier: string | null): boolean {
+  if (selectedTier === null && kind === "excluded") return tiers.length === 0;
+  return appliesToTier(tiers, selectedTier);
 }
 
 function doSpansIntersect(first: Span, second: Span): boolean {

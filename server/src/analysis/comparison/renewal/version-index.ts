@@ -34,21 +34,20 @@ export function indexVersion(version: PolicyVersion, otherVersion: PolicyVersion
     headingTokens,
     text: ` ${joinStems(tokens)} `,
     shingles: new Set(listShingles(tokens)),
-    coveredCategoryIds: findCoveredCategoryIds(provisions, version.selectedTier),
+    coveredCategoryIds: findCoveredCategoryIds(provisions),
     comparableDocumentIds: findComparableDocumentIds(version, otherVersion),
   };
 }
 
 /** The selected tier's "Not covered" outranks wording that describes the cover for every tier. */
-function findCoveredCategoryIds(provisions: Provision[], selectedTier: string | null): Set<string> {
+function findCoveredCategoryIds(provisions: Provision[]): Set<string> {
   const coveredItems = provisions.flatMap(({ status, items }) =>
     status === "covered" ? items : [],
   );
   const ids = new Set(coveredItems.flatMap(getItemCategories).map(({ id }) => id));
   for (const { status, item, category } of provisions) {
-    const isForSelectedTier = selectedTier !== null && item?.tiers.includes(selectedTier);
-    if (category && status === "excluded" && isForSelectedTier && !item?.isPartial)
-      ids.delete(category.id);
+    const isTierRow = item !== undefined && item.tiers.length > 0 && !item.isPartial;
+    if (category && status === "excluded" && isTierRow) ids.delete(category.id);
   }
   return ids;
 }
