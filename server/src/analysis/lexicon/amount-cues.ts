@@ -32,7 +32,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "other",
     side: "before",
     pattern:
-      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|last year:?|(?:increased|reduced|decreased) from) (?:\S+\d\/)?$/,
+      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|(?<!agent\S* )cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|last year:?|(?:increased|reduced|decreased) from) (?:\S+\d\/)?$/,
   },
   {
     meaning: "other",
@@ -68,6 +68,11 @@ export const AMOUNT_CUES: AmountCue[] = [
     side: "before",
     pattern:
       /(?:(?<!\byou (?:must |will |have to )?)\b(?:pay|pays|contribute|reimburse|cover|covered for|insured for|benefit of|payment of|lump sum of|allowance of)(?: you| your estate| the sum of)?|\bsum (?:insured|assured)(?: of| is)?:?|\bany amount (?:over|above|exceeding|in excess of|more than)) $/,
+  },
+  {
+    meaning: "limit",
+    side: "before",
+    pattern: /^(?:any |(?:claims|costs) totall?ing |loss or damage [\w ]{0,20}of )?more than $/,
   },
   {
     meaning: "limit",

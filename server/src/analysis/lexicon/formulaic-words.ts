@@ -1,7 +1,7 @@
 /** Words that say nothing about what is or isn't covered. */
 export const FORMULAIC_WORDS: ReadonlySet<string> = new Set(
   `a above accident additional against all also amount amounts an and any anything applicable
-  applies apply are arise arises arising as at attributable be because being below benefit benefits
+  applies apply are arise arises arising as associated at attributable be because being below benefit benefits
   but by can case cases cause caused causes certain charges circumstances claim claims company
   connected connection consequence contributed cost costs cover coverage coverages covered covers
   damage damaged definition described destruction direct directly do does due during each either

@@ -86,7 +86,7 @@ export const TITLE_REWRITES: Rewrite[] = [
 
 /** Where a title can end without changing what it says: examples, exceptions and new sentences. */
 export const SOFT_BOUNDARY =
-  /[.;:](?: |$)| [–—-] |(?<!\b(?:not|is|are|that's)),? (?:including|such as|for example|for instance|like|e\.?g\b|i\.?e\b|whether|unless|except|excluding|apart from|with the exception|but|even (?:if|when|though)|regardless|provided that|as long as|subject to|up to|of any (?:kind|nature|description)|howsoever|as (?:shown|stated|set out|specified|defined|described))\b|, other than\b/i;
+  /[.;:](?: |$)| [–—-] |(?<!\b(?:not|is|are|that's)),? (?:including|such as|for example|for instance|like|e\.?g\b|i\.?e\b|whether|unless|except|excluding|apart from|with the exception|but|however|even (?:if|when|though)|regardless|provided that|as long as|subject to|up to|of any (?:kind|nature|description)|howsoever|as (?:shown|stated|set out|specified|defined|described))\b|, other than\b/i;
 
 /** Where a clause that narrows the words before it starts. */
 export const CLAUSE_BOUNDARY =
@@ -104,7 +104,7 @@ export const QUALIFIER =
 
 /** Words that can't end a title. */
 export const DANGLING_ENDING =
-  /(?:[\s,;:(./–—-]|\b(?:a|an|the|any|all|and|or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|other|between|so|we))+$/i;
+  /(?:[\s,;:(./–—-]|\b(?:a|an|the|any|all|and|or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|other|between|so|we|\w+n't))+$/i;
 
 /** A statement that only points to another part of the document, or is its imprint. */
 export const CROSS_REFERENCE =

@@ -83,7 +83,7 @@ export const NON_COVER_LABEL = compileCues(
     "apr",
     "interest",
     "commission",
-    "(?:admin\\w*|policy|broker|arrangement|cancellation|renewal|service|set.?up|adjustment) (?:fees?|charges?)$",
+    "(?:admin\\w*|policy|broker|arrangement|^cancellation|renewal|service|set.?up|adjustment) (?:fees?|charges?)$",
     "^fees?",
     "^(?:sub.?|grand )?total(?! (?:sum|limit|cover|loss|and permanent|permanent|disab|excess|value|annual (?:cover|limit|benefit)))",
     "amount (?:due|payable|paid)",

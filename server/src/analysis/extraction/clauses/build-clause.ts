@@ -1,7 +1,8 @@
+import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
 import { OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
-import { findDefinedTerm, readBareName, readSubject } from "./labels.ts";
+import { findDefinedTerm, isSectionHeading, readBareName, readSubject } from "./labels.ts";
 import type { Scope } from "./outline.ts";
 import { buildQuoteContext } from "./quote-context.ts";
 
@@ -29,7 +30,11 @@ function nameStatement(
   const { scope, parent, rowHeader, previous } = surroundings;
   const innerSubject = scope.innerSubjectHeading?.subject ?? null;
   // A heading under "Exclusions" names an exclusion, and any other names a benefit.
-  const namesExclusion = scope.roleHeading?.role === "exclusion" && statement.role !== "cover";
+  const namesExclusion =
+    scope.roleHeading?.role === "exclusion" &&
+    statement.role !== "cover" &&
+    !BENEFIT_NAME.test(innerSubject ?? "") &&
+    !isSectionHeading(scope.innerSubjectHeading?.span.text ?? "");
   const isUnlabelledParagraph = statement.form === "paragraph" && statement.label === null;
   const followsLabel =
     isUnlabelledParagraph &&

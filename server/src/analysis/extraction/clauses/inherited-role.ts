@@ -62,11 +62,10 @@ export function getInheritedRole({
   }
   if (
     marker &&
-    isDirect &&
     (headingRole === "exclusion" || (headingRole === "limit" && marker === "warning")) &&
     !INSURER_OPENING.test(block.span.text)
   )
-    return { role: headingRole, roleSource: "marker", isBinding: true };
+    return { role: headingRole, roleSource: "marker", isBinding: isDirect || !opensScope };
   // Under "Exclusions", "Flood means…" states what is excluded.
   if (scope.isInGlossary && label !== null && marker === null)
     return { role: "definition", roleSource: "heading", isBinding: false };

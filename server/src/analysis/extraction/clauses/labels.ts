@@ -17,10 +17,10 @@ const SECTION_HEADING =
   /^(?:section|part|coverage|benefit|module) (?:\d|[IVX]{1,4}\b|[A-Z]\d*\b|one|two|three|four|five|six|seven|eight|nine|ten)/i;
 const NON_LATIN_TEXT = /[\u2e80-\u9fff\uff00-\uffef][^A-Za-z$£€]*/g;
 const LABEL_SUFFIX =
-  /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?| section$|[\s*^†#:.,;–—-])+$/i;
+  /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?| section$| \((?:pg|page)\.? ?[\d -]+\)|[\s*^†#:.,;–—-])+$/i;
 /** A heading that names the document or a part of it, and no benefit. */
 const GENERIC_HEADING =
-  /^\(|\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details?|table of|hotline|^items? \d|things|options|types? of|guide|benefits of|product|company|version|^key$)\b|\?$/i;
+  /^\(|\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details?|table of|hotline|^items? \d|things|options|types? of|guide|benefits of|product|company|version|faqs?|^key$)\b|\?$/i;
 const ONE_WORD_BENEFIT = /^(?:loss|damage|liability|accident)(?: cover(?:age)?s?)?$/i;
 const LETTER_SUFFIX = / A$/;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;

@@ -138,7 +138,10 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
     isInGlossary: path.slice(-3).some(({ role }) => role === "definition"),
     isOptional: path.some(({ span }) => OPTIONAL_HEADING.test(span.text)),
     isIllustration: path.some(
-      ({ span }) => span.page === innermost?.span.page && ILLUSTRATION_HEADING.test(span.text),
+      ({ span, role }) =>
+        role !== "exclusion" &&
+        span.page === innermost?.span.page &&
+        ILLUSTRATION_HEADING.test(span.text),
     ),
   };
 }

@@ -134,5 +134,10 @@ export function findProseAmountTitle(
     amount.kind === "money" &&
     findAmountMeaning(clause.quote.text, amount) === "limit" &&
     clause.headingRole !== "other";
-  return objectTitle ?? (isStatedLimit ? createTitle("Other limit", "fallback", passage) : null);
+  return (
+    objectTitle ??
+    (isStatedLimit
+      ? createTitle(isNarrow ? "Other limit" : "Claim limit", "fallback", passage)
+      : null)
+  );
 }

@@ -114,7 +114,9 @@ function isWorthListing(
       categories.some(({ isCircumstance, weight }) => isCircumstance && weight >= MIN_LISTED_WEIGHT)
     );
   }
-  if (titleSource !== "fallback" || clause.form === "list_item") return true;
+  if (titleSource !== "fallback") return true;
+  if (clause.headingRole === "condition") return false;
+  if (clause.form === "list_item") return true;
   return clause.roleSource === "heading"
     ? isNounPhrase(text)
     : clause.headingRole === "exclusion" || clause.subject !== null || PROMISE_OPENING.test(text);

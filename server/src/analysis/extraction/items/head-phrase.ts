@@ -25,7 +25,6 @@ const PARENTHESIS_OR_QUOTE_MARK = / ?\([^()]*(?:\)|$)|["“”*]/g;
 /** A phrase with one of these can end in a preposition: "work that you are engaged in". */
 const RELATIVE_CLAUSE = /\b(?:that|which|who|you|they|we|it)\b/i;
 const EXAMPLE_SUFFIX = / \(e\.g\..*\)$/;
-const LIST_SEPARATOR = /, (?:and |or )?| (?:and\/or|and|or) /;
 /** Openings that make a title without being a noun: "If you drive unlicensed", "Outside Europe". */
 const SITUATION_OPENING = /^(?:if|when|while|whilst|where|in|outside|during|after|as an?)\b/i;
 
@@ -58,10 +57,10 @@ function shortenEnumeration(phrase: string): HeadPhrase | null {
   }
   const text = keptEntries.join(", ");
   if (keptEntries.length < 2 || countContentWords(text) < 2) return null;
-  const nextEntry = phrase.slice(text.length).split(LIST_SEPARATOR)[1] ?? "";
+
   const isComplete =
     entries.length > keptEntries.length + 1 ||
-    (list === phrase && countWords(nextEntry) <= MAX_LIST_ENTRY_WORD_COUNT);
+    (list === phrase && phrase.slice(text.length).search(PREPOSITION_BOUNDARY) < 0);
   return { text: isComplete ? `${text} and more` : text, isComplete };
 }
 

@@ -13,6 +13,8 @@ const KIND_PRECEDENCE: DocumentKind[] = [
   "booklet",
 ];
 
+const OVERVIEW_HEADING = /\b(?:summary|overview|glance|introduction|faqs?)\b/i;
+
 /** Maps each document to its rank, from 0 for the most authoritative. Equal documents share one. */
 function rankDocuments({ documents }: PolicyFacts): Map<string, number> {
   return new Map(
@@ -26,16 +28,15 @@ function rankDocuments({ documents }: PolicyFacts): Map<string, number> {
   );
 }
 
-/** A benefit's own section explains it better than a table row, a summary or a mention does. */
+/** A benefit's own section explains it better than a table row, a summary or a mention does. Each signal outweighs all later ones. */
 function rateCover({ clause, titleSource, detail }: ItemDraft): number {
   const isExplained = clause.form !== "table_row" && detail !== "" && titleSource !== "category";
-  const isInOwnSection =
-    clause.headingPath.some(isSectionHeading) ||
-    findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover";
   const signals = [
     isExplained,
     titleSource === "name",
-    isInOwnSection && clause.subject !== null,
+    clause.subject !== null && findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover",
+    !clause.headingPath.slice(-2).some((heading) => OVERVIEW_HEADING.test(heading)),
+    clause.headingPath.some(isSectionHeading),
     clause.roleSource !== "heading" || clause.label !== null,
   ];
   return signals.reduce((rating, signal) => 2 * rating + Number(signal), 0);

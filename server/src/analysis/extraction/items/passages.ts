@@ -2,6 +2,7 @@ import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { groupBy } from "../../group-by.ts";
 import type { PageText } from "../../layout/layout.types.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { MAX_QUOTE_LENGTH, type Quote } from "../../quote.types.ts";
 import { getProduct } from "../clauses/apply-schedule.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
@@ -48,10 +49,12 @@ function opensList(clause: Clause): boolean {
     : OPEN_LEAD_IN.test(leadIn);
 }
 
-function readNarrowingLeadIn(parent: Clause | undefined): string {
+function readNarrowingLeadIn(parent: Clause | undefined, product: Product): string {
   const leadIn = parent ? trimListEnding(removePromise(getLastSentence(parent))) : "";
+  const namesBenefit = parent?.subject === null && matchCategories(leadIn, product).length > 0;
   const isTelling =
-    leadIn.length <= MAX_LEAD_IN_LENGTH &&
+    leadIn.length <= (namesBenefit ? MAX_LEAD_IN_LENGTH : MAX_LEAD_IN_LENGTH / 2) &&
+    !leadIn.includes("following") &&
     countContentWords(leadIn) > 0 &&
     LEAD_IN_END.test(parent?.quote.text ?? "");
   return isTelling ? `${leadIn}: ` : "";
@@ -142,7 +145,7 @@ export function buildPassages(clauses: Clause[], pages: PageText[], facts: Polic
       text: ownOpening + readWithDependents(clause),
       leadIn:
         ownOpening === "" && clause.form === "list_item"
-          ? readNarrowingLeadIn(clauses[clause.parentIndex ?? -1])
+          ? readNarrowingLeadIn(clauses[clause.parentIndex ?? -1], product)
           : "",
       isListOpener,
       isAbsorbed,

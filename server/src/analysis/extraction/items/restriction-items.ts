@@ -19,6 +19,7 @@ const MAX_COUNT_OFFSET = 150;
 /** Captures a ceiling that is not money: "up to 180 days". */
 const COUNTED_LIMIT =
   /\b(?:up to|maximum(?: \w+){0,2} (?:of|is)|limited to|restricted to|no (?:more|longer) than|not exceed(?:ing)?) (?:a maximum of )?((?:\d+|one|two|three|four|five|six|ten|twelve) (?:consecutive )?(?:days?|weeks?|months?|hours|miles|km|claims?|call-?outs?|sessions|visits))\b/i;
+const OBLIGATION = /^(?:you must|if)\b/i;
 const SENTENCE_SUBJECT = /^(.{3,60}?) (?:is|are|will|only applies|applies)\b/;
 
 function findTitle(passage: Passage): ItemTitle | null {
@@ -26,9 +27,8 @@ function findTitle(passage: Passage): ItemTitle | null {
   const name =
     formatName(readSubject(clause.label ?? "")) ??
     findHeadPhrase(SENTENCE_SUBJECT.exec(text)?.[1] ?? "")?.text;
-  if (name) return createTitle(name, "phrase", passage);
-  const [, commonTitle] = RESTRICTION_TITLES.find(([pattern]) => pattern.test(text)) ?? [];
-  if (commonTitle) return createTitle(commonTitle, "phrase", passage);
+  const title = name ?? RESTRICTION_TITLES.find(([pattern]) => pattern.test(text))?.[1];
+  if (title) return createTitle(title, "phrase", passage);
   const category =
     findMainBenefit(text, product, clause.headingPath)?.category ??
     matchCategories(text, product)[0];
@@ -53,7 +53,11 @@ export function buildRestrictionItems(passages: Passage[]): ItemDraft[] {
       clause.role !== "condition" || isSummary
         ? COUNTED_LIMIT.exec(clause.quote.text.slice(0, MAX_COUNT_OFFSET))?.[1]
         : undefined;
-    const isListed = isSummary && clause.headingRole === "limit" && clause.form === "list_item";
+    const isListed =
+      isSummary &&
+      clause.headingRole === "limit" &&
+      !OBLIGATION.test(text) &&
+      (clause.form === "list_item" || RESTRICTION_TITLES.some(([pattern]) => pattern.test(text)));
     const title = (count || isListed) && !CROSS_REFERENCE.test(text) ? findTitle(passage) : null;
     if (!title) return [];
     const detail = formatDetail(getDescription(text, title.title));

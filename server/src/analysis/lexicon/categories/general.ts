@@ -226,7 +226,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "known_events",
         "Problems you already knew about",
         6,
-        "already aware, were aware, known event, knew about, before the start, before cover started, before this policy started, you are aware, known to you, already knew, you knew, prior to the commencement, before the commencement, before you bought, had been announced, publicly announced",
+        "already aware, were aware of, known event, knew about, before the start, before cover started, before this policy started, you are aware, known to you, already knew, you knew about, you knew was, prior to the commencement, before the commencement, before you bought, had been announced, publicly announced",
       ],
       [
         "business_use",
@@ -294,9 +294,9 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
     products: ALL_PRODUCTS,
     isCircumstance: true,
     rows: [
-      ["war", "War", 3, "war, invasion, hostilities, rebellion, insurrection"],
+      ["war", "War", 3, "war, hostilities, rebellion, insurrection"],
       ["terrorism", "Terrorism", 3, "terrorism, terrorist"],
-      ["nuclear", "Nuclear risks", 2, "nuclear, radioactive, radiation, radioactivity"],
+      ["nuclear", "Nuclear risks", 2, "nuclear, radioactive, ionising radiation, radioactivity"],
       ["pollution", "Pollution", 3, "pollution, contamination, pollutants"],
       ["asbestos", "Asbestos", 2, "asbestos"],
       [
