@@ -1,0 +1,82 @@
+import type { Box } from "../../quote.types.ts";
+import { getBottom, getBoundingBox, getCenterX, getCenterY, getRight } from "../geometry.ts";
+import {
+  coversCoordinate,
+  coversWidth,
+  type Separator,
+  type Separators,
+  sliceSeparators,
+} from "../lines/separators.ts";
+import {
+  groupByBaseline,
+  groupIntoColumns,
+  isValueLine,
+  type TextLine,
+} from "../lines/text-line.ts";
+import { startsInLowercase } from "../text-patterns.ts";
+
+const MAX_CELL_PADDING_PT = 16;
+const MIN_RULED_BAND_COUNT = 3;
+const MIN_GROUPED_ROW_COUNT = 3;
+
+/** The lines between two rules of a table. */
+export interface Band {
+  lines: TextLine[];
+  /** False when the rules enclose a group of rows, or the band lies outside them. */
+  isRow: boolean;
+}
+
+/** A cell that spans several rows, which their rules stop short of, goes to the first of them. */
+export function splitIntoBands(lines: TextLine[], separators: Separators): Band[] {
+  const rules = findRowRules(groupIntoColumns(lines).map(getBoundingBox), separators);
+  const linesByTop = new Map<number, TextLine[]>([[-Infinity, []]]);
+  for (const rule of rules) linesByTop.set(rule.position, []);
+  for (const line of lines) {
+    const columnRules = rules.filter((rule) => coversCoordinate(rule, getCenterX(line)));
+    const ruleAbove = (columnRules.length > 0 ? columnRules : rules).findLast(
+      (rule) => rule.position < getCenterY(line),
+    );
+    linesByTop.get(ruleAbove?.position ?? -Infinity)?.push(line);
+  }
+  const bands = [...linesByTop].filter(([, bandLines]) => bandLines.length > 0);
+  return bands.map(([top, bandLines]) => {
+    const isEnclosed = top !== -Infinity && top !== rules.at(-1)?.position;
+    const isRuledTable = bands.length >= MIN_RULED_BAND_COUNT;
+    return { lines: bandLines, isRow: isEnclosed && !holdsSeveralRows(bandLines, isRuledTable) };
+  });
+}
+
+/** A row rule runs under several columns, whole or in pieces. Others underline words. */
+function findRowRules(columns: Box[], separators: Separators): Separator[] {
+  const table = getBoundingBox(columns);
+
+  const rules = sliceSeparators(
+    separators.horizontal,
+    table.y - MAX_CELL_PADDING_PT,
+    getBottom(table) + MAX_CELL_PADDING_PT,
+  );
+  const coveredCountByPosition = new Map<number, number>();
+  const rowPositions = new Set<number>();
+  for (const rule of rules) {
+    const coveredCount =
+      (coveredCountByPosition.get(rule.position) ?? 0) +
+      columns.filter((column) => coversWidth(rule, column)).length;
+    coveredCountByPosition.set(rule.position, coveredCount);
+    const spansColumns =
+      columns.filter((column) => rule.start < getRight(column) && rule.end > column.x).length > 1;
+    if (spansColumns || coveredCount > 1) rowPositions.add(rule.position);
+  }
+  return rules.filter((rule) => rowPositions.has(rule.position));
+}
+
+/** Where most rows have rules, only a column of values shows that a band holds several. */
+function holdsSeveralRows(lines: TextLine[], isRuledTable: boolean): boolean {
+  const rowStarts = groupByBaseline(lines).filter(
+    ([label, ...others]) =>
+      label &&
+      !isValueLine(label) &&
+      !startsInLowercase(label.text) &&
+      others.some((line) => (isRuledTable ? isValueLine(line) : !startsInLowercase(line.text))),
+  );
+  return rowStarts.length >= MIN_GROUPED_ROW_COUNT;
+}
