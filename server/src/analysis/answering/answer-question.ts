@@ -1,32 +1,61 @@
-import type { Answer, AnswerRequest } from "./answering.types.ts";
-import { NOT_FOUND_ANSWER, NOTICE } from "./fixed-answers.ts";
-import { parseQuestion } from "./question/parse-question.ts";
-import { createSearch } from "./retrieval/create-search.ts";
-import { isEvidence } from "./retrieval/match-clauses.ts";
-import { rankClauses } from "./retrieval/rank-clauses.ts";
+import { formatList } from "../comparison/phrasing.ts";
+import type { Answer, AnswerRequest, Verdict } from "./answering.types.ts";
+import { findCaveats } from "./composition/caveats.ts";
+import { createCitation } from "./composition/citations.ts";
+import type { PolicyDraft } from "./composition/composition.types.ts";
+import { toSentence } from "./composition/plain-language.ts";
+import { findDrafts } from "./find-drafts.ts";
+import { ADVICE_REFUSAL, NOT_FOUND_ANSWER, NOTICE } from "./fixed-answers.ts";
+import { describeSubject } from "./question/facets.ts";
+import { suggestFollowUps } from "./suggest-questions.ts";
 
-export function answerQuestion({
-  question: text,
-  previousSubject,
-  policies,
-  wordVectors,
-}: AnswerRequest): Answer {
-  const isPolicyStem = (stem: string): boolean =>
-    policies.some(({ index }) => index.wordsByStem.has(stem));
-  const question = parseQuestion(text, { previousSubject, wordVectors, isPolicyStem });
-  const citations = policies.flatMap(({ profile, index }) =>
-    rankClauses(createSearch(question, profile, index, wordVectors))
-      .filter(({ matches }) => matches.some(isEvidence))
-      .slice(0, 2)
-      .map(({ clause }) => ({
-        policyId: profile.id,
-        quote: clause.quote,
-        role: clause.role,
-        highlights: [],
-        definedTerms: [],
-        isFromPreviousVersion: false,
-      })),
+const MAX_DESCRIBED_POLICY_COUNT = 4;
+
+/** Across policies, any cover outranks an exclusion, and "excluded" needs all of them to agree. */
+function combineVerdicts(drafts: PolicyDraft[]): Verdict | null {
+  const verdicts = new Set(drafts.map((draft) => draft.verdict));
+  if (verdicts.size === 1) return drafts[0]?.verdict ?? null;
+  return verdicts.has("covered") || verdicts.has("conditional") ? "conditional" : null;
+}
+
+/** One policy gets its whole draft. Several get a sentence each. */
+function combineSentences(drafts: PolicyDraft[], otherDrafts: PolicyDraft[]): string[] {
+  const sentences = drafts.flatMap((draft) =>
+    draft.sentences.slice(0, drafts.length > 1 ? 1 : undefined),
   );
-  if (citations.length === 0) return NOT_FOUND_ANSWER;
-  return { ...NOT_FOUND_ANSWER, text: `These passages deal with it. ${NOTICE}`, citations };
+  if (otherDrafts.length === 0) return sentences;
+  const labels = otherDrafts.map(({ search }) => search.policyLabel);
+  return [...sentences, toSentence(`there is more on this in ${formatList(labels)}`)];
+}
+
+export function answerQuestion(request: AnswerRequest): Answer {
+  const { question, drafts } = findDrafts(request);
+  const refusal = question.asksForAdvice ? [ADVICE_REFUSAL] : [];
+  const [firstDraft] = drafts;
+  if (!firstDraft) {
+    return question.asksForAdvice
+      ? { ...NOT_FOUND_ANSWER, text: `${ADVICE_REFUSAL} ${NOTICE}` }
+      : NOT_FOUND_ANSWER;
+  }
+
+  const describedDrafts = drafts.slice(0, MAX_DESCRIBED_POLICY_COUNT);
+  const sentences = combineSentences(describedDrafts, drafts.slice(MAX_DESCRIBED_POLICY_COUNT));
+  const text = [
+    ...refusal,
+    ...sentences,
+    ...findCaveats(describedDrafts, request.today),
+    NOTICE,
+  ].join(" ");
+  const citations = describedDrafts.flatMap(({ sources, search }) =>
+    sources
+      .slice(0, drafts.length > 1 ? 2 : undefined)
+      .map((source) => createCitation(source, text, search)),
+  );
+  return {
+    text,
+    verdict: combineVerdicts(drafts),
+    citations,
+    followUpQuestions: suggestFollowUps(firstDraft, citations, request),
+    subject: describeSubject(firstDraft.search.facets),
+  };
 }

@@ -1,11 +1,21 @@
-import type { Clause } from "../extraction/clauses/clauses.types.ts";
-import type { TextRange } from "../quote.types.ts";
+import type { Amount } from "../extraction/amount.types.ts";
+import type { Quote, TextRange } from "../quote.types.ts";
 import type { FigureKind } from "./question/question.types.ts";
 
 const NUMBER_WORD =
-  "(?:(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:[ -](?:one|two|four|five|six|eight))?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fourteen|fifteen|eighteen)";
+  "(?:(?:one|two|three) hundred (?:and )?)?(?:(?:twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)(?:[ -](?:one|two|four|five|six|eight))?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fourteen|fifteen|eighteen)";
 /** "14", "fourteen", "fourteen (14)" and "14 (fourteen)". */
 const NUMBER = `\\b(?:${NUMBER_WORD}(?: ?\\(\\d+\\))?|\\d[\\d,]*(?: ?\\(${NUMBER_WORD}\\))?)`;
+
+/** "thirty (30)" and "30 (thirty)", with the digits in group 1 or 2. */
+export const SPELLED_OUT_NUMBER = new RegExp(
+  `\\b${NUMBER_WORD} ?\\((\\d+)\\)|(\\d+) ?\\(${NUMBER_WORD}\\)`,
+  "gi",
+);
+
+export interface Figure extends TextRange {
+  text: string;
+}
 
 const FIGURE_PATTERNS: Record<Exclude<FigureKind, "money">, RegExp> = {
   duration: new RegExp(
@@ -23,11 +33,12 @@ const FIGURE_PATTERNS: Record<Exclude<FigureKind, "money">, RegExp> = {
 
 /** Returns the ranges of the clause's quote that state a figure of this kind. */
 export function findFigures(
-  clause: Pick<Clause, "quote" | "amounts">,
+  clause: { quote: Quote; amounts: Amount[] },
   kind: FigureKind,
-): TextRange[] {
+): Figure[] {
   if (kind === "money") return clause.amounts;
   return [...clause.quote.text.matchAll(FIGURE_PATTERNS[kind])].map((match) => ({
+    text: match[0],
     startOffset: match.index,
     endOffset: match.index + match[0].length,
   }));

@@ -1,17 +1,19 @@
 import type { Clause } from "../extraction/clauses/clauses.types.ts";
 import type { PolicyExtraction } from "../extraction/extraction.types.ts";
 import { findConcepts } from "../lexicon/find-concepts.ts";
+import type { PhraseMatcher } from "../lexicon/phrase-matcher.ts";
 import { STOP_WORDS } from "../lexicon/stop-words.ts";
-import { tokenizeText } from "../lexicon/tokens.ts";
+import { stemWord, tokenizeText } from "../lexicon/tokens.ts";
 import type { PolicyType } from "../policy.types.ts";
+import { createDefinitionMatcher, type Definition } from "./defined-terms.ts";
 
 export const CLAUSE_FIELDS = ["body", "context", "heading"] as const;
 /** `body` is the quote. `context` is its lead-in, table headers and continuation. */
 export type ClauseField = (typeof CLAUSE_FIELDS)[number];
 
 export interface IndexedClause extends Clause {
-  /** The distinct stems and concept keys of each field. */
-  keys: Record<ClauseField, string[]>;
+  /** The distinct stems and concept keys of each field, and of the label or subject as `title`. */
+  keys: Record<ClauseField | "title", string[]>;
 }
 
 /** An inverted index of one policy's clauses. A key is a stem or the result of `getConceptKey`. */
@@ -22,6 +24,11 @@ export interface PolicyIndex {
   postings: Record<ClauseField, Map<string, IndexedClause[]>>;
   /** One printed word for each stem. */
   wordsByStem: Map<string, string>;
+  definitions: PhraseMatcher<Definition>;
+  /** The policy's own word for it. */
+  excessTerm: "excess" | "deductible";
+  /** The documents whose clauses were added from an earlier version of the policy. */
+  previousDocumentIds: ReadonlySet<string>;
 }
 
 const CONCEPT_KEY_PREFIX = "#";
@@ -82,7 +89,12 @@ export function buildPolicyIndex(extraction: PolicyExtraction): PolicyIndex {
     const { body, context, heading } = getFieldTexts(clause);
     return {
       ...clause,
-      keys: { body: getKeys(body), context: getKeys(context), heading: getKeys(heading) },
+      keys: {
+        body: getKeys(body),
+        context: getKeys(context),
+        heading: getKeys(heading),
+        title: getKeys(clause.label ?? clause.subject ?? ""),
+      },
     };
   });
   const postings = {
@@ -90,5 +102,15 @@ export function buildPolicyIndex(extraction: PolicyExtraction): PolicyIndex {
     context: buildPostings(clauses, "context"),
     heading: buildPostings(clauses, "heading"),
   };
-  return { extraction, policyType, clauses, postings, wordsByStem };
+  const countClauses = (word: string): number => postings.body.get(stemWord(word))?.length ?? 0;
+  return {
+    extraction,
+    excessTerm: countClauses("deductible") > countClauses("excess") ? "deductible" : "excess",
+    policyType,
+    clauses,
+    postings,
+    wordsByStem,
+    definitions: createDefinitionMatcher(clauses),
+    previousDocumentIds: new Set(),
+  };
 }

@@ -1,4 +1,5 @@
 import type { FigureKind, Intent } from "../answering/question/question.types.ts";
+import type { PolicySubtype, PolicyType } from "../policy.types.ts";
 import { compileCues } from "./cue-text.ts";
 
 // Cues match a question's lower-case words, joined by spaces, with contractions expanded.
@@ -17,6 +18,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "what is meant by|meaning of|definition|defined?",
       "(?:what|who) (?:counts|qualifies|is classed|is considered|is regarded|do (?:you|they) (?:count|class)) as",
       "what is considered",
+      `^${WHAT_IS} an? \\w+(?: \\w+){0,2}$`,
     ]),
   ],
   [
@@ -60,6 +62,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       `(?:${WHAT_IS}|how much (?:is|are)) (?:my|the|our) (?:\\w+ ){0,3}(?:premiums?|price|payments?)$`,
       `${WHAT_IS} the (?:\\w+ )?(?:cost|price|premium)`,
       "^(?:and )?(?:my |the )?(?:premium|price)$",
+      "(?:how much|what) (?:goes|comes|is taken|do (?:you|they) take) (?:out|from)",
       "(?:how much|what) (?:do|am|are|did|will|would) (?:i|we) (?:have to |be )?(?:pay|paying|charged|spend|spending)",
       `(?:how much|what) (?:does|do|is|did|will) ${THE_POLICY} (?:all )?(?:cost|costing)`,
       `how much (?:is|was) ${THE_POLICY}(?: (?:a|per|each) (?:month|year))?$`,
@@ -95,6 +98,10 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "^(?:\\w+ ){0,3}(?<!age |time )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
       `what (?:do|will|would) (?:i|we|my \\w+) get|what (?:does|do|will|would) ${INSURER} pay`,
     ]),
+  ],
+  [
+    "definition",
+    compileCues([`^(?:whats|what is|what are) (?!my |the |our |i )\\w+(?: \\w+){0,2}$`]),
   ],
   [
     "coverage",
@@ -170,4 +177,34 @@ export const INTENT_WORDS: Partial<Record<Intent, string>> = {
   dates:
     "date dates day start starts started begin end ends ended expire expires expired expiry expiration finish run renew renewal stop kick effect effective commencement period term valid active force due contract",
   limit: "cap payout allowance highest total",
+};
+
+/** The concept that a question with this intent is about, whatever words it uses. */
+export const INTENT_CONCEPTS: Partial<Record<Intent, string>> = {
+  limit: "sum_insured",
+  excess: "excess",
+  price: "premium",
+  dates: "policy_period",
+  insurer: "insurer",
+  policy_number: "policy_number",
+  claiming: "making_a_claim",
+};
+
+/** Comma-separated words that name a product before "policy" or "insurance". */
+export const PRODUCT_WORDS: Record<PolicyType | PolicySubtype, string> = {
+  home: "home, house, buildings, homeowners, contents, household",
+  contents: "contents, renters, tenants, home",
+  car: "car, motor, auto, vehicle, van",
+  travel: "travel, holiday, trip",
+  health: "health, medical",
+  life: "life",
+  liability: "liability",
+  pet: "pet, dog, cat",
+  other: "general",
+  phone: "phone, mobile, gadget",
+  gadget: "gadget, phone, laptop",
+  bicycle: "bike, bicycle, cycle",
+  breakdown: "breakdown, roadside",
+  legal_expenses: "legal, legal expenses",
+  home_emergency: "home emergency, boiler",
 };

@@ -27,6 +27,14 @@ export const QUESTION_FILLER_WORDS = createWordSet(`able actually allow allowed 
   tell terrible thank thanks thing things think till today told tomorrow took try trying turn turned
   use used using want wanted wants way well went wondering yes yesterday yet`);
 
+/** Words for time, quantity and position, which help to rank clauses but are never a question's subject. */
+export const BACKGROUND_WORDS =
+  createWordSet(`afternoon ago altogether always annual annually another
+  behind daily day days early evening extra few first full half hour hours inside late later less
+  minute minutes month monthly months morning near never next night nights often old outside overall
+  past quickly recently second several small soon summer three time times total towards twice two
+  week weekend weekly weeks whole winter year yearly years`);
+
 export function isSubjectWord(word: string): boolean {
   return !STOP_WORDS.has(word) && !QUESTION_FILLER_WORDS.has(word);
 }

@@ -14,6 +14,8 @@ const MAX_CACHED_WORD_COUNT = 50_000;
 const WORD_OR_NUMBER = /[A-Za-zÀ-ÖØ-öø-ÿ]+(?:['’][A-Za-z]{1,2}\b)?|\d+(?:[,.]\d+)*/g;
 const ACCENTS_AND_COMMAS = /[\u0300-\u036f,]/g;
 const APOSTROPHE = /['’]/;
+const INFLECTION = /(?:ie[sd]|e[sd]?|ings?|e?ly|(?<![aeou])y|(?<![su])s)$/;
+const DOUBLED_LAST_LETTER = /(?<=(.))\1$/;
 const BRITISH_ISE_SUFFIX = /(?<=[a-z]{4})is(?=(?:e|ed|es|ing|ations?)$)/;
 
 /** The verb of each negative contraction, keyed by its spelling without an apostrophe. */
@@ -35,6 +37,12 @@ const wordFormCache = new Map<string, WordForm[]>();
 export function stemWord(word: string): string {
   const baseForm = BASE_FORMS.get(word) ?? word;
   return STEM_OVERRIDES.get(baseForm) ?? stemmer(baseForm.replace(BRITISH_ISE_SUFFIX, "iz"));
+}
+
+/** Removes a plural, tense or adverb ending. Unlike a stem, the result keeps "-ive" and "-ation". */
+export function removeInflection(word: string): string {
+  const baseForm = (BASE_FORMS.get(word) ?? word).replace(BRITISH_ISE_SUFFIX, "iz");
+  return baseForm.replace(INFLECTION, "").replace(DOUBLED_LAST_LETTER, "");
 }
 
 function splitContraction(printedWord: string): string[] {

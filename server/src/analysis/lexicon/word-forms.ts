@@ -66,6 +66,8 @@ export const STEM_OVERRIDES: ReadonlyMap<string, string> = new Map(
     accidental: "accidental",
     accidentally: "accidental",
     belongings: "belongings",
+    deductible: "deductible",
+    deductibles: "deductible",
     excessive: "excessive",
     glasses: "glasses",
     goods: "goods",

@@ -1,8 +1,13 @@
-import { CONCEPTS, getConcept } from "../../lexicon/concepts/concepts.ts";
+import {
+  appliesToPolicyType,
+  CONCEPTS,
+  findBroaderConcepts,
+  getConcept,
+} from "../../lexicon/concepts/concepts.ts";
 import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
 import { findConcepts } from "../../lexicon/find-concepts.ts";
-import { INTENT_WORDS } from "../../lexicon/intent-cues.ts";
-import { isSubjectWord, STOP_WORDS } from "../../lexicon/stop-words.ts";
+import { INTENT_CONCEPTS, INTENT_WORDS } from "../../lexicon/intent-cues.ts";
+import { BACKGROUND_WORDS, isSubjectWord, STOP_WORDS } from "../../lexicon/stop-words.ts";
 import type { Token } from "../../lexicon/tokens.ts";
 import type { PolicyProfile } from "../../policy.types.ts";
 import { getConceptKey } from "../policy-index.ts";
@@ -12,30 +17,28 @@ import type { Facet, ParsedQuestion, SearchTerm } from "./question.types.ts";
 export const IMPORTANCE: Record<Facet["kind"], number> = {
   event: 1,
   benefit: 1,
-  circumstance: 1,
-  administration: 1,
+  circumstance: 1.2,
+  administration: 0.8,
   object: 0.9,
-  word: 0.8,
+  word: 0.9,
   setting: 0.4,
   implicit: 0.2,
 };
-export const P = { broader: 0.7, partial: 0.35, rareRank: 8000, minWord: 0.3 };
+export const P = {
+  broader: 0.6,
+  partial: 0.35,
+  rareRank: 8000,
+  minWord: 0.3,
+  implied: 0.75,
+  idf: 1,
+  defined: 0.8,
+};
 
 type Product = Pick<PolicyProfile, "type" | "subtype">;
 
-function appliesToProduct(conceptId: string, product: Product): boolean {
-  return getConcept(conceptId).policyTypes?.includes(product.type) ?? true;
-}
-
-/** Maps the concepts and all of their broader concepts to their distance in `broader` links. */
-function findBroaderConcepts(conceptIds: string[]): Map<string, number> {
-  const distances = new Map(conceptIds.map((conceptId) => [conceptId, 0]));
-  for (const [conceptId, distance] of distances) {
-    for (const broaderId of getConcept(conceptId).broader ?? []) {
-      if (!distances.has(broaderId)) distances.set(broaderId, distance + 1);
-    }
-  }
-  return distances;
+/** True when the facet can be what a question is about, and is not only its background. */
+export function isSubjectFacet(facet: Facet): boolean {
+  return facet.kind !== "setting" && facet.kind !== "implicit";
 }
 
 function createLiteralTerms(tokens: Token[]): SearchTerm[] {
@@ -71,7 +74,7 @@ function createConceptFacet(conceptIds: string[], tokens: Token[], product: Prod
     text: tokens.map((token) => token.word).join(" "),
     kind,
     conceptIds,
-    importance: IMPORTANCE[kind],
+    importance: IMPORTANCE[kind] * (tokens.length ? 1 : P.implied),
     terms: [...createLiteralTerms(tokens), ...conceptTerms],
   };
 }
@@ -79,11 +82,14 @@ function createConceptFacet(conceptIds: string[], tokens: Token[], product: Prod
 /** A word outside the lexicon matters more the rarer it is in general English. */
 function createWordFacet(token: Token, wordVectors: WordVectors): Facet {
   const isNumber = !Number.isNaN(Number(token.word));
-  const rank = isNumber ? 0 : (wordVectors.findRank(token.word) ?? P.rareRank);
+  const isBackground = isNumber || token.word.length === 1 || BACKGROUND_WORDS.has(token.word);
+  const rank = isBackground ? 0 : (wordVectors.findRank(token.word) ?? P.rareRank);
   const rarity = Math.min(1, Math.sqrt(rank / P.rareRank));
+  // A rare word such as "windscreen" keeps its kind in a policy whose lexicon lacks it.
+  const [foreignMatch] = rarity === 1 ? findConcepts([token], "policy", null) : [];
   return {
     text: token.word,
-    kind: "word",
+    kind: foreignMatch ? getConcept(foreignMatch.value).kind : isBackground ? "setting" : "word",
     conceptIds: [],
     importance: IMPORTANCE.word * Math.max(P.minWord, rarity),
     terms: createLiteralTerms([token]),
@@ -110,8 +116,18 @@ function findImpliedFacets(facets: Facet[], product: Product): Facet[] {
   const mentioned = findBroaderConcepts(statedIds);
   return [...CONCEPTS]
     .filter(([, { impliedBy }]) => impliedBy?.some((pair) => pair.every((id) => mentioned.has(id))))
-    .filter(([conceptId]) => !statedIds.includes(conceptId) && appliesToProduct(conceptId, product))
+    .filter(
+      ([conceptId]) =>
+        !statedIds.includes(conceptId) && appliesToPolicyType(conceptId, product.type),
+    )
     .map(([conceptId]) => createConceptFacet([conceptId], [], product));
+}
+
+/** Returns the concept that the intent stands for. A limit is the overall one unless a subject is named. */
+function findIntentFacets({ intent }: ParsedQuestion, facets: Facet[], product: Product): Facet[] {
+  const conceptId = INTENT_CONCEPTS[intent];
+  const isReplaced = (intent === "limit" || intent === "price") && facets.some(isSubjectFacet);
+  return conceptId && !isReplaced ? [createConceptFacet([conceptId], [], product)] : [];
 }
 
 /** Merges facets of one concept, so that "nicked" and "stolen" in one question count once. */
@@ -147,5 +163,22 @@ export function buildFacets(
     (inherited) => ownFacets.every((facet) => facet.kind !== inherited.kind),
   );
   const facets = [...ownFacets, ...inheritedFacets];
-  return mergeRepeatedFacets([...facets, ...findImpliedFacets(facets, product)]);
+  return mergeRepeatedFacets([
+    ...facets,
+    ...findImpliedFacets(facets, product),
+    ...findIntentFacets(question, facets, product),
+  ]);
+}
+
+/** Returns the words that a follow-up question inherits, or null when there is no subject. */
+export function describeSubject(facets: Facet[]): string | null {
+  const intentConceptIds = Object.values(INTENT_CONCEPTS);
+  const phrases = facets
+    .filter((facet) => isSubjectFacet(facet) || facet.kind !== "word")
+    .filter(
+      ({ text, conceptIds }) =>
+        text !== "" && !conceptIds.some((id) => intentConceptIds.includes(id)),
+    )
+    .map((facet) => facet.text);
+  return phrases.join(", ") || null;
 }

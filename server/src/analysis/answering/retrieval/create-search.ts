@@ -1,5 +1,5 @@
-import type { PolicyProfile } from "../../policy.types.ts";
-import type { PolicyIndex } from "../policy-index.ts";
+import type { AnswerablePolicy } from "../answering.types.ts";
+import { getSearchableIndex } from "../previous-booklet.ts";
 import { buildFacets } from "../question/facets.ts";
 import type { ParsedQuestion } from "../question/question.types.ts";
 import type { WordVectors } from "../word-vectors.ts";
@@ -8,13 +8,15 @@ import type { Search } from "./retrieval.types.ts";
 
 export function createSearch(
   question: ParsedQuestion,
-  profile: PolicyProfile,
-  index: PolicyIndex,
+  policy: AnswerablePolicy,
+  policyLabel: string,
   wordVectors: WordVectors,
 ): Search {
+  const { profile } = policy;
+  const index = getSearchableIndex(policy);
   const product = { type: index.policyType, subtype: profile.subtype };
   const facets = buildFacets(question, product, wordVectors).map((facet) =>
     addNeighbourTerms(facet, index, wordVectors),
   );
-  return { question, facets, profile, index };
+  return { question, facets, profile, policyLabel, index };
 }

@@ -1,3 +1,4 @@
+import { P } from "../question/facets.ts";
 import {
   CLAUSE_FIELDS,
   type ClauseField,
@@ -20,7 +21,7 @@ export function matchClauses(facets: Facet[], index: PolicyIndex): Map<IndexedCl
   for (const facet of facets) {
     for (const term of facet.terms) {
       const frequency = Math.max(1, findClauses(term, "body", index).length);
-      const rarity = Math.log(1 + clauseCount / frequency) / Math.log(1 + clauseCount);
+      const rarity = (Math.log(1 + clauseCount / frequency) / Math.log(1 + clauseCount)) ** P.idf;
       for (const field of CLAUSE_FIELDS) {
         for (const clause of findClauses(term, field, index)) {
           const matches = matchesByClause.get(clause) ?? [];

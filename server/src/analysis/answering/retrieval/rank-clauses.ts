@@ -5,13 +5,27 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 const MAX_CANDIDATE_COUNT = 60;
 
 export const W: Record<string, number> = {
-  relevance: 6,
-  body: 1,
-  figure: 2,
+  relevance: 2.6,
+  body: 2.3,
+  heading: 3.1,
+  literal: 1.1,
+  neighbour: 1.3,
+  broader: 2.1,
+  matchedShare: 0.5,
+  section: 0.5,
+  near: 2.5,
+  filler: 1.8,
   length: -0.3,
-  coverCover: 1,
-  coverExclusion: 1,
-  intentRole: 1,
+  figure: 4.3,
+  coverCover: 2.5,
+  coverExclusion: 2.8,
+  intentRole: 2.7,
+  other: -1,
+  optional: -0.3,
+  unaskedHeading: -0.9,
+  unaskedHeadingCirc: -1,
+  unaskedCircumstance: -0.5,
+  position: -1.3,
 };
 
 export function rankClauses(search: Search): (Candidate & { signals: Record<string, number> })[] {

@@ -89,6 +89,61 @@ export function computeSignals(
     ),
     unaskedHeadingCirc: Math.min(1, unasked(clause.keys.heading, ["circumstance"])),
     unaskedCircumstance: Math.min(1, unasked(body, ["circumstance"])),
+    unaskedBenefit: Math.min(1, unasked(clause.keys.title, ["benefit"])),
+    unaskedTitle: Math.min(
+      1,
+      unasked(clause.keys.title, ["benefit", "circumstance", "object", "event", "administration"]),
+    ),
+    titleFocus: clause.keys.title.length
+      ? clause.keys.title.filter((k) => asked.has(k)).length / clause.keys.title.length
+      : 0,
+    titleMatch: Number(
+      matches.some(
+        (m) =>
+          isEvidence(m) &&
+          m.facet.importance > 0.5 &&
+          m.term.keys.every((k) => clause.keys.title.includes(k)),
+      ),
+    ),
+    focus:
+      getConceptIds(body).filter((id) => asked.has(getConceptKey(id))).length /
+      (1 + getConceptIds(body).length),
+    early:
+      1 /
+      (1 +
+        Math.max(
+          0,
+          body.findIndex((k) => asked.has(k)),
+        ) /
+          5),
+    item: Number(
+      index.extraction.items.some(
+        (i) =>
+          i.quote.page === clause.quote.page && i.quote.startOffset === clause.quote.startOffset,
+      ),
+    ),
+    keyItem: Number(
+      index.extraction.items.some(
+        (i) =>
+          i.isKey &&
+          i.quote.page === clause.quote.page &&
+          i.quote.startOffset === clause.quote.startOffset,
+      ),
+    ),
+    circExcl: Number(
+      is("exclusion") &&
+        matches.some((m) => isEvidence(m) && m.facet.kind === "circumstance" && m.field === "body"),
+    ),
+    bareCover: Number(
+      isCoverage && is("cover") && facets.filter((f) => f.importance > 0.5).length <= 1,
+    ),
+    allSubject: Number(
+      facets
+        .filter((f) => f.importance > 0.5 && f.text)
+        .every((f) => matches.some((m) => m.facet === f && isEvidence(m))),
+    ),
+    repeats: Math.log(1 + matches.filter((m) => isEvidence(m) && m.field === "body").length),
+    partial: share((m) => m.term.relation === "partial"),
     position: clause.index / index.clauses.length,
   };
 }

@@ -23,5 +23,7 @@ export interface Search {
   question: ParsedQuestion;
   facets: Facet[];
   profile: PolicyProfile;
+  /** Names the policy inside a sentence: "your travel policy". */
+  policyLabel: string;
   index: PolicyIndex;
 }

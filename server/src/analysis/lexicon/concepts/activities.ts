@@ -30,7 +30,8 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "winter sports",
     terms: "winter sports, snow sports, ski, snowboard, wintersports",
-    triggers: "=slopes, sledging, tobogganing, snowmobile, ice skating, chalet, skier",
+    triggers: `=slopes, sledging, tobogganing, snowmobile, ice skating, chalet, skier, =skis, piste,
+      snow holiday`,
     broader: ["hazardous_activity"],
   },
   off_piste: {
@@ -133,7 +134,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "hiking",
     terms: "trekking, hiking, hill walking, altitude, rambling, bushwalking",
-    triggers: "trek, hike, kilimanjaro, base camp, inca trail, tramping",
+    triggers: "trek, kilimanjaro, base camp, inca trail, tramping, =hike",
     broader: ["sport"],
   },
   caving: {
@@ -182,8 +183,8 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   cycling: {
     kind: "circumstance",
     label: "cycling",
-    terms: "=cycling, mountain biking",
-    triggers: "bike ride, biking, riding my bike",
+    terms: "=cycling, mountain biking, cyclist",
+    triggers: "bike ride, =biking, riding my bike",
     broader: ["sport"],
   },
   team_sport: {
@@ -196,7 +197,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   combat_sport: {
     kind: "circumstance",
     label: "boxing and martial arts",
-    terms: "boxing, martial arts, wrestling, karate, judo",
+    terms: "=boxing, martial arts, wrestling, karate, judo",
     triggers: "mma, kickboxing, muay thai, taekwondo",
     broader: ["hazardous_activity"],
   },
@@ -222,5 +223,10 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     triggers: "dare, stunt, showing off",
     broader: ["negligence"],
     policyTypes: ["travel", "health", "life"],
+  },
+  riding: {
+    kind: "setting",
+    label: "riding",
+    terms: "ride, rider",
   },
 };

@@ -7,16 +7,17 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     label: "illness",
     terms: "illness, sickness, disease, ill, sick, medical condition",
     triggers: `unwell, poorly, under the weather, come down with, came down with, taken ill,
-      fall ill, bug, crook, diagnosed, health problem`,
+      fall ill, bug, crook, health problem, vomit, ailment, symptoms`,
     broader: ["medical_expenses", "vet_fees"],
   },
   injury: {
     kind: "event",
     label: "injuries",
-    terms: "injury, bodily injury, accidental injury",
+    terms: "injury, bodily injury, accidental injury, injure",
     triggers: `hurt, hurts, wounded, sprain, sprained, twisted, bruised, concussion, =stitches,
       gash, dislocated, pulled a muscle, bleeding, cut myself, scalded, fell over, slipped,
-      =tripped, limping`,
+      =tripped, limping, hit by a car, run over by, torn, ligament, sore, swollen, fall over,
+      came off, burnt my, cut his, cut her, cut my`,
     broader: ["medical_expenses", "vet_fees"],
   },
   fracture: {
@@ -32,7 +33,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     label: "infections",
     terms: "infection, virus, viral, bacterial",
     triggers: `flu, influenza, fever, a cold, pneumonia, bronchitis, tonsillitis, chickenpox,
-      measles, uti, ear infection, sepsis, cough`,
+      measles, uti, ear infection, sepsis, cough, infected, abscess`,
     broader: ["illness"],
   },
   tropical_disease: {
@@ -48,7 +49,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     terms: "food poisoning, gastroenteritis, vomiting, diarrhoea, gastrointestinal, digestive",
     triggers: `tummy bug, stomach bug, upset stomach, bali belly, delhi belly, throwing up,
       diarrhea, gastro, the runs, tummy`,
-    broader: ["illness"],
+    broader: ["illness", "infection"],
   },
   appendicitis: {
     kind: "event",
@@ -214,7 +215,8 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "bites and stings",
     terms: "bite, sting",
-    triggers: "stung, snake, spider, jellyfish, rabies, nipped, mauled",
+    triggers: `stung, snake, spider, jellyfish, rabies, nipped, mauled, bit a, bit the, bit my,
+      bit me, bit another, bit our`,
     broader: ["injury"],
   },
   poisoning: {

@@ -7,7 +7,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "belongings",
     terms: `belongings, personal belongings, personal possessions, possessions, personal effects,
       personal property, personal items`,
-    triggers: "stuff, my things, our things, gear, kit, bits and pieces",
+    triggers: "stuff, my things, our things, gear, kit, bits and pieces, things in, all my things",
     broader: ["contents"],
   },
   contents: {
@@ -19,16 +19,16 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   valuables: {
     kind: "object",
     label: "valuables",
-    terms: "=valuables, =valuable, high risk item, high value item, precious",
-    triggers: "expensive items, expensive things, expensive stuff, pricey, heirloom",
+    terms: "=valuables, high risk item, high value item, precious",
+    triggers: "expensive items, expensive things, expensive stuff, pricey, heirloom, valuable",
     broader: ["belongings"],
   },
   jewellery: {
     kind: "object",
     label: "jewellery",
     terms: "jewellery, precious stones, gold, gem, precious metal, semiprecious",
-    triggers: `ring, engagement ring, wedding ring, wedding band, necklace, bracelet, earring,
-      diamond, pendant, brooch, pearls, bangle, bling, cufflinks, jewels`,
+    triggers: `ring, engagement ring, wedding ring, wedding band, necklace, bracelet, =earring,
+      diamond, pendant, brooch, pearls, bangle, bling, cufflinks, jewels, earrings`,
     broader: ["valuables"],
   },
   watch: {
@@ -42,8 +42,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "electronic items",
     terms: `electronic, electronics, electronic equipment, electrical equipment, electrical items,
-      gadget, electronic device, device`,
-    triggers: "tech, gizmo",
+      gadget, electronic device, portable device, mobile device, your device`,
+    triggers: "tech, gizmo, device",
     broader: ["valuables"],
   },
   phone: {
@@ -57,7 +57,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   computer: {
     kind: "object",
     label: "computers",
-    terms: "=computer, laptop, notebook computer, computer equipment, desktop",
+    terms: "computer, laptop, notebook computer, computer equipment, desktop",
     triggers: "macbook, imac, pc, chromebook, thinkpad, notebook, monitor, printer",
     broader: ["electronics"],
   },
@@ -90,6 +90,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
       hi fi`,
     triggers: "airpods, earbuds, headset, ipod, turntable",
     broader: ["electronics"],
+    policyTypes: ["home", "contents", "travel", "other", "liability"],
   },
   games_console: {
     kind: "object",
@@ -153,6 +154,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
       travellers cheques`,
     triggers: "euros, spending money, holiday money, =notes",
     broader: ["valuables"],
+    policyTypes: ["home", "contents", "car", "travel", "other", "liability"],
   },
   wallet: {
     kind: "object",
@@ -169,8 +171,9 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   documents: {
     kind: "object",
     label: "documents",
-    terms: "documents, deeds, manuscripts, certificates, =securities, title deeds",
-    triggers: "paperwork, =papers",
+    terms: `deeds, manuscripts, =securities, title deeds, personal documents, valuable documents,
+      documents of any kind, business documents, bonds`,
+    triggers: "paperwork, =papers, documents, certificates",
   },
   clothing: {
     kind: "object",
@@ -234,7 +237,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   collection: {
     kind: "object",
     label: "collections",
-    terms: "=collection, stamp, medals, =collectibles, =collectables, memorabilia, trading cards",
+    terms: "collection, stamp, medals, =collectibles, =collectables, memorabilia, trading cards",
     triggers: "vinyl, =records, comics, pokemon, lego, figurines",
     broader: ["valuables"],
   },
@@ -266,12 +269,14 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: "bicycle, pedal cycle, cycle, bike",
     triggers: "pushbike, push bike, mountain bike, road bike, bmx, brompton",
     broader: ["sports_equipment"],
+    policyTypes: ["home", "contents", "car", "travel", "other", "liability"],
   },
   electric_bicycle: {
     kind: "object",
     label: "e-bikes and scooters",
     terms: `e bike, electric bike, electric bicycle, electrically assisted, e scooter,
-      electric scooter, hoverboard`,
+      electric scooter, hoverboard, electric battery, electric cycle, electrically powered, pedelec,
+      power assisted, watts`,
     triggers: "ebike, escooter, segway",
     broader: ["bicycle"],
   },
@@ -352,8 +357,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   tools: {
     kind: "object",
     label: "tools",
-    terms: "tools, tools of trade",
-    triggers: "drill, power tools, toolbox, saw",
+    terms: "=tools, tools of trade",
+    triggers: "drill, power tools, toolbox",
     broader: ["belongings"],
   },
   business_property: {
@@ -398,13 +403,14 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: `borrowed, in your care, custody or control, held in trust, property of others,
       belonging to others, =loaned, =entrusted`,
     triggers: "lent me, on loan, not mine, does not belong to me",
+    policyTypes: ["home", "contents", "travel", "other", "liability"],
   },
   pair_or_set: {
     kind: "circumstance",
     label: "matching sets",
     terms: `pair or set, pairs and sets, matching set, matching items, set or suite,
-      undamaged parts, undamaged items, suite`,
-    triggers: "one earring, matching, rest of the set, no longer match",
+      undamaged parts, undamaged items, suite, pairs sets, pair set, part of a set, part of a pair`,
+    triggers: "one earring, =matching, rest of the set, no longer match, the set, a set, whole set",
   },
   single_item_limit: {
     kind: "administration",
@@ -416,14 +422,14 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   specified_item: {
     kind: "administration",
     label: "items listed on the policy",
-    terms: "specified item, =specified, scheduled personal property, listed item, itemised",
+    terms: "specified item, =specified, scheduled personal property, listed item",
     triggers: "list separately, listed separately, declare it, named item",
   },
   keys: {
     kind: "object",
     label: "keys and locks",
-    terms: `keys, =locks, locksmith, key fob, lock replacement, replacement locks, ignition device,
-      transmitter`,
+    terms: `=locks, locksmith, key fob, lock replacement, replacement locks, ignition device,
+      transmitter, key`,
     triggers: "fob, house key, car key, keycard, change the locks",
   },
   lockout: {
@@ -431,7 +437,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "being locked out",
     terms: "lockout, locked out, lock out, unable to gain access",
     triggers: `locked myself out, lock myself out, keys locked in, locked my keys in,
-      can not get in`,
+      can not get in, shut my keys, keys inside, shut myself out`,
     broader: ["keys"],
   },
   away_from_home: {
@@ -453,22 +459,24 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   storage: {
     kind: "circumstance",
     label: "things in storage",
-    terms: "=storage, storage facility, furniture depository, self storage, in store",
+    terms: "storage, storage facility, furniture depository, self storage, in store",
     triggers: "storage unit, lock up, warehouse",
   },
   moving_home: {
     kind: "circumstance",
     label: "moving home",
-    terms: `household removal, =removal, moving house, moving home, in transit, new home,
-      new address, change of address, newly acquired principal residence, removalist,
-      change address`,
+    terms: `household removal, moving house, moving home, in transit, new home, new address,
+      change of address, newly acquired principal residence, removalist, change address, removals,
+      professional remover, professional mover, moving to a new home`,
     triggers: `move house, move home, moving out, move out, movers, removal van, relocate,
-      new place, new flat, new apartment, I move, we move, am moving, are moving`,
+      new place, new flat, new apartment, removal company, removal men, removal firm, if I move,
+      when I move, if we move, when we move, the move`,
   },
   postal_item: {
     kind: "circumstance",
     label: "things sent by post",
-    terms: "by post, in the post, courier, freight, shipped, mailed, consignment",
-    triggers: "parcel, package, =delivery, posted, amazon, porch pirate",
+    terms: `by post, in the post, courier, freight, mailed, consignment, in transit,
+      transport provider, =shipping, being transported, =shipped`,
+    triggers: "parcel, package, delivery, posted, amazon, porch pirate",
   },
 };

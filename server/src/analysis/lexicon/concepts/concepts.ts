@@ -1,3 +1,4 @@
+import type { PolicyType } from "../../policy.types.ts";
 import { ACTIVITY_CONCEPTS } from "./activities.ts";
 import { ADMINISTRATION_CONCEPTS } from "./administration.ts";
 import { AILMENT_CONCEPTS } from "./ailments.ts";
@@ -33,4 +34,19 @@ export function getConcept(conceptId: string): Concept {
   const concept = CONCEPTS.get(conceptId);
   if (!concept) throw new Error(`Unknown conceptId "${conceptId}"`);
   return concept;
+}
+
+export function appliesToPolicyType(conceptId: string, policyType: PolicyType): boolean {
+  return getConcept(conceptId).policyTypes?.includes(policyType) ?? true;
+}
+
+/** Maps `conceptIds` and all of their broader concepts to their distance in `broader` links. */
+export function findBroaderConcepts(conceptIds: string[]): Map<string, number> {
+  const distances = new Map(conceptIds.map((conceptId) => [conceptId, 0]));
+  for (const [conceptId, distance] of distances) {
+    for (const broaderId of getConcept(conceptId).broader ?? []) {
+      if (!distances.has(broaderId)) distances.set(broaderId, distance + 1);
+    }
+  }
+  return distances;
 }

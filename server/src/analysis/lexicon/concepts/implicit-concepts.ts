@@ -5,7 +5,7 @@ export const IMPLICIT_CONCEPTS: Record<PolicyType | PolicySubtype, string[]> = {
   home: ["home"],
   contents: ["home"],
   car: ["vehicle", "driving"],
-  travel: ["trip", "abroad"],
+  travel: ["trip", "abroad", "europe", "north_america", "distant_country"],
   health: ["treatment", "medical_expenses"],
   life: [],
   liability: [],

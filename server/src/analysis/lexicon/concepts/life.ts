@@ -49,6 +49,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     terms: `personal accident, accidental death, death or disablement, accidental bodily injury,
       dismemberment`,
     triggers: "seriously injured, seriously hurt, badly hurt, badly injured",
+    policyTypes: ["home", "contents", "car", "travel", "life", "liability", "other"],
   },
   loss_of_limb: {
     kind: "event",
@@ -63,7 +64,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "disability",
     terms: `disability, disablement, disabled, permanent total, total and permanent, incapacity,
-      incapacitated, tpd, paralysis`,
+      incapacitated, tpd, paralysis, disable`,
     triggers: `paralysed, paralyzed, never work again, can not work, unable to work,
       too ill to work, too sick to work, off work, off sick, quadriplegic, paraplegic`,
   },
@@ -85,7 +86,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "lost income",
     terms: `loss of income, loss of earnings, income protection, lost wages, income replacement,
       work loss, wages, salary, income`,
-    triggers: "lost pay, paycheck, sick pay, miss work, time off work, earnings",
+    triggers: "lost pay, paycheck, sick pay, miss work, time off work, =earnings",
   },
   funeral: {
     kind: "benefit",
@@ -96,10 +97,11 @@ export const LIFE_CONCEPTS: ConceptTable = {
   beneficiary: {
     kind: "administration",
     label: "who gets the money",
-    terms: `beneficiary, nominee, nomination, =estate, legal representative,
-      personal representative, trustee, next of kin, nominate`,
-    triggers: `who gets, who receives, who will get, who will receive, who is paid, goes to,
-      inherit, leave the money, heirs`,
+    terms: `beneficiary, nominee, nomination, estate, legal representative, personal representative,
+      trustee, next of kin, nominate, legal owner, be paid to`,
+    triggers: `who gets, who receives, who will get, who will receive, who is paid, inherit,
+      leave the money, heirs, who gets the money, who gets the payout, who gets paid,
+      who is the money paid, who would get, money go, who do you pay`,
   },
   cash_value: {
     kind: "administration",
@@ -135,14 +137,14 @@ export const LIFE_CONCEPTS: ConceptTable = {
   indexation: {
     kind: "administration",
     label: "keeping up with inflation",
-    terms: "indexation, index linked, =inflation, retail prices index, rpi, cpi, increasing cover",
+    terms: "indexation, index linked, inflation, retail prices index, rpi, cpi, increasing cover",
     triggers: "cost of living, rising prices",
   },
   decreasing_cover: {
     kind: "administration",
     label: "cover that goes down over time",
     terms: "decreasing, decreasing cover, reduces each month",
-    triggers: "go down over time, goes down, shrink",
+    triggers: "go down over time, shrink",
     policyTypes: ["life"],
   },
   mortgage: {
@@ -154,14 +156,14 @@ export const LIFE_CONCEPTS: ConceptTable = {
   joint_policy: {
     kind: "administration",
     label: "joint policies",
-    terms: "joint life, joint policy, first death, both lives, separation, joint",
-    triggers: "both die, both of us, divorce, we separate, split the policy",
+    terms: "joint life, joint policy, first death, both lives, joint",
+    triggers: "both die, both of us, split the policy",
     policyTypes: ["life"],
   },
   conversion: {
     kind: "administration",
     label: "converting the policy",
-    terms: "convert, =conversion, convertible",
+    terms: "convert, conversion, convertible",
     triggers: "switch to whole life, make it permanent",
     policyTypes: ["life"],
   },
@@ -182,6 +184,14 @@ export const LIFE_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "transferring the policy",
     terms: "assignment, assign, transfer, transferable, in trust",
-    triggers: "sign over, give the policy, new owner, hand over",
+    triggers: `sign over, give the policy, new owner, hand over, move the policy, switch the policy,
+      pass the policy, pass it on`,
+  },
+  money: {
+    kind: "setting",
+    label: "money",
+    terms: "money",
+    triggers: "cash",
+    policyTypes: ["life", "health", "pet"],
   },
 };

@@ -36,6 +36,7 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: `vet fees, veterinary fees, veterinary, vet, vet bills, veterinary expenses,
       veterinary treatment, veterinarian, clinical and surgical`,
     triggers: "animal hospital, vets",
+    policyTypes: ["pet"],
   },
   dangerous_breed: {
     kind: "circumstance",
@@ -46,8 +47,7 @@ export const PET_CONCEPTS: ConceptTable = {
   working_animal: {
     kind: "circumstance",
     label: "working animals",
-    terms: `working dog, =guarding, guard dog, =security, racing, hunting, coursing,
-      commercial use`,
+    terms: "working dog, =guarding, guard dog, racing, hunting, commercial use, =coursing",
     triggers: "sheepdog, gun dog, farm dog",
     broader: ["business_use"],
     policyTypes: ["pet"],
@@ -86,7 +86,7 @@ export const PET_CONCEPTS: ConceptTable = {
   breeding: {
     kind: "circumstance",
     label: "breeding and pregnancy",
-    terms: "breeding, pregnancy, giving birth, whelping, pregnant, queening, caesarean",
+    terms: "breeding, pregnancy, giving birth, whelping, pregnant, caesarean, =queening",
     triggers: `litter, have puppies, having puppies, has puppies, have kittens, having kittens,
       has kittens, mating, stud, c section`,
     policyTypes: ["pet"],
@@ -95,7 +95,7 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "behaviour problems",
     terms: "behaviour, behavioural, =training, aggression, aggressive, behaviourist, vicious",
-    triggers: "separation anxiety, barking, obedience, =trainer, anxious, destructive",
+    triggers: "separation anxiety, barking, obedience, trainer, anxious, destructive",
     policyTypes: ["pet"],
   },
   cruciate_ligament: {
@@ -109,7 +109,7 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "hip dysplasia",
     terms: "hip dysplasia, dysplasia, elbow dysplasia",
-    triggers: "bad hips, hip problems, hips",
+    triggers: "bad hips, hip problems, hip",
     broader: ["congenital_condition"],
     policyTypes: ["pet"],
   },
@@ -148,9 +148,9 @@ export const PET_CONCEPTS: ConceptTable = {
   missing_pet: {
     kind: "event",
     label: "a missing pet",
-    terms: "straying, stray, missing, lost or stolen, theft or straying, goes missing",
+    terms: "straying, stray, =missing, lost or stolen, theft or straying, goes missing",
     triggers: `runs away, ran away, runs off, ran off, escaped, escapes, got out, wandered,
-      never comes back, not come home, dognapped`,
+      never comes back, not come home, dognapped, go missing, goes missing`,
     impliedBy: [["pet", "loss"]],
     policyTypes: ["pet"],
   },
@@ -204,5 +204,12 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "post-mortems",
     terms: "post mortem, autopsy, necropsy",
+  },
+  animal_care: {
+    kind: "benefit",
+    label: "vet fees",
+    terms: "vet fees, veterinary, vet, veterinarian, pet injury",
+    triggers: "vet bills, animal hospital",
+    policyTypes: ["home", "contents", "car", "travel", "health", "life", "liability", "other"],
   },
 };

@@ -1,0 +1,60 @@
+import { getMatchedShare, getSubjectFacets, selectEvidence } from "../retrieval/evidence.ts";
+import { rankClauses } from "../retrieval/rank-clauses.ts";
+import type { Search } from "../retrieval/retrieval.types.ts";
+import { assessCover } from "../verdict/assess-cover.ts";
+import type { Draft } from "./composition.types.ts";
+import { findDetails } from "./cover-details.ts";
+import { describeAssessment } from "./main-sentences.ts";
+import { explainJargon, toSentence } from "./plain-language.ts";
+import { createSources } from "./sources.ts";
+import { describeLocation } from "./topics.ts";
+
+const MAX_SOURCE_COUNT = 3;
+/** A clause that scores this far below the best one is not worth showing beside it. */
+const MAX_RUNNER_UP_SCORE_GAP = 5;
+
+/** "Can I pay monthly?" is a yes/no question too, but "covered" is no answer to it. */
+function asksForVerdict({ question, facets }: Search): boolean {
+  const kinds = getSubjectFacets(facets).map((facet) => facet.kind);
+  const isAdministrative =
+    kinds.includes("administration") &&
+    kinds.every((kind) => kind === "administration" || kind === "word");
+  return question.intent === "coverage" && !question.asksForAdvice && !isAdministrative;
+}
+
+/** Answers from the best-ranked clauses. Returns null when none is about the question's subject. */
+export function draftFromClauses(search: Search): Draft | null {
+  const evidence = selectEvidence(rankClauses(search), search.facets);
+  const [best] = evidence;
+  if (!best) return null;
+
+  const assessment = asksForVerdict(search)
+    ? assessCover(best, evidence, search)
+    : { verdict: null, primary: best };
+  const { clause, matches } = assessment.primary;
+  const mainSentences = describeAssessment(assessment, search);
+  const [firstSentence, ...otherSentences] = mainSentences ?? [];
+  const details = findDetails(assessment, evidence, search);
+  const knownTerms = [
+    search.index.excessTerm,
+    ...search.question.tokens.map((token) => token.word),
+  ].join(" ");
+  const runnersUp = evidence
+    .filter(({ score }) => best.score - score <= MAX_RUNNER_UP_SCORE_GAP)
+    .map((candidate) => candidate.clause);
+  const citedClauses = [clause, ...details.map((detail) => detail.clause), ...runnersUp];
+
+  return {
+    verdict: assessment.verdict,
+    sentences: [
+      firstSentence
+        ? explainJargon(firstSentence, knownTerms)
+        : `${search.policyLabel} deals with this ${describeLocation(clause, search)}`,
+      ...otherSentences,
+      ...details.map((detail) => detail.sentence),
+    ].map(toSentence),
+    sources: createSources(citedClauses, runnersUp, search.index).slice(0, MAX_SOURCE_COUNT),
+    matchedShare: getMatchedShare(search.facets, matches),
+    isDirect: mainSentences !== null,
+  };
+}

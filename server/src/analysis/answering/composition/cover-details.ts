@@ -1,0 +1,133 @@
+import type { AmountMeaning } from "../../extraction/clauses/clauses.types.ts";
+import { findSectionClauses } from "../clause-relations.ts";
+import type { IndexedClause } from "../policy-index.ts";
+import { isSubjectFacet } from "../question/facets.ts";
+import { getMatchedShare } from "../retrieval/evidence.ts";
+import { isDirect } from "../retrieval/match-clauses.ts";
+import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
+import { type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";
+import { describeClause } from "./main-sentences.ts";
+import { rewordClause } from "./reword-clause.ts";
+import { selectAmounts } from "./table-rows.ts";
+
+const MAX_DETAIL_COUNT = 2;
+const MAX_EXCLUSION_WORD_COUNT = 28;
+
+/** A sentence that adds to a cover answer, with the clause that it comes from. */
+export interface Detail {
+  sentence: string;
+  clause: IndexedClause;
+}
+
+/** Finds the one clause of the cover's section, or the table row on its subject, with such an amount. */
+function findAmountClause(
+  meaning: AmountMeaning,
+  cover: Candidate,
+  evidence: Candidate[],
+  search: Search,
+): IndexedClause | undefined {
+  const hasAmount = (clause: IndexedClause): boolean =>
+    selectAmounts(clause, meaning, search).length > 0;
+  if (hasAmount(cover.clause)) return undefined;
+
+  const coverShare = getMatchedShare(search.facets, cover.matches);
+  const row = evidence.find(
+    ({ clause, matches }) =>
+      clause.form === "table_row" &&
+      hasAmount(clause) &&
+      (clause.label?.toLowerCase() === cover.clause.subject?.toLowerCase() ||
+        getMatchedShare(
+          search.facets,
+          matches.filter((match) => match.field === "body"),
+        ) >= coverShare),
+  );
+  const sectionClauses = findSectionClauses(cover.clause, search.index).filter(
+    (clause) => clause.role === meaning && hasAmount(clause),
+  );
+  const isSectionFigure = cover.clause.subject !== null && sectionClauses.length === 1;
+  return row?.clause ?? (isSectionFigure ? sectionClauses[0] : undefined);
+}
+
+function describeLimit(cover: Candidate, evidence: Candidate[], search: Search): Detail[] {
+  const clause = findAmountClause("limit", cover, evidence, search);
+  const predicate =
+    clause &&
+    describeClause(clause, {
+      ...search,
+      question: { ...search.question, expectedFigure: "money" },
+    });
+  return clause && predicate ? [{ sentence: `it ${predicate}`, clause }] : [];
+}
+
+function describeExcess(cover: Candidate, evidence: Candidate[], search: Search): Detail[] {
+  const clause = findAmountClause("excess", cover, evidence, search);
+  const [amount, ...otherAmounts] = clause ? selectAmounts(clause, "excess", search) : [];
+  if (!clause || amount?.kind !== "money" || !amount.value || otherAmounts.length > 0) return [];
+  return [{ sentence: `you pay the first ${amount.text}`, clause }];
+}
+
+/** True when the exclusion names what the cover clause was chosen for, and belongs to no other benefit. */
+function bearsOnCover(exclusion: Candidate, cover: Candidate): boolean {
+  const [mainMatch] = cover.matches
+    .filter(isDirect)
+    .sort(
+      (left, right) => right.facet.importance * right.rarity - left.facet.importance * left.rarity,
+    );
+  const { subject, sectionIndex } = exclusion.clause;
+  return (
+    (subject === null ||
+      subject === cover.clause.subject ||
+      sectionIndex === cover.clause.sectionIndex) &&
+    exclusion.matches.some((match) => isDirect(match) && match.facet === mainMatch?.facet)
+  );
+}
+
+/** States the exclusion that bears on the question, or else points to those of the cover's section. */
+function describeExclusion(cover: Candidate, evidence: Candidate[], search: Search): Detail[] {
+  const exclusion = evidence.find(
+    (candidate) => candidate.clause.role === "exclusion" && bearsOnCover(candidate, cover),
+  );
+  const sectionExclusions = findSectionClauses(cover.clause, search.index).filter(
+    ({ role }) => role === "exclusion",
+  );
+  const clause =
+    exclusion?.clause ?? (cover.clause.subject === null ? undefined : sectionExclusions[0]);
+  if (!clause) return [];
+
+  const isSpecific = exclusion?.matches.some(
+    (match) => isDirect(match) && match.field === "body" && isSubjectFacet(match.facet),
+  );
+  const predicate =
+    isSpecific || sectionExclusions.length === 1 ? rewordClause(clause, search) : null;
+  const isUsable =
+    predicate?.startsWith("doesn't") && predicate.split(" ").length <= MAX_EXCLUSION_WORD_COUNT;
+  return [
+    {
+      sentence: isUsable ? `it ${predicate}` : `exclusions on page ${clause.quote.page} may apply`,
+      clause,
+    },
+  ];
+}
+
+/** Finds the limit, excess and exclusion that narrow the cover that an answer rests on. */
+export function findDetails(
+  { verdict, primary }: CoverAssessment,
+  evidence: Candidate[],
+  search: Search,
+): Detail[] {
+  if (deniesCover(primary, search)) return [];
+  if (verdict === null)
+    return search.question.intent === "limit" && primary.clause.role === "cover"
+      ? describeLimit(primary, evidence, search)
+      : [];
+
+  const figureDetails = [
+    ...describeLimit(primary, evidence, search),
+    ...describeExcess(primary, evidence, search),
+  ];
+  const exclusionDetails = describeExclusion(primary, evidence, search);
+  return [
+    ...figureDetails.slice(0, MAX_DETAIL_COUNT - exclusionDetails.length),
+    ...exclusionDetails,
+  ];
+}

@@ -1,0 +1,84 @@
+import { formatList } from "../../comparison/phrasing.ts";
+import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { type Figure, findFigures } from "../figures.ts";
+import type { FigureKind } from "../question/question.types.ts";
+import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
+import { toPlainLanguage } from "./plain-language.ts";
+import { selectSentence } from "./statement.ts";
+import { selectAskedAmounts } from "./table-rows.ts";
+import { describeLocation, findBenefitName, findSharedTopic } from "./topics.ts";
+
+const MAX_FIGURE_COUNT = 4;
+
+/** What an amount is counted by: "per person, per trip", "in total". */
+const AMOUNT_BASIS =
+  /^(?:,? (?:in total|a (?:day|night|week|month|year)|(?:per|for (?:each|every|any one)|each|in any one) (?:(?:insured|policy|calendar|single|full|complete|\d+) )*(?:period of insurance|[a-z]+)))+/i;
+
+type NamedFigureKind = Exclude<FigureKind, "count">;
+
+const FIGURE_NAMES: Record<NamedFigureKind, string> = {
+  money: "amount",
+  duration: "period",
+  age: "age",
+  phone: "number to call",
+};
+const PERIOD_NAMES: Record<string, string> = {
+  cooling_off: "time limit",
+  claim_deadline: "time limit",
+  waiting_period: "waiting period",
+};
+
+/** Returns the figures that the question asks for, from the sentence that bears most on it. */
+export function findAskedFigures(clause: Clause, search: Search): Figure[] {
+  const { expectedFigure } = search.question;
+  if (!expectedFigure) return [];
+  const figures =
+    expectedFigure === "money"
+      ? selectAskedAmounts(clause, search)
+      : findFigures(clause, expectedFigure);
+  const sentence = selectSentence(clause.quote.text, clause, search);
+  return figures.filter((figure) => sentence.includes(figure.text));
+}
+
+function nameFigure(kind: NamedFigureKind, { clause }: Candidate, search: Search): string {
+  const meaning = kind === "money" ? selectAskedAmounts(clause, search)[0]?.meaning : undefined;
+  if (meaning === "limit") return "limit";
+  if (meaning === "excess") return search.index.excessTerm;
+  const periodNames = search.facets
+    .flatMap((facet) => facet.conceptIds)
+    .flatMap((conceptId) => PERIOD_NAMES[conceptId] ?? []);
+  return (kind === "duration" && periodNames[0]) || FIGURE_NAMES[kind];
+}
+
+/** States the figure of a clause that can't be reworded, and leaves its terms to the quote. */
+export function describeFigures(candidate: Candidate, search: Search): string[] | null {
+  const { clause } = candidate;
+  const { expectedFigure } = search.question;
+  const values = new Set(
+    findAskedFigures(clause, search).map(({ text, endOffset }) =>
+      toPlainLanguage(text + (AMOUNT_BASIS.exec(clause.quote.text.slice(endOffset))?.[0] ?? "")),
+    ),
+  );
+  // A count means nothing without its sentence, which says what is counted.
+  if (
+    !expectedFigure ||
+    expectedFigure === "count" ||
+    values.size === 0 ||
+    values.size > MAX_FIGURE_COUNT
+  )
+    return null;
+  if (values.size > 1) {
+    return [
+      `${search.policyLabel} gives ${formatList([...values])} ${describeLocation(clause, search)}`,
+      "the quote says when each applies",
+    ];
+  }
+
+  const topic =
+    expectedFigure === "phone"
+      ? null
+      : (findBenefitName(clause, search) ?? findSharedTopic(candidate, search));
+  const name = nameFigure(expectedFigure, candidate, search) + (topic ? ` for ${topic}` : "");
+  const sentence = `the ${name} in ${search.policyLabel} is ${formatList([...values])}`;
+  return expectedFigure === "phone" ? [sentence] : [sentence, "the quote has the exact terms"];
+}

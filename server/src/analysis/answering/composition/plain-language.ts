@@ -1,0 +1,46 @@
+import { capitalize, trimListEnding } from "../../extraction/items/plain-text.ts";
+import { JARGON_EXPLANATIONS, PLAIN_EQUIVALENTS } from "../../lexicon/jargon.ts";
+import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
+import { buildAlternation } from "../../regular-expressions.ts";
+import { SPELLED_OUT_NUMBER } from "../figures.ts";
+import { convertToThirdPerson } from "./third-person.ts";
+
+const FORMAL_PHRASE = new RegExp(`\\b${buildAlternation(Object.keys(PLAIN_EQUIVALENTS))}\\b`, "g");
+/** A term that ends its noun phrase, so that an explanation in brackets can follow it. */
+const JARGON_TERM = new RegExp(
+  `(?<![“-]|\\bin )\\b${buildAlternation(Object.keys(JARGON_EXPLANATIONS))}(?=[.,;]| (?:of|or|and|if|for|is|to|from|after|at|on)\\b)`,
+  "g",
+);
+/** A capital that marks a defined term or emphasis. "Section 4" and acronyms keep theirs. */
+const EMPHASISED_WORD =
+  /\b(?!(?:Section|Part|Coverage|Plan) [A-Z\d])[A-Z][a-z]+\b|^A\b|\b(?:[A-Z]{6,}|OR|AND|NOT|ONLY|YOU|YOUR|WE|OUR)\b/g;
+const DECORATION = /["“”*†^✓✗]|(?<!\w)['‘](?=\w)|(?<=[^s\s])['’](?!\w)/g;
+const MIN_SHOUTED_LENGTH = 5;
+
+/**
+ * Fits a policy's words into a sentence of ours. It only swaps words for equivalents and never
+ * removes one, so negations, qualifiers and figures all survive.
+ */
+export function toPlainLanguage(text: string): string {
+  const bareText = trimListEnding(text.replace(DECORATION, "").replace(/\s+/g, " ").trim());
+  const isShouted = bareText.length >= MIN_SHOUTED_LENGTH && !/[a-z\d]/.test(bareText);
+  const lowerCased = isShouted
+    ? bareText.toLowerCase()
+    : bareText.replace(EMPHASISED_WORD, (word) => word.toLowerCase());
+  const plainText = lowerCased
+    .replace(SPELLED_OUT_NUMBER, "$1$2")
+    .replace(FORMAL_PHRASE, (phrase) => PLAIN_EQUIVALENTS[phrase] ?? phrase);
+  return restoreProperNouns(convertToThirdPerson(plainText));
+}
+
+export function toSentence(text: string): string {
+  return `${capitalize(text)}.`;
+}
+
+/** Explains, in brackets, the first jargon term of `text` that is not among `knownTerms`. */
+export function explainJargon(text: string, knownTerms: string): string {
+  const match = [...text.matchAll(JARGON_TERM)].find(([term]) => !knownTerms.includes(term));
+  if (!match) return text;
+  const endOffset = match.index + match[0].length;
+  return `${text.slice(0, endOffset)} (${JARGON_EXPLANATIONS[match[0]]})${text.slice(endOffset)}`;
+}

@@ -1,0 +1,81 @@
+import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
+import { findChildren } from "../clause-relations.ts";
+import type { PolicyIndex } from "../policy-index.ts";
+import type { Source } from "./composition.types.ts";
+
+export function overlaps(left: Span, right: Span): boolean {
+  return (
+    left.documentId === right.documentId &&
+    left.page === right.page &&
+    left.startOffset < right.endOffset &&
+    right.startOffset < left.endOffset
+  );
+}
+
+/** Returns the page text from the first clause to the last, or null if it is not one short span. */
+function joinClauses([first, ...rest]: Clause[]): Span | null {
+  if (!first || rest.some((clause) => clause.separator === null)) return null;
+  const { documentId, page, startOffset } = first.quote;
+  const text =
+    first.quote.text + rest.map((clause) => clause.separator + clause.quote.text).join("");
+  if (text.length > MAX_QUOTE_LENGTH) return null;
+  return { documentId, page, startOffset, endOffset: startOffset + text.length, text };
+}
+
+/** Returns the indexes of the clauses that belong in one quote with `clause`, most needed first. */
+function findCompanionIndexes(
+  clause: Clause,
+  relevantClauses: Clause[],
+  index: PolicyIndex,
+): number[] {
+  const sameRoleClauses = relevantClauses.filter(
+    (other) =>
+      other.index === clause.parentIndex ||
+      ((other.role === "exclusion") === (clause.role === "exclusion") &&
+        Math.abs(other.index - clause.index) <= 2),
+  );
+  const followsLeadIn = clause.parentIndex === clause.index - 1;
+  return [
+    ...(followsLeadIn ? [clause.index - 1] : []),
+    ...[...findChildren(clause, index), ...sameRoleClauses].map((other) => other.index),
+  ];
+}
+
+function createSource(
+  clause: Clause,
+  relevantClauses: Clause[],
+  earlierSources: Source[],
+  index: PolicyIndex,
+): Source {
+  let span: Span = clause.quote;
+  let [firstIndex, lastIndex] = [clause.index, clause.index];
+  for (const companionIndex of findCompanionIndexes(clause, relevantClauses, index)) {
+    const startIndex = Math.min(firstIndex, companionIndex);
+    const endIndex = Math.max(lastIndex, companionIndex);
+    const widerSpan = joinClauses(index.clauses.slice(startIndex, endIndex + 1));
+    if (!widerSpan || earlierSources.some(({ quote }) => overlaps(quote, widerSpan))) continue;
+    [span, firstIndex, lastIndex] = [widerSpan, startIndex, endIndex];
+  }
+  const context = clause.quote.context.filter((contextSpan) => !overlaps(contextSpan, span));
+  return { quote: { ...span, context }, role: clause.role };
+}
+
+/**
+ * Turns `citedClauses` into quotes that don't overlap. A quote takes in the clause's list, and any of
+ * `relevantClauses` that stand right beside it, so that one passage is not shown as several.
+ */
+export function createSources(
+  citedClauses: Clause[],
+  relevantClauses: Clause[],
+  index: PolicyIndex,
+): Source[] {
+  const sources: Source[] = [];
+  for (const clause of citedClauses) {
+    const isShown = sources.some(
+      ({ quote }) => overlaps(quote, clause.quote) || quote.text === clause.quote.text,
+    );
+    if (!isShown) sources.push(createSource(clause, relevantClauses, sources, index));
+  }
+  return sources;
+}

@@ -1,0 +1,59 @@
+import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { cleanLabel } from "../../extraction/clauses/labels.ts";
+import { toSentenceCase } from "../../extraction/items/plain-text.ts";
+import { getConcept } from "../../lexicon/concepts/concepts.ts";
+import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
+import { getConceptIds } from "../policy-index.ts";
+import { getSubjectFacets } from "../retrieval/evidence.ts";
+import { isDirect } from "../retrieval/match-clauses.ts";
+import { findSubjectMentions } from "../retrieval/mentions.ts";
+import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
+import { toPlainLanguage } from "./plain-language.ts";
+
+const MAX_TITLE_LENGTH = 60;
+const TITLE_SUFFIX = / (?<= .+ )(?:cover|coverage|section|limits?|exclusions?)$/;
+const IRREGULAR_TITLE = /[:?]| - |\b(?:Section|Part|Coverage|clause)\b/;
+
+function findTitles(titles: (string | null)[], search: Search): string[] {
+  return titles
+    .map((title) => cleanLabel(title ?? ""))
+    .filter(
+      (title) => title.length <= MAX_TITLE_LENGTH && findSubjectMentions(title, search).length > 0,
+    );
+}
+
+/** Says where a clause is: "under “Baggage”", or "on page 4" when no heading names the subject. */
+export function describeLocation(
+  { label, subject, headingPath, quote }: Clause,
+  search: Search,
+): string {
+  const [title] = findTitles([label, subject, ...headingPath.toReversed()], search);
+  return title ? `under “${toSentenceCase(title)}”` : `on page ${quote.page}`;
+}
+
+/** Leaves out the facets that say what is asked ("the excess"), to keep what it is asked about. */
+function withoutAdministration(search: Search): Search {
+  return {
+    ...search,
+    facets: getSubjectFacets(search.facets).filter(({ kind }) => kind !== "administration"),
+  };
+}
+
+/** Returns the name of the benefit that the clause belongs to, if that is what the question is about. */
+export function findBenefitName({ label, subject }: Clause, search: Search): string | null {
+  const names = findTitles([label, subject], withoutAdministration(search)).map((title) =>
+    toPlainLanguage(title).replace(TITLE_SUFFIX, ""),
+  );
+  return names.find((name) => isNounPhrase(name) && !IRREGULAR_TITLE.test(name)) ?? null;
+}
+
+/** Returns the plain name of the most telling concept that the question and the quote share. */
+export function findSharedTopic({ matches }: Candidate, search: Search): string | null {
+  const { facets } = withoutAdministration(search);
+  const [conceptId] = matches
+    .filter((match) => isDirect(match) && match.field === "body" && facets.includes(match.facet))
+    .map(({ facet, term, rarity }) => ({ term, weight: facet.importance * term.strength * rarity }))
+    .sort((left, right) => right.weight - left.weight)
+    .flatMap(({ term }) => getConceptIds(term.keys));
+  return conceptId ? getConcept(conceptId).label : null;
+}

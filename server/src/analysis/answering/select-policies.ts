@@ -1,0 +1,76 @@
+import { PRODUCT_WORDS } from "../lexicon/intent-cues.ts";
+import { splitPhrases } from "../lexicon/phrase-list.ts";
+import { createPhraseMatcher } from "../lexicon/phrase-matcher.ts";
+import type { AnswerablePolicy } from "./answering.types.ts";
+import type { PolicyDraft } from "./composition/composition.types.ts";
+import type { ParsedQuestion } from "./question/question.types.ts";
+
+const POLICY_NOUNS = ["policy", "insurance", "plan"];
+/** A policy is left out when it matches less than this ratio of what the best policy matches. */
+const MIN_RELATIVE_MATCHED_SHARE = 0.75;
+
+/**
+ * Narrows the scope to the policies that the question names ("on my car insurance"), and removes the
+ * name from the question so that it is not searched for.
+ */
+export function selectNamedPolicies(
+  question: ParsedQuestion,
+  policies: AnswerablePolicy[],
+): { question: ParsedQuestion; policies: AnswerablePolicy[] } {
+  const matcher = createPhraseMatcher(
+    policies.map((policy) => {
+      const { name, type, subtype } = policy.profile;
+      const names = [name, ...splitPhrases(PRODUCT_WORDS[subtype ?? type])];
+      return {
+        phrases: names.flatMap((word) => POLICY_NOUNS.map((noun) => `${word} ${noun}`)),
+        value: policy,
+      };
+    }),
+  );
+  const matches = matcher
+    .findLongestMatches(question.tokens)
+    .filter((match) => match.endIndex - match.startIndex > 1);
+  if (matches.length === 0) return { question, policies };
+
+  const tokens = question.tokens.filter((_, index) =>
+    matches.every((match) => index < match.startIndex || index >= match.endIndex),
+  );
+  return {
+    question: { ...question, tokens },
+    policies: [...new Set(matches.map((match) => match.value))],
+  };
+}
+
+function givesCover({ verdict }: PolicyDraft): boolean {
+  return verdict === "covered" || verdict === "conditional";
+}
+
+/** True when the question mentions what the policy insures: a car for a car policy. */
+function isOnTopic({ search }: PolicyDraft): boolean {
+  return search.facets.some((facet) => facet.kind === "implicit");
+}
+
+/**
+ * Keeps the policies that apply, those with cover first. A home policy's exclusion of cars is
+ * no answer to "my car was stolen" when there is a car policy.
+ */
+export function selectApplicableDrafts(drafts: PolicyDraft[]): PolicyDraft[] {
+  const hasTopicPolicy = drafts.some(isOnTopic);
+  const bestShare = Math.max(...drafts.map((draft) => draft.matchedShare));
+  const closeDrafts = drafts.filter(
+    (draft) =>
+      isOnTopic(draft) ||
+      (draft.matchedShare >= bestShare * MIN_RELATIVE_MATCHED_SHARE &&
+        (!hasTopicPolicy || givesCover(draft))),
+  );
+  const hasCover = closeDrafts.some(givesCover);
+  return closeDrafts
+    .filter(
+      (draft) => !hasCover || givesCover(draft) || (isOnTopic(draft) && draft.verdict !== null),
+    )
+    .sort(
+      (left, right) =>
+        Number(givesCover(right)) - Number(givesCover(left)) ||
+        right.matchedShare - left.matchedShare,
+    );
+}

@@ -1,0 +1,123 @@
+import { isFormulaic, removePromise } from "../../extraction/items/plain-text.ts";
+import { getConcept } from "../../lexicon/concepts/concepts.ts";
+import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
+import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
+import type { TextRange } from "../../quote.types.ts";
+import { findChildren, getLeadInText } from "../clause-relations.ts";
+import {
+  countFacets,
+  findMentions,
+  findSubjectMentions,
+  type Mention,
+} from "../retrieval/mentions.ts";
+import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
+
+/**
+ * `full`: the exclusion applies to the question as asked. `excepted`: it applies unless an
+ * exception does. `narrow`: it needs something that the question doesn't mention.
+ */
+export type ExclusionScope = "full" | "excepted" | "narrow";
+
+/**
+ * `full`: the clause grants cover for the subject. `incidental`: it mentions the subject while
+ * granting something else. `negated`: it carves the subject out of what it grants.
+ */
+export type CoverScope = "full" | "incidental" | "negated";
+
+const MIN_INCIDENTAL_CONCEPT_COUNT = 2;
+const REQUIREMENT_KINDS: ConceptKind[] = ["event", "object", "circumstance", "benefit"];
+
+const EXCEPTION =
+  /\b(?:unless|except|apart from|other than as|however|does not apply (?:to|if|when|where)|but we (?:will|do) (?!not)|(?:al)?though we|(?:within|for|in|during) the first|within \d+ (?:days|months|years?) (?:of|from))\b/i;
+const NEGATION =
+  /\b(?:except(?: for)?|excluding|but not(?! limited)|other than|do(?:es)? not (?:include|apply))\b[^().;]*$|\(not [^()]*$/i;
+const RESTRICTION = /^[^.;]*\b(?:if|when|whenever|while|whilst|where|without)\b/i;
+const ENTRY_SEPARATOR = /[,;:.()]\s|\sor\s|\sand\s/g;
+
+/** Returns the concepts among `mentions` that the question lacks and that are no alternative to one it has. */
+function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
+  const askedMentions = mentions.filter((mention) => mention.facets.length > 0);
+  const askedKinds = askedMentions.flatMap(({ conceptId, facets }) =>
+    conceptId ? getConcept(conceptId).kind : facets.map((facet) => facet.kind),
+  );
+  const implicitIds = IMPLICIT_CONCEPTS[search.profile.subtype ?? search.index.policyType];
+  const unaskedIds = mentions
+    .filter((mention) =>
+      askedMentions.every(
+        (asked) => asked.endOffset <= mention.startOffset || mention.endOffset <= asked.startOffset,
+      ),
+    )
+    .flatMap((mention) => mention.conceptId ?? [])
+    .filter((conceptId) => {
+      const { kind } = getConcept(conceptId);
+      return (
+        REQUIREMENT_KINDS.includes(kind) &&
+        !askedKinds.includes(kind) &&
+        !implicitIds.includes(conceptId)
+      );
+    });
+  return new Set(unaskedIds);
+}
+
+/** Returns the entry of an enumeration that holds `mention`. */
+function findEntry(text: string, mention: Mention): TextRange {
+  const separatorOffsets = [...text.matchAll(ENTRY_SEPARATOR)].map((match) => match.index);
+  return {
+    startOffset: separatorOffsets.findLast((offset) => offset < mention.startOffset) ?? 0,
+    endOffset: separatorOffsets.find((offset) => offset >= mention.endOffset) ?? text.length,
+  };
+}
+
+/** True for "storm damage to fences" and "theft if the car is unlocked" when asked about storms or theft. */
+function isNarrowerThanQuestion(text: string, subjectMentions: Mention[], search: Search): boolean {
+  if (subjectMentions.some(({ facets }) => facets.some((facet) => facet.kind === "circumstance")))
+    return false;
+  if (
+    countFacets(subjectMentions) > 1 &&
+    !RESTRICTION.test(text.slice(subjectMentions.at(-1)?.endOffset))
+  )
+    return false;
+  const mentions = findMentions(text, search);
+  const hasUnaskedConcept = ({ startOffset, endOffset }: TextRange): boolean =>
+    findUnaskedConcepts(
+      mentions.filter((other) => other.startOffset >= startOffset && other.endOffset <= endOffset),
+      search,
+    ).size > 0;
+  return (
+    subjectMentions.every((mention) => hasUnaskedConcept(findEntry(text, mention))) ||
+    RESTRICTION.test(text.slice(subjectMentions.at(-1)?.endOffset))
+  );
+}
+
+export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
+  const { text } = clause.quote;
+  const subjectMentions = findSubjectMentions(text, search);
+  if (clause.role !== "exclusion" || clause.form === "table_row") return "full";
+  if (isNarrowerThanQuestion(text, subjectMentions, search)) return "narrow";
+
+  const hasException =
+    EXCEPTION.test(text.slice(subjectMentions[0]?.startOffset)) ||
+    EXCEPTION.test(getLeadInText(clause)) ||
+    findChildren(clause, search.index).some((child) => child.role === "condition");
+  return hasException ? "excepted" : "full";
+}
+
+export function findCoverScope({ clause }: Candidate, search: Search): CoverScope {
+  const { text } = clause.quote;
+  const subjectMentions = findSubjectMentions(text, search);
+
+  const grantedMentions = subjectMentions.filter(
+    (mention) => !NEGATION.test(text.slice(0, mention.startOffset)),
+  );
+  if (countFacets(grantedMentions) < countFacets(subjectMentions)) return "negated";
+
+  const isTitled = findSubjectMentions(clause.label ?? clause.subject ?? "", search).length > 0;
+  const isListed = subjectMentions.some((mention) => {
+    const entry = findEntry(text, mention);
+    return isFormulaic(removePromise(text.slice(entry.startOffset, mention.startOffset)));
+  });
+  const unaskedCount = findUnaskedConcepts(findMentions(text, search), search).size;
+  return isTitled || (isListed && unaskedCount < MIN_INCIDENTAL_CONCEPT_COUNT)
+    ? "full"
+    : "incidental";
+}
