@@ -51,7 +51,7 @@ export const TITLE_REWRITES: Rewrite[] = [
   [/^(?:under|in (?:respect of|relation to)|for) [^,:]{3,50}?(?::| -) /i, ""],
   [
     new RegExp(
-      `^(?:up to |a maximum of )(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|${SCHEDULED_LIMIT}|the (?:\\w+ )?(?:limit|sum insured))(?: in total| (?:per|for each) (?:insured )?\\w+)*,? (?:for |towards |of |to cover |in respect of |on |(?=to re(?:place|pair) ))`,
+      `^(?:(?:up to |a maximum of |a benefit of )?(?:(?:a |the )?(?:maximum|limit|total) of )?(?:${FIGURE}|${SCHEDULED_LIMIT}|the (?:\\w+ )?(?:limit|sum insured))(?: in total| (?:per|for each) (?:insured )?\\w+)*,? )+(?:for |towards |of |to cover |in respect of |on |(?=to re(?:place|pair) ))`,
       "i",
     ),
     "",

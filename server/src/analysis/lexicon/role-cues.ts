@@ -110,6 +110,10 @@ export const EXCESS_LEAD_IN =
 export const CONDITION_LEAD_IN =
   /\b(?:provided|providing|as long as|so long as|on condition|only if|subject to)(?: \w+){0,3}[\s:–-]*$/i;
 
+/** Wording that entries of an exclusion list have, and entries of a cover list don't. */
+export const EXCLUSION_ENTRY =
+  /^(?:any (?:\w+ )?(?:claims?|costs?|expenses?|loss(?:es)?|liability)\b|your failure|claims (?:arising|where|for|caused)|anything (?:mentioned|listed))|\bwear and tear\b|\bdeliberate|\bleft unattended\b|\bpre-existing\b/i;
+
 /** Wording that makes cover depend on having bought it. */
 export const OPTIONAL_WORDING = compileCues(
   [

@@ -11,7 +11,11 @@ import { findRunInLabel, readBareName } from "./labels.ts";
 import { createScopeReader, type OutlineHeading } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
 import { findSeparator, toContextSpan } from "./quote-context.ts";
-import { markOptionalSections, resolveImpliedCover } from "./section-rules.ts";
+import {
+  markOptionalSections,
+  resolveExclusionLists,
+  resolveImpliedCover,
+} from "./section-rules.ts";
 import { findInlineRow, readTableStatements } from "./table-statements.ts";
 
 function readStatements(context: BlockContext, product: Product): Statement[] {
@@ -111,5 +115,8 @@ export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): C
   let clauses: Clause[] = [];
   for (const layout of layouts)
     clauses = clauses.concat(extractDocumentClauses(layout, clauses.at(-1), product));
-  return applySchedule(markOptionalSections(resolveImpliedCover(clauses, product)), facts);
+  return applySchedule(
+    markOptionalSections(resolveImpliedCover(resolveExclusionLists(clauses), product)),
+    facts,
+  );
 }

@@ -93,7 +93,7 @@ export function findRunInLabel({
 export function findDefinedTerm(text: string): string | null {
   const match = DEFINITION_OPENING.exec(text);
   const term = match?.[1] ?? match?.[2];
-  return term && !/^(?:This|That|It|Which|If)\b/.test(term) ? term : null;
+  return term && !/^(?:This|That|It|Which|If|Please|You|For)\b/.test(term) ? term : null;
 }
 
 /** Returns the name in a row's header cell, without the notes that follow it. */

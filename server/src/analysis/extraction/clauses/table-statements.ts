@@ -84,24 +84,23 @@ function readNoteCell(cell: TableCell, opening: Statement, inherited: InheritedR
   }).map((statement) => ({ ...statement, quote: { ...statement.quote, context }, subject }));
 }
 
+/** The cell that names a row can follow a number, a vehicle or a situation ("If you need a test"). */
+function findHeaderCell(cells: TableCell[], product: Product): TableCell | undefined {
+  const [first, ...others] = cells.filter(({ span }) => LETTERS.test(cleanLabel(span.text)));
+  const nameCells = others.filter((cell) => !isValueCell(cell));
+  if (!first || nameCells.length === 0) return first;
+  if (SITUATION.test(first.span.text) && nameCells[0] === others[0]) return nameCells[0];
+  if (matchCategories(first.span.text, product).length > 0) return first;
+  return [first, ...nameCells].find((cell) => BENEFIT_COLUMN.test(getHeaderText(cell))) ?? first;
+}
+
 function readRow(
   block: TableRowBlock,
   rowCells: TableCell[],
   inherited: InheritedRole,
   product: Product,
 ): Statement[] {
-  const textCells = rowCells.filter(({ span }) => LETTERS.test(cleanLabel(span.text)));
-  const headerCell =
-    textCells.find((cell) => BENEFIT_COLUMN.test(getHeaderText(cell)) && !isValueCell(cell)) ??
-    textCells
-      .slice(0, 2)
-      .find(
-        (cell) =>
-          !SITUATION.test(cell.span.text) &&
-          !isValueCell(cell) &&
-          SITUATION.test(textCells[0]?.span.text ?? ""),
-      ) ??
-    textCells[0];
+  const headerCell = findHeaderCell(rowCells, product);
   if (!headerCell || BARE_VALUE.test(headerCell.span.text)) return [];
   const cells = rowCells.slice(rowCells.indexOf(headerCell) + 1);
   const label = findRowLabel(headerCell.span, block.boldPrefix);

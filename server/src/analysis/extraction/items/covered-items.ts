@@ -1,7 +1,7 @@
 import { groupBy } from "../../group-by.ts";
 import { findMainBenefit } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
+import { BENEFIT_NAME, findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { CROSS_REFERENCE, PROMISE_OPENING, QUALIFIER } from "../../lexicon/item-wording.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
@@ -128,10 +128,10 @@ function findBenefitTitle(passages: Passage[]): ItemTitle | null {
     headingRole === "cover" ||
     title.isBroad ||
     passages.some(hasLimit) ||
-    (headingRole === null &&
+    (!PROCEDURE_ROLES.includes(headingRole) &&
       (BENEFIT_NAME.test(name) ||
         title.categories.length > 0 ||
-        isSectionHeading(headingPath.at(-1) ?? "")));
+        headingPath.slice(-2).some(isSectionHeading)));
   return isBenefit ? title : null;
 }
 
@@ -155,11 +155,17 @@ function findOpening(passages: Passage[]): Passage | undefined {
     .filter(({ clause, isAbsorbed }) => !clause.label && !isAbsorbed);
   return (
     candidates.find(
+      ({ clause }) =>
+        clause.roleSource === "wording" &&
+        findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover",
+    ) ??
+    candidates.find(
       ({ clause, text }) =>
         clause.roleSource !== "heading" ||
         text.includes(":") ||
         (countContentWords(text) > 1 && !isFullSentence(text)),
-    ) ?? passages[0]
+    ) ??
+    passages[0]
   );
 }
 
