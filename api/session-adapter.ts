@@ -73,7 +73,7 @@ export function createSessionAdapter(
       return await sendWithRefresh(config, session);
     } catch (error) {
       if (!isUnauthorized(error)) throw error;
-      await sessionStore.endSession();
+      await sessionStore.expireSession();
       throw new SessionEndedError();
     }
   };

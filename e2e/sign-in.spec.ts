@@ -74,12 +74,12 @@ test("an expired access token is refreshed without a sign-in", async ({ page }) 
   await expect(page.getByRole("heading", { name: "No policies yet" })).toBeVisible();
 });
 
-test("a revoked session returns to Welcome", async ({ page }) => {
+test("a revoked session returns to Welcome, which says why", async ({ page }) => {
   const account = await createAccount();
   await account.api.post("/auth/sign-out", { data: { refreshToken: account.tokens.refreshToken } });
   account.tokens.accessToken = "expired";
 
   await openApp(page, account);
 
-  await expect(page.getByLabel("Email address")).toBeVisible();
+  await expect(page.getByText("You've been signed out")).toBeVisible();
 });

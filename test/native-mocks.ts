@@ -4,7 +4,7 @@ import "react-native-gesture-handler/jestSetup";
 
 import { requireNativeModule } from "expo";
 
-// FlashList 2.0's set-up mocks measuring, which we want, and replaces the list with undefined.
+// FlashList 2.0's set-up mocks measuring, but also replaces the list with an undefined export.
 jest.dontMock("@shopify/flash-list");
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -46,3 +46,13 @@ globalThis.expo.modules.ExpoUI = {
   ...requireNativeModule("ExpoUI"),
   getMaterialColors: () => ({}),
 };
+
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-GB", currencyCode: "GBP" }],
+  getCalendars: () => [{ timeZone: "Europe/London" }],
+}));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: () => crypto.randomUUID(),
+}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));

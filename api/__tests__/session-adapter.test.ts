@@ -76,7 +76,7 @@ it.each([
 
   await expect(listPolicies()).rejects.toThrow(SessionEndedError);
 
-  expect(sessionStore.getStatus()).toBe("signedOut");
+  expect(sessionStore.getStatus()).toBe("expired");
 });
 
 it.each([

@@ -5,7 +5,7 @@ import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FullScreenMessage } from "@/components/app/full-screen-message";
 import { useVerifyEmailSignIn } from "@/hooks/use-session";
-import { getErrorMessage, isTransientError } from "@/libs/errors";
+import { getErrorCode, getErrorMessage } from "@/libs/errors";
 
 /** Opened by the link in the sign-in mail. */
 export default function SignInLinkScreen(): ReactElement {
@@ -30,7 +30,7 @@ export default function SignInLinkScreen(): ReactElement {
     );
   }
 
-  if (isTransientError(error)) {
+  if (getErrorCode(error) !== "code_invalid") {
     return (
       <FullScreenMessage
         illustration="offline"

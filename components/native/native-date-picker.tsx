@@ -3,6 +3,8 @@ import { useState, type ReactElement } from "react";
 import { Platform, Pressable, StyleSheet, Text } from "react-native";
 
 import { useTheme } from "@/hooks/use-theme";
+import { formatIsoDate } from "@/libs/calendar-dates";
+import { formatDate } from "@/libs/format";
 import type { DatePickerProps } from "@/libs/services/controls";
 
 export const NativeDatePicker = Platform.OS === "ios" ? CompactDatePicker : DialogDatePicker;
@@ -26,7 +28,7 @@ function CompactDatePicker({ value, onChange }: DatePickerProps): ReactElement {
 function DialogDatePicker({ accessibilityLabel, value, onChange }: DatePickerProps): ReactElement {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const dateText = value.toLocaleDateString(undefined, { dateStyle: "medium" });
+  const dateText = formatDate(formatIsoDate(value));
 
   return (
     <>

@@ -10,7 +10,8 @@ import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { useGoogleSignIn, useStartEmailSignIn } from "@/hooks/use-session";
 import { useTheme } from "@/hooks/use-theme";
-import { getErrorMessage } from "@/libs/errors";
+import { getCodeMessage, getErrorMessage } from "@/libs/errors";
+import { useSessionStatus } from "@/libs/session/session-context";
 import { emailFormSchema } from "@/libs/sign-in-forms";
 
 export function SignInForm(): ReactElement {
@@ -19,6 +20,7 @@ export function SignInForm(): ReactElement {
   const googleSignIn = useGoogleSignIn();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: "" } });
   const { field, fieldState } = useController({ control: form.control, name: "email" });
+  const isSessionExpired = useSessionStatus() === "expired";
   const error = emailSignIn.error ?? googleSignIn.error;
 
   const submitEmail = form.handleSubmit(({ email }) => {
@@ -38,6 +40,7 @@ export function SignInForm(): ReactElement {
   return (
     <View style={styles.form}>
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      {isSessionExpired && !error && <Banner message={getCodeMessage("unauthorized")} />}
       <TextField
         label="Email address"
         placeholder="name@example.com"

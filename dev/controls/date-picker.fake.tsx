@@ -1,8 +1,10 @@
-import { format, parseISO } from "date-fns";
+import { parseISO } from "date-fns";
 import type { CSSProperties, ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { useTheme } from "@/hooks/use-theme";
+import { formatIsoDate } from "@/libs/calendar-dates";
+import { formatDate } from "@/libs/format";
 import type { DatePickerProps } from "@/libs/services/controls";
 
 import { SYSTEM_FILL_COLOR } from "./system-style";
@@ -25,12 +27,12 @@ export function FakeDatePicker({
   return (
     <View style={styles.pill}>
       <Text style={[styles.dateText, { color: colors.textPrimary }]}>
-        {value.toLocaleDateString(undefined, { dateStyle: "medium" })}
+        {formatDate(formatIsoDate(value))}
       </Text>
       <input
         type="date"
         aria-label={accessibilityLabel}
-        value={format(value, "yyyy-MM-dd")}
+        value={formatIsoDate(value)}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onChange={({ target }) => target.value && onChange(parseISO(target.value))}
         style={INVISIBLE_INPUT_STYLE}

@@ -1,6 +1,6 @@
-import { createEmailAddress } from "../support/accounts";
+import { createAccount, createEmailAddress } from "../support/accounts";
 import { captureScreen } from "../support/capture";
-import { expect, test } from "../support/fixtures";
+import { expect, openApp, test } from "../support/fixtures";
 import { failRequests, stallRequests } from "../support/network";
 
 test("welcome", async ({ page }) => {
@@ -18,6 +18,14 @@ test("welcome", async ({ page }) => {
   await sendButton.click();
   await expect(page.getByText("We can't reach Coverlight")).toBeVisible();
   await captureScreen(page, "welcome-error");
+});
+
+test("expired session", async ({ page }) => {
+  const account = await createAccount();
+  await account.api.delete("/account");
+  await openApp(page, account);
+  await expect(page.getByText("You've been signed out")).toBeVisible();
+  await captureScreen(page, "welcome-signed-out");
 });
 
 test("enter code", async ({ page }) => {

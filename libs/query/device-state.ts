@@ -13,9 +13,11 @@ export function connectQueriesToDeviceState(): void {
   );
 
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      setFocused(state === "active");
+      // iOS delivers no network changes to an app in the background.
+      if (state === "active") void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

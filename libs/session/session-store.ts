@@ -12,7 +12,8 @@ export interface Session {
   tokens: Tokens;
 }
 
-export type SessionStatus = "restoring" | "signedIn" | "signedOut";
+/** "expired" is signed out too, but by the server and not by the user. */
+export type SessionStatus = "restoring" | "signedIn" | "signedOut" | "expired";
 
 export interface SessionStore {
   getStatus: () => SessionStatus;
@@ -23,6 +24,8 @@ export interface SessionStore {
   rotateTokens: (tokens: Tokens) => Promise<void>;
   /** Signs out on this device only, and erases the account's data from it. */
   endSession: () => Promise<void>;
+  /** Like `endSession`, for a session that the server has refused. */
+  expireSession: () => Promise<void>;
 }
 
 export function createSessionStore(
@@ -33,13 +36,20 @@ export function createSessionStore(
   let status: SessionStatus = "restoring";
   let session: Session | null = null;
 
-  function setSession(tokens: Tokens | null): void {
+  function setSession(nextStatus: SessionStatus, tokens: Tokens | null): void {
     session = tokens && { tokens };
-    status = tokens ? "signedIn" : "signedOut";
+    status = nextStatus;
     listeners.forEach((listener) => listener());
   }
 
-  const restoration = readStoredTokens(tokenStorage).then(setSession);
+  async function deleteSession(nextStatus: "signedOut" | "expired"): Promise<void> {
+    setSession(nextStatus, null);
+    await tokenStorage.deleteTokens().finally(eraseAccountData);
+  }
+
+  const restoration = readStoredTokens(tokenStorage).then((tokens) =>
+    setSession(tokens ? "signedIn" : "signedOut", tokens),
+  );
 
   return {
     getStatus: () => status,
@@ -58,7 +68,7 @@ export function createSessionStore(
       // The app may have been closed before the last sign-out finished erasing.
       await eraseAccountData();
       await tokenStorage.writeTokens(JSON.stringify(tokens));
-      setSession(tokens);
+      setSession("signedIn", tokens);
     },
 
     rotateTokens: async (tokens) => {
@@ -68,10 +78,8 @@ export function createSessionStore(
       }
     },
 
-    endSession: async () => {
-      setSession(null);
-      await tokenStorage.deleteTokens().finally(eraseAccountData);
-    },
+    endSession: () => deleteSession("signedOut"),
+    expireSession: () => deleteSession("expired"),
   };
 }
 
