@@ -77,3 +77,13 @@ export function getBoundingQuad(points: Point[], margin = 0): Quad {
     y: corner.y === 0 ? Math.min(...yValues) - margin : Math.max(...yValues) + margin,
   }));
 }
+
+export function isOnSameLine(first: Box, second: Box): boolean {
+  const centerDistance = Math.abs(first.y + first.height / 2 - second.y - second.height / 2);
+  return centerDistance < Math.max(first.height, second.height) / 2;
+}
+
+/** Negative when the boxes overlap. */
+export function getHorizontalGap(first: Box, second: Box): number {
+  return Math.max(first.x - second.x - second.width, second.x - first.x - first.width);
+}

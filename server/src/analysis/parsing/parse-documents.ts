@@ -1,6 +1,7 @@
 import pMap from "p-map";
 import { DocumentRejectedError } from "./document-rejected-error.ts";
-import { selectOcrPages, selectReading } from "./ocr-selection.ts";
+import { mergeReadings } from "./merge-readings.ts";
+import { selectOcrPages } from "./ocr-selection.ts";
 import type { DocumentFile, ParsedDocument, ParsedPage, ParseOptions } from "./parsing.types.ts";
 import type { PageRange, TextLayerPage } from "./pdf/read-text-layer.ts";
 import type { ParserPools } from "./parser-pools.ts";
@@ -99,5 +100,5 @@ async function recognizePlannedPage(
   };
   const cleanPage = await pools.preprocessing.runTask("preprocessPage", reference, signal);
   const recognized = await pools.ocr.runTask("recognizePage", cleanPage, signal);
-  return textLayer ? selectReading(textLayer, recognized) : recognized;
+  return mergeReadings(textLayer, recognized);
 }

@@ -1,10 +1,8 @@
 import type { Size } from "../geometry.ts";
 import type { Point, Quad } from "../parsing.types.ts";
 import type { PageSource } from "./page-source.ts";
+import { getHomography } from "./projection.ts";
 import type { Raster } from "./raster.ts";
-
-/** Maps (u, v) in the unit square to ((a u + b v + c) / w, (d u + e v + f) / w), w = g u + h v + 1. */
-type Homography = Record<"a" | "b" | "c" | "d" | "e" | "f" | "g" | "h", number>;
 
 /** Returns the page inside `corners` as an upright RGB raster of `size` pixels. */
 export async function decodeCorrectedPage(
@@ -26,23 +24,6 @@ export function measureQuad([topLeft, topRight, bottomRight, bottomLeft]: Quad, 
   };
 }
 
-/** Converts a point from fractions of the page inside `corners` to fractions of the source. */
-export function projectPoint({ x, y }: Point, corners: Quad): Point {
-  const { a, b, c, d, e, f, g, h } = getHomography(corners);
-  const w = g * x + h * y + 1;
-  return { x: (a * x + b * y + c) / w, y: (d * x + e * y + f) / w };
-}
-
-/** The inverse of `projectPoint`. */
-export function unprojectPoint({ x, y }: Point, corners: Quad): Point {
-  const { a, b, c, d, e, f, g, h } = getHomography(corners);
-  const determinant = (a - g * x) * (e - h * y) - (b - h * x) * (d - g * y);
-  return {
-    x: ((x - c) * (e - h * y) - (b - h * x) * (y - f)) / determinant,
-    y: ((a - g * x) * (y - f) - (x - c) * (d - g * y)) / determinant,
-  };
-}
-
 /**
  * Resamples bilinearly, repeating the edge pixels outside the source. sharp has no perspective
  * transform, and OpenCV would add its load time and memory to every process that renders pages.
@@ -56,9 +37,9 @@ export function warpRaster(source: Raster, corners: Quad, { width, height }: Siz
     const v = (row + 0.5) / height;
     for (let column = 0; column < width; column++) {
       const u = (column + 0.5) / width;
-      const w = g * u + h * v + 1;
-      const x = toFixedPoint((a * u + b * v + c) / w, sourceWidth);
-      const y = toFixedPoint((d * u + e * v + f) / w, sourceHeight);
+      const inverseW = 1 / (g * u + h * v + 1);
+      const x = toFixedPoint((a * u + b * v + c) * inverseW, sourceWidth);
+      const y = toFixedPoint((d * u + e * v + f) * inverseW, sourceHeight);
       const rightWeight = x & 255;
       const lowerWeight = y & 255;
       const right = rightWeight === 0 ? 0 : channels;
@@ -83,22 +64,4 @@ function toFixedPoint(fraction: number, length: number): number {
 /** Interpolates with a weight out of 256. The result has 8 more fractional bits than the values. */
 function mixValues(first = 0, second = 0, secondWeight: number): number {
   return (first << 8) + (second - first) * secondWeight;
-}
-
-function getHomography([p0, p1, p2, p3]: Quad): Homography {
-  const sumX = p0.x - p1.x + p2.x - p3.x;
-  const sumY = p0.y - p1.y + p2.y - p3.y;
-  const determinant = (p1.x - p2.x) * (p3.y - p2.y) - (p3.x - p2.x) * (p1.y - p2.y);
-  const g = (sumX * (p3.y - p2.y) - (p3.x - p2.x) * sumY) / determinant;
-  const h = ((p1.x - p2.x) * sumY - sumX * (p1.y - p2.y)) / determinant;
-  return {
-    a: p1.x - p0.x + g * p1.x,
-    b: p3.x - p0.x + h * p3.x,
-    c: p0.x,
-    d: p1.y - p0.y + g * p1.y,
-    e: p3.y - p0.y + h * p3.y,
-    f: p0.y,
-    g,
-    h,
-  };
 }

@@ -7,10 +7,11 @@ import { visitPixels } from "../image/pixels.ts";
 
 /** Below the median, because half the words of a schedule can be bold. */
 const REGULAR_STROKE_QUANTILE = 0.35;
-const MIN_BOLD_STROKE_RATIO = 1.2;
+const MIN_BOLD_STROKE_RATIO = 1.18;
 /** Blur widens all strokes equally, so the measured width grows more slowly than the font height. */
-const STROKE_GROWTH_EXPONENT = 0.6;
+const STROKE_GROWTH_EXPONENT = 0.35;
 const WEIGHT_CHANGE_COST = 0.05;
+const BLUR_MARGIN_PX = 2;
 const FULL_EVIDENCE_LENGTH = 5;
 
 /** Returns a function that tells which words of a segment have thicker strokes than the body text. */
@@ -34,11 +35,15 @@ export function createBoldDetector(
   };
 }
 
+function padBox({ x, y, width, height }: Box, margin: number): Box {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
 /** A stroke's width is twice its area divided by its outline, here both summed over grey levels. */
 function measureStrokeWidth({ data, width }: Raster, box: Box): number {
   let area = 0;
   let outline = 1;
-  visitPixels(box, width, (index) => {
+  visitPixels(padBox(box, BLUR_MARGIN_PX), width, (index) => {
     const level = data[index] ?? 255;
     area += 255 - level;
     outline += Math.sqrt(

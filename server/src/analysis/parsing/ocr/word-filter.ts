@@ -1,18 +1,24 @@
 import { sumBy } from "../statistics.ts";
+import { joinFragments } from "../word-text.ts";
 import { hasAlphanumeric } from "./line-segments.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
 const MIN_GROUP_CONFIDENCE = 35;
 const MAX_FRAGMENT_LENGTH = 3;
 const MIN_FRAGMENT_CONFIDENCE = 60;
+const MIN_FIGURE_CONFIDENCE = 45;
 
 /** What Tesseract reads for a bullet, tick or cross, which its English model does not have. */
 const MISREAD_BULLET_PATTERN = /^(?:[«»*®©°¢¥+=~>.·•■eoxX]|[vV]{1,2}[/'"]?)$/;
+const FIGURE_PATTERN = /\d\d/;
+const SPLIT_FIGURE_PATTERN = /\d [.,]\d/;
 const RULE_REMNANT_PATTERN = /^[|_~]*$/;
 
 /** Returns the words of one column or cell of a line without the noise from icons, rules and pictures. */
 export function filterWords(group: RecognizedWord[]): RecognizedWord[] {
-  const words = group.filter(({ text }) => !RULE_REMNANT_PATTERN.test(text));
+  const words = joinFragments(group, continuesFigure).filter(
+    (word) => !RULE_REMNANT_PATTERN.test(word.text) && !isDoubtfulFigure(word),
+  );
   const [first, ...rest] = words;
   if (!first || isNoise(words)) return [];
   return rest.length > 0 && MISREAD_BULLET_PATTERN.test(first.text)
@@ -20,11 +26,17 @@ export function filterWords(group: RecognizedWord[]): RecognizedWord[] {
     : words;
 }
 
-/** Returns the mean confidence per character, or 0 without words. */
-export function getMeanConfidence(words: RecognizedWord[]): number {
-  return (
-    sumBy(words, ({ text, confidence }) => text.length * confidence) / (countCharacters(words) || 1)
-  );
+/** Tesseract can read a space before a decimal point, which would drop the cents from an amount. */
+function continuesFigure(word: RecognizedWord, fragment: RecognizedWord): boolean {
+  return SPLIT_FIGURE_PATTERN.test(`${word.text} ${fragment.text}`);
+}
+
+function isDoubtfulFigure({ text, confidence }: RecognizedWord): boolean {
+  return confidence < MIN_FIGURE_CONFIDENCE && FIGURE_PATTERN.test(text);
+}
+
+function getMeanConfidence(words: RecognizedWord[]): number {
+  return sumBy(words, ({ text, confidence }) => text.length * confidence) / countCharacters(words);
 }
 
 function isNoise(words: RecognizedWord[]): boolean {

@@ -1,5 +1,5 @@
-import { roundCoordinate } from "../geometry.ts";
 import type { Word } from "../parsing.types.ts";
+import { joinFragments } from "../word-text.ts";
 
 /** The narrowest real word space, in condensed or tightly justified text, is about 0.12 em. */
 const MAX_LETTER_GAP_EM = 0.07;
@@ -14,20 +14,7 @@ const OPENING_PUNCTUATION_PATTERN = /^[(["'£$€]$/;
 
 /** Rejoins words that liteparse split at a font change or before a dot, as in "$2" and ".48". */
 export function attachPunctuation(fragments: Word[]): Word[] {
-  const words: Word[] = [];
-  for (const fragment of fragments) {
-    const previous = words.at(-1);
-    if (previous && continuesWord(previous, fragment)) {
-      words[words.length - 1] = {
-        ...previous,
-        text: previous.text + fragment.text,
-        width: roundCoordinate(fragment.x + fragment.width - previous.x),
-      };
-    } else {
-      words.push(fragment);
-    }
-  }
-  return words;
+  return joinFragments(fragments, continuesWord);
 }
 
 function continuesWord(word: Word, fragment: Word): boolean {

@@ -13,6 +13,11 @@ export function serveTasks(tasks: TaskTable): void {
     process.send?.(response);
   });
   process.on("disconnect", killProcess);
+  // OpenCV's own listener rethrows, and Node would then print its 10 MB source line.
+  process.prependListener("uncaughtException", (error) => {
+    console.error(error);
+    killProcess();
+  });
 }
 
 async function runTask(

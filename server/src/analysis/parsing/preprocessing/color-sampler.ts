@@ -1,5 +1,7 @@
 import type { Box } from "../../quote.types.ts";
 import type { Raster } from "../image/raster.ts";
+import { createProjection } from "../image/projection.ts";
+import type { Quad } from "../parsing.types.ts";
 import { clampValue, getQuantile, sumBy } from "../statistics.ts";
 import { visitPixels } from "../image/pixels.ts";
 
@@ -8,29 +10,35 @@ export type Rgb = [red: number, green: number, blue: number];
 /** Returns the mean colour of the ink in a box of the cleaned page, as it would look in white light. */
 export type InkColorSampler = (box: Box) => Rgb;
 
-const PAPER_SAMPLE_STRIDE = 499;
+const PAPER_SAMPLE_STRIDE = 1999;
 const PAPER_QUANTILE = 0.9;
 /** The edge of a stroke is mixed with the colour of the paper. */
 const MAX_STROKE_CORE_LEVEL = 110;
 
-/** `photo` is the RGB page at any scale, and `page` is the same page after cleaning. */
-export function createInkColorSampler(photo: Raster, page: Raster): InkColorSampler {
+/** `page` is the cleaned part of the RGB `photo` that lies inside `corners`. */
+export function createInkColorSampler(photo: Raster, corners: Quad, page: Raster): InkColorSampler {
+  const projectPoint = createProjection(corners);
+  const getPhotoOffset = (pageIndex: number): number => {
+    const { x, y } = projectPoint({
+      x: ((pageIndex % page.width) + 0.5) / page.width,
+      y: (Math.floor(pageIndex / page.width) + 0.5) / page.height,
+    });
+    return (Math.floor(y * photo.height) * photo.width + Math.floor(x * photo.width)) * 3;
+  };
+
+  const paperOffsets = Array.from(
+    { length: Math.ceil(page.data.length / PAPER_SAMPLE_STRIDE) },
+    (_, index) => getPhotoOffset(index * PAPER_SAMPLE_STRIDE),
+  );
   const paper = mapChannels((channel) => {
-    const sampleCount = Math.ceil((photo.width * photo.height) / PAPER_SAMPLE_STRIDE);
-    const samples = Array.from(
-      { length: sampleCount },
-      (_, index) => photo.data[index * PAPER_SAMPLE_STRIDE * 3 + channel] ?? 0,
-    );
-    return Math.max(1, getQuantile(samples, PAPER_QUANTILE));
+    const levels = paperOffsets.map((offset) => photo.data[offset + channel] ?? 0);
+    return Math.max(1, getQuantile(levels, PAPER_QUANTILE));
   });
 
   return (box) => {
     const offsets: number[] = [];
     visitPixels(box, page.width, (index) => {
-      if ((page.data[index] ?? 255) > MAX_STROKE_CORE_LEVEL) return;
-      const x = Math.floor(((index % page.width) * photo.width) / page.width);
-      const y = Math.floor((Math.floor(index / page.width) * photo.height) / page.height);
-      offsets.push((y * photo.width + x) * 3);
+      if ((page.data[index] ?? 255) <= MAX_STROKE_CORE_LEVEL) offsets.push(getPhotoOffset(index));
     });
     return mapChannels((channel) => {
       const mean =

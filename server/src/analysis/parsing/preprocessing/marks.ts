@@ -1,4 +1,5 @@
 import type { Box } from "../../quote.types.ts";
+import { getHorizontalGap, isOnSameLine } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
 import type { Shape } from "../parsing.types.ts";
 import { formatColor, type InkColorSampler, type Rgb } from "./color-sampler.ts";
@@ -43,7 +44,8 @@ function isSignalColor([red, green, blue]: Rgb): boolean {
 }
 
 function isAdjacent(first: Box, second: Box): boolean {
-  const gap = Math.max(first.x - second.x - second.width, second.x - first.x - first.width);
-  const centerDistance = Math.abs(first.y + first.height / 2 - second.y - second.height / 2);
-  return centerDistance < first.height / 2 && gap < first.height * MAX_WORD_GAP_SHARE;
+  return (
+    isOnSameLine(first, second) &&
+    getHorizontalGap(first, second) < first.height * MAX_WORD_GAP_SHARE
+  );
 }

@@ -1,6 +1,6 @@
 import { FULL_FRAME, getBoundingQuad, mapQuad } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
-import { projectPoint, unprojectPoint } from "../image/warp.ts";
+import { createInverseProjection, createProjection } from "../image/projection.ts";
 import type { Point, Quad } from "../parsing.types.ts";
 import { clampValue, getMedian } from "../statistics.ts";
 import {
@@ -45,7 +45,8 @@ export function findPageOutline(preview: Raster): Quad {
       { x, y },
       { x: x + width, y: y + height },
     ])
-    .map(({ x, y }) => unprojectPoint({ x: x / preview.width, y: y / preview.height }, quad))
+    .map(({ x, y }) => ({ x: x / preview.width, y: y / preview.height }))
+    .map(createInverseProjection(quad))
     .filter(({ x, y }) => x < 0 || x > 1 || y < 0 || y > 1);
   if (outerPoints.length === 0) return crop;
   if (isAxisAligned(quad)) return FULL_FRAME;
@@ -54,7 +55,7 @@ export function findPageOutline(preview: Raster): Quad {
 
 /** Returns the bounds of `points`, which are fractions of `quad`, as fractions of the preview. */
 function projectFrame(points: Point[], margin: number, quad: Quad): Quad {
-  return mapQuad(getBoundingQuad(points, margin), (corner) => projectPoint(corner, quad));
+  return mapQuad(getBoundingQuad(points, margin), createProjection(quad));
 }
 
 function findLargestQuad(preview: Raster): Quad | undefined {

@@ -16,7 +16,6 @@ import { extractRules } from "./rules.ts";
 const PAGE_PIXEL_COUNT = 4_600_000;
 const PREVIEW_PIXEL_COUNT = 1_400_000;
 const MAX_UPSCALE_FACTOR = 2.5;
-const COLOR_SCALE = 1 / 2;
 
 /** An upright page that is ready for OCR. Boxes are in pixels of `raster`. */
 export interface CleanPage {
@@ -38,8 +37,7 @@ export async function preprocessPage(reference: PageReference): Promise<CleanPag
   const sourceSize = measureQuad(corners, greyPhoto);
   const scale = Math.min(getScaleForArea(sourceSize, PAGE_PIXEL_COUNT), MAX_UPSCALE_FACTOR);
   const grey = warpRaster(greyPhoto, corners, getRasterSize(sourceSize, scale));
-  const rgb = warpRaster(rgbPhoto, corners, getRasterSize(grey, COLOR_SCALE));
-  return { page: reference.page, corners, ...separateGraphics(grey, rgb) };
+  return { page: reference.page, corners, ...separateGraphics(grey, rgbPhoto, corners) };
 }
 
 async function decodePhoto(reference: PageReference): Promise<Raster> {
@@ -58,12 +56,16 @@ async function createPreview(grey: Raster): Promise<Raster> {
   return { ...size, data, channels: 1 };
 }
 
-function separateGraphics(grey: Raster, rgb: Raster): Omit<CleanPage, "page" | "corners"> {
+function separateGraphics(
+  grey: Raster,
+  rgbPhoto: Raster,
+  corners: Quad,
+): Omit<CleanPage, "page" | "corners"> {
   const panels = invertBanners(grey).map((box): Shape => ({ ...box, kind: "panel", color: null }));
   const raster = flattenBackground(grey);
   const rules = extractRules(raster).map((box): Shape => ({ ...box, kind: "rule", color: null }));
   const inkPatches = findInkPatches(raster);
-  const marks = extractMarks(raster, inkPatches, createInkColorSampler(rgb, raster));
+  const marks = extractMarks(raster, inkPatches, createInkColorSampler(rgbPhoto, corners, raster));
   return {
     raster,
     shapes: [...panels, ...rules, ...marks],

@@ -10,7 +10,8 @@ const MAX_CONVERGENCE_RADIANS = 4 * DEGREE;
 /** Below this, resampling would blur a straight scan for no gain. */
 const MIN_CORRECTED_RADIANS = 0.12 * DEGREE;
 const MIN_POINT_COUNT = 1500;
-const MAX_POINT_COUNT = 30_000;
+const COARSE_SAMPLE_COUNT = 8000;
+const FINE_SAMPLE_COUNT = 20_000;
 /** The slopes of two halves of the text are extrapolated only from this far apart. */
 const MIN_HALF_DISTANCE_SHARE = 0.2;
 
@@ -20,9 +21,12 @@ const MIN_HALF_DISTANCE_SHARE = 0.2;
  */
 export function findLevelFrame(inkPoints: Point[], size: Size): Quad {
   if (inkPoints.length < MIN_POINT_COUNT) return FULL_FRAME;
-  const stride = Math.ceil(inkPoints.length / MAX_POINT_COUNT);
-  const points = inkPoints.filter((_, index) => index % stride === 0);
-  const skew = findLineAngle(points, MAX_SKEW_RADIANS, COARSE_STEP_RADIANS);
+  const points = samplePoints(inkPoints, FINE_SAMPLE_COUNT);
+  const skew = findLineAngle(
+    samplePoints(inkPoints, COARSE_SAMPLE_COUNT),
+    MAX_SKEW_RADIANS,
+    COARSE_STEP_RADIANS,
+  );
 
   const frame = getBoundingQuad(
     FULL_FRAME.map(({ x, y }) => rotatePoint({ x: x * size.width, y: y * size.height }, -skew)),
@@ -41,16 +45,24 @@ export function findLevelFrame(inkPoints: Point[], size: Size): Quad {
   });
 }
 
+function samplePoints(points: Point[], maxCount: number): Point[] {
+  const stride = Math.ceil(points.length / maxCount);
+  return points.filter((_, index) => index % stride === 0);
+}
+
 /** Returns the slope of nearly level text lines as a linear function of their y coordinate. */
 function fitLineSlopes(points: Point[], pageHeight: number): (y: number) => number {
   const measureLines = (part: Point[]): { y: number; slope: number } => ({
     y: getMedian(part.map(({ y }) => y)),
     slope: findLineAngle(part, MAX_CONVERGENCE_RADIANS, FINE_STEP_RADIANS),
   });
-  const whole = measureLines(points);
-  const upper = measureLines(points.filter(({ y }) => y <= whole.y));
-  const lower = measureLines(points.filter(({ y }) => y >= whole.y));
-  if (lower.y - upper.y < pageHeight * MIN_HALF_DISTANCE_SHARE) return () => whole.slope;
+  const middleY = getMedian(points.map(({ y }) => y));
+  const upper = measureLines(points.filter(({ y }) => y <= middleY));
+  const lower = measureLines(points.filter(({ y }) => y >= middleY));
+  if (lower.y - upper.y < pageHeight * MIN_HALF_DISTANCE_SHARE) {
+    const { slope } = measureLines(points);
+    return () => slope;
+  }
 
   const gradient = (lower.slope - upper.slope) / (lower.y - upper.y);
   return (y) =>
