@@ -1,6 +1,6 @@
 import type { AmountMeaning } from "../extraction/clauses/clauses.types.ts";
 
-export interface AmountCue {
+interface AmountCue {
   meaning: AmountMeaning;
   /** Tested on the lower-case text of the sentence before or after the figure. */
   side: "before" | "after";
@@ -96,3 +96,33 @@ export const AMOUNT_CUES: AmountCue[] = [
 export function namesExcess(label: string): boolean {
   return EXCESS_WORD.test(label) && !EXCESS_BENEFIT.test(label);
 }
+
+export const COST_SHARE = /co-?insurance|co-?pay(?:ment)?/i;
+
+/** Refuses the words that say how a figure is counted, which don't say what it is for. */
+const NOT_A_UNIT =
+  "(?!each\\b|example|every|any (?:one|single|event|claim)|all claims|the first|a claim|one\\b|this\\b|that\\b|these|up to|you\\b)";
+
+/** Each pattern captures what a figure is for, from the words of its sentence before it. */
+export const OBJECTS_BEFORE_FIGURE = [
+  // "The most we will pay for cash is"
+  new RegExp(
+    `\\b(?:most|maximum|limit|excess|deductible)\\b.{0,50}?\\b(?:for|on|in respect of) ${NOT_A_UNIT}(.{3,}?),? (?:is|are|will be|shall be|(?:will|shall) not exceed)\\b[^.]{0,20}$`,
+    "i",
+  ),
+  // "For cash, the limit is"
+  new RegExp(
+    `(?:^|\\band )(?:in respect of|for) ${NOT_A_UNIT}((?:(?!\\band for\\b).){3,}?),? (?:the|a|our) (?:limit|most|maximum)\\b[^.\\d]*$`,
+    "i",
+  ),
+  // "Cash is limited to"
+  /^([^\d]{3,}?) (?:(?:is|are) (?:limited|restricted|capped|covered|subject)|ha(?:s|ve) an?)\b[^.\d]*$/i,
+  // "Cash, up to"
+  /^([^\d]{3,60}?),?(?: [–-]| is)? \(?(?:up to )?$/i,
+];
+
+/** Captures what a figure is for from the words after it: "a day for a hire car". */
+export const OBJECT_AFTER_FIGURE = new RegExp(
+  `^(?: excess| in total| (?:per|an?|for each) (?:insured )?\\w+)*,? (?:for|on|towards|to cover|in respect of|in the event of) ${NOT_A_UNIT}(.+)`,
+  "i",
+);

@@ -95,6 +95,10 @@ export const CLAUSE_BOUNDARY =
 export const PREPOSITION_BOUNDARY =
   /(?<!ed|ing|able|ly|\b(?:or|and|left|out|up|not|than|due|prior|made|taken|driven|kept|held|paid|lost|stolen)),? (?:or |and )?(?:for|from|by|in|on|at|with|without|within|under|during|outside|between)\b(?!-)/gi;
 
+/** Where the purpose or the condition of a benefit starts. */
+export const PURPOSE_BOUNDARY =
+  /,? (?:if|when|while|that|which|following|caused|to (?:relieve|recover|cover|pay|help|get|replace|repair|enable|defend|pursue))\b/;
+
 /** Where a phrase can be cut as a last resort. */
 export const WEAK_BOUNDARY = /,| (?:or|and|and\/or|to|of) /g;
 

@@ -36,3 +36,8 @@ export function readProseAmounts(text: string, role: ClauseRole): ClauseAmount[]
     return { ...amount, meaning, tiers: [], cell: null };
   });
 }
+
+/** Returns true for a sum of money that its own words make a limit, as "up to" does. */
+export function isStatedLimit(text: string, amount: Amount): boolean {
+  return amount.kind === "money" && findAmountMeaning(text, amount) === "limit";
+}

@@ -6,67 +6,96 @@ import { findDefinedTerm, isSectionHeading, readBareName, readSubject } from "./
 import type { Scope } from "./outline.ts";
 import { buildQuoteContext } from "./quote-context.ts";
 
-interface ClauseSurroundings {
+/** What stands above and beside a statement. */
+export interface Surroundings {
   scope: Scope;
+  /** The clause that introduces the statement, or whose sentence the statement completes. */
   parent: Clause | null;
-  /** The first cell of the table row that holds the clause, such as the peril beside an exclusion. */
+  /** The first cell of the table row that holds it, such as the peril beside an exclusion. */
   rowHeader: Clause | null;
-  /** The clause before this one under the same headings. */
+  /** The clause before it under the same headings. */
   previous: Clause | null;
 }
 
 /** Returns the subject that `clause` sets for the clauses that depend on it. */
-function getOwnSubject(clause: Clause | null): string | null {
-  if (!clause) return null;
-  const bareName = clause.form === "list_item" ? readBareName(clause.quote.text) : null;
-  const name = clause.label ? readSubject(clause.label) : bareName;
-  return name && clause.role !== "exclusion" && !TIER_NAME.test(name) ? name : clause.subject;
+function getOwnSubject({ form, label, quote, role, subject }: Clause): string | null {
+  const bareName = form === "list_item" ? readBareName(quote.text) : null;
+  const name = label ? readSubject(label) : bareName;
+  return name && role !== "exclusion" && !TIER_NAME.test(name) ? name : subject;
+}
+
+/** A paragraph without a label goes on with the subject of the running text before it. */
+function findContinuedSubject({ form, label }: Statement, previous: Clause | null): string | null {
+  if (form !== "paragraph" || label !== null || !previous) return null;
+  if (previous.parentIndex !== null) return previous.subject;
+  const isInTable =
+    previous.form === "table_row" || previous.quote.context.at(-1)?.role === "table_header";
+  return isInTable || previous.role === "other" ? null : getOwnSubject(previous);
+}
+
+function findNearbySubject(
+  statement: Statement,
+  { parent, rowHeader, previous }: Surroundings,
+): string | null {
+  const rowSubject = rowHeader && readSubject(rowHeader.label ?? rowHeader.quote.text);
+  const source = parent ?? rowHeader;
+  return (
+    statement.subject ??
+    rowSubject ??
+    (source ? getOwnSubject(source) : findContinuedSubject(statement, previous))
+  );
+}
+
+/** A heading under "Exclusions" names an exclusion ("War"), unless it is a benefit's name. */
+function findExclusionName(
+  { role }: Statement,
+  { roleHeading, innerSubjectHeading }: Scope,
+): string | null {
+  if (roleHeading?.role !== "exclusion" || role === "cover" || !innerSubjectHeading?.subject)
+    return null;
+  const { subject, span } = innerSubjectHeading;
+  return BENEFIT_NAME.test(subject) || isSectionHeading(span.text) ? null : subject;
 }
 
 function nameStatement(
   statement: Statement,
-  surroundings: ClauseSurroundings,
+  surroundings: Surroundings,
 ): Pick<Clause, "label" | "subject"> {
-  const { scope, parent, rowHeader, previous } = surroundings;
-  const innerSubject = scope.innerSubjectHeading?.subject ?? null;
-  // A heading under "Exclusions" names an exclusion, and any other names a benefit.
-  const namesExclusion =
-    scope.roleHeading?.role === "exclusion" &&
-    statement.role !== "cover" &&
-    !BENEFIT_NAME.test(innerSubject ?? "") &&
-    !isSectionHeading(scope.innerSubjectHeading?.span.text ?? "");
-  const isUnlabelledParagraph = statement.form === "paragraph" && statement.label === null;
-  const followsLabel =
-    isUnlabelledParagraph &&
-    previous?.quote.context.at(-1)?.role !== "table_header" &&
-    previous?.form !== "table_row" &&
-    previous?.role !== "other" &&
-    previous?.parentIndex === null;
+  const { scope, previous } = surroundings;
+  const exclusionName = findExclusionName(statement, scope);
+  const heading = (exclusionName ? null : scope.innerSubjectHeading) ?? scope.outerSubjectHeading;
   return {
-    label:
-      statement.label ??
-      (namesExclusion && isUnlabelledParagraph && !previous ? innerSubject : null),
-    subject:
-      statement.subject ??
-      (rowHeader && readSubject(rowHeader.label ?? rowHeader.quote.text)) ??
-      getOwnSubject(parent ?? rowHeader ?? (followsLabel ? previous : null)) ??
-      (isUnlabelledParagraph && previous && previous.parentIndex !== null
-        ? previous.subject
-        : null) ??
-      (namesExclusion ? null : innerSubject) ??
-      scope.outerSubjectHeading?.subject ??
-      null,
+    label: statement.label ?? (statement.form === "paragraph" && !previous ? exclusionName : null),
+    subject: findNearbySubject(statement, surroundings) ?? heading?.subject ?? null,
   };
+}
+
+function findTerm({ quote, label }: Statement, { scope, parent }: Surroundings): string | null {
+  const isUnderTerm = scope.roleHeading?.role === "definition" && scope.isRoleIndirect;
+  return (
+    findDefinedTerm(quote.text) ??
+    parent?.definedTerm ??
+    label ??
+    (isUnderTerm ? scope.headingPath.at(-1) : null) ??
+    null
+  );
+}
+
+function isOptionalCover(
+  { isOptional, role, quote }: Statement,
+  { scope, parent }: Surroundings,
+): boolean {
+  if (isOptional || scope.isOptional || parent?.isOptional) return true;
+  return role !== "exclusion" && OPTIONAL_WORDING.test(quote.text);
 }
 
 export function buildClause(
   statement: Statement,
-  surroundings: ClauseSurroundings,
+  surroundings: Surroundings,
 ): Omit<Clause, "index" | "sectionIndex" | "separator"> {
   const { scope, parent, rowHeader } = surroundings;
   const { quote, role, amounts } = statement;
   const { label, subject } = nameStatement(statement, surroundings);
-  const isWordedOptional = role !== "exclusion" && OPTIONAL_WORDING.test(quote.text);
   return {
     cells: [],
     tiers: [],
@@ -85,24 +114,8 @@ export function buildClause(
     amounts: scope.isIllustration
       ? amounts.map((amount) => ({ ...amount, meaning: "other" }))
       : amounts,
-    isOptional:
-      statement.isOptional === true ||
-      scope.isOptional ||
-      parent?.isOptional === true ||
-      isWordedOptional,
+    isOptional: isOptionalCover(statement, surroundings),
     isDeclined: false,
-    definedTerm:
-      role === "definition"
-        ? (findDefinedTerm(quote.text) ??
-          parent?.definedTerm ??
-          label ??
-          statement.subject ??
-          findTermHeading(scope) ??
-          subject)
-        : null,
+    definedTerm: role === "definition" ? (findTerm(statement, surroundings) ?? subject) : null,
   };
-}
-
-function findTermHeading({ roleHeading, isRoleIndirect, headingPath }: Scope): string | null {
-  return roleHeading?.role === "definition" && isRoleIndirect ? (headingPath.at(-1) ?? null) : null;
 }

@@ -1,14 +1,15 @@
-import type { Block, DocumentLayout } from "../../layout/layout.types.ts";
+import type { Block, DocumentLayout, PageText } from "../../layout/layout.types.ts";
+import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { findAmounts } from "../amounts.ts";
 import type { PolicyFacts } from "../fields/fields.types.ts";
 import { applySchedule, getProduct } from "./apply-schedule.ts";
-import { buildClause } from "./build-clause.ts";
+import { buildClause, type Surroundings } from "./build-clause.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
-import { type BlockContext, getInheritedRole } from "./inherited-role.ts";
+import { getInheritedRole } from "./inherited-role.ts";
 import { findRunInLabel, readBareName } from "./labels.ts";
-import { createScopeReader, type OutlineHeading } from "./outline.ts";
+import { createScopeReader, type Scope } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
 import { findSeparator, toContextSpan } from "./quote-context.ts";
 import {
@@ -18,9 +19,10 @@ import {
 } from "./section-rules.ts";
 import { findInlineRow, readTableStatements } from "./table-statements.ts";
 
-function readStatements(context: BlockContext, product: Product): Statement[] {
-  const { block, label } = context;
-  const inherited = getInheritedRole(context);
+function readStatements(block: Block, surroundings: Surroundings, product: Product): Statement[] {
+  const label =
+    block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
+  const inherited = getInheritedRole(block, label, surroundings);
   const canBeRow =
     block.kind === "paragraph" && block.continuesIndex === null && inherited.role !== "exclusion";
   const row = block.kind === "table_row" ? block : canBeRow && findInlineRow(block, product);
@@ -57,66 +59,70 @@ function isStatementBlock(block: Block): boolean {
   return block.kind !== "boilerplate" && !(block.kind === "table_row" && block.isHeaderRow);
 }
 
-function extractDocumentClauses(
+function findPrevious(clauses: Clause[], { headingPath }: Scope): Clause | null {
+  const last = clauses.at(-1);
+  return last?.headingPath === headingPath ? last : null;
+}
+
+/** Appends a block's statements to `clauses`, and links each to the clause that it depends on. */
+function appendStatements(
+  clauses: Clause[],
+  statements: Statement[],
+  {
+    pages,
+    sectionIndex,
+    ...surroundings
+  }: Surroundings & { pages: PageText[]; sectionIndex: number },
+): void {
+  for (const [statementIndex, statement] of statements.entries()) {
+    const previous = findPrevious(clauses, surroundings.scope);
+    const name = findNamingClause(statement, previous);
+    if (name) name.label ??= readBareName(name.quote.text);
+    const isContinuation = statement.form === "continuation";
+    const parent = isContinuation && statementIndex > 0 ? previous : (name ?? surroundings.parent);
+    if (isContinuation) parent?.quote.context.push(toContextSpan(statement.quote, "continuation"));
+    clauses.push({
+      index: clauses.length,
+      sectionIndex,
+      separator: findSeparator(clauses.at(-1)?.quote, statement.quote, pages),
+      ...buildClause(statement, { ...surroundings, parent, previous }),
+    });
+  }
+}
+
+function appendDocument(
+  clauses: Clause[],
   { blocks, pages }: DocumentLayout,
-  precedingClause: Clause | undefined,
   product: Product,
-): Clause[] {
+): void {
   const { readScope, closeRoleHeading } = createScopeReader(blocks);
   const clausesByBlock = new Map<number | null, Clause[]>();
-  const clauses: Clause[] = [];
-  let sectionHeading: OutlineHeading | null | undefined;
-  let sectionIndex = precedingClause?.sectionIndex ?? -1;
-  let index = precedingClause?.index ?? -1;
+  let sectionHeading: Scope["sectionHeading"] | undefined;
+  let sectionIndex = clauses.at(-1)?.sectionIndex ?? -1;
   for (const block of blocks.filter(isStatementBlock)) {
     const scope = readScope(block);
     if (scope.sectionHeading !== sectionHeading) sectionIndex += 1;
     sectionHeading = scope.sectionHeading;
-    const leadInIndex =
-      block.continuesIndex ?? (block.kind === "list_item" ? block.leadInIndex : null);
-    const leadIn = clausesByBlock.get(leadInIndex)?.at(-1) ?? null;
-    const rowHeader = clausesByBlock.get(block.rowHeaderIndex)?.[0] ?? null;
-    const label =
-      block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
-    const opensScope = clauses.at(-1)?.headingPath !== scope.headingPath;
-    const followsLimitRow =
-      !opensScope && clauses.at(-1)?.form === "table_row" && clauses.at(-1)?.role === "limit";
-    const blockClauses: Clause[] = [];
-    for (const statement of readStatements(
-      { block, scope, label, parent: leadIn, opensScope, followsLimitRow },
-      product,
-    )) {
-      const isContinuation = statement.form === "continuation";
-      const last = clauses.at(-1);
-      const previous = last?.headingPath === scope.headingPath ? last : null;
-      const name = findNamingClause(statement, previous);
-      if (name) name.label ??= readBareName(name.quote.text);
-      const parent = (isContinuation ? blockClauses.at(-1) : null) ?? name ?? leadIn;
-      index += 1;
-      const clause = {
-        index,
-        sectionIndex,
-        separator: findSeparator(last?.quote, statement.quote, pages),
-        ...buildClause(statement, { scope, parent, rowHeader, previous }),
-      };
-      if (isContinuation) parent?.quote.context.push(toContextSpan(clause.quote, "continuation"));
-      if (clause.role === "cover" && previous === null) closeRoleHeading(scope);
-      clauses.push(clause);
-      blockClauses.push(clause);
-    }
-    clausesByBlock.set(block.index, blockClauses);
+    const leadInIndex = block.kind === "list_item" ? block.leadInIndex : null;
+    const surroundings: Surroundings = {
+      scope,
+      parent: clausesByBlock.get(block.continuesIndex ?? leadInIndex)?.at(-1) ?? null,
+      rowHeader: clausesByBlock.get(block.rowHeaderIndex)?.[0] ?? null,
+      previous: findPrevious(clauses, scope),
+    };
+    const statements = readStatements(block, surroundings, product);
+    const firstIndex = clauses.length;
+    appendStatements(clauses, statements, { ...surroundings, pages, sectionIndex });
+    clausesByBlock.set(block.index, clauses.slice(firstIndex));
+    if (!surroundings.previous && statements[0]?.role === "cover") closeRoleHeading(scope);
   }
-  return clauses;
 }
 
 /** Splits a policy's documents into statements and gives each its role, context and amounts. */
 export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): Clause[] {
   const product = getProduct(facts);
-  let clauses: Clause[] = [];
-  for (const layout of layouts)
-    clauses = clauses.concat(extractDocumentClauses(layout, clauses.at(-1), product));
-  return applySchedule(
-    markOptionalSections(resolveImpliedCover(resolveExclusionLists(clauses), product)),
-    facts,
-  );
+  const clauses: Clause[] = [];
+  for (const layout of layouts) appendDocument(clauses, layout, product);
+  const resolvedClauses = resolveImpliedCover(resolveExclusionLists(clauses), product);
+  return applySchedule(markOptionalSections(resolvedClauses), facts);
 }

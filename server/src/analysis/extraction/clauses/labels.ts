@@ -34,14 +34,14 @@ const SENTENCE_WORD =
 const DEFINITION_OPENING =
   /^[“"‘']{0,2}([A-Z][^“”".:;]{1,50}?)[”"’']{0,2}:? (?:means|shall mean|refers? to|is defined as)\b|^[“"‘]{1,2}([A-Z][^“”"]{1,50})[”"] (?:is|are)\b/;
 
-/** Removes numbering, a translation, footnote marks and "continued". */
+/** Removes a translation, footnote marks and "continued". */
+export function trimLabel(text: string): string {
+  return text.replace(NON_LATIN_TEXT, "").replace(LABEL_SUFFIX, "").trim();
+}
+
+/** Like `trimLabel`, and removes up to two levels of numbering: "Part 1, 1.2". */
 export function cleanLabel(text: string): string {
-  return text
-    .replace(NON_LATIN_TEXT, "")
-    .replace(NUMBERING, "")
-    .replace(NUMBERING, "")
-    .replace(LABEL_SUFFIX, "")
-    .trim();
+  return trimLabel(trimLabel(text).replace(NUMBERING, "").replace(NUMBERING, ""));
 }
 
 export function isSectionHeading(text: string): boolean {

@@ -20,7 +20,7 @@ const POLICY_WIDE_HEADING =
 const SECTION_WORD = /(?<!sub-?)\bsection\b/i;
 const BARE_OPTIONAL_HEADING = /^optional(?: (?:additional|extras?|covers?|benefits?))*:?$/i;
 
-export interface OutlineHeading {
+interface OutlineHeading {
   span: Span;
   role: ClauseRole | null;
   subject: string | null;
@@ -78,62 +78,79 @@ function isPolicyWide({ role, span }: OutlineHeading): boolean {
   return role === "other" || (role !== null && POLICY_WIDE_HEADING.test(span.text));
 }
 
+function isSection({ span }: OutlineHeading): boolean {
+  return isSectionHeading(span.text);
+}
+
+function isNear({ span }: OutlineHeading, path: OutlineHeading[]): boolean {
+  return (path.at(-1)?.span.page ?? 0) - span.page <= MAX_HEADING_REACH_PAGES;
+}
+
+/** Returns the index in `path` of the innermost heading whose role reaches the text, or -1. */
+function findRoleIndex(path: OutlineHeading[]): number {
+  return path.findLastIndex((heading, index) => {
+    if (heading.role === null) return false;
+    const innerHeadings = path.slice(index + 1);
+    const precedesSection = innerHeadings.some(
+      (inner) => isSection(inner) && inner.span.page > heading.span.page + 1,
+    );
+    return (
+      isSection(heading) ||
+      (!precedesSection && (isNear(heading, path) || innerHeadings.length === 1))
+    );
+  });
+}
+
+/** A flat outline sets "What is not covered" beside its section's heading and not under it. */
+function findOpenSection(
+  path: OutlineHeading[],
+  roleIndex: number,
+  previous: Scope | null,
+): OutlineHeading[] {
+  const section = previous?.sectionHeading;
+  if (!section?.subject || !isSection(section) || !isNear(section, path)) return [];
+  return roleIndex < 0 || path.some(isPolicyWide) || path.slice(roleIndex).some(isSection)
+    ? []
+    : [section];
+}
+
+/** Returns the headings that name a subject, above and below the one that states the role. */
+function findSubjectHeadings(
+  path: OutlineHeading[],
+  roleIndex: number,
+  previous: Scope | null,
+): Record<"outer" | "inner", OutlineHeading[]> {
+  const isNamed = (heading: OutlineHeading): boolean =>
+    heading.subject !== null && (isNear(heading, path) || isSection(heading));
+  const policyWideIndex = path.findLastIndex(isPolicyWide);
+  const outer = path.slice(policyWideIndex + 1, Math.max(roleIndex, 0)).filter(isNamed);
+  // Under "General exclusions", "War" names an exclusion even when "What is not covered" follows it.
+  const isNamedExclusion =
+    policyWideIndex === roleIndex - 2 &&
+    [policyWideIndex, roleIndex].every((index) => path[index]?.role === "exclusion");
+  if (isNamedExclusion) return { outer: [], inner: outer };
+  return {
+    outer: outer.length > 0 ? outer : findOpenSection(path, roleIndex, previous),
+    inner: path.slice(roleIndex + 1).filter(isNamed),
+  };
+}
+
 function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
   const innermost = path.at(-1) ?? null;
-  const isNear = ({ span }: OutlineHeading): boolean =>
-    (innermost?.span.page ?? 0) - span.page <= MAX_HEADING_REACH_PAGES;
-  const isSection = ({ span }: OutlineHeading): boolean => isSectionHeading(span.text);
-  const isNamed = (heading: OutlineHeading): boolean =>
-    heading.subject !== null && (isNear(heading) || isSection(heading));
-
-  const roleIndex = path.findLastIndex(
-    (heading, index) =>
-      heading.role !== null &&
-      (isNear(heading) ||
-        (index === path.length - 2 && !path.slice(-1).some(isSection)) ||
-        isSection(heading)),
-  );
+  const roleIndex = findRoleIndex(path);
   const roleHeading = path[roleIndex] ?? null;
-  const outerHeadings = path
-    .slice(path.findLastIndex(isPolicyWide) + 1, Math.max(roleIndex, 0))
-    .filter(isNamed);
-  // Under "General exclusions", "War" names an exclusion even when "What is not covered" follows it.
-  const listIndex = path.findIndex(
-    (heading) => isPolicyWide(heading) && heading.role === "exclusion",
-  );
-  const isInExclusionList =
-    listIndex >= 0 && listIndex === roleIndex - 2 && roleHeading?.role === "exclusion";
-  const innerHeadings = isInExclusionList
-    ? outerHeadings.splice(0)
-    : path.slice(roleIndex + 1).filter(isNamed);
-  // A flat outline sets "What is not covered" beside its section's heading and not under it.
-  const openSection = previous?.sectionHeading;
-  if (
-    roleHeading &&
-    outerHeadings.length === 0 &&
-    !path.some(isPolicyWide) &&
-    openSection?.subject &&
-    isSection(openSection) &&
-    isNear(openSection) &&
-    !path.slice(roleIndex).some(isSection)
-  ) {
-    outerHeadings.push(openSection);
-  }
+  const { outer, inner } = findSubjectHeadings(path, roleIndex, previous);
+  // "Exclusions for this section" reach beyond the last benefit of that section.
+  const namedSection = SECTION_WORD.test(roleHeading?.span.text ?? "")
+    ? outer.findLast(isSection)
+    : null;
   return {
     headingPath: path.map(({ span }) => span.text),
     roleHeading,
-    outerSubjectHeading:
-      (SECTION_WORD.test(roleHeading?.span.text ?? "")
-        ? outerHeadings.findLast(isSection)
-        : null) ??
-      outerHeadings.at(-1) ??
-      null,
-    innerSubjectHeading: innerHeadings.at(-1) ?? null,
+    outerSubjectHeading: namedSection ?? outer.at(-1) ?? null,
+    innerSubjectHeading: inner.at(-1) ?? null,
     sectionHeading:
-      [...outerHeadings, ...innerHeadings].findLast(isSection) ??
-      outerHeadings.at(-1) ??
-      innerHeadings.at(-1) ??
-      innermost,
+      [...outer, ...inner].findLast(isSection) ?? outer.at(-1) ?? inner.at(-1) ?? innermost,
     isRoleIndirect: roleHeading !== innermost,
     isInGlossary: path.slice(-3).some(({ role }) => role === "definition"),
     isOptional: path.some(({ span }) => OPTIONAL_HEADING.test(span.text)),
@@ -146,7 +163,7 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
   };
 }
 
-export interface ScopeReader {
+interface ScopeReader {
   /** Call it on the blocks in reading order. */
   readScope: (block: Block) => Scope;
   /**

@@ -25,48 +25,57 @@ export interface InheritedRole extends RoleEvidence {
 export function getListRole(role: ClauseRole, leadInText: string): ClauseRole {
   if (EXCESS_LEAD_IN.test(leadInText)) return "excess";
   if (role === "exclusion" && CONDITIONAL_EXCEPTION_LEAD_IN.test(leadInText)) return "condition";
-  if (EXCEPTION_LEAD_IN.test(leadInText)) {
+  // A lead-in that is only "But not:" has already turned the role.
+  if (leadInText.search(EXCEPTION_LEAD_IN) > 0) {
     if (role === "cover") return "exclusion";
     if (role === "exclusion") return "condition";
   }
   return role === "cover" && CONDITION_LEAD_IN.test(leadInText) ? "condition" : role;
 }
 
+function resolveUnstatedRole(sentence: string, { role, roleSource }: InheritedRole): ClauseRole {
+  // A summary's restrictions include bare exclusions: "Claims in the first 14 days".
+  if (role === "limit" && roleSource === "marker") {
+    return isNounPhrase(sentence) && !LIMIT_WORD.test(sentence) && !MONEY_OR_ONLY.test(sentence)
+      ? "exclusion"
+      : role;
+  }
+  // A heading lists exclusions, but "Call us with any questions" under it is not one of them.
+  if (role === "exclusion" && roleSource === "heading") {
+    return isFullSentence(sentence) && !ELABORATION.test(sentence) ? "condition" : role;
+  }
+  return role;
+}
+
+/** Returns true when a cue in `sentence` doesn't change the role that it inherits. */
+function isCueIncidental(
+  sentence: string,
+  statedRole: ClauseRole,
+  { role, isBinding }: InheritedRole,
+): boolean {
+  if (!isBinding) return false;
+  // "Trips where you must…" and "Frost, though we cover pipes" are still entries of their list.
+  if (role === "exclusion") {
+    return (
+      statedRole !== "exclusion" &&
+      statedRole !== "excess" &&
+      isNounPhrase(sentence) &&
+      !PROMISE_OPENING.test(sentence)
+    );
+  }
+  // "We will pay by bank transfer" under "How to claim" describes a procedure, not cover.
+  return role === "other" || (statedRole === "cover" && role !== "cover" && role !== "limit");
+}
+
 /** Weighs a sentence's own wording against the role of its surroundings. */
 export function resolveRole(sentence: string, inherited: InheritedRole): RoleEvidence {
-  const statedRole = findSentenceRole(sentence);
   const { role, roleSource, isBinding } = inherited;
-  if (statedRole === null) {
-    // A summary's restrictions include bare exclusions: "Claims in the first 14 days".
-    if (
-      role === "limit" &&
-      roleSource === "marker" &&
-      isNounPhrase(sentence) &&
-      !LIMIT_WORD.test(sentence) &&
-      !MONEY_OR_ONLY.test(sentence)
-    ) {
-      return { role: "exclusion", roleSource };
-    }
-    // A heading lists exclusions, but "Call us with any questions" under it is not one of them.
-    const isAside =
-      role === "exclusion" &&
-      roleSource === "heading" &&
-      isFullSentence(sentence) &&
-      !ELABORATION.test(sentence);
-    return { role: isAside ? "condition" : role, roleSource };
-  }
-  // "Trips where you must…" and "Frost, though we cover pipes" are still entries of their list.
-  const isListEntry =
-    role === "exclusion" && isBinding && isNounPhrase(sentence) && !PROMISE_OPENING.test(sentence);
-  if (isListEntry && statedRole !== "exclusion" && statedRole !== "excess")
-    return { role, roleSource };
-  if (statedRole === "cover" && role === "exclusion") {
-    const isException = isBinding || EXCEPTION_OPENING.test(sentence);
-    return { role: isException ? "condition" : "cover", roleSource: "wording" };
-  }
-
-  // "We will pay by bank transfer" under "How to claim" describes a procedure, not cover.
-  const isProcedure = statedRole === "cover" && role !== "cover" && role !== "limit";
-  if (isBinding && (role === "other" || isProcedure)) return { role, roleSource };
-  return { role: statedRole, roleSource: "wording" };
+  const statedRole = findSentenceRole(sentence);
+  if (statedRole === null) return { role: resolveUnstatedRole(sentence, inherited), roleSource };
+  if (isCueIncidental(sentence, statedRole, inherited)) return { role, roleSource };
+  const isException =
+    statedRole === "cover" &&
+    role === "exclusion" &&
+    (isBinding || EXCEPTION_OPENING.test(sentence));
+  return { role: isException ? "condition" : statedRole, roleSource: "wording" };
 }

@@ -11,7 +11,7 @@ import type { ContextSpan } from "../../quote.types.ts";
 import type { Amount } from "../amount.types.ts";
 import { findAmounts } from "../amounts.ts";
 import { findAmountMeaning } from "./amount-meanings.ts";
-import type { AmountMeaning, ClauseAmount, ClauseRole } from "./clauses.types.ts";
+import type { AmountMeaning, ClauseAmount, ClauseCell, ClauseRole } from "./clauses.types.ts";
 import { cleanLabel } from "./labels.ts";
 import { toContextSpan } from "./quote-context.ts";
 
@@ -56,6 +56,10 @@ export function getHeaderContext(cells: TableCell[]): ContextSpan[] {
     cells.flatMap(({ columnHeaders }) => columnHeaders).map((span) => [span.startOffset, span]),
   );
   return [...headers.values()].map((span) => toContextSpan(span, "table_header"));
+}
+
+export function toClauseCell(cell: TableCell): ClauseCell {
+  return { text: cell.span.text, header: cleanLabel(getHeaderText(cell)) };
 }
 
 function readTierNames(cell: TableCell): string[] {
@@ -113,11 +117,12 @@ function getCellAmountMeaning(amount: Amount, cell: TableCell, row: RowContext):
 
 export function readCell(cell: TableCell, row: RowContext): CellReading {
   const tiers = readTierNames(cell);
+  const clauseCell = toClauseCell(cell);
   const amounts = findCellAmounts(cell).map((amount) => ({
     ...amount,
     meaning: getCellAmountMeaning(amount, cell, row),
     tiers,
-    cell: { text: cell.span.text, header: cleanLabel(getHeaderText(cell)) },
+    cell: clauseCell,
   }));
   return {
     cell,

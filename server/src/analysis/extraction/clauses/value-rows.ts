@@ -7,7 +7,6 @@ import { BENEFIT_COLUMN, NON_COVER_LABEL } from "../../lexicon/table-cues.ts";
 import type { Span } from "../../quote.types.ts";
 import { readProseAmounts } from "./amount-meanings.ts";
 import type { Clause, RoleEvidence, Statement } from "./clauses.types.ts";
-import { cleanLabel } from "./labels.ts";
 import { shiftAmounts } from "./prose-statements.ts";
 import {
   type CellReading,
@@ -15,6 +14,7 @@ import {
   getHeaderText,
   readCell,
   type RowContext,
+  toClauseCell,
 } from "./table-cells.ts";
 
 /** Columns of row headers beside which "Yes", "No" or "Covered" is not about cover. */
@@ -119,10 +119,7 @@ export function readValueRow(row: ValueRow, inherited: RoleEvidence, product: Pr
     quote: { ...span, context: getHeaderContext([headerCell, ...valueCells]) },
     form: "table_row",
     label,
-    cells: [headerCell, ...valueCells].map((cell) => ({
-      text: cell.span.text,
-      header: cleanLabel(getHeaderText(cell)),
-    })),
+    cells: [headerCell, ...valueCells].map(toClauseCell),
     amounts: amounts
       .filter(({ endOffset }) => endOffset <= span.text.length)
       .map((amount) => (isUniform ? { ...amount, tiers: [] } : amount)),

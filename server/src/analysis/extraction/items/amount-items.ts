@@ -1,29 +1,18 @@
 import { formatMoney } from "../../format.ts";
-import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
-import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
-import { findAmountMeaning } from "../clauses/amount-meanings.ts";
+import { COST_SHARE, EXCESS_WORD } from "../../lexicon/amount-cues.ts";
+import { isStatedLimit } from "../clauses/amount-meanings.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
-import { findAmountSentence, findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
-import { describeCellAmount, getDescription } from "./details.ts";
-import { createItemDraft, type ItemDraft, type ItemTitle } from "./item-draft.ts";
+import { describeAmount, isTotalExcess } from "./amount-details.ts";
+import { findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
+import { createItemDraft, type ItemDraft } from "./item-draft.ts";
+import { createTitle, type ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
-import { capitalize, formatDetail, toSentenceCase } from "./plain-text.ts";
+import { capitalize } from "./plain-text.ts";
 
-/** A longer run-up is dropped from a detail line, so that the figure stays visible. */
-const MAX_RUN_UP_LENGTH = 90;
-
-const FIGURE_INTRODUCTION =
-  /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
-const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
 const BARE_FIGURE = /^[\d,]+$/;
-const COST_SHARE_TERM = /^ (co-?insurance|co-?pay(?:ment)?)\b/i;
-const BASIS =
+/** Captures what a figure is counted per, from the words after it. */
+const UNIT =
   /^(?: ?\/ ?| (?:per|an?|each|for (?:each|any one)) )(individual|person|couple|family|item|day|night|week|month|year|trip|visit)\b/i;
-const TOTAL_COLUMN = /^total\b/i;
-/** A header that says when its column's figure applies. */
-const TELLING_COLUMN =
-  /\b(?:per|each|annual|lifetime|single|item|repair|replace\w*|network|individual|family|couple|adult|child\w*|compulsory|voluntary|aged?|driver|veh\w*)\b/i;
 
 export interface AmountItemOptions {
   /** The titles of the covered items, by clause index. */
@@ -39,135 +28,70 @@ function formatAmount({ kind, text, value }: ClauseAmount, currency: string | nu
   return value !== null && BARE_FIGURE.test(text) ? formatMoney(value, currency) : text;
 }
 
-function describeRowAmount(
-  { amounts, label }: Clause,
-  amount: ClauseAmount,
-  title: string,
-): string {
-  const header = amount.cell?.header ?? "";
-  if (TOTAL_COLUMN.test(header)) {
-    const parts = amounts.filter((part) => part !== amount && part.meaning === amount.meaning);
-    if (parts.length > 0)
-      return parts
-        .map(({ text, cell }) => `${text} ${cell?.header.toLowerCase() ?? ""}`)
-        .join(" + ");
-  }
-  const description = describeCellAmount(amount);
-  if (label && BASIS_LABEL.test(label))
-    return `${toSentenceCase(label)}: ${description.replace("Up to ", "")}`;
-  const isHeaderTelling =
-    amount.tiers.length === 0 &&
-    header.length <= 30 &&
-    TELLING_COLUMN.test(header) &&
-    toSentenceCase(header) !== title;
-  return isHeaderTelling
-    ? `${toSentenceCase(header)}: ${description.replace("Up to ", "")}`
-    : description;
-}
-
-/** Keeps the last phrase before a figure that ends its sentence, and else only "up to". */
-function shortenRunUp(before: string, after: string): string {
-  const lastPhrase =
-    countContentWords(after) < 2
-      ? LAST_PHRASE.exec(before.slice(-MAX_RUN_UP_LENGTH))?.[1]
-      : undefined;
-  return lastPhrase ?? FIGURE_INTRODUCTION.exec(before)?.[0] ?? "";
-}
-
-function describeProseAmount(
-  { clause, text: passageText }: Passage,
-  amount: ClauseAmount,
-  title: string,
-): string {
-  const text = clause.form === "table_row" ? (clause.cells[0]?.text ?? "") : clause.quote.text;
-  const { before, after } = findAmountSentence(text, amount);
-  const list =
-    text.endsWith(after) && clause.form !== "table_row" ? (passageText.split(text)[1] ?? "") : "";
-  const runUp = before.length <= MAX_RUN_UP_LENGTH ? before : shortenRunUp(before, after);
-  return formatDetail(getDescription(runUp + amount.text + after + list, clause.label ?? title));
+/** A total stands for its parts, and a service's cost share is the detail of that service's cover. */
+function isListedExcess({ amounts, role }: Clause, amount: ClauseAmount): boolean {
+  if (role === "cover" && COST_SHARE.test(amount.cell?.text ?? "")) return false;
+  return isTotalExcess(amount) || !amounts.some(isTotalExcess);
 }
 
 /** In "£1,500 (£300 an item)" the later figure qualifies the first and is no item of its own. */
-function selectAmounts({ amounts, quote, role }: Clause): ClauseAmount[] {
-  const hasTotal = amounts.some(
-    ({ cell, meaning }) => meaning === "excess" && TOTAL_COLUMN.test(cell?.header ?? ""),
+function isListedLimit({ amounts, quote }: Clause, amount: ClauseAmount): boolean {
+  const { kind, cell, value } = amount;
+  if (value === 0) return false;
+  if (isStatedLimit(quote.text, amount)) return true;
+  const neighbours = amounts.filter(
+    (other) => other.meaning === "limit" && (kind === "percentage" || other.cell === cell),
   );
-  return amounts.filter((amount) => {
-    const { meaning, cell, kind, value } = amount;
-    if (meaning === "excess") {
-      // A health plan's cost share for one service is the detail of that service's cover.
-      const isCostShare = role === "cover" && /co-?insurance|co-?pay/i.test(cell?.text ?? "");
-      return !isCostShare && (!hasTotal || TOTAL_COLUMN.test(cell?.header ?? ""));
-    }
-    if (meaning === "other" || value === 0) return false;
-    const siblings = amounts.filter(
-      (other) =>
-        other.meaning === "limit" &&
-        (kind === "percentage" ||
-          (other.cell?.text === cell?.text && other.cell?.header === cell?.header)),
-    );
-    const isStatedLimit = (other: ClauseAmount): boolean =>
-      other.kind === "money" && findAmountMeaning(quote.text, other) === "limit";
-    const main =
-      (cell ? undefined : siblings.find(isStatedLimit)) ??
-      siblings.find((other) => other.kind !== "percentage") ??
-      siblings[0];
-    return amount === main || isStatedLimit(amount);
-  });
+  if (!cell && neighbours.some((other) => isStatedLimit(quote.text, other))) return false;
+  return amount === (neighbours.find((other) => other.kind !== "percentage") ?? neighbours[0]);
 }
 
-function buildAmountItem(
+function findTitle(
   passage: Passage,
   amount: ClauseAmount,
   options: AmountItemOptions,
-): ItemDraft | null {
+): ItemTitle | null {
   const { clause } = passage;
-  const kind = amount.meaning === "excess" ? "excess" : "limit";
-  const after = clause.quote.text.slice(amount.endOffset);
-  const excessTerm = COST_SHARE_TERM.exec(after)?.[1]?.toLowerCase() ?? options.excessTerm;
-  const generalExcess: ItemTitle = {
-    title: capitalize(excessTerm),
-    titleSource: "name",
-    categories: [],
-    isBroad: false,
-  };
-  const ownTitle =
+  const title =
     clause.form === "table_row"
       ? findRowAmountTitle(passage, amount)
       : findProseAmountTitle(passage, amount, options.benefitTitles.get(clause.index) ?? null);
-  const title = ownTitle ?? (kind === "excess" ? generalExcess : null);
-  if (!title) return null;
-  const name =
-    kind === "excess" && !EXCESS_WORD.test(title.title)
-      ? `${title.title} ${excessTerm}`
-      : title.title;
-  const hasSibling =
-    amount.tiers.length === 0 &&
-    selectAmounts(clause).some((other) => other.meaning === kind && other.value !== amount.value);
-  const basis = hasSibling ? BASIS.exec(after)?.[1] : undefined;
-  const detail = amount.cell
-    ? describeRowAmount(clause, amount, title.title)
-    : describeProseAmount(passage, amount, title.title);
-  return createItemDraft(passage, {
-    quote: clause.quote,
-    kind,
-    title: basis ? `${name}, per ${basis.toLowerCase()}` : name,
-    titleSource: title.titleSource,
-    categories: title.categories,
-    isBroad: title.isBroad,
-    detail: detail.toLowerCase() === amount.text.toLowerCase() ? "" : detail,
-    amount: amount.kind === "money" ? amount.value : null,
-    amountText: formatAmount(amount, options.currency),
-    currency: amount.currency,
-    tiers: amount.tiers,
+  if (amount.meaning !== "excess" || (title && EXCESS_WORD.test(title.title))) return title;
+  const [, nextWord = ""] = clause.quote.text.slice(amount.endOffset).split(" ", 2);
+  const term = COST_SHARE.exec(nextWord)?.[0].toLowerCase() ?? options.excessTerm;
+  return title
+    ? { ...title, title: `${title.title} ${term}` }
+    : createTitle(capitalize(term), "name", passage);
+}
+
+function buildPassageItems(passage: Passage, options: AmountItemOptions): ItemDraft[] {
+  const { clause } = passage;
+  const amounts = clause.amounts.filter((amount) =>
+    amount.meaning === "excess"
+      ? isListedExcess(clause, amount)
+      : amount.meaning === "limit" && isListedLimit(clause, amount),
+  );
+  return amounts.flatMap((amount) => {
+    const title = findTitle(passage, amount, options);
+    if (!title) return [];
+    const hasSibling =
+      amount.tiers.length === 0 &&
+      amounts.some(({ meaning, value }) => meaning === amount.meaning && value !== amount.value);
+    const unit = hasSibling ? UNIT.exec(clause.quote.text.slice(amount.endOffset))?.[1] : undefined;
+    return createItemDraft(passage, title, {
+      kind: amount.meaning === "excess" ? "excess" : "limit",
+      title: unit ? `${title.title}, per ${unit.toLowerCase()}` : title.title,
+      detail: describeAmount(passage, amount, title.title),
+      amount: amount.kind === "money" ? amount.value : null,
+      amountText: formatAmount(amount, options.currency),
+      currency: amount.currency,
+      tiers: amount.tiers,
+      quote: clause.quote,
+    });
   });
 }
 
-/** Returns the items of the kinds `limit` and `excess`. */
+/** Returns the items of the kinds `limit` and `excess` that have a figure. */
 export function buildAmountItems(passages: Passage[], options: AmountItemOptions): ItemDraft[] {
-  return passages.flatMap((passage) =>
-    selectAmounts(passage.clause).flatMap(
-      (amount) => buildAmountItem(passage, amount, options) ?? [],
-    ),
-  );
+  return passages.flatMap((passage) => buildPassageItems(passage, options));
 }

@@ -1,76 +1,109 @@
 import { groupBy } from "../../group-by.ts";
-import { findMainBenefit } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { BENEFIT_NAME, findHeadingRole } from "../../lexicon/heading-cues.ts";
-import { CROSS_REFERENCE, PROMISE_OPENING, QUALIFIER } from "../../lexicon/item-wording.ts";
+import { findHeadingRole } from "../../lexicon/heading-cues.ts";
+import { CROSS_REFERENCE, PROMISE_OPENING } from "../../lexicon/item-wording.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
-import type { ClauseRole } from "../clauses/clauses.types.ts";
-import { isSectionHeading, readSubject } from "../clauses/labels.ts";
-import { getDescription } from "./details.ts";
-import { findHeadPhrase, formatName } from "./head-phrase.ts";
+import type { Clause } from "../clauses/clauses.types.ts";
+import { readSubject } from "../clauses/labels.ts";
 import {
-  createCategoryTitle,
-  createItemDraft,
-  createTitle,
-  type ItemDraft,
-  type ItemTitle,
-} from "./item-draft.ts";
-import { extendQuote, fitsInOneQuote, type Passage } from "./passages.ts";
+  findBenefitTitle,
+  findSituationTitle,
+  findStatementTitle,
+  hasLimit,
+  isUnderProcedureHeading,
+} from "./cover-titles.ts";
+import { getDescription } from "./details.ts";
+import { createItemDraft, type ItemDraft } from "./item-draft.ts";
+import { findNameTitle, type ItemTitle, namesBenefit } from "./item-titles.ts";
+import type { Passage } from "./passages.ts";
 import { formatDetail, toSentenceCase } from "./plain-text.ts";
+import { containsQuote, extendQuote, fitsInOneQuote } from "./quote-ranges.ts";
 
-/** The longest text between two adjacent clauses: a line break and a list marker. */
-const MAX_MARKER_LENGTH = 10;
+/** The statement that grants a benefit is among this many at the start of its section. */
 const MAX_PREAMBLE_COUNT = 4;
 const MAX_PERIL_LENGTH = 80;
-const PROCEDURE_ROLES: (ClauseRole | null)[] = [
-  "claims",
-  "condition",
-  "definition",
-  "excess",
-  "other",
-];
 
-const PURPOSE_OR_CONDITION =
-  /,? (?:if|when|while|that|which|following|caused|to (?:relieve|recover|cover|pay|help|get|replace|repair|enable|defend|pursue))\b/;
 const CAUSE_LEAD_IN = /\b(?:caused by|due to|result of|from):?$/;
-const SITUATION = /^(?:if|when|while|whilst|where|in|during|after|as)\b|^\S*[$£€]/i;
 
-function hasLimit({ clause }: Passage): boolean {
-  return clause.amounts.some(({ meaning }) => meaning === "limit");
+/** The statements of cover under one heading or label. */
+interface Benefit {
+  title: ItemTitle | null;
+  /** The statement that grants the benefit and takes its title. */
+  opening: Passage | null;
 }
 
-function findOwnTitle(passage: Passage): ItemTitle | null {
-  const { clause, product, isListOpener } = passage;
-  const text = isListOpener ? clause.quote.text : passage.text;
-  const phrase = findHeadPhrase(text);
-  if (phrase?.isComplete && !SITUATION.test(phrase.text)) {
-    // "Dental treatment" is title enough for "Dental treatment that an accident makes necessary".
-    const shortTitle = createTitle(
-      phrase.text.split(PURPOSE_OR_CONDITION, 1)[0] ?? "",
-      "phrase",
-      passage,
-    );
-    return shortTitle.isBroad ? shortTitle : createTitle(phrase.text, "phrase", passage);
+export function isUnderCoverHeading({ headingPath }: Clause): boolean {
+  return findHeadingRole(headingPath.at(-1) ?? "") === "cover";
+}
+
+function findOpening(passages: Passage[]): Passage | undefined {
+  const candidates = passages
+    .slice(0, MAX_PREAMBLE_COUNT)
+    .filter(({ clause, isAbsorbed }) => !clause.label && !isAbsorbed);
+  const isGrant = ({ clause, text }: Passage): boolean =>
+    clause.roleSource !== "heading" ||
+    text.includes(":") ||
+    (countContentWords(text) > 1 && !isFullSentence(text));
+  return (
+    candidates.find(
+      ({ clause }) => clause.roleSource === "wording" && isUnderCoverHeading(clause),
+    ) ??
+    candidates.find(isGrant) ??
+    passages[0]
+  );
+}
+
+/** Extends the quote of a benefit's first promise over the paragraphs that spell it out. */
+function quoteWithElaboration(opening: Passage, passages: Passage[]): Passage {
+  let { quote } = opening;
+  let previousIndex = opening.clause.index;
+  for (const { clause } of passages.slice(passages.indexOf(opening) + 1)) {
+    const isAdjacent = clause.index === previousIndex + 1 && clause.separator !== null;
+    const isSeparateCover =
+      clause.label !== null ||
+      (clause.form === "list_item" && clause.parentIndex === null) ||
+      (clause.amounts.length > 0 && opening.clause.amounts.length > 0);
+    if (!isAdjacent || isSeparateCover || !fitsInOneQuote(quote, clause.quote)) break;
+    quote = extendQuote(quote, clause.quote.endOffset, opening.pageText);
+    previousIndex = clause.index;
   }
-  const fragment =
-    phrase && !phrase.isComplete ? createTitle(phrase.text, "fragment", passage) : null;
-  if (
-    fragment?.categories.some(({ isCircumstance }) => !isCircumstance) &&
-    countContentWords(fragment.title) > 0
-  )
-    return fragment;
-  const benefit = findMainBenefit(text.split(QUALIFIER, 1)[0] ?? "", product, clause.headingPath);
-  // "You still have your car and it wasn't stolen" is a condition that only mentions a peril.
-  const isMention =
-    passage.documentKind === "booklet" &&
-    clause.roleSource !== "wording" &&
-    isFullSentence(text) &&
-    product !== "life";
-  if (!benefit || isMention) return fragment;
-  return benefit.listText
-    ? createTitle(toSentenceCase(benefit.listText), "category", passage)
-    : createCategoryTitle(benefit.category);
+  return { ...opening, quote };
+}
+
+function readBenefit(passages: Passage[]): Benefit {
+  const title = findBenefitTitle(passages);
+  // The heading over a plain list of ticks is a product's name unless it names a known benefit.
+  const isBareList =
+    passages.length > 1 && passages.slice(0, 2).every(({ clause }) => isBareEntry(clause));
+  const opening =
+    title && (!isBareList || title.categories.length > 0) ? findOpening(passages) : null;
+  return { title, opening: opening ? quoteWithElaboration(opening, passages) : null };
+}
+
+function isBareEntry({ form, parentIndex, roleSource }: Clause): boolean {
+  return form === "list_item" && parentIndex === null && roleSource !== "wording";
+}
+
+/** An entry of another item's list is an item too when it is a well-known peril. */
+function findPerilTitle(passage: Passage): ItemTitle | null {
+  const { form, quote } = passage.clause;
+  const isShortEntry =
+    form === "list_item" && quote.text.length <= MAX_PERIL_LENGTH && !isFullSentence(quote.text);
+  const title = isShortEntry ? findStatementTitle(passage, quote.text) : null;
+  return title?.isBroad && namesBenefit(title) ? title : null;
+}
+
+/** "Repair: we will repair it" under a promise is a way to settle a claim, not a benefit. */
+function isLabelledBenefit(passage: Passage, title: ItemTitle, { opening }: Benefit): boolean {
+  const { clause } = passage;
+  if (hasLimit(passage) || (title.isBroad && namesBenefit(title))) return true;
+  const isSettlementOption =
+    opening &&
+    clause.parentIndex !== null &&
+    clause.roleSource === "wording" &&
+    title.categories.length === 0;
+  return !isSettlementOption && !isUnderProcedureHeading(clause);
 }
 
 /** Tells a statement of cover from the explanations that stand under the same heading. */
@@ -81,183 +114,76 @@ function statesCover({ clause, text, isListOpener }: Passage): boolean {
   return !isBareLeadIn && !isExplanation && !CROSS_REFERENCE.test(text);
 }
 
-function createProseItem(passage: Passage, title: ItemTitle): ItemDraft {
+/** Most later statements spell out their benefit. Returns true for one that adds cover. */
+function addsCover(passage: Passage, title: ItemTitle, benefit: Benefit): boolean {
+  const { clause, text, documentKind } = passage;
+  if (documentKind === "summary" || hasLimit(passage)) return true;
+  if (isUnderProcedureHeading(clause)) return false;
+  const hasOwnCategory = title.categories.some(
+    (category) => !category.isCircumstance && !benefit.title?.categories.includes(category),
+  );
+  if (hasOwnCategory) return true;
+  if (benefit.opening && containsQuote(benefit.opening.quote, clause.quote)) return false;
+  if (PROMISE_OPENING.test(text))
+    return title.titleSource !== "category" && countContentWords(title.title) > 1;
+  return clause.form === "list_item" && (title.titleSource === "phrase" || !benefit.opening);
+}
+
+function chooseTitle(
+  passage: Passage,
+  benefit: Benefit,
+  earlierPassages: Passage[],
+): ItemTitle | null {
+  const { clause, text, isAbsorbed, isListOpener } = passage;
+  if (isAbsorbed) return findPerilTitle(passage);
+  const labelTitle = findNameTitle(passage, readSubject(clause.label ?? ""));
+  if (labelTitle) return isLabelledBenefit(passage, labelTitle, benefit) ? labelTitle : null;
+  if (clause === benefit.opening?.clause) return benefit.title;
+  const situationTitle = findSituationTitle(passage, earlierPassages);
+  if (situationTitle || !statesCover(passage)) return situationTitle;
+  const title = findStatementTitle(passage, isListOpener ? clause.quote.text : text);
+  return title && addsCover(passage, title, benefit) ? title : null;
+}
+
+function createCoveredItem(passage: Passage, title: ItemTitle): ItemDraft {
   const { label, subject } = passage.clause;
   const description = getDescription(passage.text, label ?? title.title);
   const tierNote = subject && TIER_NAME.test(subject) ? `${toSentenceCase(subject)}: ` : "";
-  return createItemDraft(passage, {
-    ...title,
+  return createItemDraft(passage, title, {
     kind: "covered",
     detail: formatDetail(tierNote + description),
   });
 }
 
-function findLabelTitle(passage: Passage): ItemTitle | null {
-  const name = formatName(readSubject(passage.clause.label ?? ""));
-  return name && !TIER_NAME.test(name) ? createTitle(name, "name", passage) : null;
-}
-
-/** Extends the quote of a benefit's first promise over the statements of cover right after it. */
-function quoteWithElaboration(opening: Passage, passages: Passage[]): Passage {
-  let { quote } = opening;
-  for (const passage of passages.slice(passages.indexOf(opening) + 1)) {
-    const gapLength = passage.quote.startOffset - quote.endOffset;
-    if (
-      gapLength > MAX_MARKER_LENGTH ||
-      passage.clause.label ||
-      !fitsInOneQuote(quote, passage.quote)
-    )
-      break;
-    if (passage.clause.amounts.length > 0 && opening.clause.amounts.length > 0) break;
-    if (passage.quote.endOffset > quote.endOffset)
-      quote = extendQuote(quote, passage.quote.endOffset, opening.pageText);
-  }
-  return { ...opening, quote };
-}
-
-/** "Repairs to your car" under "Making a claim" has a promise to pay, but is no benefit. */
-function findBenefitTitle(passages: Passage[]): ItemTitle | null {
-  const [first] = passages;
-  const subject = first?.clause.subject;
-  const name = subject && !TIER_NAME.test(subject) ? formatName(subject) : null;
-  if (!first || !name) return null;
-  const title = createTitle(name, "name", first);
-  const { headingRole, headingPath } = first.clause;
-  const isBenefit =
-    first.documentKind === "summary" ||
-    headingRole === "cover" ||
-    title.isBroad ||
-    passages.some(hasLimit) ||
-    (!PROCEDURE_ROLES.includes(headingRole) &&
-      (BENEFIT_NAME.test(name) ||
-        title.categories.length > 0 ||
-        headingPath.slice(-2).some(isSectionHeading)));
-  return isBenefit ? title : null;
-}
-
-/** A promise right under "If you cause an accident" takes that heading as its title. */
-function findSituationTitle(passage: Passage, previous: Passage | undefined): ItemTitle | null {
-  const { headingPath, roleSource, headingRole } = passage.clause;
-  const heading = headingPath
-    .slice(-2)
-    .find((text) => text.startsWith("If ") && !previous?.clause.headingPath.includes(text));
-  const phrase =
-    heading && roleSource === "wording" && !PROCEDURE_ROLES.includes(headingRole)
-      ? findHeadPhrase(heading)
-      : null;
-  return phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
-}
-
-/** Returns the statement that grants a benefit: an early promise, or else the first statement. */
-function findOpening(passages: Passage[]): Passage | undefined {
-  const candidates = passages
-    .slice(0, MAX_PREAMBLE_COUNT)
-    .filter(({ clause, isAbsorbed }) => !clause.label && !isAbsorbed);
-  return (
-    candidates.find(
-      ({ clause }) =>
-        clause.roleSource === "wording" &&
-        findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover",
-    ) ??
-    candidates.find(
-      ({ clause, text }) =>
-        clause.roleSource !== "heading" ||
-        text.includes(":") ||
-        (countContentWords(text) > 1 && !isFullSentence(text)),
-    ) ??
-    passages[0]
-  );
-}
-
-/**
- * A benefit's heading titles its first promise. The later ones spell that benefit out, so they
- * are items only when they have a name, a limit or a category of their own.
- */
 function buildBenefitItems(passages: Passage[]): ItemDraft[] {
-  const benefitTitle = findBenefitTitle(passages);
-  const isBareList =
-    passages.length > 1 &&
-    passages
-      .slice(0, 2)
-      .every(
-        ({ clause }) =>
-          clause.form === "list_item" &&
-          clause.parentIndex === null &&
-          clause.roleSource !== "wording",
-      );
-  const opening =
-    benefitTitle && (!isBareList || benefitTitle.categories.length > 0)
-      ? findOpening(passages)
-      : undefined;
+  const benefit = readBenefit(passages);
   return passages.flatMap((passage, index) => {
-    const { clause } = passage;
-    if (passage.isAbsorbed) {
-      // An entry of another item's list is an item too when it is a well-known peril.
-      const perilTitle =
-        clause.form === "list_item" &&
-        clause.quote.text.length <= MAX_PERIL_LENGTH &&
-        !isFullSentence(clause.quote.text)
-          ? findOwnTitle({ ...passage, text: clause.quote.text })
-          : null;
-      return perilTitle?.isBroad && !perilTitle.categories[0]?.isCircumstance
-        ? createProseItem(passage, perilTitle)
-        : [];
-    }
-    const labelTitle = findLabelTitle(passage);
-    if (labelTitle) {
-      const isOption =
-        opening &&
-        clause.parentIndex !== null &&
-        labelTitle.categories.length === 0 &&
-        clause.roleSource === "wording";
-      const isTerm =
-        PROCEDURE_ROLES.includes(clause.headingRole) &&
-        !hasLimit(passage) &&
-        !(labelTitle.isBroad && !labelTitle.categories[0]?.isCircumstance);
-      return isOption || isTerm ? [] : createProseItem(passage, labelTitle);
-    }
-    if (benefitTitle && passage === opening) {
-      return createProseItem(
-        isBareList ? passage : quoteWithElaboration(passage, passages),
-        benefitTitle,
-      );
-    }
-    const situationTitle = findSituationTitle(passage, passages[index - 1]);
-    if (situationTitle) return createProseItem(passage, situationTitle);
-    const ownTitle = statesCover(passage) ? findOwnTitle(passage) : null;
-    if (!ownTitle) return [];
-    const hasOwnCategory = ownTitle.categories.some(
-      (category) => !category.isCircumstance && !benefitTitle?.categories.includes(category),
+    const title = chooseTitle(
+      passage,
+      benefit,
+      passages.slice(Math.max(0, index - MAX_PREAMBLE_COUNT), index),
     );
-    const isListed =
-      clause.form === "list_item" &&
-      (!opening || isBareList) &&
-      (clause.headingRole === "cover" || clause.roleSource === "marker");
-    const isPromised =
-      ownTitle.titleSource === "phrase" &&
-      PROMISE_OPENING.test(passage.text) &&
-      countContentWords(ownTitle.title) > 1;
-    const isProcedure = PROCEDURE_ROLES.includes(clause.headingRole);
-    return passage.documentKind === "summary" ||
-      hasLimit(passage) ||
-      (!isProcedure && (hasOwnCategory || isListed || isPromised))
-      ? createProseItem(passage, ownTitle)
-      : [];
+    if (!title) return [];
+    return createCoveredItem(
+      passage.clause === benefit.opening?.clause ? benefit.opening : passage,
+      title,
+    );
   });
 }
 
+/** A schedule prints names and addresses under the same headings as its cover. */
+function isScheduleDetail({ clause, categories, documentKind }: ItemDraft): boolean {
+  return documentKind === "schedule" && clause.roleSource === "heading" && categories.length === 0;
+}
+
+/** Returns the cover that running text and lists state. */
 export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
   const statements = passages.filter(
     ({ clause }) =>
       clause.role === "cover" && (clause.form === "paragraph" || clause.form === "list_item"),
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
-
-  // A schedule prints names and addresses under the same headings as its cover.
   return [...benefits.values()]
     .flatMap(buildBenefitItems)
-    .filter(
-      ({ clause, categories, documentKind }) =>
-        documentKind !== "schedule" || clause.roleSource !== "heading" || categories.length > 0,
-    );
+    .filter((draft) => !isScheduleDetail(draft));
 }

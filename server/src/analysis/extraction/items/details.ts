@@ -1,7 +1,7 @@
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { QUALIFIER } from "../../lexicon/item-wording.ts";
 import type { ClauseAmount } from "../clauses/clauses.types.ts";
-import { cleanLabel } from "../clauses/labels.ts";
+import { trimLabel } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { formatDetail, removePromise } from "./plain-text.ts";
 
@@ -43,13 +43,19 @@ export function getDescription(text: string, title: string): string {
   return addsNothing && !DIGIT.test(rest) ? "" : selectSentences(rest);
 }
 
-/** Describes a table's figure: "Up to £300 per item". */
-export function describeCellAmount({ cell, text, kind, meaning }: ClauseAmount): string {
+/** Returns the sentence of a table cell that holds the amount. */
+export function getCellText({ cell, text }: ClauseAmount): string {
   const sentence = splitSentenceTexts(cell?.text ?? "").find((candidate) =>
     candidate.includes(text),
   );
-  const cellText = sentence ? cleanLabel(` ${sentence}`) : text;
-  const isCeiling = meaning === "limit" && kind === "money" && cellText.startsWith(text);
+  return trimLabel(sentence ?? text);
+}
+
+/** Describes a table's figure: "Up to £300 per item". */
+export function describeCellAmount(amount: ClauseAmount): string {
+  const cellText = getCellText(amount);
+  const isCeiling =
+    amount.meaning === "limit" && amount.kind === "money" && cellText.startsWith(amount.text);
   return formatDetail(isCeiling ? `Up to ${cellText}` : cellText);
 }
 

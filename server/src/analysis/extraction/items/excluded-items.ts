@@ -12,14 +12,8 @@ import { readSubject } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { getDescription } from "./details.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
-import {
-  createCategoryTitle,
-  createItemDraft,
-  createTitle,
-  type ItemDraft,
-  type ItemTitle,
-  markAsPartial,
-} from "./item-draft.ts";
+import { createItemDraft, type ItemDraft } from "./item-draft.ts";
+import { createCategoryTitle, createTitle, type ItemTitle, markAsPartial } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
@@ -53,11 +47,11 @@ function nameExclusion(passage: Passage): { title: ItemTitle; scope: string | nu
   const statement = clause.label ? getDescription(text, clause.label) : text;
   const nameTitle = name ? createTitle(name, "name", passage) : null;
   // In "Theft: theft by a lodger" the label names a benefit and the text what is excluded from it.
-  const namesBenefit =
+  const isBenefitLabel =
     statement !== "" &&
     !DEFINITION_VERB.test(text) &&
     nameTitle?.categories[0]?.isCircumstance === false;
-  if (nameTitle && !namesBenefit) return { title: nameTitle, scope: subject };
+  if (nameTitle && !isBenefitLabel) return { title: nameTitle, scope: subject };
   const scope = name ?? subject;
   const ownTitle = findOwnTitle(passage, statement);
   if (ownTitle) return { title: ownTitle, scope };
@@ -79,8 +73,7 @@ function buildProseItem(passage: Passage): ItemDraft {
     scope !== title.title &&
     (passage.documentKind === "booklet" || matchCategories(scope, product).length > 0);
 
-  return createItemDraft(passage, {
-    ...title,
+  return createItemDraft(passage, title, {
     kind: "excluded",
     detail: formatDetail(
       passage.leadIn && (title.titleSource !== "category" || !VERB_OPENING.test(text))

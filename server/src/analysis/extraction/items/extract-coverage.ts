@@ -31,7 +31,9 @@ export function extractCoverage(
   const pages = layouts.flatMap((layout) => layout.pages);
   const passages = buildPassages(clauses, pages, facts).filter(({ clause }) => !clause.isDeclined);
 
-  const rowDrafts = buildRowItems(passages);
+  const tiers = listTiers(clauses);
+  const scheduledTier = findScheduledTier(tiers, clauses, facts);
+  const rowDrafts = buildRowItems(passages, scheduledTier);
   const coveredDrafts = buildCoveredItems(passages);
   const drafts = [
     ...rowDrafts,
@@ -47,10 +49,10 @@ export function extractCoverage(
       currency: facts.fields.currency?.value ?? null,
     }),
   ];
-  const tiers = listTiers(clauses);
+
   return {
     items: rankItems(mergeDuplicates(drafts, facts), product),
     tiers,
-    scheduledTier: findScheduledTier(tiers, clauses, facts),
+    scheduledTier,
   };
 }

@@ -1,8 +1,9 @@
 import { groupBy } from "../../group-by.ts";
-import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { isSectionHeading } from "../clauses/labels.ts";
 import type { DocumentKind, PolicyFacts } from "../fields/fields.types.ts";
-import type { ItemDraft } from "./item-draft.ts";
+import { isUnderCoverHeading } from "./covered-items.ts";
+import { isGeneralExcess, type ItemDraft } from "./item-draft.ts";
+import { containsQuote } from "./quote-ranges.ts";
 
 /** Where documents disagree, the one whose kind comes first wins. */
 const KIND_PRECEDENCE: DocumentKind[] = [
@@ -12,6 +13,9 @@ const KIND_PRECEDENCE: DocumentKind[] = [
   "summary",
   "booklet",
 ];
+
+/** A shorter statement, such as "We'll put things right", only introduces its benefit. */
+const MIN_FULL_STATEMENT_LENGTH = 120;
 
 const OVERVIEW_HEADING = /\b(?:summary|overview|glance|introduction|faqs?)\b/i;
 
@@ -28,16 +32,27 @@ function rankDocuments({ documents }: PolicyFacts): Map<string, number> {
   );
 }
 
-/** A benefit's own section explains it better than a table row, a summary or a mention does. Each signal outweighs all later ones. */
-function rateCover({ clause, titleSource, detail }: ItemDraft): number {
-  const isExplained = clause.form !== "table_row" && detail !== "" && titleSource !== "category";
+function isRow({ clause }: ItemDraft): boolean {
+  return clause.form === "table_row";
+}
+
+function getFigure({ kind, amount, clause }: ItemDraft): number | null {
+  return kind === "covered"
+    ? (clause.amounts.find(({ meaning }) => meaning === "limit")?.value ?? null)
+    : amount;
+}
+
+/** Rates how well a draft explains its benefit. Each signal outweighs all later ones. */
+function rateCover(draft: ItemDraft): number {
+  const { clause, titleSource, detail, quote } = draft;
   const signals = [
-    isExplained,
+    !isRow(draft) && detail !== "" && titleSource !== "category",
     titleSource === "name",
-    clause.subject !== null && findHeadingRole(clause.headingPath.at(-1) ?? "") === "cover",
+    clause.subject !== null && isUnderCoverHeading(clause),
     !clause.headingPath.slice(-2).some((heading) => OVERVIEW_HEADING.test(heading)),
     clause.headingPath.some(isSectionHeading),
     clause.roleSource !== "heading" || clause.label !== null,
+    quote.text.length >= MIN_FULL_STATEMENT_LENGTH,
   ];
   return signals.reduce((rating, signal) => 2 * rating + Number(signal), 0);
 }
@@ -45,101 +60,96 @@ function rateCover({ clause, titleSource, detail }: ItemDraft): number {
 function mergeCover(drafts: ItemDraft[]): ItemDraft[] {
   const [best] = drafts.toSorted((left, right) => rateCover(right) - rateCover(left));
   if (!best) return [];
-  const name = [best, ...drafts].find(({ titleSource }) => titleSource === "name");
-  const row = drafts.find(({ clause }) => clause.form === "table_row");
-
+  const { title, titleSource } =
+    [best, ...drafts].find((draft) => draft.titleSource === "name") ?? best;
+  const row = drafts.find(isRow) ?? best;
   return [
     {
       ...best,
-      ...(name && { title: name.title, titleSource: name.titleSource }),
-      tiers: row?.tiers ?? best.tiers,
-      isOptional: row?.isOptional === true || best.isOptional,
+      title,
+      titleSource,
+      tiers: row.tiers,
+      isOptional: row.isOptional || best.isOptional,
     },
   ];
 }
 
 function mergeAmounts(drafts: ItemDraft[]): ItemDraft[] {
-  return [
-    ...groupBy(drafts, ({ amount, amountText, detail }) => amount ?? amountText ?? detail).values(),
-  ].flatMap((equals) => {
+  const groups = groupBy(
+    drafts,
+    ({ amount, amountText, detail }) => amount ?? amountText ?? detail,
+  );
+  return [...groups.values()].flatMap((equals) => {
     const [first] = equals;
     if (!first) return [];
     const tiers =
       first.tiers.length === 0 ? [] : [...new Set(equals.flatMap((draft) => draft.tiers))];
-    // A table gives the name, and the wording the basis of the figure.
-    const wording = equals.find(
-      ({ clause }) => clause.form !== "table_row" && clause.amounts.length === 1,
-    );
-    const isBare = first.detail === `Up to ${first.amountText}`;
-    return { ...first, tiers, detail: isBare && wording ? wording.detail : first.detail };
+    // A table gives the figure, and the wording what it is for.
+    const wording = equals.find((draft) => !isRow(draft) && draft.clause.amounts.length === 1);
+    return { ...first, tiers, detail: first.detail || (wording?.detail ?? "") };
   });
 }
 
 /** An exclusion that several sections repeat is listed once, as the policy-wide one if there is one. */
 function mergeExclusions(drafts: ItemDraft[]): ItemDraft[] {
-  const isQuotedBy = ({ quote }: ItemDraft, other: ItemDraft): boolean =>
-    other.quote.page === quote.page &&
-    other.quote.documentId === quote.documentId &&
-    other.quote.startOffset < quote.startOffset &&
-    other.quote.endOffset >= quote.endOffset;
-  const outerDrafts = drafts.filter((draft) => !drafts.some((other) => isQuotedBy(draft, other)));
+  const outerDrafts = drafts.filter(
+    (draft) => !drafts.some((other) => other !== draft && containsQuote(other.quote, draft.quote)),
+  );
   const groups = groupBy(
     outerDrafts,
     ({ detail, tiers }) => `${tiers.join()} ${detail.toLowerCase()}`,
   );
   return [...groups.values()].flatMap((repeats) => {
     const [first] = repeats;
-    const policyWide = repeats.find(({ scopes }) => scopes.length === 0);
+    const scopes = [...new Set(repeats.flatMap((draft) => draft.scopes))];
     return (
-      policyWide ??
-      (first ? { ...first, scopes: [...new Set(repeats.flatMap(({ scopes }) => scopes))] } : [])
+      repeats.find((draft) => draft.scopes.length === 0) ?? (first ? { ...first, scopes } : [])
     );
   });
 }
 
-function getLimit({ kind, amount, clause }: ItemDraft): number | null {
-  return kind === "covered"
-    ? (clause.amounts.find(({ meaning }) => meaning === "limit")?.value ?? null)
-    : amount;
+/** Two rows or two sections of one document are two benefits, however alike their names are. */
+function areListedApart(left: ItemDraft, right: ItemDraft): boolean {
+  if (left.quote.documentId !== right.quote.documentId) return false;
+  const isSection = (draft: ItemDraft): boolean =>
+    draft.kind === "covered" &&
+    draft.titleSource === "name" &&
+    !isRow(draft) &&
+    draft.detail !== "";
+  return (
+    (isRow(left) && isRow(right)) ||
+    (isSection(left) && isSection(right) && left.clause.sectionIndex !== right.clause.sectionIndex)
+  );
 }
 
 /** "Baggage | £1,500" in a table and "Baggage and money: up to £1,500" are one benefit. */
 function isSameBenefit(left: ItemDraft, right: ItemDraft): boolean {
   if (left.title === right.title) return true;
-  if (left.kind === "excluded" || !left.categories[0] || left.categories[0] !== right.categories[0])
-    return false;
-  if (
-    left.clause.form === "table_row" &&
-    right.clause.form === "table_row" &&
-    left.quote.documentId === right.quote.documentId
-  )
-    return false;
-  // Two headings of one document's wording name two benefits, however alike they are.
-  const areSections = [left, right].every(
-    ({ kind, titleSource, clause, detail }) =>
-      kind === "covered" && titleSource === "name" && clause.form !== "table_row" && detail !== "",
-  );
-  if (
-    areSections &&
-    left.clause.sectionIndex !== right.clause.sectionIndex &&
-    left.quote.documentId === right.quote.documentId
-  )
-    return false;
-  const areEquallyBroad =
-    left.isBroad && right.isBroad && left.categories.length === right.categories.length;
+  if (isGeneralExcess(left)) return left.quote.documentId !== right.quote.documentId;
+  if (areListedApart(left, right)) return false;
   const isMention = left.titleSource === "category" || right.titleSource === "category";
+  if (
+    left.isBroad &&
+    right.isBroad &&
+    (isMention || left.categories.length === right.categories.length)
+  )
+    return true;
   return (
-    areEquallyBroad ||
-    (isMention && left.isBroad && right.isBroad) ||
-    (getLimit(left) !== null && getLimit(left) === getLimit(right))
+    (isRow(left) || isRow(right)) &&
+    getFigure(left) !== null &&
+    getFigure(left) === getFigure(right)
   );
 }
 
+/** Only drafts with equal keys can be duplicates. Buildings and contents each have their own "Fire". */
+function getBucketKey(draft: ItemDraft): string {
+  const { kind, categories, title } = draft;
+  if (isGeneralExcess(draft)) return kind;
+  return `${kind} ${kind === "excluded" ? title : (categories[0]?.id ?? title)}`;
+}
+
 function groupByBenefit(drafts: ItemDraft[]): ItemDraft[][] {
-  // A home policy's buildings and contents sections each have a "Fire" of their own.
-  const getBucket = ({ kind, categories, title }: ItemDraft): string =>
-    `${kind} ${kind === "excluded" ? title : (categories[0]?.id ?? title)}`;
-  return [...groupBy(drafts, getBucket).values()].flatMap((bucket) => {
+  return [...groupBy(drafts, getBucketKey).values()].flatMap((bucket) => {
     const groups: ItemDraft[][] = [];
     for (const draft of bucket) {
       const group = groups.find((members) =>
@@ -160,9 +170,10 @@ export function mergeDuplicates(drafts: ItemDraft[], facts: PolicyFacts): ItemDr
   return groupByBenefit(inReadingOrder).flatMap((group) => {
     const kind = group[0]?.kind;
     if (kind === "excluded") return mergeExclusions(group);
-    const bestRank = Math.min(...group.map(getRank));
-    const prevails = (draft: ItemDraft): boolean => getRank(draft) === bestRank;
-    if (kind !== "covered") return mergeAmounts(group.filter(prevails));
-    return mergeCover(group.filter((draft) => prevails(draft) || getLimit(draft) === null));
+    const bestFigureRank = Math.min(
+      ...group.filter((draft) => getFigure(draft) !== null).map(getRank),
+    );
+    const prevailing = group.filter((draft) => getRank(draft) <= bestFigureRank);
+    return kind === "covered" ? mergeCover(prevailing) : mergeAmounts(prevailing);
   });
 }

@@ -3,12 +3,13 @@ import { groupBy } from "../../group-by.ts";
 import type { PageText } from "../../layout/layout.types.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
-import { MAX_QUOTE_LENGTH, type Quote } from "../../quote.types.ts";
+import type { Quote } from "../../quote.types.ts";
 import { getProduct } from "../clauses/apply-schedule.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import type { PolicyFacts } from "../fields/fields.types.ts";
 import { removePromise, trimListEnding } from "./plain-text.ts";
+import { extendQuote, fitsInOneQuote } from "./quote-ranges.ts";
 
 const MAX_LEAD_IN_LENGTH = 90;
 
@@ -44,9 +45,9 @@ function getLastSentence({ quote }: Clause): string {
 
 function opensList(clause: Clause): boolean {
   const leadIn = getLastSentence(clause);
-  return countContentWords(leadIn) <= 1
-    ? clause.label === null || leadIn !== clause.quote.text || countContentWords(leadIn) === 0
-    : OPEN_LEAD_IN.test(leadIn);
+  const wordCount = countContentWords(leadIn);
+  const isOneWordName = wordCount === 1 && clause.label !== null && leadIn === clause.quote.text;
+  return wordCount > 1 ? OPEN_LEAD_IN.test(leadIn) : !isOneWordName;
 }
 
 function readNarrowingLeadIn(parent: Clause | undefined, product: Product): string {
@@ -58,15 +59,6 @@ function readNarrowingLeadIn(parent: Clause | undefined, product: Product): stri
     countContentWords(leadIn) > 0 &&
     LEAD_IN_END.test(parent?.quote.text ?? "");
   return isTelling ? `${leadIn}: ` : "";
-}
-
-export function fitsInOneQuote(first: Quote, last: Quote): boolean {
-  return (
-    last.page === first.page &&
-    last.documentId === first.documentId &&
-    last.endOffset > first.startOffset &&
-    last.endOffset - first.startOffset <= MAX_QUOTE_LENGTH
-  );
 }
 
 /** Returns the clauses right after `clause` that depend on it and fit into one quote with it. */
@@ -81,14 +73,6 @@ function findQuotableDependents(clause: Clause, clauses: Clause[]): Clause[] {
     dependents.push(next);
   }
   return dependents;
-}
-
-export function extendQuote(quote: Quote, endOffset: number, pageText: string): Quote {
-  const context = quote.context.filter(
-    (span) =>
-      span.role !== "continuation" || span.page !== quote.page || span.endOffset > endOffset,
-  );
-  return { ...quote, endOffset, context, text: pageText.slice(quote.startOffset, endOffset) };
 }
 
 /** Returns one passage per clause, in reading order. */

@@ -1,18 +1,17 @@
 import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { addScopes } from "./details.ts";
-import type { ItemDraft, ItemTitle } from "./item-draft.ts";
+import { isGeneralExcess, type ItemDraft } from "./item-draft.ts";
+import type { ItemTitle } from "./item-titles.ts";
 import { COVERAGE_ITEM_KINDS, type CoverageItem } from "./items.types.ts";
 
 const KEY_ITEM_COUNT = 10;
 /** A list that is barely longer than the key items is shown whole. */
 const MAX_UNSPLIT_ITEM_COUNT = 13;
 const UNCATEGORIZED_WEIGHT = 3.5;
+const NARROW_TITLE_FACTOR = 0.4;
 const GENERAL_EXCESS_WEIGHT = 12;
 const FALLBACK_TOPIC = "Other";
-
-const GENERAL_EXCESS =
-  /^(?:(?:your|policy|standard|basic|total|compulsory|voluntary|overall|annual) )*(?:excess|deductible)$/i;
 
 const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
   name: 1.5,
@@ -22,8 +21,9 @@ const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
   fallback: -2,
 };
 
-function getWeight({ kind, categories, isPartial, isBroad, title, amount }: ItemDraft): number {
-  if (kind === "excess" && GENERAL_EXCESS.test(title)) return GENERAL_EXCESS_WEIGHT;
+function getWeight(draft: ItemDraft): number {
+  const { kind, categories, isPartial, isBroad, amount } = draft;
+  if (isGeneralExcess(draft)) return GENERAL_EXCESS_WEIGHT;
   if (amount === 0) return 0;
   const circumstances = categories.filter(({ isCircumstance }) => isCircumstance);
   if (kind === "excluded" && circumstances.length > 0)
@@ -32,7 +32,8 @@ function getWeight({ kind, categories, isPartial, isBroad, title, amount }: Item
   if (!category) return UNCATEGORIZED_WEIGHT;
   // "Theft of keys" and "theft by a lodger" matter less than theft itself.
   if (isBroad && !isPartial && !category.isCircumstance) return category.weight;
-  return (category.weight + UNCATEGORIZED_WEIGHT) / 2.5;
+  // "Theft of keys" and "theft by a lodger" matter less than theft itself.
+  return (category.weight + UNCATEGORIZED_WEIGHT) * NARROW_TITLE_FACTOR;
 }
 
 /** What raises or lowers an item's importance, besides its category and its title. */

@@ -3,13 +3,8 @@ import { CROSS_REFERENCE, RESTRICTION_TITLES } from "../../lexicon/item-wording.
 import { readSubject } from "../clauses/labels.ts";
 import { getDescription } from "./details.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
-import {
-  createCategoryTitle,
-  createItemDraft,
-  createTitle,
-  type ItemDraft,
-  type ItemTitle,
-} from "./item-draft.ts";
+import { createItemDraft, type ItemDraft } from "./item-draft.ts";
+import { createCategoryTitle, createTitle, type ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
@@ -33,11 +28,8 @@ function findTitle(passage: Passage): ItemTitle | null {
     findMainBenefit(text, product, clause.headingPath)?.category ??
     matchCategories(text, product)[0];
   const subject = formatName(clause.subject);
-  return subject
-    ? createTitle(subject, "fallback", passage)
-    : category
-      ? createCategoryTitle(category)
-      : null;
+  if (subject) return createTitle(subject, "fallback", passage);
+  return category ? createCategoryTitle(category) : null;
 }
 
 /** Returns the limits that are not sums of money: a summary's restrictions, and ceilings on time. */
@@ -61,6 +53,6 @@ export function buildRestrictionItems(passages: Passage[]): ItemDraft[] {
     const title = (count || isListed) && !CROSS_REFERENCE.test(text) ? findTitle(passage) : null;
     if (!title) return [];
     const detail = formatDetail(getDescription(text, title.title));
-    return createItemDraft(passage, { ...title, kind: "limit", detail, amountText: count ?? null });
+    return createItemDraft(passage, title, { kind: "limit", detail, amountText: count ?? null });
   });
 }

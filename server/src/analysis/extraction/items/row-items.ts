@@ -1,45 +1,48 @@
-import { LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
+import { COST_SHARE, LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { BASIS_LABEL, findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { describeCellAmount } from "./details.ts";
 import { formatName } from "./head-phrase.ts";
-import { createItemDraft, createTitle, type ItemDraft } from "./item-draft.ts";
+import { createItemDraft, type ItemDraft } from "./item-draft.ts";
+import { createTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
 const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
 const NETWORK = /network/i;
 const LIMIT_SUFFIX = / (?:sum insured|limit)$/i;
-const COST_SHARE = /co-?insurance|co-?pay/i;
 
-function describeRow({ amounts, cells }: Clause): string {
-  const limits = amounts.filter(
-    ({ meaning, cell, kind }) => meaning === "limit" && cell && kind !== "percentage",
-  );
-  const valueTexts = cells
+/** Describes a row without a limit: "Market value", or what the member pays under a health plan. */
+function describeStatus({ cells }: Clause): string {
+  const [status = "", secondStatus] = cells
     .slice(1)
     .map(({ text }) => text)
     .filter((text) => findCellStatus(text) === "included");
-  const [ownShare = "", outOfNetworkShare = ""] = valueTexts;
-  if (COST_SHARE.test(ownShare)) {
-    const hasNetworks =
-      outOfNetworkShare !== "" && cells.some(({ header, text }) => NETWORK.test(header + text));
-    return formatDetail(
-      hasNetworks
-        ? `In network: ${ownShare}. Out of network: ${outOfNetworkShare}`
-        : `You pay ${ownShare}`,
-    );
-  }
-  const [limit] = limits;
-  if (!limit) return BARE_STATUS.test(ownShare) ? "" : formatDetail(ownShare);
+  if (!COST_SHARE.test(status)) return BARE_STATUS.test(status) ? "" : status;
+  const hasNetworks = secondStatus && cells.some(({ header, text }) => NETWORK.test(header + text));
+  return hasNetworks
+    ? `In network: ${status}. Out of network: ${secondStatus}`
+    : `You pay ${status}`;
+}
+
+function describeRow(clause: Clause, scheduledTier: string | null): string {
+  const limits = clause.amounts.filter(({ meaning, cell }) => meaning === "limit" && cell);
+  const ownLimit = limits.find(
+    ({ tiers }) => scheduledTier !== null && tiers.includes(scheduledTier),
+  );
+  const limit = ownLimit ?? limits.find(({ kind }) => kind !== "percentage") ?? limits[0];
+  if (!limit || COST_SHARE.test(limit.cell?.text ?? ""))
+    return formatDetail(describeStatus(clause));
   const dependsOnTier = limits.some(
     ({ cell, tiers }) => tiers.length > 0 && cell?.text !== limit.cell?.text,
   );
-  return dependsOnTier ? "The limit depends on your cover level" : describeCellAmount(limit);
+  return dependsOnTier && !ownLimit
+    ? "The limit depends on your cover level"
+    : describeCellAmount(limit);
 }
 
-function buildCoveredRow(passage: Passage): ItemDraft | null {
+function buildCoveredRow(passage: Passage, scheduledTier: string | null): ItemDraft | null {
   const { role, label, headingRole } = passage.clause;
   // A declarations page shows bought cover by its deductible alone.
   const isDeclared =
@@ -51,10 +54,9 @@ function buildCoveredRow(passage: Passage): ItemDraft | null {
   const needsCategory =
     isDeclared || LIMIT_WORD.test(fullName) || countContentWords(fullName) === 0;
   if ((needsCategory && !title.isBroad) || LIMIT_WORD.test(title.title)) return null;
-  return createItemDraft(passage, {
-    ...title,
+  return createItemDraft(passage, title, {
     kind: "covered",
-    detail: describeRow(passage.clause),
+    detail: describeRow(passage.clause, scheduledTier),
   });
 }
 
@@ -62,8 +64,7 @@ function buildExcludedRow(passage: Passage): ItemDraft | null {
   const { role, label, excludedTiers } = passage.clause;
   const name = role === "exclusion" || excludedTiers.length > 0 ? formatName(label) : null;
   if (!name) return null;
-  return createItemDraft(passage, {
-    ...createTitle(name, "name", passage),
+  return createItemDraft(passage, createTitle(name, "name", passage), {
     kind: "excluded",
     detail:
       excludedTiers.length > 0 ? "Not included at this cover level" : "Not included in this policy",
@@ -73,7 +74,7 @@ function buildExcludedRow(passage: Passage): ItemDraft | null {
 }
 
 /** Returns what a table shows as covered and as not covered. One row can be both, by cover level. */
-export function buildRowItems(passages: Passage[]): ItemDraft[] {
+export function buildRowItems(passages: Passage[], scheduledTier: string | null): ItemDraft[] {
   return passages
     .filter(
       ({ clause }) =>
@@ -81,6 +82,6 @@ export function buildRowItems(passages: Passage[]): ItemDraft[] {
         clause.roleSource === "table" &&
         !TIER_NAME.test(clause.label ?? ""),
     )
-    .flatMap((passage) => [buildCoveredRow(passage), buildExcludedRow(passage)])
+    .flatMap((passage) => [buildCoveredRow(passage, scheduledTier), buildExcludedRow(passage)])
     .filter((draft) => draft !== null);
 }

@@ -114,7 +114,7 @@ export function getBenefitKey(name: string, product: Product, headingPath: strin
   return findNamedCategory(name, product, headingPath)?.id ?? stems.join(" ");
 }
 
-export interface MainBenefit {
+interface MainBenefit {
   category: CoverageCategory;
   /** The list that the benefit is part of, as printed: "fire, theft or vandalism". */
   listText: string | null;

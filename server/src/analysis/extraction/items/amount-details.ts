@@ -1,0 +1,87 @@
+import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
+import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
+import { splitSentenceTexts } from "../clauses/sentences.ts";
+import { describeCellAmount, getCellText, getDescription } from "./details.ts";
+import type { Passage } from "./passages.ts";
+import { formatDetail, toSentenceCase } from "./plain-text.ts";
+
+/** More text before a figure is dropped from a detail line, so that the figure stays visible. */
+const MAX_PREFIX_LENGTH = 90;
+const MAX_BASIS_HEADER_LENGTH = 30;
+
+const FIGURE_INTRODUCTION =
+  /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
+const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
+const TOTAL_COLUMN = /^total\b/i;
+/** A header that says when its column's figure applies. */
+const BASIS_COLUMN =
+  /\b(?:per|each|annual|lifetime|single|item|repair|replace\w*|network|individual|family|couple|adult|child\w*|compulsory|voluntary|aged?|driver|veh\w*)\b/i;
+
+/** The words of a figure's sentence on either side of it. */
+export interface AmountSentence {
+  before: string;
+  after: string;
+}
+
+export function findAmountSentence(text: string, amount: ClauseAmount): AmountSentence {
+  return {
+    before: splitSentenceTexts(text.slice(0, amount.startOffset)).at(-1) ?? "",
+    after: splitSentenceTexts(text.slice(amount.endOffset))[0] ?? "",
+  };
+}
+
+export function isTotalExcess({ meaning, cell }: ClauseAmount): boolean {
+  return meaning === "excess" && TOTAL_COLUMN.test(cell?.header ?? "");
+}
+
+function findRowBasis({ label }: Clause, { cell, tiers }: ClauseAmount): string | null {
+  if (label && BASIS_LABEL.test(label)) return label;
+  const header = cell?.header ?? "";
+  return tiers.length === 0 && header.length <= MAX_BASIS_HEADER_LENGTH && BASIS_COLUMN.test(header)
+    ? header
+    : null;
+}
+
+function describeRowAmount(clause: Clause, amount: ClauseAmount): string {
+  const parts = clause.amounts.filter((part) => part !== amount && part.meaning === "excess");
+  if (isTotalExcess(amount) && parts.length > 0) {
+    return parts.map(({ text, cell }) => `${text} ${cell?.header.toLowerCase() ?? ""}`).join(" + ");
+  }
+  const basis = findRowBasis(clause, amount);
+  return basis
+    ? formatDetail(`${toSentenceCase(basis)}: ${getCellText(amount)}`)
+    : describeCellAmount(amount);
+}
+
+/** Keeps the last phrase before a figure that ends its sentence, and else only "up to". */
+function shortenPrefix({ before, after }: AmountSentence): string {
+  if (before.length <= MAX_PREFIX_LENGTH) return before;
+  const lastPhrase =
+    countContentWords(after) < 2
+      ? LAST_PHRASE.exec(before.slice(-MAX_PREFIX_LENGTH))?.[1]
+      : undefined;
+  return lastPhrase ?? FIGURE_INTRODUCTION.exec(before)?.[0] ?? "";
+}
+
+function describeProseAmount(
+  { clause, text }: Passage,
+  amount: ClauseAmount,
+  title: string,
+): string {
+  const isRow = clause.form === "table_row";
+  const ownText = isRow ? (clause.cells[0]?.text ?? "") : clause.quote.text;
+  const sentence = findAmountSentence(ownText, amount);
+  const list = !isRow && ownText.endsWith(sentence.after) ? (text.split(ownText)[1] ?? "") : "";
+  const statement = shortenPrefix(sentence) + amount.text + sentence.after + list;
+  return formatDetail(getDescription(statement, clause.label ?? title));
+}
+
+/** Returns the detail line of a limit or an excess. It is empty when it would only repeat the figure. */
+export function describeAmount(passage: Passage, amount: ClauseAmount, title: string): string {
+  const detail = amount.cell
+    ? describeRowAmount(passage.clause, amount)
+    : describeProseAmount(passage, amount, title);
+  const figure = amount.text.toLowerCase();
+  return [figure, `up to ${figure}`].includes(detail.toLowerCase()) ? "" : detail;
+}

@@ -1,0 +1,56 @@
+import type { CoverageCategory } from "../../lexicon/categories/categories.types.ts";
+import {
+  findNamedCategory,
+  matchCategories,
+  namesOnlyCategories,
+} from "../../lexicon/categories/match-categories.ts";
+import { JARGON_NAME } from "../../lexicon/item-wording.ts";
+import { TIER_NAME } from "../../lexicon/table-cues.ts";
+import { formatName } from "./head-phrase.ts";
+import type { Passage } from "./passages.ts";
+
+export interface ItemTitle {
+  title: string;
+  /** Where the title's words come from, from the most to the least telling. */
+  titleSource: "name" | "phrase" | "category" | "fragment" | "fallback";
+  /** The categories that the title names, the main one first. */
+  categories: CoverageCategory[];
+  /** True when the title says no more than its categories do. */
+  isBroad: boolean;
+}
+
+/** Makes a title of the policy's own words, unless they are jargon with a plain equivalent. */
+export function createTitle(
+  text: string,
+  titleSource: ItemTitle["titleSource"],
+  { clause, product }: Passage,
+): ItemTitle {
+  const plainCategory = JARGON_NAME.test(text)
+    ? findNamedCategory(text, product, clause.headingPath)
+    : null;
+  return {
+    title: plainCategory?.title ?? text,
+    titleSource,
+    categories: matchCategories(text, product, clause.headingPath),
+    isBroad: namesOnlyCategories(text, product),
+  };
+}
+
+export function createCategoryTitle(category: CoverageCategory): ItemTitle {
+  return { title: category.title, titleSource: "category", categories: [category], isBroad: true };
+}
+
+/** Makes a title of a heading, a label or a row header. A cover level's name is not one. */
+export function findNameTitle(passage: Passage, name: string | null): ItemTitle | null {
+  const text = formatName(name);
+  return text && !TIER_NAME.test(text) ? createTitle(text, "name", passage) : null;
+}
+
+/** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
+export function markAsPartial({ title, titleSource, categories }: ItemTitle): ItemTitle {
+  return { title: `${title}, in some cases`, titleSource, categories, isBroad: false };
+}
+
+export function namesBenefit({ categories }: ItemTitle): boolean {
+  return categories.some(({ isCircumstance }) => !isCircumstance);
+}
