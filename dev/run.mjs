@@ -33,10 +33,11 @@ const { result } = concurrently(
       raw: true,
       env: {
         EXPO_PUBLIC_DEV_API_PORT: apiPort,
-        // With these three, Expo makes no request to the internet.
+        // Expo needs no account and no internet access.
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        EXPO_UNSTABLE_HEADLESS: "1",
+        // Headless mode skips the download of React Native DevTools, but also hides the QR code.
+        EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1",
         // Metro can't serve a lazily imported module from outside the project root.
         EXPO_NO_METRO_LAZY: "1",
       },
