@@ -8,6 +8,10 @@ const DATE_STYLES = {
   dayMonthLong: { day: "numeric", month: "long" },
   /** 14 Aug 2027 */
   medium: { day: "numeric", month: "short", year: "numeric" },
+  /** Aug */
+  month: { month: "short" },
+  /** 9:00 */
+  time: { hour: "numeric", minute: "2-digit" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export const NO_BREAK_SPACE = "\u00A0";

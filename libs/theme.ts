@@ -24,10 +24,17 @@ const LIGHT_COLORS = {
   highlightInk: "#F5BE0B",
   illustrationPaper: "#FFFFFF",
   illustrationLine: "#D4D4DB",
+  /** The camera is dark in both themes. */
+  cameraBackground: "#000000",
+  cameraControl: "#3A3A3C",
+  cameraText: "#FFFFFF",
+  /** Behind a page image, which may be a transparent PNG with black text. */
+  photoBackground: "#FFFFFF",
   overviewBackground: "#0062CC",
   overviewText: "#FFFFFF",
   overviewTextMuted: "#E0EDFF",
   overviewDivider: "#FFFFFF47",
+  overviewBar: "#73A9E3",
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;

@@ -56,3 +56,11 @@ jest.mock("expo-crypto", () => ({
   randomUUID: () => crypto.randomUUID(),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+jest.mock("expo-notifications", () => jest.requireActual("./notification-center").notificationsMock);
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+  unregisterTaskAsync: jest.fn(async () => undefined),
+}));

@@ -13,6 +13,7 @@ import {
   groupByTopic,
   listApplicableItems,
   searchItems,
+  SECTION_KINDS,
   type SectionKind,
 } from "@/libs/policies/coverage-items";
 import { SPACING } from "@/libs/theme";

@@ -28,7 +28,8 @@ export function LinkRenewalSheet({ title, policy }: PolicySheetProps): ReactElem
   });
   const candidates = policies.filter(({ id, isOwner }) => isOwner && id !== policy.versions[0].id);
 
-  if (candidates.length === 0) {
+  // Saving removes the chosen policy from the list, and the form must stay mounted to close itself.
+  if (candidates.length === 0 && field.value === "") {
     return (
       <SheetScreen title={title}>
         <ScrollContent>

@@ -11,6 +11,7 @@ interface CardProps {
   /** A panel inside another card, in the colour of the screen. */
   isInset?: boolean;
   onPress?: () => void;
+  isDisabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,6 +20,7 @@ export function Card({
   children,
   isInset = false,
   onPress,
+  isDisabled = false,
   accessibilityLabel,
   style,
 }: CardProps): ReactElement {
@@ -30,7 +32,12 @@ export function Card({
   ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={cardStyle}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[cardStyle, isDisabled && styles.disabled]}
+    >
       {children}
     </Touchable>
   );
@@ -38,5 +45,6 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.cardPadding, borderRadius: RADII.card, borderCurve: "continuous" },
+  disabled: { opacity: 0.5 },
   inset: { padding: 12, borderRadius: RADII.inset, borderCurve: "continuous" },
 });

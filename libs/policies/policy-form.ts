@@ -4,7 +4,7 @@ import type { Policy, PolicyUpdate, SummaryFieldName } from "@/api/generated";
 import { zPolicyType, zPremiumPeriod, zSummaryFieldName } from "@/api/generated/zod.gen";
 import { getDeviceCurrency } from "@/libs/currencies";
 import { getCodeMessage } from "@/libs/errors";
-import { parseAmount } from "@/libs/parse-amount";
+import { namesOtherCurrency, parseAmount } from "@/libs/parse-amount";
 
 import { needsCheck } from "./field-evidence";
 
@@ -18,15 +18,22 @@ function createTextSchema(maxLength: number): z.ZodString {
 }
 
 /** An empty field clears the amount. */
-const amountSchema = z
+const amountTextSchema = z
   .string()
   .trim()
   .refine(
     (text) => text === "" || parseAmount(text) !== null,
     "Enter an amount of 0 or more, such as 120.50.",
   )
-  .transform(parseAmount)
-  .pipe(z.number().max(MAX_AMOUNT, "That amount is too large.").nullable());
+  .refine((text) => (parseAmount(text) ?? 0) <= MAX_AMOUNT, "That amount is too large.");
+
+function findCurrencyError(amountText: string, currency: string | null): string | null {
+  if (amountText === "") return null;
+  if (currency === null) return "Choose the currency below.";
+  return namesOtherCurrency(amountText, currency)
+    ? `This policy is in ${currency}. Change the currency below, or this amount.`
+    : null;
+}
 
 function hasAmount(form: Pick<Policy, "premiumAmount" | "excessAmount">): boolean {
   return form.premiumAmount !== null || form.excessAmount !== null;
@@ -43,19 +50,26 @@ export const policyFormSchema = z
     policyNumber: createTextSchema(MAX_POLICY_NUMBER_LENGTH).transform((text) => text || null),
     startDate: z.iso.date().nullable(),
     endDate: z.iso.date().nullable(),
-    premiumAmount: amountSchema,
+    premiumAmount: amountTextSchema,
     premiumPeriod: zPremiumPeriod,
     currency: z.string().nullable(),
-    excessAmount: amountSchema,
+    excessAmount: amountTextSchema,
   })
   .refine(({ startDate, endDate }) => !startDate || !endDate || endDate > startDate, {
     path: ["endDate"],
     error: getCodeMessage("invalid_period"),
   })
-  .refine((form) => form.currency !== null || !hasAmount(form), {
-    path: ["currency"],
-    error: "Choose the currency of these amounts.",
-  });
+  .superRefine((form, context) => {
+    for (const field of ["premiumAmount", "excessAmount"] as const) {
+      const message = findCurrencyError(form[field], form.currency);
+      if (message) context.addIssue({ code: "custom", path: [field], message });
+    }
+  })
+  .transform((form) => ({
+    ...form,
+    premiumAmount: parseAmount(form.premiumAmount),
+    excessAmount: parseAmount(form.excessAmount),
+  }));
 
 export type PolicyFormInput = z.input<typeof policyFormSchema>;
 export type PolicyFormOutput = z.output<typeof policyFormSchema>;

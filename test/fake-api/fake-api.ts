@@ -3,6 +3,7 @@ import { setupServer } from "msw/native";
 
 import { createAccountHandlers } from "./account-handlers";
 import { createAuthHandlers } from "./auth-handlers";
+import { createDocumentHandlers } from "./document-handlers";
 import { createPolicyHandlers } from "./policy-handlers";
 
 export const FAKE_API_URL = "http://api.coverlight.test";
@@ -16,6 +17,7 @@ export function createDefaultHandlers() {
     // The first handler that matches a request answers it.
     ...createAuthHandlers(),
     ...createPolicyHandlers(),
+    ...createDocumentHandlers(),
     ...createAccountHandlers(),
   ];
 }
@@ -38,4 +40,8 @@ export function recordRequests(method: keyof typeof http, path: string) {
     }),
   );
   return bodies;
+}
+
+export function failAllRequests() {
+  fakeApi.use(http.all("*", () => HttpResponse.error()));
 }
