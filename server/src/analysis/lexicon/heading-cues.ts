@@ -107,6 +107,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "when does (?:the|my|your) cover",
       "how long",
       "subrogation",
+      "(?:waiting|qualifying) periods?",
       "termination",
     ]),
   ],

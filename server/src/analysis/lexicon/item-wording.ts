@@ -14,7 +14,7 @@ const FIGURE = "\\S*\\d[\\d,.]*(?: ?(?:m|million)\\b)?";
 
 /** "We will not pay for", "You are covered for", "There is no cover for", "Excludes". */
 export const PROMISE_OPENING = new RegExp(
-  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|excluding|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|(?:the insured|your)(?: person| pet)(?= for)|the insured(?= for| against)|the policyholder|this benefit(?= if))\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?-?\\s*`,
+  `^(?:(?:however|but|also|in addition(?: to section [^.]{1,50}?(?=, we))?|note|please note|remember|reminder|under this \\w+)[,: –-]+)?(?:(?:${INSURER}|${CONTRACT})${AUXILIARY} ${PAYING_VERB}|${INSURER} (?:are|is) not (?:liable|responsible)|you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)|you can claim|(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?|cover(?:age)? (?:is provided|extends to)|excludes|(?:but )?excluding|but not including|covers|cover(?= for)|pays|but not)\\b(?: (?:you(?: and/or \\w+)?|(?:the insured|your)(?: person| pet)(?= for)|the insured(?= for| against)|the policyholder|this benefit(?= if))\\b)?(?:, however,)?(?: under (?:this|any|your) [\\w-]+(?: of (?:this|the) policy)?)?(?: for\\b| against\\b| in respect of\\b| towards\\b)?(?: (?:any of )?the following)?[:,]?-?\\s*`,
   "i",
 );
 
@@ -105,6 +105,10 @@ export const WEAK_BOUNDARY = /,| (?:or|and|and\/or|to|of) /g;
 /** Words that make an exception to, or set a condition on, what precedes them. */
 export const QUALIFIER =
   /\b(?:unless|except|other than|excluding|apart from|but (?:not(?! limited)|only)|provided that|providing|as long as|only (?:if|when|where)|however|does not apply)\b/i;
+
+/** An exclusion inside a statement of cover, up to the end of its sentence or parenthesis. */
+export const INLINE_EXCLUSION =
+  /(?<=\()(?:but not|(?:but )?exclud(?:ing|es)) [^()]{8,}|\b(?:but not(?! limited| exceed| more| beyond)|(?:but )?excluding) (?:[^.;()]|\([^()]*\)){8,}(?=[.;]|$)/i;
 
 /** Words that can't end a title. */
 export const DANGLING_ENDING =

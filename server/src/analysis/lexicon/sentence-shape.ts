@@ -10,7 +10,7 @@ const SUBORDINATOR = compileCues([
   "which|who|whose|whom|if|when|where|while|whilst|unless|because|whether|until|after|before|provided|what|as",
 ]);
 const SENTENCE_OPENING =
-  /^(?:we|please|see|call|contact|read|refer|check|tell|let|make sure|remember|just|visit|ask|notify|ensure|keep|for (?:more|further|full|example))\b(?! (?:lenses|-?outs?|or)\b|-)/;
+  /^(?:we|the (?:most|maximum)|please|see|call|contact|read|refer|check|tell|let|make sure|remember|just|visit|ask|notify|ensure|keep|for (?:more|further|full|example))\b(?! (?:lenses|-?outs?|or)\b|-)/;
 const MAIN_CLAUSE_AFTER_COMMA =
   /^(?:if|when|where|while|once|after|following|as|in|for|under|unless|to|with)\b.*?(?:, (?:then )?(?:you|it|this|there|they|the \w+|your \w+) (?:will|may|can|must|should|shall|is|are)|\bwe (?:will|may|can|reserve))\b/;
 const NON_NOUN_OPENING =

@@ -27,11 +27,7 @@ export function findAmountMeaning(text: string, amount: Amount): AmountMeaning |
 /** A sum of money without a cue takes its meaning from `role`; a percentage needs a cue. */
 export function readProseAmounts(text: string, role: ClauseRole): ClauseAmount[] {
   return findAmounts(text).map((amount) => {
-    // "$750 for other items" is a limit even in a list of exclusions.
-    const defaultMeaning =
-      amount.kind === "percentage"
-        ? undefined
-        : DEFAULT_MEANINGS[role === "exclusion" && amount.startOffset === 0 ? "limit" : role];
+    const defaultMeaning = amount.kind === "percentage" ? undefined : DEFAULT_MEANINGS[role];
     const meaning = findAmountMeaning(text, amount) ?? defaultMeaning ?? "other";
     return { ...amount, meaning, tiers: [], cell: null };
   });

@@ -90,6 +90,17 @@ function appendStatements(
   }
 }
 
+/** A heading that opens with a promise, or a glossary's next term, ends the exclusions above it. */
+function endsExclusions(
+  statement: Statement | undefined,
+  { scope, previous }: Surroundings,
+): boolean {
+  if (scope.roleHeading?.role !== "exclusion") return false;
+  return statement?.role === "cover"
+    ? scope.isRoleIndirect && !previous
+    : statement?.role === "definition" && scope.isInGlossary;
+}
+
 function appendDocument(
   clauses: Clause[],
   { blocks, pages }: DocumentLayout,
@@ -114,7 +125,7 @@ function appendDocument(
     const firstIndex = clauses.length;
     appendStatements(clauses, statements, { ...surroundings, pages, sectionIndex });
     clausesByBlock.set(block.index, clauses.slice(firstIndex));
-    if (!surroundings.previous && statements[0]?.role === "cover") closeRoleHeading(scope);
+    if (endsExclusions(statements[0], surroundings)) closeRoleHeading(scope);
   }
 }
 

@@ -166,10 +166,7 @@ function buildScope(path: OutlineHeading[], previous: Scope | null): Scope {
 interface ScopeReader {
   /** Call it on the blocks in reading order. */
   readScope: (block: Block) => Scope;
-  /**
-   * Call it when a heading opens with a promise of cover. An exclusion heading above it can't
-   * govern it, so that heading has ended although the typography doesn't show it.
-   */
+  /** Ends the reach of a scope's role heading, where the wording shows an end that the typography doesn't. */
   closeRoleHeading: (scope: Scope) => void;
 }
 
@@ -184,8 +181,8 @@ export function createScopeReader(blocks: Block[]): ScopeReader {
     }
     return current.scope;
   }
-  function closeRoleHeading({ roleHeading, isRoleIndirect }: Scope): void {
-    if (roleHeading?.role !== "exclusion" || !isRoleIndirect) return;
+  function closeRoleHeading({ roleHeading }: Scope): void {
+    if (!roleHeading) return;
     roleHeading.role = null;
     if (current) current.pathKey = "";
   }

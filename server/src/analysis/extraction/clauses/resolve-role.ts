@@ -12,6 +12,7 @@ import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 
 const ELABORATION =
   /^(?:you|your claim (?:is|arises)|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
+const FIGURE_WITH_OBJECT = /^\S{0,3}[$£€][\d,]+ (?:for|on) (?!each|every|any one)/;
 const MONEY_OR_ONLY = /[$£€%]|\b(?:only|excess|clauses|endorsements?)\b/i;
 const EXCEPTION_OPENING = /^(?:however|but|except|nevertheless)\b|\bwe (?:do|will still) /i;
 
@@ -40,6 +41,8 @@ function resolveUnstatedRole(sentence: string, { role, roleSource }: InheritedRo
       ? "exclusion"
       : role;
   }
+  // "$750 for other items" is a limit even in a list of exclusions.
+  if (role === "exclusion" && FIGURE_WITH_OBJECT.test(sentence)) return "limit";
   // A heading lists exclusions, but "Call us with any questions" under it is not one of them.
   if (role === "exclusion" && roleSource === "heading") {
     return isFullSentence(sentence) && !ELABORATION.test(sentence) ? "condition" : role;

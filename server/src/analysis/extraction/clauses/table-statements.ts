@@ -75,10 +75,10 @@ function getCellsSpan({ span }: TableRowBlock, cells: TableCell[]): Span {
   );
 }
 
-function readNoteCell(cell: TableCell, opening: Statement, inherited: InheritedRole): Statement[] {
+function readNoteCell(cell: TableCell, opening: Statement): Statement[] {
   const subject = readSubject(opening.label ?? opening.quote.text);
   const context = [...getHeaderContext([cell]), toContextSpan(opening.quote, "table_header")];
-  return readProseStatements(cell.span, findColumnRole(cell) ?? inherited, {
+  return readProseStatements(cell.span, findColumnRole(cell) ?? NOTE_ROLE, {
     form: "paragraph",
     label: null,
   }).map((statement) => ({ ...statement, quote: { ...statement.quote, context }, subject }));
@@ -128,7 +128,16 @@ function readRow(
   const [opening] = statements;
   if (!opening) return [];
   const noteCells = cells.slice(ownCells.length).filter((cell) => LETTERS.test(cell.span.text));
-  return [...statements, ...noteCells.flatMap((cell) => readNoteCell(cell, opening, NOTE_ROLE))];
+  // A long description can hold an exclusion, which the row's own role must not hide.
+  const innerExclusions = (valueCells.length > 0 ? [headerCell, ...valueCells] : [])
+    .filter((cell) => cell.span.text.length > MAX_VALUE_CELL_LENGTH)
+    .flatMap((cell) => readNoteCell(cell, opening))
+    .filter(({ role }) => role === "exclusion" && opening.role !== "exclusion");
+  return [
+    ...statements,
+    ...innerExclusions,
+    ...noteCells.flatMap((cell) => readNoteCell(cell, opening)),
+  ];
 }
 
 /** Reads "Personal property $20,000" as the row that it is, although no gap sets its cells apart. */

@@ -48,6 +48,10 @@ function getRowRole(
   if (label.endsWith("?") || NON_COVER_COLUMN.test(getHeaderText(headerCell))) {
     return { role: meanings.has("limit") ? "limit" : "other", roleSource };
   }
+  // In a table of exclusions, a tick shows where the exclusion applies.
+  const isTickedExclusion =
+    inherited.role === "exclusion" && readings.every(({ cell }) => cell.span.text === "");
+  if (isTickedExclusion) return { role: "exclusion", roleSource: "heading" };
   if (statuses.has("included") || statuses.has("optional")) {
     return { role: meanings.has("limit") ? "limit" : "cover", roleSource };
   }

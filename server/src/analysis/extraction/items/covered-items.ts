@@ -1,4 +1,5 @@
 import { groupBy } from "../../group-by.ts";
+import { UNINSURABLE_CATEGORY_IDS } from "../../lexicon/categories/circumstances.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
 import { CROSS_REFERENCE, PROMISE_OPENING } from "../../lexicon/item-wording.ts";
@@ -185,5 +186,8 @@ export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
   return [...benefits.values()]
     .flatMap(buildBenefitItems)
-    .filter((draft) => !isScheduleDetail(draft));
+    .filter(
+      (draft) =>
+        !isScheduleDetail(draft) && !UNINSURABLE_CATEGORY_IDS.has(draft.categories[0]?.id ?? ""),
+    );
 }

@@ -1,7 +1,9 @@
+import { sliceSpan } from "../../layout/spans.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import {
   CROSS_REFERENCE,
+  INLINE_EXCLUSION,
   INNER_EXCLUSION,
   PROMISE_OPENING,
   QUALIFIER,
@@ -9,6 +11,7 @@ import {
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { readSubject } from "../clauses/labels.ts";
+import { toContextSpan } from "../clauses/quote-context.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { getDescription } from "./details.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
@@ -16,6 +19,7 @@ import { createItemDraft, type ItemDraft } from "./item-draft.ts";
 import { createCategoryTitle, createTitle, type ItemTitle, markAsPartial } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
+import { containsQuote } from "./quote-ranges.ts";
 
 const MIN_LISTED_WEIGHT = 5;
 /** A circumstance that a long clause mentions later than this is not what the clause is about. */
@@ -131,8 +135,43 @@ function reconcileWithCover(draft: ItemDraft, coveredDrafts: ItemDraft[]): ItemD
     : draft;
 }
 
+/** Reads "but not carpets" in "Fixed floor coverings, but not carpets" as a passage of its own. */
+function findInlineExclusion(passage: Passage, coveredDrafts: ItemDraft[]): Passage | null {
+  const { clause } = passage;
+  const match =
+    clause.role === "cover" && clause.form !== "table_row"
+      ? INLINE_EXCLUSION.exec(clause.quote.text)
+      : null;
+  const cover = match && coveredDrafts.find(({ quote }) => containsQuote(quote, clause.quote));
+  if (!match || !cover) return null;
+  const leadIn = toContextSpan(sliceSpan(clause.quote, 0, match.index), "lead_in");
+  const quote = {
+    ...sliceSpan(clause.quote, match.index, match.index + match[0].length),
+    context: [...clause.quote.context, leadIn],
+  };
+  return {
+    ...passage,
+    clause: {
+      ...clause,
+      quote,
+      role: "exclusion",
+      roleSource: "wording",
+      label: null,
+      subject: cover.title,
+    },
+    quote,
+    text: quote.text,
+    leadIn: "",
+    isAbsorbed: false,
+    isListOpener: false,
+  };
+}
+
 export function buildExcludedItems(passages: Passage[], coveredDrafts: ItemDraft[]): ItemDraft[] {
-  return passages.filter(statesExclusion).flatMap((passage) => {
+  const inlineExclusions = passages.flatMap(
+    (passage) => findInlineExclusion(passage, coveredDrafts) ?? [],
+  );
+  return [...passages, ...inlineExclusions].filter(statesExclusion).flatMap((passage) => {
     const draft = buildProseItem(passage);
     return isWorthListing(passage, draft) ? reconcileWithCover(draft, coveredDrafts) : [];
   });

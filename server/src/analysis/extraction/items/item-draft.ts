@@ -26,7 +26,13 @@ export function createItemDraft(
     documentKind,
     title,
     titleSource,
-    categories,
+    // "Deterioration of frozen food" is about the food when it is cover.
+    categories:
+      fields.kind === "excluded"
+        ? categories
+        : categories.toSorted(
+            (left, right) => Number(left.isCircumstance) - Number(right.isCircumstance),
+          ),
     isBroad,
     scopes: [],
     amount: null,

@@ -48,6 +48,7 @@ function rateCover(draft: ItemDraft): number {
   const signals = [
     !isRow(draft) && detail !== "" && titleSource !== "category",
     titleSource === "name",
+    titleSource !== "category",
     clause.subject !== null && isUnderCoverHeading(clause),
     !clause.headingPath.slice(-2).some((heading) => OVERVIEW_HEADING.test(heading)),
     clause.headingPath.some(isSectionHeading),

@@ -272,3 +272,13 @@ export const CIRCUMSTANCE_CATEGORY_GROUPS: CategoryGroup[] = [
     ],
   },
 ];
+
+/** Circumstances that no policy covers, so that a heading which names one is never a benefit. */
+export const UNINSURABLE_CATEGORY_IDS: ReadonlySet<string> = new Set([
+  "wear_and_tear",
+  "deliberate_acts",
+  "illegal_acts",
+  "waiting_period",
+  "known_events",
+  "loss_of_value",
+]);
