@@ -1,4 +1,4 @@
-import { Appearance } from "react-native";
+import { Appearance, Linking } from "react-native";
 
 import { NativeDatePicker } from "@/components/native/native-date-picker";
 import { NativeMenu } from "@/components/native/native-menu";
@@ -6,9 +6,12 @@ import { NativeSegmentedControl } from "@/components/native/native-segmented-con
 import { NativeSwitch } from "@/components/native/native-switch";
 import { NativeTabNavigator } from "@/components/native/native-tab-navigator";
 import { NativeWebView } from "@/components/native/native-web-view";
+import { systemBackgroundTask } from "@/libs/services/background-task";
 import { confirmWithAlert } from "@/libs/services/confirm-action";
+import { deviceDraftFileStore } from "@/libs/services/draft-file-store";
 import { systemFileSharer } from "@/libs/services/file-sharer";
 import { createGoogleSignIn } from "@/libs/services/google-sign-in";
+import { systemNotifier } from "@/libs/services/notifier";
 import { filePageStore } from "@/libs/services/page-store";
 import type { Services } from "@/libs/services/services";
 import { secureTokenStorage } from "@/libs/services/token-storage";
@@ -18,7 +21,11 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     tokenStorage: secureTokenStorage,
     pageStore: filePageStore,
+    draftFileStore: deviceDraftFileStore,
     fileSharer: systemFileSharer,
+    notifier: systemNotifier,
+    backgroundTask: systemBackgroundTask,
+    openSettings: () => Linking.openSettings(),
     requestGoogleIdToken: createGoogleSignIn({
       ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
       android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,

@@ -38,7 +38,13 @@ function RootStack(): ReactElement {
           <Stack.Screen name="policies/[id]/items" />
           <Stack.Screen name="policies/[id]/claim" />
           <Stack.Screen name="policies/[id]/excess" />
+          <Stack.Screen name="policies/[id]/changes" />
+          <Stack.Screen name="insights/[id]" />
+          <Stack.Screen name="alerts" />
           <Stack.Screen name="viewer" />
+          <Stack.Screen name="(sheets)/add-policy" options={sheetOptions} />
+          <Stack.Screen name="camera" options={{ presentation: "fullScreenModal" }} />
+          <Stack.Screen name="draft-page" options={{ presentation: "modal" }} />
           <Stack.Screen name="(sheets)/edit-policy" options={sheetOptions} />
           <Stack.Screen name="(sheets)/rename-policy" options={sheetOptions} />
           <Stack.Screen name="(sheets)/link-renewal" options={sheetOptions} />

@@ -1,5 +1,6 @@
 import type { Services } from "@/libs/services/services";
 
+import { fakeBackgroundTask } from "./background-task.fake";
 import { confirmWithFakeDialog } from "./controls/dialog.fake";
 import { FakeDatePicker } from "./controls/date-picker.fake";
 import { FakeMenu } from "./controls/menu.fake";
@@ -8,7 +9,10 @@ import { fakeSheetPresenter } from "./controls/sheet.fake";
 import { FakeSwitch } from "./controls/switch.fake";
 import { FakeTabNavigator } from "./controls/tab-navigator.fake";
 import { FakeWebView } from "./controls/web-view.fake";
+import { fakeDraftFileStore } from "./draft-file-store.fake";
 import { fakeFileSharer } from "./file-sharer.fake";
+import { fakeNotifier } from "./notifier.fake";
+import { openFakeSettings } from "./open-settings.fake";
 import { fakePageStore } from "./page-store.fake";
 import { fakeTokenStorage } from "./token-storage.fake";
 
@@ -19,7 +23,11 @@ import { fakeTokenStorage } from "./token-storage.fake";
 export const previewServices: Partial<Services> = {
   tokenStorage: fakeTokenStorage,
   pageStore: fakePageStore,
+  draftFileStore: fakeDraftFileStore,
   fileSharer: fakeFileSharer,
+  notifier: fakeNotifier,
+  backgroundTask: fakeBackgroundTask,
+  openSettings: openFakeSettings,
   confirmAction: confirmWithFakeDialog,
   setColorScheme: () => undefined,
 

@@ -28,6 +28,10 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return getErrorResponse(error)?.code;
 }
 
+export function getRefusedFileName(error: unknown): string | undefined {
+  return getErrorResponse(error)?.fileName;
+}
+
 export function getReachedLimit(error: unknown): PlanLimit | undefined {
   return getErrorResponse(error)?.limit;
 }

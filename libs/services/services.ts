@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { Appearance } from "react-native";
 
+import type { BackgroundTask } from "./background-task";
 import type { ConfirmAction } from "./confirm-action";
 import type {
   DatePickerProps,
@@ -11,8 +12,10 @@ import type {
   TabNavigatorProps,
   WebViewProps,
 } from "./controls";
+import type { DraftFileStore } from "./draft-file-store";
 import type { FileSharer } from "./file-sharer";
 import type { RequestGoogleIdToken } from "./google-sign-in";
+import type { Notifier } from "./notifier";
 import type { PageStore } from "./page-store";
 import type { TokenStorage } from "./token-storage";
 
@@ -21,7 +24,12 @@ export interface Services {
   apiUrl: string;
   tokenStorage: TokenStorage;
   pageStore: PageStore;
+  draftFileStore: DraftFileStore;
   fileSharer: FileSharer;
+  notifier: Notifier;
+  backgroundTask: BackgroundTask;
+  /** Opens the app's page in the system's settings, where a refused permission can be granted. */
+  openSettings: () => Promise<void>;
   requestGoogleIdToken: RequestGoogleIdToken;
   confirmAction: ConfirmAction;
   /** Makes the system's own views (keyboard, alerts, tab bar) follow the appearance preference. */

@@ -1,6 +1,8 @@
 import type { QueryClient } from "@tanstack/react-query";
 
+import { eraseNotifications } from "@/libs/alerts/notification-sync";
 import { reportError } from "@/libs/crash-reports";
+import { deleteAllDrafts } from "@/libs/drafts/draft-storage";
 import type { Services } from "@/libs/services/services";
 
 interface AccountDataOwners {
@@ -14,6 +16,9 @@ const ACCOUNT_DATA_ERASERS: ((owners: AccountDataOwners) => unknown)[] = [
   ({ queryClient }) => queryClient.removeQueries(),
   ({ services }) => services.pageStore.retainPolicies([]),
   ({ services }) => services.fileSharer.deleteSharedFiles(),
+  ({ services }) => eraseNotifications(services.notifier),
+  ({ services }) => services.backgroundTask.unregisterTask(),
+  ({ services }) => deleteAllDrafts(services.draftFileStore),
 ];
 
 /** Runs on sign-out and before sign-in. A failed eraser doesn't stop the others. */

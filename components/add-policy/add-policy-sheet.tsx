@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+
+import { useDraft } from "@/hooks/use-draft";
+import {
+  getDraftId,
+  getInitialTarget,
+  resolveTarget,
+  type AccountHoldings,
+  type AddPolicyParams,
+} from "@/libs/drafts/upload-target";
+
+import { AddPolicyFallback } from "./add-policy-fallback";
+import { DraftForm } from "./draft-form";
+
+interface AddPolicySheetProps {
+  title: string;
+  params: AddPolicyParams;
+  holdings: AccountHoldings;
+}
+
+export function AddPolicySheet({ title, params, holdings }: AddPolicySheetProps): ReactElement {
+  const draftId = getDraftId(params);
+  const query = useDraft(draftId, getInitialTarget(params, holdings));
+  if (!query.data) return <AddPolicyFallback title={title} query={query} />;
+
+  const draft = { ...query.data, target: resolveTarget(query.data.target, holdings.policies) };
+  return (
+    <DraftForm key={draftId} title={title} draftId={draftId} draft={draft} holdings={holdings} />
+  );
+}

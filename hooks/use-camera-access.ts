@@ -1,0 +1,18 @@
+import { useCameraPermissions } from "expo-camera";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+/** Asks for the camera once, and reads the permission again on each return from Settings. */
+export function useCameraAccess(): "pending" | "granted" | "denied" {
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") void refreshPermission();
+    });
+    return () => subscription.remove();
+  }, [refreshPermission]);
+
+  if (!permission) return "pending";
+  return permission.granted ? "granted" : "denied";
+}
