@@ -4,6 +4,7 @@ import * as SplashScreen from "expo-splash-screen";
 import type { ReactElement } from "react";
 
 import { AppProviders } from "@/components/app/app-providers";
+import { syncNotifications } from "@/libs/alerts/notification-sync";
 import { createAppRuntime } from "@/libs/app-runtime";
 import { startCrashReports } from "@/libs/crash-reports";
 import type { Services } from "@/libs/services/services";
@@ -14,6 +15,7 @@ export function registerApp(services: Services): void {
   void SplashScreen.preventAutoHideAsync();
 
   const runtime = createAppRuntime(services);
+  services.backgroundTask.defineTask(() => syncNotifications(services.notifier));
   const routes = require.context("./app");
 
   function App(): ReactElement {

@@ -5,6 +5,7 @@ import { Alert } from "react-native";
 import { secureTokenStorage } from "@/libs/services/token-storage";
 
 import { createDefaultHandlers, fakeApi } from "./fake-api/fake-api";
+import { resetNotificationCenter } from "./notification-center";
 
 beforeAll(() => fakeApi.listen({ onUnhandledRequest: "error" }));
 
@@ -12,6 +13,7 @@ beforeEach(async () => {
   fakeApi.resetHandlers(...createDefaultHandlers());
   await AsyncStorage.clear();
   await secureTokenStorage.deleteTokens();
+  resetNotificationCenter();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
   jest.spyOn(Alert, "alert").mockImplementation();

@@ -1,3 +1,4 @@
+import { useNotificationSync } from "@/hooks/use-notification-sync";
 import { useOfflinePrefetch } from "@/hooks/use-offline-prefetch";
 import { usePolicyListEffects } from "@/hooks/use-policy-list-effects";
 
@@ -5,5 +6,6 @@ import { usePolicyListEffects } from "@/hooks/use-policy-list-effects";
 export function SignedInEffects(): null {
   usePolicyListEffects();
   useOfflinePrefetch();
+  useNotificationSync();
   return null;
 }

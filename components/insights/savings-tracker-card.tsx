@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { FoundSavings, SavingsTracker } from "@/api/generated";
+import { AppText } from "@/components/ui/app-text";
+import { OverviewCard } from "@/components/ui/overview-card";
+import { StatusFade } from "@/components/ui/status-fade";
+import { formatDate, formatMoney, NO_BREAK_SPACE } from "@/libs/format";
+
+import { CurrencyPicker } from "./currency-picker";
+import { SavingsChart } from "./savings-chart";
+
+/** Shows one currency at a time, because amounts in different currencies are never summed. */
+export function SavingsTrackerCard({ tracker }: { tracker: SavingsTracker }): ReactElement {
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
+  const foundSavings = tracker.found.filter(({ amount }) => amount > 0);
+  if (foundSavings.length === 0) return <EmptyTrackerCard />;
+
+  const found =
+    foundSavings.find(({ currency }) => currency === selectedCurrency) ?? foundSavings[0];
+  const acted = tracker.totals.find(({ currency }) => currency === found.currency);
+  const actedText = formatMoney(acted?.amount ?? 0, found.currency);
+
+  return (
+    <OverviewCard>
+      <View style={styles.totals}>
+        <View accessible aria-label={`Savings you acted on: ${actedText} a year`}>
+          <AppText variant="captionStrong" color="overviewTextMuted">
+            Savings you acted on
+          </AppText>
+          <StatusFade itemKey={found.currency} status={actedText}>
+            <AppText variant="amountLarge" color="overviewText">
+              {actedText}
+              <AppText variant="callout" color="overviewTextMuted">
+                {` a${NO_BREAK_SPACE}year`}
+              </AppText>
+            </AppText>
+          </StatusFade>
+        </View>
+        <View accessible style={styles.found}>
+          <AppText variant="captionStrong" color="overviewTextMuted">
+            Found so far
+          </AppText>
+          <AppText variant="amount" color="overviewText">
+            {formatMoney(found.amount, found.currency)}
+          </AppText>
+        </View>
+      </View>
+      <FoundByMonth found={found} />
+      {foundSavings.length > 1 && (
+        <CurrencyPicker
+          currencies={foundSavings.map(({ currency }) => currency)}
+          selectedCurrency={found.currency}
+          onChange={setSelectedCurrency}
+        />
+      )}
+    </OverviewCard>
+  );
+}
+
+function FoundByMonth({ found: { months, currency } }: { found: FoundSavings }): ReactElement {
+  const descriptions = months.map(
+    ({ month, amount }) => `${formatDate(month, "month")} ${formatMoney(amount, currency)}`,
+  );
+  return (
+    <View accessible role="img" aria-label={`Total found by month: ${descriptions.join(", ")}`}>
+      <SavingsChart amounts={months.map(({ amount }) => amount)} />
+      <View style={styles.months}>
+        {months.map(({ month }) => (
+          <AppText
+            key={month}
+            variant="badge"
+            color="overviewTextMuted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.month}
+          >
+            {formatDate(month, "month")}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function EmptyTrackerCard(): ReactElement {
+  return (
+    <OverviewCard>
+      <View accessible style={styles.emptyText}>
+        <AppText variant="captionStrong" color="overviewTextMuted">
+          Savings tracker
+        </AppText>
+        <AppText variant="section" color="overviewText">
+          No savings to track yet
+        </AppText>
+        <AppText variant="callout" color="overviewTextMuted">
+          Any that we find will add up here.
+        </AppText>
+      </View>
+    </OverviewCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 12,
+    marginBottom: -8,
+  },
+  found: { alignItems: "flex-end", gap: 2 },
+  // Each label is as wide as its bar and half of the gap on both sides.
+  months: { flexDirection: "row", marginTop: 6, marginHorizontal: -4 },
+  month: { flex: 1 },
+  emptyText: { gap: 2 },
+});
