@@ -3,6 +3,7 @@ import { getBoundingBox, getCenterX, getHorizontalOverlap, getRight } from "../g
 import type { DraftBlock, DraftCell } from "./draft-block.ts";
 
 const ALIGNMENT_TOLERANCE_PT = 5;
+const MAX_CENTER_OFFSET_COLUMNS = 0.2;
 
 /** Returns the headers in force below a second header row, which refines some of `upperHeaders`. */
 export function stackHeaders(upperHeaders: DraftCell[], lowerHeaders: DraftCell[]): DraftCell[] {
@@ -45,7 +46,7 @@ export function assignColumnHeaders(row: DraftBlock, headers: DraftCell[]): bool
     const isMerged =
       spanned.length > 1 ||
       (spanned.length === 1 && cell.text !== "" && cell.lines[0]?.marker?.kind === "tick");
-    const ownHeaders = isMerged ? widenMergedCell(spanned, headers, usedHeaders) : spanned;
+    const ownHeaders = isMerged ? widenMergedCell(cell, spanned, headers, usedHeaders) : spanned;
     cell.columnHeaders = [
       ...new Set(ownHeaders.flatMap((header) => [...header.columnHeaders, header])),
     ];
@@ -53,21 +54,26 @@ export function assignColumnHeaders(row: DraftBlock, headers: DraftCell[]): bool
   return true;
 }
 
-/** The centred text of a merged cell also stands for the empty columns on both sides of it. */
+/** Returns the widest run of otherwise empty columns on which the text of `cell` is centred. */
 function widenMergedCell(
+  cell: DraftCell,
   spanned: DraftCell[],
   headers: DraftCell[],
   usedHeaders: Set<DraftCell>,
 ): DraftCell[] {
-  const isFree = (header: DraftCell | undefined): boolean =>
-    header !== undefined && !usedHeaders.has(header);
-  let startIndex = headers.findIndex((header) => header === spanned[0]);
-  let endIndex = startIndex + spanned.length;
-  while (isFree(headers[startIndex - 1]) && isFree(headers[endIndex])) {
-    startIndex--;
-    endIndex++;
+  const textCenterX = getCenterX(getBoundingBox(cell.lines));
+  let widest = spanned;
+  for (const [startIndex, first] of headers.entries()) {
+    for (let endIndex = startIndex + widest.length; endIndex < headers.length; endIndex++) {
+      const run = headers.slice(startIndex, endIndex + 1);
+      if (run.some((header) => usedHeaders.has(header) && !spanned.includes(header))) break;
+      const [firstX, lastX] = [getCenterX(first.box), getCenterX((headers[endIndex] ?? first).box)];
+      const offsetInColumns =
+        Math.abs((firstX + lastX) / 2 - textCenterX) / ((lastX - firstX) / (run.length - 1));
+      if (offsetInColumns <= MAX_CENTER_OFFSET_COLUMNS) widest = run;
+    }
   }
-  return headers.slice(startIndex, endIndex);
+  return widest;
 }
 
 function findColumnHeaders(cell: DraftCell, headers: DraftCell[], isLabel: boolean): DraftCell[] {

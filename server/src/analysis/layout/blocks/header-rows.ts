@@ -10,48 +10,61 @@ const STATEMENT = /: |\p{Ll}{5}\.$/u;
 const COLUMN_NAME =
   /^(?:sections?|benefits?|cover(?:ages?)?|covered|not covered|description|items?|events?|limits?|sums? insured|excess(?:es)?|deductibles?|premiums?|amounts?|cost|(?:this|last|previous|next) year)\W*$/i;
 
-/** Decides whether `cells` name the columns of `nextCells`, the row below them. */
+/**
+ * Decides whether `cells` name the columns of `nextCells`, the row below them. `isFirstRow` is
+ * false in the middle of a table, where only a bold row starts a new set of columns.
+ */
 export function isHeaderRow(
   cells: DraftCell[],
   nextCells: DraftCell[],
   isFirstRow: boolean,
 ): boolean {
   const [firstCell, nextFirstCell] = [cells[0], nextCells[0]];
-  if (!firstCell || !nextFirstCell) return false;
-  if (firstCell.text.endsWith(":") || !cells.every(canBeHeaderCell)) return false;
-  const wordCount = cells.reduce((count, cell) => count + countWords(cell.text), 0);
-  if (wordCount > MAX_MEAN_HEADER_WORD_COUNT * cells.length) return false;
+  if (!firstCell || !nextFirstCell || !canBeHeaderRow(cells)) return false;
   if (cells.every((cell) => COLUMN_NAME.test(cell.text))) return true;
+  const isAboveAmounts = nextCells.every((cell) => containsMoney(cell.lines[0]?.text ?? ""));
+  if (isAboveAmounts && cells.length === nextCells.length) return true;
 
-  const columns = cells.slice(1).flatMap((header) => {
+  const columns = pairWithCellsBelow(cells.slice(1), nextCells);
+  const isAboveValues = columns.some(({ cell }) => cell.lines.some(isValueLine));
+  const isBoldRow = cells.every(isBoldCell);
+  // Two cells are more often a label and its value, unless they leave the label column empty.
+  const isWide = cells.length > 2 || getHorizontalOverlap(firstCell.box, nextFirstCell.box) <= 0;
+  if (!isFirstRow) {
+    const hasBolderLabel = isBoldCell(firstCell) && !isBoldCell(nextFirstCell);
+    return (
+      isAboveValues &&
+      (cells.length > 2 ? isBoldRow || hasBolderLabel : isBoldRow && hasBolderLabel)
+    );
+  }
+  const isSetApart =
+    columns.length > 0 && columns.every(({ header, cell }) => isEmphasized(header, cell));
+  if (!isWide) {
+    const hasOneStyle =
+      new Set(cells.map((cell) => isUppercase(cell.text) || isBoldCell(cell))).size === 1;
+    return (isSetApart && hasOneStyle) || (isBoldRow && isAboveValues);
+  }
+  const isAboveHeaders = nextCells.length > cells.length && canBeHeaderRow(nextCells);
+  return isSetApart || isAboveValues || isAboveHeaders || (isBoldRow && cells.length > 2);
+}
+
+function pairWithCellsBelow(
+  headers: DraftCell[],
+  nextCells: DraftCell[],
+): { header: DraftCell; cell: DraftCell }[] {
+  return headers.flatMap((header) => {
     const cell = nextCells.find((candidate) => getHorizontalOverlap(header.box, candidate.box) > 0);
     return cell ? { header, cell } : [];
   });
-  if (columns.length === 0) return false;
-  const isAboveValues = columns.some(({ cell }) => cell.lines.some(isValueLine));
-  if (
-    cells.length === nextCells.length &&
-    nextCells.every((cell) => containsMoney(cell.lines[0]?.text ?? ""))
-  )
-    return true;
-  if (!isFirstRow) {
-    const hasBolderLabel = isBoldCell(firstCell) && !isBoldCell(nextFirstCell);
-    const isSetApart = cells.every(isBoldCell)
-      ? cells.length > 2 || hasBolderLabel
-      : cells.length > 2 && hasBolderLabel;
-    return isAboveValues && isSetApart;
-  }
-  const hasCornerCell = getHorizontalOverlap(firstCell.box, nextFirstCell.box) > 0;
-  const isAboveHeaders = nextCells.length > cells.length && nextCells.every(canBeHeaderCell);
-  if (isAboveHeaders && (cells.length > 2 || !hasCornerCell)) return true;
-  const hasOneStyle =
-    new Set(cells.map((cell) => isUppercase(cell.text) || isBoldCell(cell))).size === 1;
-  const isSetApart = columns.every(({ header, cell }) => isEmphasized(header, cell));
-  if (isSetApart && (cells.length > 2 || hasOneStyle)) return true;
+}
 
-  if (cells.every(isBoldCell)) return isAboveValues || cells.length > 2;
-  // Two plain cells are more often a label and its value.
-  return isAboveValues && (cells.length > 2 || !hasCornerCell);
+function canBeHeaderRow(cells: DraftCell[]): boolean {
+  const wordCount = cells.reduce((count, cell) => count + countWords(cell.text), 0);
+  return (
+    wordCount <= MAX_MEAN_HEADER_WORD_COUNT * cells.length &&
+    !cells[0]?.text.endsWith(":") &&
+    cells.every(canBeHeaderCell)
+  );
 }
 
 function canBeHeaderCell({ text, lines }: DraftCell): boolean {

@@ -127,7 +127,8 @@ function startsParagraph(
     isMidSentence && paragraph.length > 1 ? RAGGED_MARGIN_EM * line.fontHeight : 0;
   const hasRoom = hasRoomForNextWord(previous, line, column.right - raggedWidth);
   if (gapEm > column.lineGapEm + PARAGRAPH_SPACING_EM) {
-    return gapEm > MAX_SENTENCE_GAP_EM || hasRoom || isFinished || !isLowercase;
+    const canBridgeGap = gapEm >= column.lineGapEm + 1 || endsMidPhrase(previous.text);
+    return !canBridgeGap || gapEm > MAX_SENTENCE_GAP_EM || hasRoom || isFinished || !isLowercase;
   }
   if (isFinished && gapEm > column.lineGapEm + SENTENCE_SPACING_EM) return true;
   if (leavesListItem(paragraph, previous, line) && (isFinished || hasRoom)) return true;

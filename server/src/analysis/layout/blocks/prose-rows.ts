@@ -1,12 +1,11 @@
 import { MAX_QUOTE_LENGTH } from "../../quote.types.ts";
 import { findGenericRole } from "../heading-text.ts";
-import type { BodyStyle } from "../lines/body-style.ts";
+import { type BodyStyle, isTitleLine } from "../lines/body-style.ts";
 import { getLineGapEm, joinLineTexts, type TextLine } from "../lines/text-line.ts";
 import { countWords, isValueText, startsWithLabel } from "../text-patterns.ts";
 import type { DraftBlock, DraftCell } from "./draft-block.ts";
 import { canBeHeading } from "./flow-blocks.ts";
 
-const MIN_TITLE_SIZE_RATIO = 1.4;
 const MAX_HEADER_LENGTH = 300;
 const MIN_PROSE_WORD_COUNT = 12;
 const MIN_PARAGRAPH_GAP_EM = 0.9;
@@ -58,10 +57,6 @@ export function isRowLabel(cell: DraftCell, body: BodyStyle): boolean {
   if (!line || isTitleLine(line, body) || (line.marker && line.marker.kind !== "number"))
     return false;
   return canBeHeading(cell.text) && !hasSeveralBlocks(cell);
-}
-
-function isTitleLine(line: TextLine, body: BodyStyle): boolean {
-  return line.fontHeight >= MIN_TITLE_SIZE_RATIO * body.fontHeight;
 }
 
 function hasValueCell(cells: DraftCell[]): boolean {

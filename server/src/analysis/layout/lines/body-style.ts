@@ -2,6 +2,7 @@ import type { TextLine } from "./text-line.ts";
 
 /** A page with fewer words, such as a cover, shows no body text of its own. */
 const MIN_PAGE_WORD_COUNT = 80;
+const MIN_TITLE_SIZE_RATIO = 1.4;
 
 /** The style of ordinary text, which headings stand out from. */
 export type BodyStyle = Pick<TextLine, "fontHeight" | "fontName" | "color">;
@@ -20,6 +21,10 @@ export function measurePageBodyStyle(lines: TextLine[], documentStyle: BodyStyle
   if (wordCount < MIN_PAGE_WORD_COUNT) return documentStyle;
   const pageStyle = measureBodyStyle(lines);
   return { ...pageStyle, fontHeight: Math.max(pageStyle.fontHeight, documentStyle.fontHeight) };
+}
+
+export function isTitleLine(line: TextLine, body: BodyStyle): boolean {
+  return line.fontHeight >= MIN_TITLE_SIZE_RATIO * body.fontHeight;
 }
 
 function findMostFrequent<Value>(

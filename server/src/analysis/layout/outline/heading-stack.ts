@@ -22,6 +22,8 @@ const GENERAL_TITLE =
 
 export interface OpenHeading {
   block: DraftBlock;
+  /** The size that gives the level. */
+  fontHeight: number;
   /** "section" for "Section 4: Baggage". */
   sectionWord: string | null;
   /** Null for a heading that names a subject. */
@@ -33,7 +35,25 @@ export interface OpenHeading {
   prominence: number;
 }
 
-export function describeHeading(block: DraftBlock, bodyFontHeight: number): OpenHeading {
+/** Describes the headings among `blocks`, in order. */
+export function describeHeadings(blocks: DraftBlock[], bodyFontHeight: number): OpenHeading[] {
+  return blocks.flatMap((block, index) => {
+    if (block.kind !== "heading") return [];
+    const heading = describeHeading(block, bodyFontHeight);
+    const next = blocks[index + 1];
+    // A benefit's name ranks with the "What is covered" directly below it, even in smaller type.
+    if (
+      !heading.genericRole &&
+      next?.kind === "heading" &&
+      findGenericRole(next.text) === "cover"
+    ) {
+      heading.fontHeight = Math.max(block.fontHeight, next.fontHeight);
+    }
+    return heading;
+  });
+}
+
+function describeHeading(block: DraftBlock, bodyFontHeight: number): OpenHeading {
   const { text, lines, marker, fontHeight } = block;
   const sectionWord = isSectionTitle(text) ? text.slice(0, text.indexOf(" ")).toLowerCase() : null;
   const genericRole = findGenericRole(text);
@@ -47,6 +67,7 @@ export function describeHeading(block: DraftBlock, bodyFontHeight: number): Open
   const traits = [rankedSectionWord !== null, isCapitalized, isColored, isBold];
   return {
     block,
+    fontHeight,
     sectionWord,
     genericRole,
     isSummaryQuestion: SUMMARY_QUESTION.test(text),
@@ -107,7 +128,7 @@ function areNamedPeers(open: OpenHeading, heading: OpenHeading): boolean {
   return (
     sectionWord !== null &&
     open.sectionWord === sectionWord &&
-    open.block.fontHeight <= heading.block.fontHeight * MAX_SECTION_SIZE_RATIO
+    open.fontHeight <= heading.fontHeight * MAX_SECTION_SIZE_RATIO
   );
 }
 
@@ -134,7 +155,7 @@ function keepThrough(
 }
 
 function isLarger(first: OpenHeading, second: OpenHeading): boolean {
-  return first.block.fontHeight > second.block.fontHeight * MAX_SAME_LEVEL_SIZE_RATIO;
+  return first.fontHeight > second.fontHeight * MAX_SAME_LEVEL_SIZE_RATIO;
 }
 
 function outranks(first: OpenHeading, second: OpenHeading): boolean {

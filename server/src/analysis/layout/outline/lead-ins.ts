@@ -37,7 +37,7 @@ export function linkRunningText(
   return block.marker || introducesList(block) ? [...parents, { block, x: block.box.x }] : parents;
 }
 
-function continuesSentence(previous: DraftBlock, block: DraftBlock): boolean {
+export function continuesSentence(previous: DraftBlock, block: DraftBlock): boolean {
   if (block.kind !== "paragraph" || !isRunningText(previous) || endsSentence(previous.text))
     return false;
   return startsInLowercase(block.text) || endsMidPhrase(previous.text);

@@ -34,6 +34,11 @@ describe("heading levels", () => {
       ],
       ["Money", "What is covered"],
     ],
+    [
+      "a small benefit name",
+      ["## What is not covered", "**Ski hire**\n## What is covered"],
+      ["Ski hire", "What is covered"],
+    ],
     ["section numbers", ["## Section 1: Baggage", "### Section 2: Money"], ["Section 2: Money"]],
     [
       "a general title",
@@ -124,6 +129,17 @@ describe("side-by-side panels", () => {
       ["What is insured?"],
       ["What is not insured?"],
     ]);
+  });
+
+  it("reads on from the right column when its numbering continues on the left", () => {
+    const page = createPanels(
+      `**What is covered**\n${TEXT}`,
+      `**What is not covered**\n1. ${TEXT}`,
+    );
+
+    const blocks = buildBlocks([page, createPanels(`2. ${createSentence("Rust")}`, `3. ${TEXT}`)]);
+
+    expect(describeBlock(blocks, "Rust").headings).toEqual(["What is not covered"]);
   });
 
   it("continues the crosses on whichever side they appear", () => {

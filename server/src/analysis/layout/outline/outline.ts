@@ -1,6 +1,6 @@
 import type { CellScope, DraftBlock } from "../blocks/draft-block.ts";
 import { isLargerFont } from "../lines/text-line.ts";
-import { describeHeading, findParentHeadings, type OpenHeading } from "./heading-stack.ts";
+import { describeHeadings, findParentHeadings, type OpenHeading } from "./heading-stack.ts";
 import { linkRunningText, type OpenLevel } from "./lead-ins.ts";
 import { findResumedColumns } from "./resumed-columns.ts";
 import { findResumedItems } from "./resumed-lists.ts";
@@ -18,9 +18,7 @@ interface ReadingState {
 /** Links each block to its headings, its lead-in and the block whose sentence it completes. */
 export function linkBlocks(blocksByPage: DraftBlock[][], bodyFontHeight: number): void {
   const blocks = blocksByPage.flat();
-  const headings = blocks
-    .filter((block) => block.kind === "heading")
-    .map((block) => describeHeading(block, bodyFontHeight));
+  const headings = describeHeadings(blocks, bodyFontHeight);
   const coverTitles =
     blocksByPage.length >= MIN_BOOKLET_PAGE_COUNT ? findCoverTitles(headings) : new Set();
   const predecessors = new Map([...findResumedItems(blocks), ...findResumedColumns(blocksByPage)]);

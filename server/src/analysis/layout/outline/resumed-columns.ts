@@ -2,6 +2,7 @@ import type { DraftBlock } from "../blocks/draft-block.ts";
 import { getBottom, getHorizontalOverlap, getRight } from "../geometry.ts";
 import { findGenericRole } from "../heading-text.ts";
 import type { ListMarker } from "../layout.types.ts";
+import { continuesSentence } from "./lead-ins.ts";
 
 const MAX_PAIR_OFFSET_PT = 30;
 const POLARITY_MARKERS = new Set<ListMarker | undefined>(["tick", "cross", "warning"]);
@@ -13,34 +14,50 @@ const POLARITY_MARKERS = new Set<ListMarker | undefined>(["tick", "cross", "warn
  */
 export function findResumedColumns(blocksByPage: DraftBlock[][]): Map<DraftBlock, DraftBlock> {
   const predecessors = new Map<DraftBlock, DraftBlock>();
-  let previousBlocks: DraftBlock[] = [];
-  let arePanelsOpen = false;
+  /** The blocks of the previous page, when it ended in side-by-side panels. */
+  let panelBlocks: DraftBlock[] = [];
   for (const pageBlocks of blocksByPage) {
     const blocks = pageBlocks.filter((block) => !block.scope);
-    const topColumns: DraftBlock[][] = arePanelsOpen ? findTopColumns(blocks) : [];
+    const topColumns: DraftBlock[][] = resumesPanels(blocks, panelBlocks)
+      ? findTopColumns(blocks)
+      : [];
     for (const column of topColumns) {
-      const predecessor = findPredecessor(column, previousBlocks);
+      const predecessor = findPredecessor(column, panelBlocks);
       if (column[0] && predecessor) predecessors.set(column[0], predecessor);
     }
     const rightPanel: DraftBlock | undefined = findRightPanelHeading(blocks) ?? topColumns[1]?.[0];
-    const lastBlock = blocks.at(-1);
-    arePanelsOpen = Boolean(
-      rightPanel && lastBlock && lastBlock.column.x > rightPanel.column.x - MAX_PAIR_OFFSET_PT,
-    );
-    previousBlocks = blocks;
+    panelBlocks = rightPanel && isOnSameSide(rightPanel, blocks.at(-1)) ? blocks : [];
   }
   return predecessors;
 }
 
-/** Returns an exclusion heading that stands level with a cover heading on its left. */
+/** False when a sentence or the numbering shows that the text runs on as in a newspaper. */
+function resumesPanels([firstBlock]: DraftBlock[], panelBlocks: DraftBlock[]): boolean {
+  const lastRightBlock = panelBlocks.at(-1);
+  if (!firstBlock || !lastRightBlock) return false;
+  const lastOwnBlock = panelBlocks.findLast((block) => isOnSameSide(firstBlock, block));
+  return !runsOn(lastRightBlock, firstBlock) || runsOn(lastOwnBlock ?? lastRightBlock, firstBlock);
+}
+
+function runsOn(previous: DraftBlock, block: DraftBlock): boolean {
+  const getNumber = ({ marker }: DraftBlock): number => Number.parseInt(marker?.text ?? "", 10);
+  return continuesSentence(previous, block) || getNumber(previous) + 1 === getNumber(block);
+}
+
+function isOnSameSide(block: DraftBlock, other: DraftBlock | undefined): boolean {
+  return other !== undefined && getHorizontalOverlap(block.column, other.column) > 0;
+}
+
+/** Returns an exclusion heading that tops its column, level with a cover heading on its left. */
 function findRightPanelHeading(blocks: DraftBlock[]): DraftBlock | undefined {
   const headings = blocks.filter((block) => block.kind === "heading");
   const coverHeadings = headings.filter((heading) => findGenericRole(heading.text) === "cover");
   return headings.findLast(
-    ({ text, box }) =>
-      coverHeadings.some(
-        (left) => getRight(left.box) < box.x && Math.abs(left.box.y - box.y) <= MAX_PAIR_OFFSET_PT,
-      ) && findGenericRole(text) === "exclusion",
+    ({ text, box, column }) =>
+      box.y - column.y <= MAX_PAIR_OFFSET_PT &&
+      coverHeadings.every((cover) => getRight(cover.box) < box.x) &&
+      coverHeadings.some((cover) => Math.abs(cover.box.y - box.y) <= MAX_PAIR_OFFSET_PT) &&
+      findGenericRole(text) === "exclusion",
   );
 }
 
@@ -57,21 +74,16 @@ function findTopColumns(blocks: DraftBlock[]): DraftBlock[][] {
 }
 
 /** Ticks and crosses tell where a list comes from. Without them, a column stays on its side. */
-function findPredecessor(
-  column: DraftBlock[],
-  previousBlocks: DraftBlock[],
-): DraftBlock | undefined {
+function findPredecessor(column: DraftBlock[], panelBlocks: DraftBlock[]): DraftBlock | undefined {
   const headingIndex = column.findIndex(
     (block) => block.kind === "heading" && findGenericRole(block.text),
   );
   const openingBlocks = headingIndex === -1 ? column : column.slice(0, headingIndex);
-  const [firstBlock] = openingBlocks;
-  if (!firstBlock) return undefined;
   const markerKind = openingBlocks
     .map((block) => block.marker?.kind)
     .find((kind) => POLARITY_MARKERS.has(kind));
   return (
-    (markerKind && previousBlocks.findLast((block) => block.marker?.kind === markerKind)) ??
-    previousBlocks.findLast((block) => getHorizontalOverlap(block.column, firstBlock.column) > 0)
+    (markerKind && panelBlocks.findLast((block) => block.marker?.kind === markerKind)) ??
+    panelBlocks.findLast((block) => isOnSameSide(block, openingBlocks[0]))
   );
 }

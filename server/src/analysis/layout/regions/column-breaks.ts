@@ -1,40 +1,24 @@
 import type { Box } from "../../quote.types.ts";
-import {
-  getBottom,
-  getBoundingBox,
-  getCenterY,
-  getRight,
-  getVerticalOverlap,
-  isOnSameLine,
-} from "../geometry.ts";
+import { getBottom, getBoundingBox, getRight } from "../geometry.ts";
 import { coversWidth, type Separators, sliceSeparators } from "../lines/separators.ts";
-import {
-  getLineGapEm,
-  groupByBaseline,
-  isSameFontSize,
-  isValueLine,
-  MAX_WRAP_GAP_EM,
-  type TextLine,
-} from "../lines/text-line.ts";
-import { endsSentence, startsInLowercase } from "../text-patterns.ts";
+import { groupByBaseline, type TextLine } from "../lines/text-line.ts";
 import { crossesGutter } from "./gutters.ts";
+import { formDistantRows, formRows, isDoubleLabelTable } from "./row-evidence.ts";
 
-const MAX_SINGLE_ROW_LINE_COUNT = 2;
 const MIN_MATCHING_RULE_COUNT = 3;
-const MIN_VALUE_RATIO = 0.4;
-const MIN_LABEL_RATIO = 0.5;
-const MIN_ALIGNED_RATIO = 0.75;
-const MAX_SENTENCE_RATIO = 0.34;
-const MAX_LABEL_WORD_COUNT = 10;
-/** A gap this tall means that one cell waits for its neighbour to end. */
-const MIN_CELL_PADDING_EM = 2;
-const MAX_PADDED_LINE_RATIO = 0.75;
-const MIN_PADDED_ROW_COUNT = 2;
-const LABEL_OFFSET_TOLERANCE_EM = 0.6;
-const CELL_OFFSET_TOLERANCE_EM = 0.2;
-const MIN_PROSE_WORD_COUNT = 4;
-const MIN_WRAPPED_LINE_COUNT = 4;
-const MIN_WRAPPED_RATIO = 0.2;
+const MIN_MATCHING_RULE_RATIO = 0.75;
+
+/** Returns the index of the first column that is read after those before it, or -1 for a table. */
+export function findColumnBreakIndex(columns: TextLine[][], separators: Separators): number {
+  if (isDoubleLabelTable(columns)) return 2;
+  return columns.findIndex((column, index) => {
+    const [first = [], previous] = [columns[0], columns[index - 1]];
+    if (!previous || !isColumnBreak(previous, column, separators)) return false;
+    // A column that is empty in most rows must not cut the later ones off from their labels.
+    if (index > 1 && formDistantRows(...findFacingLines(first, column))) return false;
+    return !columns.slice(index).some((later) => haveMatchingRules(first, later, separators));
+  });
+}
 
 /**
  * Decides how to read two adjacent columns. True: one after the other, as newspaper columns or the
@@ -45,14 +29,15 @@ export function isColumnBreak(
   right: TextLine[],
   separators: Separators,
 ): boolean {
-  if (hasSharedRule(left, right, separators)) return false;
-  const leftLines = groupByBaseline(left).flatMap((group) => group.slice(-1));
-  const rightLines = groupByBaseline(right).flatMap((group) => group.slice(0, 1));
-  if ([leftLines, rightLines].every((lines) => lines[0]?.marker?.kind === "bullet")) return true;
-  if (isSingleRow(leftLines, rightLines)) return false;
-  if (hasAlignedParagraphs(leftLines, rightLines) || hasValuesBesideLabels(leftLines, rightLines))
-    return false;
-  return isProse(leftLines) || !hasMarkedLabels(leftLines, rightLines);
+  return !hasSharedRule(left, right, separators) && !formRows(...findFacingLines(left, right));
+}
+
+/** Returns the lines of each side that are nearest to the gutter, from the top. */
+function findFacingLines(left: TextLine[], right: TextLine[]): [TextLine[], TextLine[]] {
+  return [
+    groupByBaseline(left).flatMap((group) => group.slice(-1)),
+    groupByBaseline(right).flatMap((group) => group.slice(0, 1)),
+  ];
 }
 
 function hasSharedRule(left: TextLine[], right: TextLine[], separators: Separators): boolean {
@@ -64,103 +49,6 @@ function hasSharedRule(left: TextLine[], right: TextLine[], separators: Separato
   );
 }
 
-/** True when the right side is too short to be a column, and has a label beside it. */
-function isSingleRow(leftLines: TextLine[], rightLines: TextLine[]): boolean {
-  if (rightLines.length > MAX_SINGLE_ROW_LINE_COUNT) return false;
-  const hasLabel = (line: TextLine): boolean =>
-    leftLines.some(
-      (label) =>
-        isOnSameLine(label, line) &&
-        isSameFontSize(label.fontHeight, line.fontHeight) &&
-        !startsInLowercase(label.text),
-    );
-  return (
-    leftLines.length <= MAX_SINGLE_ROW_LINE_COUNT ||
-    (!isProse(leftLines) && rightLines.every(hasLabel))
-  );
-}
-
-function hasValuesBesideLabels(leftLines: TextLine[], rightLines: TextLine[]): boolean {
-  const values = rightLines.filter(
-    (line) => isValueLine(line) && leftLines.some((label) => getVerticalOverlap(label, line) > 0),
-  );
-  return values.length >= MIN_VALUE_RATIO * rightLines.length;
-}
-
-/** Labels end in a colon, or are bold beside plain text. */
-function hasMarkedLabels(leftLines: TextLine[], rightLines: TextLine[]): boolean {
-  const labels = leftLines.filter((label) => {
-    const hasColon = label.text.endsWith(":");
-    if (!hasColon && !label.isBold) return false;
-    return rightLines.some((line) => isOnSameLine(label, line) && (hasColon || !line.isBold));
-  });
-  return labels.length >= MIN_LABEL_RATIO * leftLines.length;
-}
-
-/** In a table without rules, each label or padded cell starts level with a paragraph beside it. */
-function hasAlignedParagraphs(leftLines: TextLine[], rightLines: TextLine[]): boolean {
-  const rightStarts = rightLines.filter((line, index) => {
-    const previous = rightLines[index - 1];
-    return (
-      !previous || endsSentence(previous.text) || getLineGapEm(previous, line) >= MAX_WRAP_GAP_EM
-    );
-  });
-  const areAligned = (starts: TextLine[], toleranceEm: number): boolean => {
-    const alignedStarts = starts.filter((start) =>
-      rightStarts.some(
-        (line) => Math.abs(getCenterY(line) - getCenterY(start)) <= toleranceEm * line.fontHeight,
-      ),
-    );
-    return alignedStarts.length >= MIN_ALIGNED_RATIO * starts.length;
-  };
-  const labelStarts = findLinesAfterGap(leftLines, MAX_WRAP_GAP_EM);
-  const wordCount = leftLines.reduce((count, line) => count + line.words.length, 0);
-  const areLabels =
-    wordCount <= MAX_LABEL_WORD_COUNT * labelStarts.length &&
-    leftLines.filter((line) => line.text.endsWith(".")).length <=
-      MAX_SENTENCE_RATIO * labelStarts.length &&
-    leftLines.every((line) => !line.marker || line.marker.kind === "number");
-  if (areLabels) return areAligned(labelStarts, LABEL_OFFSET_TOLERANCE_EM);
-  if (leftLines.length > MAX_PADDED_LINE_RATIO * rightLines.length) return false;
-  const paddedStarts = findLinesAfterGap(leftLines, MIN_CELL_PADDING_EM).slice(1);
-  return (
-    paddedStarts.length >= MIN_PADDED_ROW_COUNT &&
-    areAligned(paddedStarts, CELL_OFFSET_TOLERANCE_EM)
-  );
-}
-
-function findLinesAfterGap(lines: TextLine[], minGapEm: number): TextLine[] {
-  return lines.filter((line, index) => {
-    const previous = lines[index - 1];
-    return !previous || getLineGapEm(previous, line) >= minGapEm;
-  });
-}
-
-/** True for many lines of which a good share continue a sentence. */
-export function isProse(lines: TextLine[]): boolean {
-  const wrappedLines = lines.filter(
-    (line) => line.words.length >= MIN_PROSE_WORD_COUNT && startsInLowercase(line.text),
-  );
-  return wrappedLines.length >= Math.max(MIN_WRAPPED_LINE_COUNT, MIN_WRAPPED_RATIO * lines.length);
-}
-
-/** True for four columns that are two lists of labels and values, set side by side. */
-function isDoubleLabelTable(columns: TextLine[][]): boolean {
-  if (columns.length !== 4) return false;
-  return [0, 2].every((index) => {
-    const [labels = [], values = []] = columns.slice(index);
-    if (labels.filter((label) => label.text.endsWith(":")).length > MIN_LABEL_RATIO * labels.length)
-      return true;
-    const hasOwnLabels = new Set(labels.map((label) => label.text)).size === labels.length;
-    return (
-      labels.length > MAX_SINGLE_ROW_LINE_COUNT &&
-      hasOwnLabels &&
-      !labels.some(isValueLine) &&
-      values.every(isValueLine)
-    );
-  });
-}
-
 /** True when rules at the same heights divide two columns, which makes them part of one table. */
 function haveMatchingRules(left: TextLine[], right: TextLine[], separators: Separators): boolean {
   const [leftBox, rightBox] = [getBoundingBox(left), getBoundingBox(right)];
@@ -170,15 +58,7 @@ function haveMatchingRules(left: TextLine[], right: TextLine[], separators: Sepa
   const rightPositions = findPositions(rightBox);
   const leftPositions = findPositions(leftBox);
   const matchCount = leftPositions.filter((position) => rightPositions.includes(position)).length;
-  return matchCount >= Math.max(MIN_MATCHING_RULE_COUNT, MIN_ALIGNED_RATIO * leftPositions.length);
-}
-
-/** Returns the index of the first column that is read after those before it, or -1 for a table. */
-export function findColumnBreakIndex(columns: TextLine[][], separators: Separators): number {
-  if (isDoubleLabelTable(columns)) return 2;
-  return columns.findIndex((column, index) => {
-    const [first = [], previous] = [columns[0], columns[index - 1]];
-    if (!previous || !isColumnBreak(previous, column, separators)) return false;
-    return !columns.slice(index).some((later) => haveMatchingRules(first, later, separators));
-  });
+  return (
+    matchCount >= Math.max(MIN_MATCHING_RULE_COUNT, MIN_MATCHING_RULE_RATIO * leftPositions.length)
+  );
 }

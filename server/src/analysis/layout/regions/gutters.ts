@@ -93,10 +93,10 @@ function traceGutter(
     tracedGaps.push(widest);
     return true;
   };
+  const findGap = (stripIndex: number): Gap | undefined =>
+    gapsByStrip[stripIndex]?.find((gap) => gap.start < end && gap.end > start);
   const startsPair = (stripIndex: number): boolean =>
-    (gapsByStrip[stripIndex] ?? []).some(
-      (gap) => gap.start < end && gap.end > start && isBetweenPairedHeadings(gap),
-    );
+    startsPairedColumns(findGap(stripIndex), findGap(stripIndex - 1));
   let endIndex = seedIndex + 1;
   while (!startsPair(endIndex) && narrowToStrip(endIndex)) endIndex++;
   let startIndex = seedIndex;
@@ -104,11 +104,12 @@ function traceGutter(
   return { gutter: { start, end, startIndex, endIndex }, tracedGaps };
 }
 
-/** "What is covered" beside "What is not covered" starts new columns, even below other columns. */
-function isBetweenPairedHeadings({ left, right }: Gap): boolean {
-  if (!left || !right || startsInLowercase(left.text) || startsInLowercase(right.text))
-    return false;
-  return findGenericRole(right.text) === "exclusion" && findGenericRole(left.text) === "cover";
+/** Below a title, "What is covered" beside "What is not covered" starts new columns. */
+function startsPairedColumns(gap: Gap | undefined, gapAbove: Gap | undefined): boolean {
+  if (!gap?.left || !gap.right || gapAbove?.right) return false;
+  return (
+    findGenericRole(gap.right.text) === "exclusion" && findGenericRole(gap.left.text) === "cover"
+  );
 }
 
 /** Rejects the wide spaces of justified text. */

@@ -90,13 +90,13 @@ describe("columns", () => {
   it("keeps a justified line with wide spaces in its paragraph", () => {
     const blocks = buildPageBlocks([
       { text: "Any", x: 40, y: 200 },
-      { text: "Insured", x: 110, y: 200 },
-      { text: "Person's", x: 203, y: 200 },
+      { text: "Named", x: 110, y: 200 },
+      { text: "Person's", x: 204, y: 200 },
       { text: "misrepresentation invalidates the contract", x: 40, y: 212 },
     ]);
 
     expect(getContentTexts(blocks)).toEqual([
-      "Any Insured Person's misrepresentation invalidates the contract",
+      "Any Named Person's misrepresentation invalidates the contract",
     ]);
   });
 });
@@ -157,6 +157,20 @@ describe("tables without rules", () => {
   ])("reads the leader in %j as a row", (text) => {
     expect(getRowTexts(buildPageBlocks([{ text, x: 40, y: 200 }]))).toEqual([
       ["Dental care", "£350"],
+    ]);
+  });
+
+  it("keeps values with their labels across a column that is mostly empty", () => {
+    const rows = [
+      ["Damage", "", "£250"],
+      ["Fire", "", "£100"],
+      ["Theft", "", "£150"],
+      ["Glass", "Repair", ""],
+    ];
+
+    expect(getRowTexts(buildPageBlocks(createGrid(rows, [40, 200, 400])))[0]).toEqual([
+      "Damage",
+      "£250",
     ]);
   });
 

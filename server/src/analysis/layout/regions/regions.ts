@@ -7,9 +7,10 @@ import {
   type TextLine,
 } from "../lines/text-line.ts";
 import { startsInLowercase } from "../text-patterns.ts";
-import { findColumnBreakIndex, isColumnBreak, isProse } from "./column-breaks.ts";
+import { findColumnBreakIndex, isColumnBreak } from "./column-breaks.ts";
 import { findTallestGutter } from "./gutters.ts";
-import { splitIntoBands } from "./table-bands.ts";
+import { isProse } from "./row-evidence.ts";
+import { splitAtTitles, splitIntoBands } from "./table-bands.ts";
 import { splitIntoRows } from "./table-rows.ts";
 
 /** Bounds the work on a page of scattered words. Real pages nest about ten deep. */
@@ -51,7 +52,10 @@ function findColumnRegions(lines: TextLine[], separators: Separators, depth: num
 function findTableRegions(lines: TextLine[], separators: Separators, depth: number): Region[] {
   const bands = splitIntoBands(lines, separators);
   return bands.flatMap((band) => {
-    if (!band.isRow && bands.length > 1) return findRegions(band.lines, separators, depth);
+    const parts = band.isRow ? [] : splitAtTitles(band.lines);
+    if (parts.length > 1 || (!band.isRow && bands.length > 1)) {
+      return parts.flatMap((part) => findRegions(part, separators, depth));
+    }
     const rows =
       band.isRow && isOneRow(band.lines, separators) ? [band.lines] : splitIntoRows(band);
     return joinSingleCellRows(rows).flatMap((cells) =>
@@ -82,10 +86,6 @@ function joinSingleCellRows(rows: TextLine[][]): TextLine[][][] {
     else cellsByRow.push(cells);
   }
   return cellsByRow;
-}
-
-function isOneColumn(lines: TextLine[]): boolean {
-  return groupIntoColumns(lines).length === 1;
 }
 
 /** A title such as "Maximum amount" above several column headers would merge them into one cell. */

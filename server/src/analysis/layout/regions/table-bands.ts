@@ -1,5 +1,6 @@
 import type { Box } from "../../quote.types.ts";
 import { getBottom, getBoundingBox, getCenterX, getCenterY, getRight } from "../geometry.ts";
+import { isTitleLine, measureBodyStyle } from "../lines/body-style.ts";
 import {
   coversCoordinate,
   coversWidth,
@@ -10,6 +11,7 @@ import {
 import {
   groupByBaseline,
   groupIntoColumns,
+  groupIntoStrips,
   isValueLine,
   type TextLine,
 } from "../lines/text-line.ts";
@@ -44,6 +46,19 @@ export function splitIntoBands(lines: TextLine[], separators: Separators): Band[
     const isRuledTable = bands.length >= MIN_RULED_BAND_COUNT;
     return { lines: bandLines, isRow: isEnclosed && !holdsSeveralRows(bandLines, isRuledTable) };
   });
+}
+
+/** Cuts above each large title, since the tables on either side of it have their own columns. */
+export function splitAtTitles(lines: TextLine[]): TextLine[][] {
+  const body = measureBodyStyle(lines);
+  const parts: TextLine[][] = [];
+  for (const strip of groupIntoStrips(lines)) {
+    const part = parts.at(-1);
+    if (part && !strip.lines.every((line) => isTitleLine(line, body) && !isValueLine(line)))
+      part.push(...strip.lines);
+    else parts.push(strip.lines);
+  }
+  return parts;
 }
 
 /** A row rule runs under several columns, whole or in pieces. Others underline words. */
