@@ -17,7 +17,7 @@ import {
   resolveExclusionLists,
   resolveImpliedCover,
 } from "./section-rules.ts";
-import { findInlineRow, readTableStatements } from "./table-statements.ts";
+import { findInlineRow, isDataRow, readTableStatements } from "./table-statements.ts";
 
 function readStatements(block: Block, surroundings: Surroundings, product: Product): Statement[] {
   const label =
@@ -56,7 +56,7 @@ function isStatementBlock(block: Block): boolean {
       (countContentWords(text) > 1 && findSentenceRole(text) === "cover")
     );
   }
-  return block.kind !== "boilerplate" && !(block.kind === "table_row" && block.isHeaderRow);
+  return block.kind === "table_row" ? isDataRow(block) : block.kind !== "boilerplate";
 }
 
 function findPrevious(clauses: Clause[], { headingPath }: Scope): Clause | null {

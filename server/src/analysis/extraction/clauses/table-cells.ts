@@ -25,7 +25,7 @@ const BARE_ANSWER = /^(?:yes|no|on|off|x|standard|not applicable)\b/i;
 const TOTAL_LABEL = /^total$/i;
 const PLAN_NAME = /^\w+(?: \w+)? plan$/i;
 const BLANK_VALUE = /^(?:[–—-]+|n\/a)$/i;
-const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\().*$/i;
+const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\(|\S{0,2}[$£€]).*$/i;
 
 /** What a cell's row and the headings above it say. */
 export interface RowContext {

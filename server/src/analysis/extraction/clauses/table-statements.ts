@@ -94,6 +94,33 @@ function findHeaderCell(cells: TableCell[], product: Product): TableCell | undef
   return [first, ...nameCells].find((cell) => BENEFIT_COLUMN.test(getHeaderText(cell))) ?? first;
 }
 
+/** Reads a row of running text, such as a term and its meaning, as one paragraph. */
+function readDescriptionRow(
+  span: Span,
+  label: string,
+  cells: TableCell[],
+  inherited: InheritedRole,
+): Statement[] {
+  const columnRole = cells.map(findColumnRole).findLast((role) => role !== null);
+  const opening = {
+    form: "paragraph" as const,
+    label: label.length <= MAX_LABEL_LENGTH ? label : null,
+  };
+  return readProseStatements(span, columnRole ?? inherited, opening).map((statement) => ({
+    ...statement,
+    quote: { ...statement.quote, context: getHeaderContext(cells) },
+  }));
+}
+
+/** A long cell of a value row can hold an exclusion, which the row's own role must not hide. */
+function readInnerExclusions(row: Statement, cells: TableCell[]): Statement[] {
+  if (row.role === "exclusion") return [];
+  return cells
+    .filter(({ span }) => span.text.length > MAX_VALUE_CELL_LENGTH)
+    .flatMap((cell) => readNoteCell(cell, row))
+    .filter(({ role }) => role === "exclusion");
+}
+
 function readRow(
   block: TableRowBlock,
   rowCells: TableCell[],
@@ -102,42 +129,34 @@ function readRow(
 ): Statement[] {
   const headerCell = findHeaderCell(rowCells, product);
   if (!headerCell || BARE_VALUE.test(headerCell.span.text)) return [];
-  const cells = rowCells.slice(rowCells.indexOf(headerCell) + 1);
   const label = findRowLabel(headerCell.span, block.boldPrefix);
+  const cells = rowCells.slice(rowCells.indexOf(headerCell) + 1);
   const valueCells = cells.slice(0, cells.findLastIndex(isValueCell) + 1);
   const exclusionIndex = cells.findIndex((cell) => findColumnRole(cell)?.role === "exclusion");
-  const descriptionCells = exclusionIndex < 0 ? cells : cells.slice(0, exclusionIndex);
-  const ownCells = valueCells.length > 0 ? valueCells : descriptionCells;
-  const span = getCellsSpan(block, [headerCell, ...ownCells]);
-  const statements =
-    valueCells.length > 0
-      ? [
-          readValueRow(
-            { span: sliceSpan(span, 0, MAX_QUOTE_LENGTH), label, headerCell, valueCells },
-            inherited,
-            product,
-          ),
-        ]
-      : readProseStatements(span, findColumnRole(ownCells[0] ?? headerCell) ?? inherited, {
-          form: "paragraph",
-          label: label.length <= MAX_LABEL_LENGTH ? label : null,
-        }).map((statement) => ({
-          ...statement,
-          quote: { ...statement.quote, context: getHeaderContext([headerCell, ...ownCells]) },
-        }));
-  const [opening] = statements;
-  if (!opening) return [];
-  const noteCells = cells.slice(ownCells.length).filter((cell) => LETTERS.test(cell.span.text));
-  // A long description can hold an exclusion, which the row's own role must not hide.
-  const innerExclusions = (valueCells.length > 0 ? [headerCell, ...valueCells] : [])
-    .filter((cell) => cell.span.text.length > MAX_VALUE_CELL_LENGTH)
-    .flatMap((cell) => readNoteCell(cell, opening))
-    .filter(({ role }) => role === "exclusion" && opening.role !== "exclusion");
-  return [
-    ...statements,
-    ...innerExclusions,
-    ...noteCells.flatMap((cell) => readNoteCell(cell, opening)),
-  ];
+  const noteIndex = valueCells.length || (exclusionIndex < 0 ? cells.length : exclusionIndex);
+  const ownCells = [headerCell, ...cells.slice(0, noteIndex)];
+  const span = getCellsSpan(block, ownCells);
+  const readNotes = (opening: Statement | undefined): Statement[] =>
+    cells
+      .slice(noteIndex)
+      .flatMap((cell) =>
+        opening && LETTERS.test(cell.span.text) ? readNoteCell(cell, opening) : [],
+      );
+  if (valueCells.length === 0) {
+    const statements = readDescriptionRow(span, label, ownCells, inherited);
+    return [...statements, ...readNotes(statements[0])];
+  }
+  const quoteSpan = sliceSpan(span, 0, MAX_QUOTE_LENGTH);
+  const row = readValueRow({ span: quoteSpan, label, headerCell, valueCells }, inherited, product);
+  return [row, ...readInnerExclusions(row, ownCells), ...readNotes(row)];
+}
+
+/** A bold row that says "Not covered" in several columns is data, although it looks like a header. */
+export function isDataRow({ isHeaderRow, cells }: TableRowBlock): boolean {
+  return (
+    !isHeaderRow ||
+    cells.filter(({ span }) => findCellStatus(span.text) === "not_included").length > 1
+  );
 }
 
 /** Reads "Personal property $20,000" as the row that it is, although no gap sets its cells apart. */

@@ -72,6 +72,18 @@ function findSupersededCells(cells: TableCell[]): TableCell[] {
   );
 }
 
+/** One column with a level's name is no choice of levels. */
+function removeLoneTier(readings: CellReading[]): CellReading[] {
+  const tierCount = new Set(readings.flatMap(({ tiers }) => tiers)).size;
+  return tierCount > 1
+    ? readings
+    : readings.map((reading) => ({
+        ...reading,
+        tiers: [],
+        amounts: reading.amounts.map((amount) => ({ ...amount, tiers: [] })),
+      }));
+}
+
 function readRowTiers(readings: CellReading[]): Pick<Clause, "tiers" | "excludedTiers"> {
   const getTiers = (statuses: CellReading["status"][]): string[] =>
     readings.flatMap(({ status, tiers }) => (statuses.includes(status) ? tiers : []));
@@ -104,8 +116,8 @@ export function readValueRow(row: ValueRow, inherited: RoleEvidence, product: Pr
     mentionsCover: matchCategories(label, product).length > 0,
     supersededCells: findSupersededCells(valueCells),
   };
-  const readings = valueCells.map((cell) => readCell(cell, context));
-  const tierCount = new Set(readings.flatMap(({ tiers }) => tiers)).size;
+  const readings = removeLoneTier(valueCells.map((cell) => readCell(cell, context)));
+  const hasTiers = readings.some(({ tiers }) => tiers.length > 0);
   const isUniform =
     new Set(
       readings.flatMap(({ tiers, cell }) =>
@@ -127,6 +139,6 @@ export function readValueRow(row: ValueRow, inherited: RoleEvidence, product: Pr
     amounts: amounts
       .filter(({ endOffset }) => endOffset <= span.text.length)
       .map((amount) => (isUniform ? { ...amount, tiers: [] } : amount)),
-    isOptional: statuses.includes("optional") && (tierCount < 2 || !statuses.includes("included")),
+    isOptional: statuses.includes("optional") && (!hasTiers || !statuses.includes("included")),
   };
 }

@@ -2,7 +2,13 @@ import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
-import { describeCellAmount, getCellText, getDescription } from "./details.ts";
+import {
+  describeCellAmount,
+  getCellText,
+  getDescription,
+  hasUnnamedAlternative,
+  TIER_DEPENDENT_DETAIL,
+} from "./details.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail, toSentenceCase } from "./plain-text.ts";
 
@@ -48,6 +54,7 @@ function describeRowAmount(clause: Clause, amount: ClauseAmount): string {
   if (isTotalExcess(amount) && parts.length > 0) {
     return parts.map(({ text, cell }) => `${text} ${cell?.header.toLowerCase() ?? ""}`).join(" + ");
   }
+  if (hasUnnamedAlternative(clause, amount)) return TIER_DEPENDENT_DETAIL;
   const basis = findRowBasis(clause, amount);
   return basis
     ? formatDetail(`${toSentenceCase(basis)}: ${getCellText(amount)}`)

@@ -25,6 +25,8 @@ import type { Passage } from "./passages.ts";
 const MAX_PLAIN_LIMIT_WORD_COUNT = 3;
 
 const QUESTION_OPENING = /^what (?:is|are) (?:the|my|your) |(?: for this plan)?\?$/gi;
+const NAMED_EXCESS = /(?<!\b(?:your|an|the|of)) (?:excess|deductible)$/i;
+const CONDITIONAL_EXCESS = /\b(?:additional|extra|further)\b/i;
 const FIGURE = /[$£€]|\d{3}/;
 const FIRST_PHRASE = /^[^,]{0,60}/;
 
@@ -52,6 +54,14 @@ function findSubjectTitle(passage: Passage): ItemTitle | null {
     : null;
 }
 
+/** "Young driver excess" names its figure, while "Your excess" doesn't. */
+function findExcessHeadingTitle(passage: Passage): ItemTitle | null {
+  const heading = passage.clause.headingPath.at(-1) ?? "";
+  return NAMED_EXCESS.test(heading) && countContentWords(heading) > 1
+    ? findNameTitle(passage, heading)
+    : null;
+}
+
 /** Titles a figure by its heading, or by a benefit that its sentence mentions. */
 function findContextTitle(
   passage: Passage,
@@ -65,8 +75,13 @@ function findContextTitle(
   const benefit =
     findMainBenefit(after, product, clause.headingPath) ??
     findMainBenefit(before, product, clause.headingPath);
-  const title = findSubjectTitle(passage) ?? (benefit && createCategoryTitle(benefit.category));
+  const title =
+    (amount.meaning === "excess" ? findExcessHeadingTitle(passage) : null) ??
+    findSubjectTitle(passage) ??
+    (benefit && createCategoryTitle(benefit.category));
   if (title) return { ...(isNarrow ? markAsPartial(title) : title), titleSource: "category" };
+  if (amount.meaning === "excess" && CONDITIONAL_EXCESS.test(before))
+    return createTitle("Additional", "fallback", passage);
   const isLimit = isStatedLimit(clause.quote.text, amount) && clause.headingRole !== "other";
   return isLimit
     ? createTitle(isNarrow ? "Other limit" : "Claim limit", "fallback", passage)

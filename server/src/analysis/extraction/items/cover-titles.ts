@@ -72,6 +72,14 @@ export function findBenefitTitle(passages: Passage[]): ItemTitle | null {
   const title = first && findNameTitle(first, first.clause.subject);
   if (!title) return null;
   const { clause, documentKind } = first;
+  // A section on "Pre-existing conditions" explains an exclusion, whatever it promises.
+  if (
+    title.categories.length > 0 &&
+    !namesBenefit(title) &&
+    title.isBroad &&
+    clause.headingRole !== "cover"
+  )
+    return null;
   if (
     documentKind === "summary" ||
     clause.headingRole === "cover" ||

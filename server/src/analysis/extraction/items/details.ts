@@ -1,6 +1,6 @@
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { QUALIFIER } from "../../lexicon/item-wording.ts";
-import type { ClauseAmount } from "../clauses/clauses.types.ts";
+import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { trimLabel } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { formatDetail, removePromise } from "./plain-text.ts";
@@ -67,4 +67,22 @@ export function addScopes(detail: string, scopes: string[]): string {
       ? `${scopes[0]} and ${scopes.length - 1} other sections`
       : scopes.join("; ");
   return detail ? formatDetail(`${names}: ${detail}`) : `Applies to: ${names}`;
+}
+
+export const TIER_DEPENDENT_DETAIL = "The limit depends on your cover level";
+
+/** Returns true when a row has other limits than `amount` and no header says which applies when. */
+export function hasUnnamedAlternative(
+  { amounts }: Clause,
+  { cell, meaning, kind }: ClauseAmount,
+): boolean {
+  // With one other figure, the two are as likely a limit and its excess.
+  const alternatives = amounts.filter(
+    (other) =>
+      other.meaning === meaning &&
+      other.kind === kind &&
+      other.cell?.header === cell?.header &&
+      other.cell?.text !== cell?.text,
+  );
+  return meaning === "limit" && alternatives.length > 1;
 }

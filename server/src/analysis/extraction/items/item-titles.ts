@@ -28,11 +28,14 @@ export function createTitle(
   const plainCategory = JARGON_NAME.test(text)
     ? findNamedCategory(text, product, clause.headingPath)
     : null;
+  const categories = matchCategories(text, product, clause.headingPath);
+  // In "Buildings under construction" a circumstance narrows the benefit.
+  const isMixed = new Set(categories.map(({ isCircumstance }) => isCircumstance)).size > 1;
   return {
     title: plainCategory?.title ?? text,
     titleSource,
-    categories: matchCategories(text, product, clause.headingPath),
-    isBroad: namesOnlyCategories(text, product),
+    categories,
+    isBroad: !isMixed && namesOnlyCategories(text, product),
   };
 }
 

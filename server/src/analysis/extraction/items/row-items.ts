@@ -2,7 +2,7 @@ import { COST_SHARE, LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.t
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { BASIS_LABEL, findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
-import { describeCellAmount } from "./details.ts";
+import { describeCellAmount, hasUnnamedAlternative, TIER_DEPENDENT_DETAIL } from "./details.ts";
 import { formatName } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
 import { createTitle } from "./item-titles.ts";
@@ -34,12 +34,10 @@ function describeRow(clause: Clause, scheduledTier: string | null): string {
   const limit = ownLimit ?? limits.find(({ kind }) => kind !== "percentage") ?? limits[0];
   if (!limit || COST_SHARE.test(limit.cell?.text ?? ""))
     return formatDetail(describeStatus(clause));
-  const dependsOnTier = limits.some(
-    ({ cell, tiers }) => tiers.length > 0 && cell?.text !== limit.cell?.text,
-  );
-  return dependsOnTier && !ownLimit
-    ? "The limit depends on your cover level"
-    : describeCellAmount(limit);
+  const dependsOnTier =
+    hasUnnamedAlternative(clause, limit) ||
+    limits.some(({ cell, tiers }) => tiers.length > 0 && cell?.text !== limit.cell?.text);
+  return dependsOnTier && !ownLimit ? TIER_DEPENDENT_DETAIL : describeCellAmount(limit);
 }
 
 function buildCoveredRow(passage: Passage, scheduledTier: string | null): ItemDraft | null {

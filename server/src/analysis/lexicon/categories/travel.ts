@@ -10,7 +10,7 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "travel_medical",
         "Emergency medical care",
         10,
-        "emergency medical, medical expenses, medical treatment, overseas medical, medical emergency, medical costs, medical and other expenses, medical and evacuation, hospital expenses, medical and dental",
+        "overseas emergency medical, emergency medical, medical expenses, medical treatment, overseas medical, medical emergency, medical costs, medical and other expenses, medical and evacuation, hospital expenses, medical and dental",
       ],
       ["repatriation", "Getting you home", 8, "repatriation, evacuation, air ambulance"],
       ["travel_dental", "Emergency dental care", 5, "dental, emergency dental, dental treatment"],
@@ -83,7 +83,7 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "baggage_delay",
         "Delayed bags",
         4,
-        "baggage delay, delayed baggage, luggage delay, delayed luggage, personal effects delay",
+        "baggage delay, delayed baggage, luggage delay, delayed luggage, luggage personal effects delay, luggage and personal effects delay, emergency luggage",
       ],
       ["travel_valuables", "Valuables", 5, "valuables, jewellery, jewelry"],
       [
