@@ -39,7 +39,7 @@ export const DETAIL_REWRITES: Rewrite[] = [
   [new RegExp(`\\bup to ${SCHEDULED_LIMIT}`, "i"), "up to your limit"],
   [/(?<=[a-z,] )You(?=r?\b)/g, "you"],
   [/(?<=[a-z,] )We\b/g, "we"],
-  [/\bin respect of\b/g, "for"],
+  [/(?<!\bfor )\bin respect of\b/g, "for"],
   [/,? directly or indirectly,?/g, ""],
   [/(?:,? (?:of|if|including|the|by|that))+$/, "…"],
   [/\bwhilst\b/g, "while"],

@@ -7,23 +7,32 @@ import { formatDetail, removePromise } from "./plain-text.ts";
 
 const MAX_NAMED_SCOPE_COUNT = 2;
 const MIN_DESCRIPTION_LENGTH = 40;
+/** A detail repeats a title that is shorter than this, which reads better than an ellipsis. */
+const MIN_ELIDED_LENGTH = 22;
 
 /** Text that reads on its own after the title that it follows. */
 const DETACHABLE_TAIL =
   /^(?:[\s.,;*]*$|\s*[:–—(.-]|\s+[A-Z$£€]|,?\s+(?:including|such as|for example|unless|except|excluding|but|provided|as long as|up to|if|when|while|whilst|where)\b)/;
-const LEADING_ARTICLE = /^(?:any|the|an?|all|for(?: any)?) /i;
+const TITLE_SUFFIX = /(?: and more)?(?:, in some cases)?$/;
+const LINKING_VERB = /^ (?:is|are|means):? /;
+const WORD_BREAK = /^,? /;
 const LEADING_PUNCTUATION = /^[\s:;,.*–—-]+/;
 const LEADING_PARENTHESIS = /^\(([^()]*)\)(?:\.?$|:)/;
 const DIGIT = /\d/;
 
 function removeTitle(text: string, title: string): string {
   const statement = removePromise(text);
-  const titled = [statement, statement.replace(LEADING_ARTICLE, "")].find((candidate) =>
-    candidate.toLowerCase().startsWith(title.toLowerCase()),
-  );
-  const tail = titled?.slice(title.length);
-  if (tail === undefined || !DETACHABLE_TAIL.test(tail)) return statement;
-  return removePromise(tail.replace(LEADING_PUNCTUATION, "").replace(LEADING_PARENTHESIS, "$1:"));
+  const titleWords = title.replace(TITLE_SUFFIX, "").toLowerCase();
+  const titleOffset = statement.toLowerCase().indexOf(titleWords);
+  const opening = statement.slice(0, titleOffset);
+  if (titleOffset < 0 || !isFormulaic(opening) || DIGIT.test(opening)) return statement;
+  const tail = statement.slice(titleOffset + titleWords.length);
+  if (DETACHABLE_TAIL.test(tail)) {
+    return removePromise(tail.replace(LEADING_PUNCTUATION, "").replace(LEADING_PARENTHESIS, "$1:"));
+  }
+  if (LINKING_VERB.test(tail)) return tail.replace(LINKING_VERB, "");
+  const continuesTitle = titleWords.length >= MIN_ELIDED_LENGTH && WORD_BREAK.test(tail);
+  return continuesTitle ? `…${tail.replace(LEADING_PUNCTUATION, "")}` : statement;
 }
 
 /** Keeps the first sentence that says something, and the later ones that qualify it. */
@@ -66,7 +75,9 @@ export function addScopes(detail: string, scopes: string[]): string {
     scopes.length > MAX_NAMED_SCOPE_COUNT
       ? `${scopes[0]} and ${scopes.length - 1} other sections`
       : scopes.join("; ");
-  return detail ? formatDetail(`${names}: ${detail}`) : `Applies to: ${names}`;
+  return detail
+    ? `${detail}${detail.endsWith("…") ? "" : "."} Applies to: ${names}`
+    : `Applies to: ${names}`;
 }
 
 export const TIER_DEPENDENT_DETAIL = "The limit depends on your cover level";

@@ -69,7 +69,7 @@ function buildProseItem(passage: Passage): ItemDraft {
   const { clause, text, product } = passage;
   const { title, scope } = nameExclusion(passage);
   const description = getDescription(
-    getDescription(text, clause.label ?? title.title),
+    clause.label ? getDescription(text, clause.label) : text,
     title.title,
   );
   const isScoped =

@@ -10,8 +10,8 @@ import {
 } from "../../lexicon/item-wording.ts";
 import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
 
-const MAX_DETAIL_LENGTH = 150;
-const MIN_QUALIFIER_LENGTH = 60;
+const MAX_DETAIL_LENGTH = 120;
+const MIN_QUALIFIER_LENGTH = 55;
 const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
 const HARM_WORD =
@@ -19,6 +19,8 @@ const HARM_WORD =
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
 const CONDITIONAL_OPENING = /^if\b/i;
 const BRAND_OPENING = /^[a-z][A-Z]/;
+const CEILING = /\bup to \S*[$£€₹]/;
+const OPEN_ENDING = /[ (]+$/;
 const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
@@ -73,14 +75,18 @@ function truncateAtWord(text: string, maxLength: number): string {
   return `${text.slice(0, text.lastIndexOf(" ", maxLength - 1)).replace(DANGLING_ENDING, "")}…`;
 }
 
-/** Shortens `text` to one line. A qualifier that the cut would drop is kept after an ellipsis. */
+/** Shortens `text` to one line. A qualifier or a ceiling that the cut would drop is kept after an ellipsis. */
 export function formatDetail(text: string): string {
   const detail = capitalize(applyRewrites(trimListEnding(text), DETAIL_REWRITES));
-  const qualifierOffset = detail.search(QUALIFIER);
+  const ceilingOffset = detail.search(CEILING);
+  const qualifierOffset = QUALIFIER.test(detail) ? detail.search(QUALIFIER) : ceilingOffset;
   const maxHeadLength = MAX_DETAIL_LENGTH - MIN_QUALIFIER_LENGTH;
   if (detail.length <= MAX_DETAIL_LENGTH || qualifierOffset <= maxHeadLength) {
     return truncateAtWord(detail, MAX_DETAIL_LENGTH);
   }
-  const qualifier = truncateAtWord(detail.slice(qualifierOffset), MIN_QUALIFIER_LENGTH);
-  return `${truncateAtWord(detail.slice(0, qualifierOffset).trimEnd(), MAX_DETAIL_LENGTH - qualifier.length)} ${qualifier}`;
+  const qualifier = truncateAtWord(
+    applyRewrites(detail.slice(qualifierOffset), DETAIL_REWRITES),
+    MIN_QUALIFIER_LENGTH,
+  );
+  return `${truncateAtWord(detail.slice(0, qualifierOffset).replace(OPEN_ENDING, ""), MAX_DETAIL_LENGTH - qualifier.length)} ${qualifier}`;
 }

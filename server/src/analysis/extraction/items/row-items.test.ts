@@ -1,0 +1,65 @@
+import { describe, expect, it } from "vitest";
+import { readCoverage } from "../../../../test/coverage.ts";
+
+describe("table rows", () => {
+  it.each(["No", "Off", "Not included", "Insured Rejects", "$0"])(
+    "reads %j as not covered",
+    (status) => {
+      const markup = `**Coverage** | **Limit**\nFlood | ${status}`;
+
+      const { items } = readCoverage("contents", [{ markup, kind: "schedule" }]);
+
+      expect(items).toMatchObject([{ kind: "excluded", title: "Flood" }]);
+    },
+  );
+
+  it("reads 'Yes' beside 'Excludes…' as cover with a narrow exclusion", () => {
+    const markup =
+      "**Event** | **Yes/No** | **Notes**\nStorm | Yes | Excludes damage to garden statues.";
+
+    const { items } = readCoverage("contents", [{ markup, kind: "summary" }]);
+
+    expect(items).toMatchObject([
+      { kind: "covered", title: "Storm", quote: { text: "Storm Yes" } },
+      { kind: "excluded", title: "Damage to garden statues", detail: "Applies to: Storm" },
+    ]);
+  });
+
+  it("does not read an answer about the policyholder as cover", () => {
+    const markup = "Parked on a driveway | Yes\nPenalty points | No";
+
+    const { items } = readCoverage("car", [{ markup, kind: "schedule" }]);
+
+    expect(items).toEqual([]);
+  });
+
+  it("reads a tick in a table of exclusions as an exclusion", () => {
+    const { items } = readCoverage(
+      "life",
+      "## Exclusions\n**Cause** | **Life** | **Income**\nCliff diving | ✓ | ✓",
+    );
+
+    expect(items.map(({ kind }) => kind)).toEqual(["excluded"]);
+  });
+
+  it("details a health service by what the member pays", () => {
+    const markup =
+      "**Service** | **In-Network** | **Out-of-Network**\nUrgent care | 15% coinsurance | 40% coinsurance";
+
+    const { items } = readCoverage("health", [{ markup, kind: "summary" }]);
+
+    expect(items).toMatchObject([
+      { kind: "covered", detail: "In network: 15% coinsurance. Out of network: 40% coinsurance" },
+    ]);
+  });
+
+  it("reads a schedule line without a gap as a row", () => {
+    const { getItems } = readCoverage("contents", [
+      { markup: "Personal liability $200,000", kind: "schedule" },
+    ]);
+
+    expect(getItems("covered")).toMatchObject([
+      { title: "Personal liability", detail: "Up to $200,000" },
+    ]);
+  });
+});

@@ -1,0 +1,53 @@
+import { describe, expect, it } from "vitest";
+import { findHeadingRole, ILLUSTRATION_HEADING, OPTIONAL_HEADING } from "./heading-cues.ts";
+
+describe("findHeadingRole", () => {
+  it.each([
+    ["What is insured?", "cover"],
+    ["What's covered", "cover"],
+    ["Insuring Agreement", "cover"],
+    ["Additional benefits", "cover"],
+    ["What isn't covered", "exclusion"],
+    ["We won't pay for:", "exclusion"],
+    ["GENERAL EXCEPTIONS", "exclusion"],
+    ["Are there any restrictions on cover?", "limit"],
+    ["Table of benefits", "limit"],
+    ["Your deductibles", "excess"],
+    ["Words with special meanings", "definition"],
+    ["How to make a claim", "claims"],
+    ["General conditions", "condition"],
+    ["How to complain", "other"],
+  ])("reads %j as %s", (heading, expected) => {
+    expect(findHeadingRole(heading)).toBe(expected);
+  });
+
+  it.each([
+    "Baggage",
+    "Rental vehicle excess",
+    "Existing medical conditions",
+    "Cover and exclusions",
+    "What is and isn't covered",
+  ])("gives %j no role", (heading) => {
+    expect(findHeadingRole(heading)).toBeNull();
+  });
+});
+
+describe("OPTIONAL_HEADING", () => {
+  it.each([
+    ["Golf (optional)", true],
+    ["Add-ons", true],
+    ["Payment options", false],
+  ])("on %j gives %s", (heading, expected) => {
+    expect(OPTIONAL_HEADING.test(heading)).toBe(expected);
+  });
+});
+
+describe("ILLUSTRATION_HEADING", () => {
+  it.each([
+    ["A worked example", true],
+    ["Our fees and charges", true],
+    ["Vet fees", false],
+  ])("on %j gives %s", (heading, expected) => {
+    expect(ILLUSTRATION_HEADING.test(heading)).toBe(expected);
+  });
+});

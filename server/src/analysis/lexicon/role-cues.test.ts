@@ -1,0 +1,54 @@
+import { describe, expect, it } from "vitest";
+import { EXCLUSION_ENTRY, findSentenceRole, OPTIONAL_WORDING } from "./role-cues.ts";
+
+describe("findSentenceRole", () => {
+  it.each([
+    ["We'll pay to replace your locks.", "cover"],
+    ["The Company shall indemnify the Insured against fire.", "cover"],
+    ["If the premium is not paid by card, we will cover the bank's charge.", "cover"],
+    ["Mobile phones are covered against theft.", "cover"],
+    ["We won't pay for cracked tiles.", "exclusion"],
+    ["We don't provide Towing Coverage for any trailer.", "exclusion"],
+    ["There is no cover for drones.", "exclusion"],
+    ["Excludes garden ponds.", "exclusion"],
+    ["Zip Line Liability Exclusion", "exclusion"],
+    ["The most we will pay is £500.", "limit"],
+    ["We will not pay more than £500.", "limit"],
+    ["The first £150 of each claim.", "excess"],
+    ["You must tell us within 30 days.", "condition"],
+    ["This exclusion does not apply to guide dogs.", "condition"],
+    ["No excess applies to glass.", "condition"],
+  ])("reads %j as %s", (sentence, expected) => {
+    expect(findSentenceRole(sentence)).toBe(expected);
+  });
+
+  it.each([
+    "Your discount falls after we pay a claim.",
+    "Costs that are not covered by the state scheme",
+    "See the section 'What is not covered'.",
+    "Frost damage (though we do cover frozen pipes)",
+    "You will not receive a refund.",
+  ])("finds no role of its own in %j", (sentence) => {
+    expect(findSentenceRole(sentence)).toBeNull();
+  });
+});
+
+describe("OPTIONAL_WORDING", () => {
+  it.each([
+    ["This section applies only if your schedule shows it.", true],
+    ["If you have chosen this cover, we pay for lessons.", true],
+    ["We may, at our option, repair the item.", false],
+  ])("on %j gives %s", (sentence, expected) => {
+    expect(OPTIONAL_WORDING.test(sentence)).toBe(expected);
+  });
+});
+
+describe("EXCLUSION_ENTRY", () => {
+  it.each([
+    ["Any claim for a lost ticket", true],
+    ["Your failure to check in", true],
+    ["Storm or flood", false],
+  ])("on %j gives %s", (entry, expected) => {
+    expect(EXCLUSION_ENTRY.test(entry)).toBe(expected);
+  });
+});
