@@ -3,7 +3,7 @@ import { QUALIFIER } from "../../lexicon/item-wording.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { trimLabel } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
-import { formatDetail, removePromise } from "./plain-text.ts";
+import { formatDetail, isFormulaic, removePromise } from "./plain-text.ts";
 
 const MAX_NAMED_SCOPE_COUNT = 2;
 const MIN_DESCRIPTION_LENGTH = 40;
