@@ -1,4 +1,5 @@
 import type { Amount } from "../extraction/amount.types.ts";
+import { findPhoneNumbers } from "../extraction/fields/claim-phone-numbers.ts";
 import type { Quote, TextRange } from "../quote.types.ts";
 import type { FigureKind } from "./question/question.types.ts";
 
@@ -17,14 +18,13 @@ export interface Figure extends TextRange {
   text: string;
 }
 
-const FIGURE_PATTERNS: Record<Exclude<FigureKind, "money">, RegExp> = {
+const FIGURE_PATTERNS: Record<Exclude<FigureKind, "money" | "phone">, RegExp> = {
   duration: new RegExp(
     `${NUMBER}[ -]?(?:(?:full|complete|consecutive|continuous|calendar|working|business|clear) )*(?:hour|day|night|week|month|year)s?\\b(?! a (?:day|week|year)| old| of age)`,
     "gi",
   ),
   age: /\b(?:\d+ years? (?:old|of age)|(?:aged?|age of|under|over)(?: of| under| over| is|:)? \d{1,3}\b(?! ?(?:%|hours?|days?|months?|met|[,.]\d))|\d+(?:st|nd|rd|th) birthday)/gi,
-  phone:
-    /(?<![\d$£€,.])(?:\+\d{1,3} ?(?:\(0\) ?)?\d|\(?0\d|1[ -]?[38]|\(\d{3}\)|\d{3}-)[\d() -]{4,14}\d\b/g,
+
   count: new RegExp(
     `(?<![$£€,.\\d])${NUMBER} ?(?:[a-z]+ )?(?:claims?|visits?|sessions?|times|call.?outs|treatments|trips|met(?:re|er)s?|miles|km|kilomet(?:re|er)s|feet)\\b`,
     "gi",
@@ -37,6 +37,7 @@ export function findFigures(
   kind: FigureKind,
 ): Figure[] {
   if (kind === "money") return clause.amounts;
+  if (kind === "phone") return findPhoneNumbers(clause.quote.text);
   return [...clause.quote.text.matchAll(FIGURE_PATTERNS[kind])].map((match) => ({
     text: match[0],
     startOffset: match.index,

@@ -5,6 +5,7 @@ import type { PhraseMatcher } from "../lexicon/phrase-matcher.ts";
 import { STOP_WORDS } from "../lexicon/stop-words.ts";
 import { stemWord, tokenizeText } from "../lexicon/tokens.ts";
 import type { PolicyType } from "../policy.types.ts";
+
 import { createDefinitionMatcher, type Definition } from "./defined-terms.ts";
 
 export const CLAUSE_FIELDS = ["body", "context", "heading"] as const;
@@ -50,6 +51,11 @@ function getFieldTexts({ quote, headingPath, subject }: Clause): Record<ClauseFi
   };
 }
 
+/** "The first £100 of each claim" is about the excess without naming it. */
+function addRoleKeys(keys: string[], { role }: Clause): string[] {
+  return role === "excess" ? [...new Set([...keys, getConceptKey("excess")])] : keys;
+}
+
 function buildPostings(clauses: IndexedClause[], field: ClauseField): Map<string, IndexedClause[]> {
   const postings = new Map<string, IndexedClause[]>();
   for (const clause of clauses) {
@@ -90,7 +96,7 @@ export function buildPolicyIndex(extraction: PolicyExtraction): PolicyIndex {
     return {
       ...clause,
       keys: {
-        body: getKeys(body),
+        body: addRoleKeys(getKeys(body), clause),
         context: getKeys(context),
         heading: getKeys(heading),
         title: getKeys(clause.label ?? clause.subject ?? ""),

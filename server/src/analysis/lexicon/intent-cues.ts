@@ -107,7 +107,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "coverage",
     compileCues([
       `(?:which|what) (?:one|of (?:my|our|these) ${POLICY}|${POLICY})`,
-      "what (?:happens|if)|(?:what|how) about",
+      "who pays (?:if|for|when)|what (?:happens|if)|(?:what|how) about",
     ]),
   ],
   [

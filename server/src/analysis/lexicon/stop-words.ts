@@ -15,7 +15,8 @@ export const STOP_WORDS = createWordSet(`a about above after again against all a
   whom whos whose why will with within without would you your yours yourself`);
 
 /** Words that frame an insurance question and are not its subject. */
-export const QUESTION_FILLER_WORDS = createWordSet(`able actually allow allowed already amount
+export const QUESTION_FILLER_WORDS =
+  createWordSet(`able actually affect affects automatically awful guy heavy mess place problem since allow allowed already amount
   anybody anyone anything anyway apply applies around ask away back bad badly big bit came case
   claim claimed claiming claims come comes cost costs cover coverage covered covering covers
   currently entitled etc even ever every everything exactly explain find found get gets getting give

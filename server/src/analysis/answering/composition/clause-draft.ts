@@ -1,4 +1,4 @@
-import { getMatchedShare, getSubjectFacets, selectEvidence } from "../retrieval/evidence.ts";
+import { getMatchedShare, selectEvidence } from "../retrieval/evidence.ts";
 import { rankClauses } from "../retrieval/rank-clauses.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import { assessCover } from "../verdict/assess-cover.ts";
@@ -13,22 +13,13 @@ const MAX_SOURCE_COUNT = 3;
 /** A clause that scores this far below the best one is not worth showing beside it. */
 const MAX_RUNNER_UP_SCORE_GAP = 5;
 
-/** "Can I pay monthly?" is a yes/no question too, but "covered" is no answer to it. */
-function asksForVerdict({ question, facets }: Search): boolean {
-  const kinds = getSubjectFacets(facets).map((facet) => facet.kind);
-  const isAdministrative =
-    kinds.includes("administration") &&
-    kinds.every((kind) => kind === "administration" || kind === "word");
-  return question.intent === "coverage" && !question.asksForAdvice && !isAdministrative;
-}
-
 /** Answers from the best-ranked clauses. Returns null when none is about the question's subject. */
 export function draftFromClauses(search: Search): Draft | null {
-  const evidence = selectEvidence(rankClauses(search), search.facets);
+  const evidence = selectEvidence(rankClauses(search), search);
   const [best] = evidence;
   if (!best) return null;
 
-  const assessment = asksForVerdict(search)
+  const assessment = search.asksForVerdict
     ? assessCover(best, evidence, search)
     : { verdict: null, primary: best };
   const { clause, matches } = assessment.primary;

@@ -14,7 +14,10 @@ import {
 } from "./field-drafts.ts";
 import { draftClaimSteps, draftExclusions, draftOverview } from "./summary-drafts.ts";
 
-const MIN_SPECIFIC_SHARE = 0.7;
+const MIN_SPECIFIC_SHARE = 0.6;
+const MAX_PHRASING_IMPORTANCE = 0.7;
+/** The intents whose whole-policy answer also applies to a claim without terms of its own. */
+const GENERAL_RULE_INTENTS: Intent[] = ["excess", "claiming"];
 
 /** Answers about the policy as a whole, which come from its fields and items. */
 const WHOLE_POLICY_DRAFTERS: Partial<Record<Intent, (search: Search) => Draft | null>> = {
@@ -54,11 +57,22 @@ export function draftAnswer(search: Search): Draft | null {
   if (ownFacets.length === 0) return draftWholePolicy?.(search) ?? draftFromClauses(search);
 
   const draft = draftFromClauses(search);
-  // The general excess applies unless the policy sets another, and unknown words may be mere phrasing.
-  const allowsFallback =
-    intent === "excess" ||
-    intent === "claiming" ||
-    ownFacets.every((facet) => facet.kind === "word");
-  const isSpecific = draft !== null && draft.isDirect && draft.matchedShare >= MIN_SPECIFIC_SHARE;
-  return (allowsFallback && !isSpecific ? draftWholePolicy?.(search) : null) ?? draft;
+  if (draft?.isDirect && draft.matchedShare >= MIN_SPECIFIC_SHARE) return draft;
+  // Everyday words that match nothing are phrasing: "how much leaves my account each month?".
+  const isPhrasing = ownFacets.every(
+    (facet) => facet.kind === "word" && facet.importance < MAX_PHRASING_IMPORTANCE,
+  );
+  const generalDraft =
+    isPhrasing || (draft && GENERAL_RULE_INTENTS.includes(intent))
+      ? draftWholePolicy?.(search)
+      : null;
+  if (!generalDraft || !draft || isPhrasing) return generalDraft ?? draft;
+  return {
+    ...generalDraft,
+    sentences: [
+      ...generalDraft.sentences.slice(0, 1),
+      "That is the general rule, and this kind of claim may have its own.",
+    ],
+    sources: [...generalDraft.sources, ...draft.sources.slice(0, 1)],
+  };
 }

@@ -1,10 +1,21 @@
+import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
 import type { AnswerablePolicy } from "../answering.types.ts";
 import { getSearchableIndex } from "../previous-booklet.ts";
 import { buildFacets } from "../question/facets.ts";
 import type { ParsedQuestion } from "../question/question.types.ts";
 import type { WordVectors } from "../word-vectors.ts";
+import { getSubjectFacets } from "./evidence.ts";
 import { addNeighbourTerms } from "./neighbour-terms.ts";
 import type { Search } from "./retrieval.types.ts";
+
+/** "Can I pay monthly?" is a yes/no question too, but "covered" is no answer to it. */
+function isAdministrative(facets: Facet[]): boolean {
+  const kinds = getSubjectFacets(facets).map((facet) => facet.kind);
+  return (
+    kinds.includes("administration") &&
+    kinds.every((kind) => kind === "administration" || kind === "word")
+  );
+}
 
 export function createSearch(
   question: ParsedQuestion,
@@ -18,5 +29,14 @@ export function createSearch(
   const facets = buildFacets(question, product, wordVectors).map((facet) =>
     addNeighbourTerms(facet, index, wordVectors),
   );
-  return { question, facets, profile, policyLabel, index };
+  return {
+    question,
+    facets,
+    asksForVerdict:
+      question.intent === "coverage" && !question.asksForAdvice && !isAdministrative(facets),
+    implicitConceptIds: IMPLICIT_CONCEPTS[product.subtype ?? product.type],
+    profile,
+    policyLabel,
+    index,
+  };
 }

@@ -1,10 +1,12 @@
 import { isSubjectFacet } from "../question/facets.ts";
 import type { Facet } from "../question/question.types.ts";
 import { isEvidence } from "./match-clauses.ts";
-import type { Candidate, TermMatch } from "./retrieval.types.ts";
+import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** The share of the question's subject that a clause and the rest of the policy match on average. */
 const MIN_MATCHED_SHARE = 0.33;
+
+const MIN_ROLELESS_SHARE = 0.7;
 
 /** What a question asks about, most telling first. In "Is my kayak covered if it is stolen?" it is the kayak. */
 const TOPIC_KINDS: Facet["kind"][][] = [
@@ -51,11 +53,22 @@ function findTopicFacets(facets: Facet[]): Facet[] {
   return groups.find((group) => group.length > 0) ?? [];
 }
 
+/** Text without a role, such as a privacy notice, says nothing on cover unless it matches the whole question. */
+function canStateCover(
+  { clause, matches }: Candidate,
+  { asksForVerdict, facets }: Search,
+): boolean {
+  return (
+    !asksForVerdict ||
+    clause.role !== "other" ||
+    getMatchedShare(facets, matches) >= MIN_ROLELESS_SHARE
+  );
+}
+
 /** Keeps the candidates that are about the question's subject, and none if the policy is silent on it. */
-export function selectEvidence<Entry extends Candidate>(
-  candidates: Entry[],
-  facets: Facet[],
-): Entry[] {
+export function selectEvidence(rankedCandidates: Candidate[], search: Search): Candidate[] {
+  const { facets } = search;
+  const candidates = rankedCandidates.filter((candidate) => canStateCover(candidate, search));
   const policyMatches = candidates.flatMap((candidate) => candidate.matches);
   const topicFacets = findTopicFacets(facets);
   const isTopicMissing =

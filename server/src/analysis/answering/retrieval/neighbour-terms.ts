@@ -5,6 +5,7 @@ import type { WordVectors } from "../word-vectors.ts";
 
 const MIN_SIMILARITY = 0.5;
 const MAX_NEIGHBOUR_COUNT = 5;
+const NEIGHBOUR_WEIGHT = 0.5;
 
 /** Adds to a one-word facet the policy's words whose vectors are nearest to it. */
 export function addNeighbourTerms(
@@ -21,7 +22,11 @@ export function addNeighbourTerms(
     const rank = wordVectors.findRank(word);
     const similarity = rank === null ? 0 : wordVectors.getSimilarity(facetRank, rank);
     if (similarity > MIN_SIMILARITY && !ownKeys.has(stem) && isSubjectWord(word)) {
-      neighbours.push({ keys: [stem], relation: "neighbour", strength: similarity });
+      neighbours.push({
+        keys: [stem],
+        relation: "neighbour",
+        strength: similarity * NEIGHBOUR_WEIGHT,
+      });
     }
   }
   neighbours.sort((left, right) => right.strength - left.strength);

@@ -1,57 +1,38 @@
-import { matchClauses } from "./match-clauses.ts";
-import { computeSignals, getRelevance } from "./ranking-signals.ts";
-import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
+import { findCandidateSignals, type Signals } from "./ranking-signals.ts";
+import type { Candidate, Search } from "./retrieval.types.ts";
 
-const MAX_CANDIDATE_COUNT = 60;
-
-export const W: Record<string, number> = {
-  relevance: 2.6,
-  body: 2.3,
-  heading: 3.1,
-  literal: 1.1,
-  neighbour: 1.3,
-  broader: 2.1,
-  matchedShare: 0.5,
-  section: 0.5,
-  near: 2.5,
-  filler: 1.8,
-  length: -0.3,
-  figure: 4.3,
-  coverCover: 2.5,
-  coverExclusion: 2.8,
-  intentRole: 2.7,
-  other: -1,
-  optional: -0.3,
-  unaskedHeading: -0.9,
-  unaskedHeadingCirc: -1,
-  unaskedCircumstance: -0.5,
+/** Fitted by softmax regression on labelled questions, so a score difference is a log odds ratio. */
+const SIGNAL_WEIGHTS: Signals = {
+  relevance: 3.2,
+  body: 2.2,
+  heading: 2.7,
+  literal: 0.8,
+  indirect: 2.1,
+  nearby: 3.3,
+  askedFigure: 5.4,
+  expectedRole: 3.1,
+  sharedPhrasing: 1.8,
+  focus: 1.4,
+  earlyMatch: 1,
+  noRole: -1.1,
+  tableRow: -0.9,
+  optional: -0.9,
+  unaskedTitle: -1.6,
+  unaskedCircumstance: -0.3,
+  rivalSubject: -0.7,
   position: -1.3,
 };
 
-export function rankClauses(search: Search): (Candidate & { signals: Record<string, number> })[] {
-  const matched = [...matchClauses(search.facets, search.index)]
-    .map(([clause, matches]) => ({ clause, matches, relevance: getRelevance(matches) }))
-    .sort((left, right) => right.relevance - left.relevance);
-  const bySection = new Map<number, TermMatch[]>();
-  const byIndex = new Map(matched.map((m) => [m.clause.index, m.matches]));
-  for (const { clause, matches } of matched)
-    bySection.set(clause.sectionIndex, [...(bySection.get(clause.sectionIndex) ?? []), ...matches]);
-  return matched
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ clause, matches }) => {
-      const signals = computeSignals(
-        clause,
-        matches,
-        search,
-        matched[0]?.relevance ?? 1,
-        getRelevance(bySection.get(clause.sectionIndex) ?? []),
-        getRelevance([-2, -1, 0, 1, 2].flatMap((d) => byIndex.get(clause.index + d) ?? [])),
-      );
-      const score = Object.entries(signals).reduce(
-        (sum, [name, value]) => sum + (W[name] ?? 0) * value,
-        0,
-      );
-      return { clause, matches, score, signals };
-    })
+function computeScore(signals: Record<string, number>): number {
+  return Object.entries(SIGNAL_WEIGHTS).reduce(
+    (score, [name, weight]) => score + weight * (signals[name] ?? 0),
+    0,
+  );
+}
+
+/** Returns the clauses that match the question, best first. */
+export function rankClauses(search: Search): Candidate[] {
+  return findCandidateSignals(search)
+    .map(({ clause, matches, signals }) => ({ clause, matches, score: computeScore(signals) }))
     .sort((left, right) => right.score - left.score);
 }

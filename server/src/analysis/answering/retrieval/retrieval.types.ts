@@ -22,6 +22,10 @@ export interface Candidate {
 export interface Search {
   question: ParsedQuestion;
   facets: Facet[];
+  /** True for a yes/no question about cover. */
+  asksForVerdict: boolean;
+  /** What the whole policy is about, such as a car policy's car. */
+  implicitConceptIds: string[];
   profile: PolicyProfile;
   /** Names the policy inside a sentence: "your travel policy". */
   policyLabel: string;

@@ -100,6 +100,13 @@ export function assessCover(
       : best === cover
         ? ""
         : "notbest",
+    exclusion
+      ? exclusion.clause.sectionIndex === cover.clause.sectionIndex
+        ? "same"
+        : exclusion.clause.subject
+          ? "subj"
+          : "gen"
+      : "",
   ].join(" ");
   if (
     exclusion &&
@@ -117,14 +124,7 @@ export function assessCover(
   ) {
     return exclusion.score > cover.score ? assessExclusion(exclusion, search) : undecided;
   }
-  if (
-    getMatchedShare(
-      search.facets.filter((facet) => facet.kind !== "word"),
-      cover.matches,
-    ) < MIN_COVER_SHARE &&
-    getMatchedShare(search.facets, cover.matches) < MIN_COVER_SHARE
-  )
-    return undecided;
+  if (getMatchedShare(search.facets, cover.matches) < MIN_COVER_SHARE) return undecided;
   const verdict = isUnconditional(cover, evidence, search) ? "covered" : "conditional";
   return { verdict, primary: cover };
 }

@@ -1,7 +1,7 @@
 import { isFormulaic, removePromise } from "../../extraction/items/plain-text.ts";
 import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
-import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
+
 import type { TextRange } from "../../quote.types.ts";
 import { findChildren, getLeadInText } from "../clause-relations.ts";
 import {
@@ -40,7 +40,7 @@ function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
   const askedKinds = askedMentions.flatMap(({ conceptId, facets }) =>
     conceptId ? getConcept(conceptId).kind : facets.map((facet) => facet.kind),
   );
-  const implicitIds = IMPLICIT_CONCEPTS[search.profile.subtype ?? search.index.policyType];
+
   const unaskedIds = mentions
     .filter((mention) =>
       askedMentions.every(
@@ -53,7 +53,7 @@ function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
       return (
         REQUIREMENT_KINDS.includes(kind) &&
         !askedKinds.includes(kind) &&
-        !implicitIds.includes(conceptId)
+        !search.implicitConceptIds.includes(conceptId)
       );
     });
   return new Set(unaskedIds);
@@ -109,7 +109,10 @@ export function findCoverScope({ clause }: Candidate, search: Search): CoverScop
   const grantedMentions = subjectMentions.filter(
     (mention) => !NEGATION.test(text.slice(0, mention.startOffset)),
   );
-  if (countFacets(grantedMentions) < countFacets(subjectMentions)) return "negated";
+  const getName = (mention: Mention): string =>
+    mention.conceptId ?? text.slice(mention.startOffset, mention.endOffset).toLowerCase();
+  const grantedNames = grantedMentions.map(getName);
+  if (subjectMentions.some((mention) => !grantedNames.includes(getName(mention)))) return "negated";
 
   const isTitled = findSubjectMentions(clause.label ?? clause.subject ?? "", search).length > 0;
   const isListed = subjectMentions.some((mention) => {

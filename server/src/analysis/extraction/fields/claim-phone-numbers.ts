@@ -47,7 +47,7 @@ type RankedPhoneNumber = PhoneNumber & { labelDistance: number };
 export function extractClaimPhoneNumbers(documents: SourceDocument[]): PhoneNumber[] {
   const candidates = documents
     .flatMap((document) => document.pages)
-    .flatMap((page) => labelValues(page, findPrintedNumbers(page.span.text)))
+    .flatMap((page) => labelValues(page, findPhoneNumbers(page.span.text)))
     .flatMap((number) => classifyNumber(number) ?? [])
     .sort((left, right) => left.labelDistance - right.labelDistance);
   const numbersByDigits = new Map<string, PhoneNumber>();
@@ -65,7 +65,7 @@ export function extractClaimPhoneNumbers(documents: SourceDocument[]): PhoneNumb
     .slice(0, MAX_PHONE_NUMBER_COUNT);
 }
 
-function findPrintedNumbers(pageText: string): PrintedNumber[] {
+export function findPhoneNumbers(pageText: string): PrintedNumber[] {
   return [...pageText.matchAll(PHONE_NUMBER_PATTERN)].flatMap(({ 0: match, index }) => {
     const isBeforeHours = HOURS_UNIT_PATTERN.test(pageText.slice(index + match.length));
     const text = isBeforeHours ? match.replace(OPENING_HOURS_PATTERN, "") : match;

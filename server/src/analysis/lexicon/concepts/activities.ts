@@ -72,8 +72,9 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   scuba_diving: {
     kind: "circumstance",
     label: "scuba diving",
-    terms: "scuba, diving, underwater activities, dive",
-    triggers: "padi, freediving, the bends",
+    terms: `scuba, underwater activities, underwater diving, sub aqua, diving licence,
+      deep sea diving`,
+    triggers: "padi, freediving, the bends, diving, dive",
     broader: ["water_sports", "hazardous_activity"],
   },
   swimming: {
@@ -127,7 +128,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "climbing",
     terms: "mountaineering, rock climbing, climbing, abseiling, ropes or guides",
-    triggers: "bouldering, via ferrata, everest, rappelling, summit",
+    triggers: "bouldering, via ferrata, everest, rappelling",
     broader: ["hazardous_activity"],
   },
   hiking: {

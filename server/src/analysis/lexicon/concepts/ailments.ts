@@ -17,7 +17,8 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     triggers: `hurt, hurts, wounded, sprain, sprained, twisted, bruised, concussion, =stitches,
       gash, dislocated, pulled a muscle, bleeding, cut myself, scalded, fell over, slipped,
       =tripped, limping, hit by a car, run over by, torn, ligament, sore, swollen, fall over,
-      came off, burnt my, cut his, cut her, cut my`,
+      burnt my, cut his, cut her, cut my, came off my bike, fell off my bike, fell down the,
+      had a fall`,
     broader: ["medical_expenses", "vet_fees"],
   },
   fracture: {
@@ -110,7 +111,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "strokes",
     terms: "stroke, cerebrovascular",
-    triggers: "brain bleed, aneurysm, tia",
+    triggers: "brain bleed, aneurysm",
     broader: ["critical_illness", "illness"],
   },
   blood_pressure: {
@@ -201,8 +202,10 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     triggers: `already had, already have, already has, had before, before I bought,
       before I took out, before I joined, before I got the policy, before I signed up,
       before the policy, before we took out, before I insured, old injury, history of,
-      previous illness, previous condition, diagnosed before, diagnosed years ago, years ago,
-      long standing, have had for years, already diagnosed, already sick, already ill, from before`,
+      previous illness, previous condition, diagnosed before, diagnosed years ago, long standing,
+      have had for years, already diagnosed, already sick, already ill, since before, before we got,
+      before I got, before taking out, before buying, before joining, had it for years, for years,
+      existing`,
   },
   sunburn: {
     kind: "event",
@@ -225,5 +228,12 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     terms: "poisoning, poison, toxic, toxicity",
     triggers: "ate chocolate, antifreeze, rat bait, ate grapes",
     broader: ["illness"],
+  },
+  transient_stroke: {
+    kind: "event",
+    label: "mini-strokes",
+    terms: "transient ischaemic attack, transient ischemic attack, tia",
+    triggers: "mini stroke",
+    broader: ["stroke"],
   },
 };

@@ -42,8 +42,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "electronic items",
     terms: `electronic, electronics, electronic equipment, electrical equipment, electrical items,
-      gadget, electronic device, portable device, mobile device, your device`,
-    triggers: "tech, gizmo, device",
+      gadget, electronic device, portable device, mobile device, your device, technology`,
+    triggers: "tech, gizmo, device, gadgets, smart speaker, router, charger",
     broader: ["valuables"],
   },
   phone: {
@@ -51,7 +51,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "phones",
     terms: `mobile phone, smartphone, cell phone, cellular phone, handset, mobile telephone, phone,
       smart phone`,
-    triggers: "mobile, iphone, android, samsung, galaxy, pixel, cellphone, cell, handphone",
+    triggers: `mobile, iphone, android, samsung, galaxy, pixel, cellphone, cell, handphone, huawei,
+      oneplus, xiaomi`,
     broader: ["electronics"],
   },
   computer: {
@@ -143,9 +144,9 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "use by someone else",
     terms: `unauthorised use, unauthorised calls, unauthorised usage, fraudulent use, airtime abuse,
-      unauthorised transactions, unauthorised network charges`,
-    triggers: `ran up a bill, runs up a bill, run up, racks up, rack up, made calls, makes calls,
-      used my card, uses my card, spending spree, =cloned`,
+      unauthorised transactions, unauthorised network charges, forgery, unauthorized use`,
+    triggers: `ran up a bill, runs up a bill, racks up, rack up, made calls, makes calls,
+      used my card, uses my card, spending spree, =cloned, card fraud, skimmed`,
   },
   cash: {
     kind: "object",
@@ -166,7 +167,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "bank cards",
     terms: "credit card, debit card, bank card, payment card, charge card, fund transfer card",
-    triggers: "visa card, mastercard, amex, atm card",
+    triggers: "visa card, mastercard, amex, atm card, card",
   },
   documents: {
     kind: "object",
@@ -180,7 +181,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "clothes",
     terms: "clothing, clothes, garments, footwear, apparel",
     triggers: `coat, jacket, dress, suit, shoes, =trainers, sneakers, =boots, jeans, shirt, outfit,
-      underwear, wardrobe`,
+      underwear, wardrobe, uniform, hat, scarf`,
     broader: ["belongings"],
   },
   furs: {
@@ -293,7 +294,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "furniture",
     terms: "furniture, =furnishings",
     triggers: `sofa, couch, settee, armchair, dining table, coffee table, chair, bed, mattress,
-      bookcase, dresser, desk`,
+      bookcase, dresser, desk, table, lamp, cabinet, shelves, cot`,
     broader: ["contents"],
   },
   carpet: {
@@ -337,7 +338,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   fragile_item: {
     kind: "object",
     label: "fragile items",
-    terms: "fragile, brittle, china, glassware, porcelain, crockery, ceramics",
+    terms: "fragile, brittle, glassware, porcelain, crockery, ceramics, glass or china, chinaware",
     triggers: "ornament, =plates, wine glasses",
     broader: ["belongings"],
   },
@@ -387,7 +388,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   perishables: {
     kind: "object",
     label: "perishable goods",
-    terms: "perishable, consumables, tobacco, wine, spirits, cosmetics, perfume",
+    terms: "perishable, consumables, tobacco, spirits, cosmetics, perfume, =wines",
     triggers: "cigarettes, makeup, duty free, whisky, vape",
   },
   books: {
@@ -468,9 +469,9 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: `household removal, moving house, moving home, in transit, new home, new address,
       change of address, newly acquired principal residence, removalist, change address, removals,
       professional remover, professional mover, moving to a new home`,
-    triggers: `move house, move home, moving out, move out, movers, removal van, relocate,
-      new place, new flat, new apartment, removal company, removal men, removal firm, if I move,
-      when I move, if we move, when we move, the move`,
+    triggers: `move house, move home, moving out, movers, removal van, relocate, new place,
+      new flat, new apartment, removal company, removal men, removal firm, if I move, when I move,
+      if we move, when we move, the move, while moving, when moving`,
   },
   postal_item: {
     kind: "circumstance",

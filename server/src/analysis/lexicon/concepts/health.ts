@@ -8,7 +8,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     terms: `medical expenses, medical treatment, medical costs, emergency medical,
       medical emergency, medical care, medical bills, medical payments, medical and other expenses`,
     triggers: `hospital bill, doctor bill, doctors fees, treatment costs, health costs, healthcare,
-      patched up`,
+      patched up, treatment abroad, see a doctor`,
   },
   treatment: {
     kind: "setting",
@@ -28,8 +28,8 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "the hospital room",
     terms: `room rent, room and board, private room, hospital accommodation, room charges,
-      single room, shared room, facility fee, =boarding`,
-    triggers: "own room, hospital bed, room",
+      single room, shared room, facility fee, =boarding, room`,
+    triggers: "own room, hospital bed",
     policyTypes: ["health"],
   },
   intensive_care: {
@@ -67,7 +67,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "urgent care",
     terms: "urgent care, walk in, after hours, out of hours",
-    triggers: "minor injuries, middle of the night, weekend",
+    triggers: "minor injuries, middle of the night",
     broader: ["medical_expenses"],
     policyTypes: ["health", "pet"],
   },
@@ -91,7 +91,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     label: "seeing a specialist",
     terms: "specialist, consultant, consultation",
     triggers: `dermatologist, cardiologist, neurologist, gynaecologist, gynecologist, orthopaedic,
-      urologist, oncologist, ent, skin doctor, heart doctor, second opinion`,
+      urologist, oncologist, ent, skin doctor, heart doctor`,
     broader: ["medical_expenses"],
   },
   referral: {
@@ -170,9 +170,9 @@ export const HEALTH_CONCEPTS: ConceptTable = {
   dental: {
     kind: "benefit",
     label: "dental treatment",
-    terms: "dental, dentist, tooth, oral, gum, dentistry",
+    terms: "dental, dentist, tooth, oral, gum, dentistry, teeth",
     triggers: `toothache, =filling, crown, root canal, wisdom tooth, cavity, extraction, molar,
-      abscess, hygienist, scale and polish, gingivitis, veneers`,
+      abscess, hygienist, scale and polish, gingivitis, veneers, chipped tooth`,
   },
   orthodontics: {
     kind: "benefit",
@@ -260,7 +260,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     triggers: `therapist, counsellor, counselor, shrink, depressed, anxious, panic attack, ptsd,
       bipolar, ocd, burnout, nervous breakdown, cbt, talking therapy, eating disorder, anorexia,
       schizophrenia`,
-    broader: ["illness"],
+    broader: ["illness", "therapies"],
   },
   addiction: {
     kind: "event",
@@ -310,7 +310,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     kind: "setting",
     label: "newborn babies",
     terms: "newborn, new born, neonatal",
-    triggers: "new baby",
+    triggers: "new baby, when it is born, when the baby is born, just born",
     broader: ["child"],
   },
   abortion: {
@@ -534,5 +534,25 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     terms: "medical advice",
     triggers: `doctor says, doctor said, doctor told, doctor thinks, gp says, gp said, vet says,
       vet said, vet told, vet thinks, vet recommends, =diagnosed`,
+  },
+  second_opinion: {
+    kind: "benefit",
+    label: "second opinions",
+    terms: "second opinion, second medical opinion",
+    broader: ["specialist"],
+  },
+  consumables: {
+    kind: "benefit",
+    label: "non-medical items",
+    terms: "consumables, non medical, personal comfort, convenience items",
+    triggers: "gloves, masks, toiletries",
+    policyTypes: ["health"],
+  },
+  benefit_restoration: {
+    kind: "administration",
+    label: "topping the cover back up",
+    terms: "restoration, restore, recharge, reinstatement of sum insured, refill benefit",
+    triggers: "used up, use up, runs out of cover, exhausted",
+    policyTypes: ["health"],
   },
 };

@@ -111,7 +111,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "fire",
     terms: "fire, flame",
     triggers: `blaze, burn down, burnt out, caught fire, catches fire, went up in flames,
-      goes up in smoke, alight, =torched, set light, burn, chip pan, candle`,
+      goes up in smoke, alight, =torched, set light, burn, chip pan, candle, cooking fire,
+      house fire`,
   },
   arson: {
     kind: "event",
@@ -177,7 +178,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
   rain: {
     kind: "event",
     label: "rain",
-    terms: "rain, rainwater, run off, runoff",
+    terms: "rain, rainwater, runoff",
     triggers: "=rained, rainy, pouring",
     broader: ["storm"],
   },
@@ -252,6 +253,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     triggers: `sinking, cracks in the wall, cracks in wall, walls cracking, walls are cracking,
       cracked wall, foundations moved, underpinning`,
     broader: ["earth_movement"],
+    impliedBy: [["cracking", "buildings"]],
   },
   erosion: {
     kind: "event",
@@ -326,8 +328,9 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: `falling object, falling tree, falling branch, fallen tree, falling aerial, dropped from,
       missile`,
     triggers: `tree fell, tree falls, branch fell, branch falls, tree came down, tree comes down,
-      fell on, falls on, lands on`,
+      fell on, falls on, lands on, branch came down, came down on, landed on`,
     broader: ["impact"],
+    impliedBy: [["plants", "vehicle"]],
   },
   wear_and_tear: {
     kind: "circumstance",
@@ -361,9 +364,9 @@ export const PERIL_CONCEPTS: ConceptTable = {
   pests: {
     kind: "event",
     label: "pests",
-    terms: "vermin, insect, rodent, pest, infestation, moth, termite, woodworm",
+    terms: "vermin, insect, rodent, pest, infestation, moth, termite, woodworm, birds, wildlife",
     triggers: `rat, mouse, squirrel, cockroach, roach, ants, possum, raccoon, pigeon, wasp, hornet,
-      nest, gnawed, bugs, critters, =bees`,
+      nest, gnawed, bugs, critters, =bees, rats, silverfish, fleas, borer, bats, snake, birds nest`,
   },
   bed_bugs: {
     kind: "event",
@@ -376,7 +379,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "damage by animals",
     terms: "animal, bird or animal, wildlife, wild animal",
     triggers: `deer, kangaroo, roo, moose, elk, badger, fox, wombat, boar, monkey, pheasant, sheep,
-      cow, a bear, =bears`,
+      cow, a bear, =bears, bird, dog ran out, stray dog, horse`,
     policyTypes: ["home", "contents", "car", "travel", "liability", "other"],
   },
   pet_damage: {
@@ -447,8 +450,10 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "power surges",
     terms: `power surge, surge, artificially generated electrical current, short circuit,
-      electrical current, fusion, motor burnout, burn out`,
-    triggers: "spike, fried, voltage, fuse blew",
+      electrical current, fusion, motor burnout, burn out, electric motor, electrical motor,
+      burning out`,
+    triggers: `spike, fried, voltage, fuse blew, motor burnt out, motor burns out, blew my,
+      blew up my`,
   },
   cyber: {
     kind: "event",
@@ -468,7 +473,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "collapse",
     terms: "collapse",
-    triggers: "caved in, caves in, fell in, gave way, ceiling came down, ceiling fell",
+    triggers: `caved in, caves in, gave way, ceiling came down, ceiling fell, fell down, falls down,
+      roof fell in`,
   },
   confiscation: {
     kind: "event",
@@ -585,5 +591,11 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: `circumstances known, aware of, known event, knew about, foreseeable,
       reasonably have been expected, known to you`,
     triggers: "already knew, already announced, saw it coming",
+  },
+  kitchen_or_room: {
+    kind: "setting",
+    label: "rooms",
+    terms: "kitchen, bathroom, bedroom, basement",
+    triggers: "lounge, living room, loft, attic, cellar, downstairs",
   },
 };

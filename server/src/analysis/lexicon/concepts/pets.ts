@@ -104,6 +104,7 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: "cruciate, ligament, patella, luxating",
     triggers: "acl, ccl, knee, tplo",
     broader: ["injury"],
+    policyTypes: ["pet"],
   },
   hip_dysplasia: {
     kind: "event",
@@ -211,5 +212,12 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: "vet fees, veterinary, vet, veterinarian, pet injury",
     triggers: "vet bills, animal hospital",
     policyTypes: ["home", "contents", "car", "travel", "health", "life", "liability", "other"],
+  },
+  bilateral_condition: {
+    kind: "circumstance",
+    label: "conditions on both sides of the body",
+    terms: "bilateral",
+    triggers: "other leg, other knee, other eye, other ear, both knees",
+    policyTypes: ["pet"],
   },
 };
