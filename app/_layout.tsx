@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 
 import { AppTheme } from "@/components/app/app-theme";
 import { SignedInEffects } from "@/components/app/signed-in-effects";
@@ -28,6 +29,9 @@ function RootStack(): ReactElement {
     sheetAllowedDetents: [1],
     sheetGrabberVisible: true,
   };
+  // Android can't stop a swipe from closing a sheet, which would lose typed text without asking.
+  const formOptions =
+    Platform.OS === "android" ? ({ presentation: "modal" } as const) : sheetOptions;
 
   return (
     <>
@@ -45,9 +49,13 @@ function RootStack(): ReactElement {
           <Stack.Screen name="(sheets)/add-policy" options={sheetOptions} />
           <Stack.Screen name="camera" options={{ presentation: "fullScreenModal" }} />
           <Stack.Screen name="draft-page" options={{ presentation: "modal" }} />
-          <Stack.Screen name="(sheets)/edit-policy" options={sheetOptions} />
-          <Stack.Screen name="(sheets)/rename-policy" options={sheetOptions} />
-          <Stack.Screen name="(sheets)/link-renewal" options={sheetOptions} />
+          <Stack.Screen name="(sheets)/edit-policy" options={formOptions} />
+          <Stack.Screen name="(sheets)/rename-policy" options={formOptions} />
+          <Stack.Screen name="(sheets)/link-renewal" options={formOptions} />
+          <Stack.Screen
+            name="(sheets)/definition"
+            options={{ ...sheetOptions, sheetAllowedDetents: [0.5, 1] }}
+          />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="(auth)/welcome" />

@@ -54,3 +54,15 @@ test("a new question comes into view below a long history", async ({ page }) => 
 
   await expect(page.getByText("Is my lost passport covered?")).toBeInViewport();
 });
+
+test("a defined term leads to the page that defines it", async ({ page }) => {
+  const account = await createAccount();
+  await addPolicy(account, "travel");
+  await openApp(page, account, "/ask");
+  await askQuestion(page, "My bag was stolen. Am I covered?");
+
+  await page.getByRole("link", { name: "baggage" }).first().click();
+  await page.getByRole("dialog").getByRole("button", { name: "Verify in document" }).click();
+
+  await expect(page.getByText("Page 3 of 3")).toBeVisible();
+});

@@ -28,6 +28,7 @@ export interface Conversation {
 /** The thread and the draft of the Ask screen, about one policy or, when undefined, all of them. */
 export function useConversation(scopePolicyId: string | undefined): Conversation {
   const history = useQuestionHistory(scopePolicyId);
+  const { data: allQuestions = [] } = useQuestionHistory();
   const request = useAskQuestion();
   const [draft, setDraft] = useState("");
 
@@ -62,7 +63,10 @@ export function useConversation(scopePolicyId: string | undefined): Conversation
     ];
   }
 
-  const answeredEntries = (history.data ?? []).map((question): ThreadEntry => ({
+  // Until a policy's own history has loaded, as when offline, its part of the whole history is shown.
+  const questions =
+    history.data ?? allQuestions.filter((question) => question.scopePolicyId === scopePolicyId);
+  const answeredEntries = questions.map((question): ThreadEntry => ({
     // The newest answer keeps the key of its pending entry, so that it replaces that in place.
     key:
       request.isSuccess && request.data.id === question.id

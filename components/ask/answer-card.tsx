@@ -1,13 +1,18 @@
+import { router } from "expo-router";
+import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 
-import type { Citation, ClauseRole, Question, Verdict } from "@/api/generated";
+import type { Citation, ClauseRole, DefinedTerm, Question, Verdict } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { Badge, type BadgeProps } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { QuoteCard } from "@/components/ui/quote-card";
+import { usePolicies } from "@/hooks/use-policies";
 import { ANSWER_NOTICE, findFigures, removeNotice } from "@/libs/ask/answer-text";
+import { openedTermAtom } from "@/libs/ask/opened-term";
 import { joinCaption } from "@/libs/format";
+import { getDistinctName } from "@/libs/policies/policy-labels";
 import { findEnclosingRange, splitAtRanges } from "@/libs/text-segments";
 import { SPACING } from "@/libs/theme";
 
@@ -29,6 +34,14 @@ function describeCitation({ role, isFromPreviousVersion }: Citation): string {
 
 export function AnswerCard({ question }: { question: Question }): ReactElement {
   const { verdict, citations } = question;
+  const { data: policies = [] } = usePolicies();
+  const setOpenedTerm = useSetAtom(openedTermAtom);
+
+  function openDefinition(term: DefinedTerm): void {
+    setOpenedTerm(term);
+    router.navigate("/definition");
+  }
+
   return (
     <Card style={styles.card}>
       {verdict && <Badge {...VERDICT_BADGES[verdict]} />}
@@ -43,11 +56,12 @@ export function AnswerCard({ question }: { question: Question }): ReactElement {
       {citations.map((citation, index) => (
         <QuoteCard
           key={`${question.id}/${index}`}
-          label={citation.policyName}
+          label={getDistinctName(policies, { id: citation.policyId, name: citation.policyName })}
           note={describeCitation(citation)}
           source={citation}
           highlights={citation.highlights}
           definedTerms={citation.definedTerms}
+          onPressTerm={openDefinition}
         />
       ))}
       <AppText variant="caption" color="textMuted">

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
@@ -7,10 +6,11 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { isAllowanceSpent, type QuestionAllowance } from "@/libs/ask/question-scopes";
 import { LIMIT_MESSAGES } from "@/libs/error-messages";
 import { getCodeMessage } from "@/libs/errors";
+import { openPaywall } from "@/libs/navigation";
 
 const SEE_PREMIUM_ACTION = {
   label: "See Premium",
-  onPress: () => router.navigate({ pathname: "/paywall", params: { limit: "questions" } }),
+  onPress: () => openPaywall("questions"),
 };
 
 /** Says why the user can't ask. Renders nothing when they can. */

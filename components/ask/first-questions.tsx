@@ -6,6 +6,8 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionLabel } from "@/components/ui/section-label";
 
+const MAX_SUGGESTION_COUNT = 4;
+
 interface FirstQuestionsProps {
   suggestions: string[];
   onAsk: (text: string) => void;
@@ -22,7 +24,7 @@ export function FirstQuestions({ suggestions, onAsk }: FirstQuestionsProps): Rea
       />
       {suggestions.length > 0 && <SectionLabel>Try asking</SectionLabel>}
       <ListGroup>
-        {suggestions.map((text) => (
+        {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((text) => (
           <ListRow
             key={text}
             title={text}

@@ -19,7 +19,7 @@ import { getMonthlyPremium } from "@/libs/policies/premiums";
 import { PolicyCardRow } from "./policy-card-row";
 import { ReadingProgress } from "./reading-progress";
 
-const MAX_INSURER_LENGTH = 22;
+const MAX_INSURER_LENGTH = 40;
 
 export function PolicyCard({ policy }: { policy: PolicyOverview }): ReactElement {
   return (

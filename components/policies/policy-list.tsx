@@ -6,6 +6,8 @@ import type { PolicyOverview } from "@/api/generated";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { useContentPadding } from "@/components/ui/screen-content";
 import type { PullToRefreshProps } from "@/hooks/use-pull-to-refresh";
+import { useToday } from "@/hooks/use-today";
+import { sortEndedLast } from "@/libs/policies/policy-state";
 import { SPACING } from "@/libs/theme";
 
 import { ADD_BUTTON_CLEARANCE_PT, AddPolicyButton } from "./add-policy-button";
@@ -18,11 +20,12 @@ interface PolicyListProps {
 }
 
 export function PolicyList({ policies, refresh }: PolicyListProps): ReactElement {
+  const today = useToday();
   const padding = useContentPadding(ADD_BUTTON_CLEARANCE_PT);
   return (
     <>
       <FlashList
-        data={policies}
+        data={sortEndedLast(policies, today)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.item}>

@@ -30,7 +30,7 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
     <OverviewCard>
       <Statistic label="Premiums per month">
         <AppText variant={mainPrice ? "amountLarge" : "title"} color="overviewText">
-          {mainPrice ?? "No total yet"}
+          {mainPrice ?? "No monthly total"}
         </AppText>
         {otherPrices.length > 0 && (
           <AppText variant="amountMedium" color="overviewText">

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { useHasElapsed } from "@/hooks/use-has-elapsed";
+import { useNotificationPrompt } from "@/hooks/use-notification-permission";
 
 import { PolicyCardRow } from "./policy-card-row";
 
@@ -24,6 +25,7 @@ interface ReadingProgressProps {
 
 export function ReadingProgress({ progress, isRenewal }: ReadingProgressProps): ReactElement {
   const isSlow = useHasElapsed(progress.startedAt, SLOW_PROCESSING_MS);
+  useNotificationPrompt(isSlow);
   // The upload and the summary count as a step each, so the bar is never empty and never full.
   const fraction = (progress.processedPageCount + 1) / (progress.pageCount + 2);
   return (

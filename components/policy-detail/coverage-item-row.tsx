@@ -50,7 +50,15 @@ export function CoverageItemRow({
     >
       <Icon {...icon} size={22} />
       <View style={styles.text}>
-        <AppText variant="row">{item.title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="row" style={styles.title}>
+            {item.title}
+          </AppText>
+          {!isNarrow && amount}
+          <View style={styles.pageLabel}>
+            <PageLabel policy={policy} source={item} />
+          </View>
+        </View>
         {isNarrow && amount}
         {item.detail ? (
           <AppText variant="caption" color="textMuted">
@@ -66,17 +74,22 @@ export function CoverageItemRow({
           </View>
         )}
       </View>
-      <View style={styles.source}>
-        {!isNarrow && amount}
-        <PageLabel policy={policy} source={item} />
-      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 11 },
-  text: { flex: 1, gap: 1 },
+  row: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: 10,
+    paddingVertical: 13,
+  },
+  text: { flex: 1, gap: 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 4, marginTop: 4 },
-  source: { alignItems: "flex-end" },
+  titleLine: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
+  title: { flex: 1 },
+  // A common width aligns the amounts to its left.
+  pageLabel: { minWidth: 46, alignItems: "flex-end", paddingTop: 2 },
 });

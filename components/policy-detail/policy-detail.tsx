@@ -19,7 +19,7 @@ import { PolicyNotices } from "./policy-notices";
 import { SummaryCard } from "./summary-card";
 
 /** Past this scroll offset the large title is out of view, and the header shows the name. */
-const TITLE_SCROLL_OFFSET_PT = 44;
+const TITLE_SCROLL_OFFSET_PT = 30;
 
 function renderFooter(policy: Policy): ReactElement | null {
   if (policy.status === "ready") return <AskPolicyButton policyId={policy.id} />;

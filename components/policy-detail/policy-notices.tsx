@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { Policy } from "@/api/generated";
-import { Banner } from "@/components/ui/banner";
+import { Banner, type BannerAction } from "@/components/ui/banner";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { useToday } from "@/hooks/use-today";
 import { formatDate } from "@/libs/format";
@@ -25,15 +25,16 @@ export function PolicyNotices({ policy }: { policy: Policy }): ReactElement {
   );
 }
 
+function createOpenAction(label: string, policyId: string): BannerAction {
+  return { label, onPress: () => router.push(`/policies/${policyId}`) };
+}
+
 function PeriodNotice({ policy }: { policy: Policy }): ReactElement | null {
   const state = getPolicyState(policy, useToday());
   const [newestVersion] = policy.versions;
 
   if (newestVersion.id !== policy.id) {
-    const action = {
-      label: "Open the renewal",
-      onPress: () => router.push(`/policies/${newestVersion.id}`),
-    };
+    const action = createOpenAction("Open the renewal", newestVersion.id);
     const message = policy.isCurrent
       ? "This version has a renewal."
       : "This is an earlier version of the policy.";
@@ -45,8 +46,16 @@ function PeriodNotice({ policy }: { policy: Policy }): ReactElement | null {
     );
   }
   if (state === "upcoming" && policy.startDate) {
+    const versionInForce = policy.versions.find(
+      ({ id, isCurrent }) => isCurrent && id !== policy.id,
+    );
+    const action = versionInForce && createOpenAction("Open today's cover", versionInForce.id);
     return (
-      <Banner icon="calendar" message={`This cover starts on ${formatDate(policy.startDate)}.`} />
+      <Banner
+        icon="calendar"
+        message={`This cover starts on ${formatDate(policy.startDate)}.`}
+        action={action}
+      />
     );
   }
   return null;
@@ -64,7 +73,7 @@ function DuplicateNotice({ policy }: { policy: Policy }): ReactElement | null {
     <Banner
       icon="copy"
       message={`You'd already added “${title}” to ${policyName}.`}
-      action={{ label: "Open that policy", onPress: () => router.push(`/policies/${policyId}`) }}
+      action={createOpenAction("Open that policy", policyId)}
     />
   );
 }

@@ -30,7 +30,11 @@ export function SummaryCard({ policy }: { policy: Policy }): ReactElement {
           policy={policy}
           field="premiumAmount"
           suffix={premiumPeriod && PREMIUM_PERIOD_SUFFIXES[premiumPeriod]}
-        />
+        >
+          {policy.premiumAmount !== null && !premiumPeriod && (
+            <MissingValue policy={policy} field="premiumPeriod" noun="payment period" />
+          )}
+        </Figure>
         <Figure policy={policy} field="excessAmount" suffix={excessSum && `(${excessSum})`}>
           {listOtherExcesses(policy).length > 0 && (
             <TextLink

@@ -4,9 +4,7 @@ import type { ReactElement } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
 
 import type { Policy, PremiumPeriod, SummaryFieldName } from "@/api/generated";
-import { zPolicyType, zPremiumPeriod } from "@/api/generated/zod.gen";
 import { Banner } from "@/components/ui/banner";
-import { FormField } from "@/components/ui/form-field";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -23,7 +21,6 @@ import {
   type PolicyFormOutput,
 } from "@/libs/policies/policy-form";
 import { formatMaskedPolicyNumber, POLICY_TYPE_LABELS } from "@/libs/policies/policy-labels";
-import { useServices } from "@/libs/services/services-context";
 
 import { PeriodFields } from "./period-fields";
 import { PolicyFormSheet } from "./policy-form-sheet";
@@ -31,14 +28,10 @@ import type { PolicySheetProps } from "./policy-sheet-route";
 
 const PERIOD_LABELS: Record<PremiumPeriod, string> = {
   month: "Monthly",
-  half_year: "6 months",
+  half_year: "Every 6 months",
   year: "Yearly",
   once: "Once",
 };
-
-interface FieldsProps {
-  control: Control<PolicyFormInput, unknown, PolicyFormOutput>;
-}
 
 export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
   const { field: focusedField } = useLocalSearchParams<{ field?: SummaryFieldName }>();
@@ -47,6 +40,9 @@ export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
     defaultValues: getPolicyFormDefaults(policy),
   });
   const { control } = form;
+  const currencyLabels = Object.fromEntries(
+    listCurrencyOptions(policy.currency).map((code) => [code, code]),
+  );
 
   return (
     <PolicyFormSheet
@@ -63,7 +59,20 @@ export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
         inputMode="decimal"
         autoFocus={focusedField === "premiumAmount"}
       />
-      <PremiumPeriodField control={control} />
+      <ListGroup>
+        <ChoiceRow
+          control={control}
+          name="premiumPeriod"
+          title="Paid"
+          labelsByValue={PERIOD_LABELS}
+        />
+        <ChoiceRow
+          control={control}
+          name="currency"
+          title="Currency"
+          labelsByValue={currencyLabels}
+        />
+      </ListGroup>
       <FormTextField
         control={control}
         name="excessAmount"
@@ -72,7 +81,14 @@ export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
         autoFocus={focusedField === "excessAmount"}
       />
       <PeriodFields control={control} />
-      <ChoiceFields control={control} />
+      <ListGroup>
+        <ChoiceRow
+          control={control}
+          name="type"
+          title="Type of policy"
+          labelsByValue={POLICY_TYPE_LABELS}
+        />
+      </ListGroup>
       <FormTextField
         control={control}
         name="insurer"
@@ -113,58 +129,23 @@ function CheckBanner({ policy }: { policy: Policy }): ReactElement | null {
   );
 }
 
-function PremiumPeriodField({ control }: FieldsProps): ReactElement {
-  const { SegmentedControl } = useServices();
-  const { field } = useController({ control, name: "premiumPeriod" });
-  const periods = zPremiumPeriod.options;
-  return (
-    <FormField label="How often you pay it">
-      <SegmentedControl
-        labels={periods.map((period) => PERIOD_LABELS[period])}
-        selectedIndex={periods.indexOf(field.value)}
-        onChange={(index) => field.onChange(periods[index])}
-      />
-    </FormField>
-  );
+interface ChoiceRowProps {
+  control: Control<PolicyFormInput, unknown, PolicyFormOutput>;
+  name: "premiumPeriod" | "currency" | "type";
+  title: string;
+  labelsByValue: Record<string, string>;
 }
 
-function ChoiceFields({ control }: FieldsProps): ReactElement {
-  const currency = useController({ control, name: "currency" });
-  const type = useController({ control, name: "type" });
-  return (
-    <FormField label="Policy" error={currency.fieldState.error?.message}>
-      <ListGroup>
-        <ListRow
-          title="Currency"
-          trailing={
-            <MenuPicker
-              label="Currency"
-              options={listCurrencyOptions(currency.field.value).map((code) => ({
-                value: code,
-                label: code,
-              }))}
-              value={currency.field.value}
-              valueLabel={currency.field.value ?? "Choose"}
-              onChange={currency.field.onChange}
-            />
-          }
-        />
-        <ListRow
-          title="Type"
-          trailing={
-            <MenuPicker
-              label="Type"
-              options={zPolicyType.options.map((value) => ({
-                value,
-                label: POLICY_TYPE_LABELS[value],
-              }))}
-              value={type.field.value}
-              valueLabel={POLICY_TYPE_LABELS[type.field.value]}
-              onChange={type.field.onChange}
-            />
-          }
-        />
-      </ListGroup>
-    </FormField>
+function ChoiceRow({ control, name, title, labelsByValue }: ChoiceRowProps): ReactElement {
+  const { field } = useController({ control, name });
+  const picker = (
+    <MenuPicker
+      label={title}
+      options={Object.entries(labelsByValue).map(([value, label]) => ({ value, label }))}
+      value={field.value}
+      valueLabel={field.value ? labelsByValue[field.value] : "Choose"}
+      onChange={field.onChange}
+    />
   );
+  return <ListRow title={title} trailing={picker} />;
 }

@@ -1,19 +1,15 @@
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 
+import { PolicyOption } from "@/components/policies/policy-option";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FormField } from "@/components/ui/form-field";
-import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
-import { PolicyTypeIcon } from "@/components/ui/policy-type-icon";
 import { SheetScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/screen-content";
-import { Touchable } from "@/components/ui/touchable";
 import { usePolicies } from "@/hooks/use-policies";
 import { navigateBack } from "@/libs/navigation";
-import { describeVersionPeriod } from "@/libs/policies/policy-labels";
 
 import { PolicyFormSheet } from "./policy-form-sheet";
 import type { PolicySheetProps } from "./policy-sheet-route";
@@ -58,30 +54,14 @@ export function LinkRenewalSheet({ title, policy }: PolicySheetProps): ReactElem
         error={fieldState.error?.message}
       >
         <ListGroup>
-          {candidates.map((candidate) => {
-            const isSelected = candidate.id === field.value;
-            return (
-              <Touchable
-                key={candidate.id}
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => field.onChange(candidate.id)}
-              >
-                <ListRow
-                  title={candidate.name}
-                  subtitle={describeVersionPeriod(candidate)}
-                  leading={<PolicyTypeIcon type={candidate.type} subtype={candidate.subtype} />}
-                  trailing={
-                    <Icon
-                      name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-                      size={24}
-                      color={isSelected ? "accent" : "iconMuted"}
-                    />
-                  }
-                />
-              </Touchable>
-            );
-          })}
+          {candidates.map((candidate) => (
+            <PolicyOption
+              key={candidate.id}
+              policy={candidate}
+              isSelected={candidate.id === field.value}
+              onSelect={field.onChange}
+            />
+          ))}
         </ListGroup>
       </FormField>
     </PolicyFormSheet>

@@ -8,6 +8,11 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { TextLink } from "./text-link";
 
+export interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
 const TONE_ICONS: Record<Tone, IconName> = {
   accent: "information-circle",
   neutral: "information-circle",
@@ -20,7 +25,7 @@ interface BannerProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: BannerAction;
 }
 
 export function Banner({

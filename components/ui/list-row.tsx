@@ -13,6 +13,8 @@ interface ListRowProps {
   /** Muted text before the chevron. */
   value?: string;
   titleColor?: ColorToken;
+  /** Keeps the title to one line, cut in the middle so that its extension stays visible. */
+  isFileName?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -26,6 +28,7 @@ export function ListRow({
   subtitle,
   value,
   titleColor,
+  isFileName = false,
   leading,
   trailing,
   onPress,
@@ -36,7 +39,11 @@ export function ListRow({
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <View style={styles.text}>
-        <AppText variant={subtitle ? "row" : "body"} color={titleColor}>
+        <AppText
+          variant={subtitle ? "row" : "body"}
+          color={titleColor}
+          {...(isFileName && { numberOfLines: 1, ellipsizeMode: "middle" })}
+        >
           {title}
         </AppText>
         {subtitle ? (

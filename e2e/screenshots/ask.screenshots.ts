@@ -15,6 +15,10 @@ test("ask", async ({ page, context }) => {
   await expect(page.getByText("Verify in document").first()).toBeVisible();
   await captureScreen(page, "ask");
 
+  await page.getByRole("link", { name: "baggage" }).first().click();
+  await captureScreen(page, "ask-definition");
+  await page.getByRole("button", { name: "Close", exact: true }).click();
+
   await context.setOffline(true);
   await captureScreen(page, "ask-offline");
 });

@@ -1,5 +1,5 @@
 import type { Account, PolicyOverview } from "@/api/generated";
-import { describeVersionPeriod } from "@/libs/policies/policy-labels";
+import { describeVersionPeriod, getDistinctName } from "@/libs/policies/policy-labels";
 
 export interface QuestionScope {
   policyId: string;
@@ -21,7 +21,7 @@ export function listQuestionScopes(
       .map((version) => ({
         policyId: version.id,
         label: version.isCurrent
-          ? version.name
+          ? getDistinctName(policies, version)
           : `${version.name}, ${describeVersionPeriod(version)}`,
         isOwner,
       })),

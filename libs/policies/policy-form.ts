@@ -51,7 +51,7 @@ export const policyFormSchema = z
     startDate: z.iso.date().nullable(),
     endDate: z.iso.date().nullable(),
     premiumAmount: amountTextSchema,
-    premiumPeriod: zPremiumPeriod,
+    premiumPeriod: zPremiumPeriod.nullable(),
     currency: z.string().nullable(),
     excessAmount: amountTextSchema,
   })
@@ -87,7 +87,8 @@ export function getPolicyFormDefaults(policy: Policy): PolicyFormInput {
     startDate: policy.startDate,
     endDate: policy.endDate,
     premiumAmount: formatAmountInput(policy.premiumAmount),
-    premiumPeriod: policy.premiumPeriod ?? "year",
+    // The period of a printed premium is never guessed.
+    premiumPeriod: policy.premiumPeriod ?? (policy.premiumAmount === null ? "year" : null),
     currency: policy.currency ?? getDeviceCurrency(),
     excessAmount: formatAmountInput(policy.excessAmount),
   };

@@ -1,4 +1,4 @@
-import type { PolicyType, PolicyVersion, PremiumPeriod } from "@/api/generated";
+import type { PolicyOverview, PolicyType, PolicyVersion, PremiumPeriod } from "@/api/generated";
 import { countDaysBetween } from "@/libs/calendar-dates";
 import { formatCount, formatDate, joinList } from "@/libs/format";
 
@@ -30,11 +30,22 @@ export const PREMIUM_PERIOD_SUFFIXES: Record<PremiumPeriod, string> = {
 const OMISSION_PHRASES: [OmissionReason, string][] = [
   ["ended", "that ended"],
   ["noPrice", "with no price"],
+  ["noPeriod", "with no payment period"],
   ["paidOnce", "paid once"],
 ];
 
 export function formatMaskedPolicyNumber(last4: string): string {
   return `•••• ${last4}`;
+}
+
+/** The name of `version`, followed by its insurer when another of `policies` has the same name. */
+export function getDistinctName(
+  policies: PolicyOverview[],
+  version: Pick<PolicyVersion, "id" | "name">,
+): string {
+  const policy = policies.find(({ versions }) => versions.some(({ id }) => id === version.id));
+  const isAmbiguous = policies.some((other) => other !== policy && other.name === version.name);
+  return isAmbiguous && policy?.insurer ? `${version.name} (${policy.insurer})` : version.name;
 }
 
 /** "Leaves out 2 policies that ended and 1 with no price." */

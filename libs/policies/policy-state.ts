@@ -1,4 +1,4 @@
-import type { PolicyVersion } from "@/api/generated";
+import type { PolicyOverview, PolicyVersion } from "@/api/generated";
 import { countDaysBetween } from "@/libs/calendar-dates";
 
 const RENEWS_SOON_DAYS = 30;
@@ -27,4 +27,9 @@ export function canEndOn(policy: PolicyVersion, endDate: string): boolean {
   const followsStart = policy.startDate === null || policy.startDate < endDate;
   const precedesEnd = policy.endDate === null || endDate < policy.endDate;
   return policy.status === "ready" && followsStart && precedesEnd;
+}
+
+export function sortEndedLast(policies: PolicyOverview[], today: string): PolicyOverview[] {
+  const hasEnded = (policy: PolicyOverview): boolean => getPolicyState(policy, today) === "ended";
+  return [...policies.filter((policy) => !hasEnded(policy)), ...policies.filter(hasEnded)];
 }

@@ -4,7 +4,7 @@ import { getPolicyState, getRenewalDate } from "./policy-state";
 
 export const MONTH_COUNT_BY_PERIOD = { month: 1, half_year: 6, year: 12 };
 
-export type OmissionReason = "ended" | "paidOnce" | "noPrice";
+export type OmissionReason = "ended" | "paidOnce" | "noPrice" | "noPeriod";
 
 export interface PremiumTotals {
   /** One total for each currency, largest first. */
@@ -30,8 +30,10 @@ export function sumPremiums(policies: PolicyOverview[], today: string): PremiumT
     const monthlyPremium = getMonthlyPremium(version);
     if (getPolicyState(version, today) === "ended") {
       omissionReasons.push("ended");
+    } else if (version.premiumAmount === null) {
+      omissionReasons.push("noPrice");
     } else if (monthlyPremium === null) {
-      omissionReasons.push(version.premiumPeriod === "once" ? "paidOnce" : "noPrice");
+      omissionReasons.push(version.premiumPeriod === "once" ? "paidOnce" : "noPeriod");
     } else {
       amountsByCurrency.set(
         version.currency,

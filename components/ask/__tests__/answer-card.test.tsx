@@ -73,7 +73,7 @@ describe("a quote", () => {
 
     fireEvent.press(screen.getByRole("link", { name: "unattended" }));
 
-    expect(screen.getByText("“Out of your sight.”")).toBeOnTheScreen();
+    expect(await screen.findByText("“Out of your sight.”")).toBeOnTheScreen();
   });
 
   it("says when it is from last year's document", async () => {

@@ -72,6 +72,20 @@ describe("Ask", () => {
     expect(await screen.findByText("Lost or stolen bags")).toBeOnTheScreen();
   });
 
+  it("shows a policy's past answers offline, although its scope was never opened", async () => {
+    stubResponse("get", "/questions", {
+      questions: [createFakeQuestion({ scopePolicyId: POLICY_ID })],
+      nextCursor: null,
+    });
+    await openAsk({ id: POLICY_ID });
+    await screen.findByText(ANSWER_TEXT);
+    setNetworkConnected(false);
+
+    await userEvent.press(screen.getByRole("radio", { name: "Annual travel" }));
+
+    expect(screen.getByText(ANSWER_TEXT)).toBeOnTheScreen();
+  });
+
   it("has no input until a policy is ready", async () => {
     await renderApp({ url: "/ask" });
 

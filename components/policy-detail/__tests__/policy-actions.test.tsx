@@ -122,6 +122,14 @@ describe("a failed policy", () => {
     expect(screen.getByText("Pages 1 and 3 are unreadable")).toBeOnTheScreen();
   });
 
+  it("opens Add policy to replace the unreadable document", async () => {
+    await openFailedPolicy("unreadable_pages", [3]);
+
+    await pressButton("Replace travel.pdf");
+
+    expect(screen).toHaveSearchParams({ addTo: POLICY_ID, replaceDocumentId: DOCUMENT_ID });
+  });
+
   it("continues without the unreadable pages", async () => {
     const requests = recordRequests("post", `/policies/${POLICY_ID}/retry`);
     await openFailedPolicy("unreadable_pages", [3]);

@@ -16,9 +16,12 @@ function submitForm(policyOverrides, typedValues = {}) {
 }
 
 describe("the policy form", () => {
-  it.each([{}, UNPRICED])("corrects nothing when saved untouched, for %j", (policyOverrides) => {
-    expect(submitForm(policyOverrides)).toEqual({});
-  });
+  it.each([{}, UNPRICED, { premiumPeriod: null }])(
+    "corrects nothing when saved untouched, for %j",
+    (policyOverrides) => {
+      expect(submitForm(policyOverrides)).toEqual({});
+    },
+  );
 
   it("saves the default period and currency with a first premium", () => {
     expect(submitForm(UNPRICED, { premiumAmount: "£75" })).toEqual({

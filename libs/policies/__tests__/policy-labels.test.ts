@@ -3,6 +3,7 @@ import {
   describeCountdown,
   describeKeyDate,
   describeOmissions,
+  getDistinctName,
 } from "@/libs/policies/policy-labels";
 
 const TODAY = "2027-03-10";
@@ -43,5 +44,17 @@ describe("describeKeyDate", () => {
     expect(
       describeKeyDate(createFakePolicy({ startDate: null, endDate: null, ...overrides }), TODAY),
     ).toBe(expected);
+  });
+});
+
+describe("getDistinctName", () => {
+  it.each([
+    ["Pet", "Car"],
+    ["Car", "Car (Northlark)"],
+  ])("beside a policy named %j is %j", (otherName, expected) => {
+    const versions = ["Car", otherName].map((name) => createFakePolicy({ name }));
+    const policies = versions.map((version) => ({ ...version, versions: [version] }));
+
+    expect(getDistinctName(policies, versions[0])).toBe(expected);
   });
 });

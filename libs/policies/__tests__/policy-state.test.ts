@@ -1,5 +1,5 @@
 import { createFakePolicy } from "@/dev/policy-data.fake";
-import { canEndOn, getPolicyState } from "@/libs/policies/policy-state";
+import { canEndOn, getPolicyState, sortEndedLast } from "@/libs/policies/policy-state";
 
 const TODAY = "2027-03-10";
 
@@ -30,5 +30,13 @@ describe("canEndOn", () => {
     ["2026-01-01", "2026-12-31", false],
   ])("for the period %s to %s is %s", (startDate, endDate, expected) => {
     expect(canEndOn(createFakePolicy({ startDate, endDate }), TODAY)).toBe(expected);
+  });
+});
+
+describe("sortEndedLast", () => {
+  it("moves an ended policy below the others", () => {
+    const [ended, current] = ["2027-01-01", null].map((endDate) => createFakePolicy({ endDate }));
+
+    expect(sortEndedLast([ended, current], TODAY)).toEqual([current, ended]);
   });
 });

@@ -43,6 +43,7 @@ describe("sumPremiums", () => {
   it.each([
     [{ endDate: "2027-03-09" }, "ended"],
     [{ premiumAmount: null }, "noPrice"],
+    [{ premiumPeriod: null }, "noPeriod"],
     [{ premiumPeriod: "once" }, "paidOnce"],
   ])("leaves out %j as %s", (overrides, expectedReason) => {
     expect(sumPremiums([createChain(overrides)], TODAY)).toEqual({
