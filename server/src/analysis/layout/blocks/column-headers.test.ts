@@ -38,6 +38,14 @@ describe("column headers", () => {
     expect(buildBlocks(`${row}\nExcess | £100`)[0]).toMatchObject({ isHeaderRow: false });
   });
 
+  it("keeps a row of answers below a bold label as an ordinary row", () => {
+    const blocks = buildBlocks(
+      "Scans | 10% | 30%\n**Eye tests** | Not covered | Not covered\nGlasses | 10% | 30%",
+    );
+
+    expect(describeBlock(blocks, "Eye tests")).toMatchObject({ isHeaderRow: false });
+  });
+
   it("leaves the labels without a header when the corner cell is empty", () => {
     const blocks = buildBlocks(" | Last year | This year\nPrice | £200 | £240");
 

@@ -128,7 +128,7 @@ function isHeading({ text, lines, marker, fontHeight }: DraftBlock, body: BodySt
   if (isLarger) return true;
   if (LABELLED_VALUE.test(text) && !isSectionTitle(text) && findHeadingRole(text) === null)
     return false;
-  if (isBold) return true;
+  if (isBold || (isSectionTitle(text) && lines[0]?.words[0]?.isBold)) return true;
   if (countWords(text) > MAX_PLAIN_HEADING_WORD_COUNT || isValueText(text)) return false;
   const words = lines.flatMap((line) => line.words);
   const isSetApart =

@@ -31,6 +31,7 @@ export function isHeaderRow(
   // Two cells are more often a label and its value, unless they leave the label column empty.
   const isWide = cells.length > 2 || getHorizontalOverlap(firstCell.box, nextFirstCell.box) <= 0;
   if (!isFirstRow) {
+    if (cells.some((cell) => cell.lines.some(isValueLine))) return false;
     const hasBolderLabel = isBoldCell(firstCell) && !isBoldCell(nextFirstCell);
     return (
       isAboveValues &&
@@ -68,7 +69,7 @@ function canBeHeaderRow(cells: DraftCell[]): boolean {
 }
 
 function canBeHeaderCell({ text, lines }: DraftCell): boolean {
-  if (COLUMN_NAME.test(text)) return true;
+  if (COLUMN_NAME.test(text) && lines.every((line) => line.isBold)) return true;
   const [firstLine, secondLine] = lines;
   const isLabelAboveValue =
     firstLine &&

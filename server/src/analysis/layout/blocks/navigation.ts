@@ -6,6 +6,8 @@ import type { DraftBlock } from "./draft-block.ts";
 
 const MIN_CONTENTS_ENTRY_COUNT = 5;
 const MIN_ASCENDING_RATIO = 0.8;
+/** Below a title such as "Contents", entries may be in alphabetical order. */
+const MIN_TITLED_ASCENDING_RATIO = 0.5;
 /** The numbers of a list rise by one. Page numbers repeat and jump. */
 const MIN_IRREGULAR_STEP_COUNT = 3;
 /** A spread holds two printed pages. */
@@ -13,6 +15,7 @@ const MAX_PRINTED_PAGES_PER_PAGE = 2;
 const MIN_TAB_GAP_EM = 1.5;
 const MAX_ENTRY_LENGTH = 140;
 const MAX_NOTE_WORD_COUNT = 10;
+const CONTENTS_TITLE = /^(?:(?:table of )?contents|index)$/i;
 const BARE_PAGE_NUMBER = /^\d+$/;
 const TRAILING_PAGE_NUMBER = /\S (\d{1,3})(?: ?[-–] ?\d{1,3})?$/u;
 const CONTINUATION_NOTE =
@@ -46,9 +49,11 @@ function findContentsEntries(
   const steps = entries.map(
     (entry, index) => entry.pageNumber - (entries[index - 1]?.pageNumber ?? 0),
   );
+  const hasContentsTitle = blocks.some((block) => CONTENTS_TITLE.test(block.text));
+  const minAscendingRatio = hasContentsTitle ? MIN_TITLED_ASCENDING_RATIO : MIN_ASCENDING_RATIO;
   const isContentsPage =
     new Set(entries.map((entry) => entry.pageNumber)).size >= MIN_CONTENTS_ENTRY_COUNT &&
-    steps.filter((step) => step >= 0).length >= MIN_ASCENDING_RATIO * entries.length &&
+    steps.filter((step) => step >= 0).length >= minAscendingRatio * entries.length &&
     steps.filter((step) => step === 0 || step > 1).length >= MIN_IRREGULAR_STEP_COUNT;
   return isContentsPage ? entries.map((entry) => entry.block) : [];
 }

@@ -39,11 +39,13 @@ export function closeTable(table: OpenTable): void {
 
 /** A table outlasts a short note or a section title between its rows, but not a new column header. */
 export function interruptTable(table: OpenTable, blocks: DraftBlock[]): void {
-  const valueColumnX = table.fullestRow[1]?.box.x ?? Infinity;
+  const valueColumnX = (table.fullestRow[1] ?? table.headers[1])?.box.x ?? Infinity;
   const hasNewHeader = blocks.some(
     (block) => block.kind === "heading" && block.box.x >= valueColumnX,
   );
-  const lineCount = blocks.reduce((count, block) => count + block.lines.length, 0);
+  const lineCount = blocks
+    .filter((block) => block.box.x < valueColumnX)
+    .reduce((count, block) => count + block.lines.length, 0);
   if (hasNewHeader || lineCount > MAX_TABLE_NOTE_LINE_COUNT) closeTable(table);
   else if (!isPairedTable(table)) table.proseColumns = [];
 }

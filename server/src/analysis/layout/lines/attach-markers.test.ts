@@ -36,7 +36,7 @@ describe("printed markers", () => {
     expect(blocks).toMatchObject([{ kind: "list_item", marker, span: { text: ITEM.text } }]);
   });
 
-  it.each(["4", "4.", "4.2", "4.2.1", "(4)", "b)", "b]", "b.", "(iv)", "iv.", "B.", "(B)"])(
+  it.each(["4", "4.", "4.2", "4.2.1", "(4)", "b)", "b]", "b.", "(iv)", "iv.", "B.", "(B)", "(f )"])(
     "reads %j as a number",
     (text) => {
       const blocks = buildPageBlocks([{ text, x: 40, y: 200 }, ITEM]);

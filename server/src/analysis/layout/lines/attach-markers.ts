@@ -8,7 +8,8 @@ import { isBareNumber, readPrintedMarker } from "./printed-markers.ts";
 import { areSeparated, type Separators } from "./separators.ts";
 import { createTextLine, type TextLine } from "./text-line.ts";
 
-const MAX_NUMBER_GAP_EM = 5;
+const MAX_TAB_GAP_EM = 5;
+/** Applies to symbols that also serve as table cells. */
 const MAX_SYMBOL_GAP_EM = 3;
 const MAX_LINE_HEIGHT_PT = 30;
 /** A taller drawing is an icon beside a note. */
@@ -73,8 +74,9 @@ function introducesLine(marker: Marker, line: TextLine, separators: Separators):
   if (line.text.length < 2) return false;
   const gapEm = (line.x - getRight(marker)) / line.fontHeight;
   if (marker.kind === "number") {
-    return gapEm <= MAX_NUMBER_GAP_EM && !(isBareNumber(marker.text) && isValueText(line.text));
+    return gapEm <= MAX_TAB_GAP_EM && !(isBareNumber(marker.text) && isValueText(line.text));
   }
+  if (marker.style === "•") return gapEm <= MAX_TAB_GAP_EM;
   const isIcon =
     marker.style === "bullet" && marker.height > MAX_BULLET_HEIGHT_EM * line.fontHeight;
   return gapEm <= MAX_SYMBOL_GAP_EM && !isIcon && !areSeparated(marker, line, separators);

@@ -39,7 +39,7 @@ export function buildLines(words: Word[], separators: Separators): TextLine[] {
     chain.push(word);
     chainByBucket.set(bucket, chain);
   }
-  return chains.map((chain) => createTextLine(chain));
+  return chains.map((chain) => createTextLine(joinMarkerPunctuation(chain)));
 }
 
 function canAppend(chain: Word[] | undefined, word: Word, separators: Separators): boolean {
@@ -102,5 +102,15 @@ function splitAfterBullet(word: Word): Word[] {
   return [
     { ...word, text: word.text.slice(0, 1), width: bulletWidth },
     { ...word, text: word.text.slice(1), x: word.x + bulletWidth, width: word.width - bulletWidth },
+  ];
+}
+
+/** Loose kerning splits a list number such as "(f)" or "2." before its last character. */
+function joinMarkerPunctuation(words: Word[]): Word[] {
+  const [first, second] = words;
+  if (!first || !second || (second.text !== "." && second.text !== ")")) return words;
+  return [
+    { ...first, text: first.text + second.text, width: getRight(second) - first.x },
+    ...words.slice(2),
   ];
 }

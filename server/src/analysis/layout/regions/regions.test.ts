@@ -250,6 +250,18 @@ describe("ruled tables", () => {
     expect(getRowTexts(blocks)).toEqual(rows);
   });
 
+  it("splits the definitions inside one frame", () => {
+    const rows = [
+      ["**Home**", "your house."],
+      ["**Trip**", "a journey."],
+      ["**Pet**", "your dog."],
+    ];
+
+    const blocks = buildPageBlocks(createGrid(rows, [40, 150], 200, 14), createRules([196, 245]));
+
+    expect(getRowTexts(blocks)).toHaveLength(3);
+  });
+
   it("puts a cell that spans rows into the first of them", () => {
     const texts = [
       ...createGrid(

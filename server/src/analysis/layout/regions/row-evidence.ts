@@ -1,3 +1,4 @@
+import { isAccentColor } from "../colors.ts";
 import { getCenterY, getVerticalOverlap, isOnSameLine } from "../geometry.ts";
 import {
   getLineGapEm,
@@ -97,12 +98,15 @@ function hasValuesBesideLabels(leftLines: TextLine[], rightLines: TextLine[]): b
   return values.length >= (isSparse ? MIN_SPARSE_VALUE_RATIO : MIN_VALUE_RATIO) * rightLines.length;
 }
 
-/** Labels end in a colon, or are bold beside plain text. */
+/** Labels end in a colon, or are bold or coloured beside plain text. */
 function hasMarkedLabels(leftLines: TextLine[], rightLines: TextLine[]): boolean {
+  const isEmphasized = (line: TextLine): boolean => line.isBold || isAccentColor(line.color);
   const labels = leftLines.filter((label) => {
     const hasColon = label.text.endsWith(":");
-    if (!hasColon && !label.isBold) return false;
-    return rightLines.some((line) => isOnSameLine(label, line) && (hasColon || !line.isBold));
+    if (!hasColon && !isEmphasized(label)) return false;
+    return rightLines.some(
+      (line) => isOnSameLine(label, line) && (hasColon || !isEmphasized(line)),
+    );
   });
   return labels.length >= MIN_LABEL_RATIO * leftLines.length;
 }

@@ -86,12 +86,10 @@ function findRowRules(columns: Box[], separators: Separators): Separator[] {
 
 /** Where most rows have rules, only a column of values shows that a band holds several. */
 function holdsSeveralRows(lines: TextLine[], isRuledTable: boolean): boolean {
-  const rowStarts = groupByBaseline(lines).filter(
-    ([label, ...others]) =>
-      label &&
-      !isValueLine(label) &&
-      !startsInLowercase(label.text) &&
-      others.some((line) => (isRuledTable ? isValueLine(line) : !startsInLowercase(line.text))),
-  );
+  const rowStarts = groupByBaseline(lines).filter(([label, ...others]) => {
+    if (!label || isValueLine(label) || startsInLowercase(label.text)) return false;
+    if (isRuledTable) return others.some(isValueLine);
+    return others.some((line) => !startsInLowercase(line.text) || (label.isBold && !line.isBold));
+  });
   return rowStarts.length >= MIN_GROUPED_ROW_COUNT;
 }
