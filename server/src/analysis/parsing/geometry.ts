@@ -87,3 +87,11 @@ export function isOnSameLine(first: Box, second: Box): boolean {
 export function getHorizontalGap(first: Box, second: Box): number {
   return Math.max(first.x - second.x - second.width, second.x - first.x - first.width);
 }
+
+export function overlapsOnLine(first: Box, second: Box): boolean {
+  return isOnSameLine(first, second) && getHorizontalGap(first, second) < 0;
+}
+
+export function padBox({ x, y, width, height }: Box, margin: number): Box {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}

@@ -1,5 +1,4 @@
-import type { Box } from "../quote.types.ts";
-import { getHorizontalGap, isOnSameLine, scaleBox } from "./geometry.ts";
+import { overlapsOnLine, scaleBox } from "./geometry.ts";
 import { createProjection } from "./image/projection.ts";
 import type { ParsedPage, Point, Word } from "./parsing.types.ts";
 import type { TextLayerPage } from "./pdf/read-text-layer.ts";
@@ -34,8 +33,4 @@ function addMissingWords(page: ParsedPage, recognized: ParsedPage): ParsedPage {
     .filter((word) => word.width > 0 && word.height > 0)
     .filter((word) => !page.words.some((exactWord) => overlapsOnLine(exactWord, word)));
   return { ...page, words: [...page.words, ...missingWords] };
-}
-
-function overlapsOnLine(first: Box, second: Box): boolean {
-  return isOnSameLine(first, second) && getHorizontalGap(first, second) < 0;
 }

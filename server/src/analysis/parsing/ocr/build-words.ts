@@ -1,23 +1,14 @@
 import { getWordTop, scaleBox } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
 import type { Word } from "../parsing.types.ts";
-import { trimToInk } from "./ink-box.ts";
-import { measureSegments, splitLine } from "./line-segments.ts";
+import { measureSegments } from "./line-segments.ts";
 import { createBoldDetector } from "./stroke-weight.ts";
-import type { RecognizedWord } from "./tesseract.ts";
 import { filterWords } from "./word-filter.ts";
+import type { WordGroup } from "./word-groups.ts";
 
 /** Gives recognized words the uniform boxes, font heights and weights that a text layer has. */
-export function buildWords(
-  lines: RecognizedWord[][],
-  raster: Raster,
-  pointsPerPixel: number,
-): Word[] {
-  const groups = lines
-    .map((line) => line.map((word) => ({ ...word, ...trimToInk(word, raster) })))
-    .flatMap(splitLine)
-    .map(filterWords);
-  const segments = measureSegments(groups.filter((words) => words.length > 0));
+export function buildWords(groups: WordGroup[], raster: Raster, pointsPerPixel: number): Word[] {
+  const segments = measureSegments(groups.map(filterWords).filter((words) => words.length > 0));
   const detectBold = createBoldDetector(raster, segments);
   return segments.flatMap((segment) => {
     const boldFlags = detectBold(segment);

@@ -1,12 +1,13 @@
-import type { Box } from "../../quote.types.ts";
 import { MAX_INK_LEVEL } from "../image/pixels.ts";
 import type { Raster } from "../image/raster.ts";
+import type { RecognizedWord } from "./tesseract.ts";
 
 /** More than the gap under the dot of an "i", and less than the gap between lines. */
 const MAX_ROW_GAP_PX = 3;
 
 /** Tesseract's word boxes can reach far above or below the word. This trims one to its main band of ink. */
-export function trimToInk({ x, y, width, height }: Box, page: Raster): Box {
+export function trimToInk(word: RecognizedWord, page: Raster): RecognizedWord {
+  const { x, y, width, height } = word;
   const bands: { top: number; bottom: number; inkCount: number }[] = [];
   for (let row = y; row < y + height; row++) {
     const levels = page.data.subarray(row * page.width + x, row * page.width + x + width);
@@ -21,5 +22,5 @@ export function trimToInk({ x, y, width, height }: Box, page: Raster): Box {
     }
   }
   const [main] = bands.sort((first, second) => second.inkCount - first.inkCount);
-  return { x, y: main?.top ?? y, width, height: main ? main.bottom - main.top : height };
+  return main ? { ...word, y: main.top, height: main.bottom - main.top } : word;
 }

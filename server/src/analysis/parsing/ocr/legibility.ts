@@ -18,6 +18,12 @@ export function assessLegibility(words: RecognizedWord[], textPatches: Box[]): L
   return textWidth - readWidth <= MAX_DECORATION_WIDTH_PX ? "sparse" : "illegible";
 }
 
-export function isConfident({ confidence }: RecognizedWord): boolean {
+/** Returns the mean confidence per character, or 0 without characters. */
+export function getMeanConfidence(words: RecognizedWord[]): number {
+  const characterCount = sumBy(words, ({ text }) => text.length);
+  return sumBy(words, ({ text, confidence }) => text.length * confidence) / (characterCount || 1);
+}
+
+export function isConfident({ confidence }: Pick<RecognizedWord, "confidence">): boolean {
   return confidence >= MIN_WORD_CONFIDENCE;
 }

@@ -5,8 +5,6 @@ const ASCENDER_HEIGHT_EM = 0.73;
 const X_HEIGHT_EM = 0.54;
 const DESCENDER_DEPTH_EM = 0.2;
 const COMMA_DEPTH_EM = 0.13;
-/** A gap of this many median word heights separates columns or cells. */
-const MIN_SEGMENT_GAP_RATIO = 1.5;
 const FONT_HEIGHT_TOLERANCE_SHARE = 0.13;
 
 const ASCENDER_PATTERN = /[^acegmnopqrsuvwxyz.,:;-]/;
@@ -19,19 +17,6 @@ export interface LineSegment {
   words: RecognizedWord[];
   fontHeight: number;
   baseline: number;
-}
-
-/** Splits a line at the gaps between columns and cells. */
-export function splitLine(line: RecognizedWord[]): RecognizedWord[][] {
-  const minGap = getMedian(line.map(({ height }) => height)) * MIN_SEGMENT_GAP_RATIO;
-  const groups: RecognizedWord[][] = [];
-  let previousRight = -Infinity;
-  for (const word of line) {
-    if (word.x - previousRight > minGap) groups.push([]);
-    groups.at(-1)?.push(word);
-    previousRight = word.x + word.width;
-  }
-  return groups;
 }
 
 /** Infers font heights and baselines from ink boxes. Text of one size gets one value on the whole page. */

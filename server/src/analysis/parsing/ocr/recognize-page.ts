@@ -5,6 +5,7 @@ import type { CleanPage } from "../preprocessing/preprocess-page.ts";
 import { buildWords } from "./build-words.ts";
 import { assessLegibility, isConfident, type Legibility } from "./legibility.ts";
 import { recognizeLines, type RecognizedWord } from "./tesseract.ts";
+import { readWordGroups, type WordGroup } from "./word-groups.ts";
 
 const A4_AREA_SQUARE_PT = 595 * 842;
 
@@ -24,11 +25,8 @@ export async function recognizePage(page: CleanPage): Promise<ParsedPage> {
 }
 
 async function readPage(page: CleanPage): Promise<Reading> {
-  const lines = await recognizeLines(page.raster);
-  const legibility = assessLegibility(lines.flat(), page.textPatches);
-  const trustedLines =
-    legibility === "legible" ? lines : lines.map((line) => line.filter(isConfident));
-  return { ...page, lines: trustedLines, legibility };
+  const lines = await recognizeLines(page.raster, "page");
+  return { ...page, lines, legibility: assessLegibility(lines.flat(), page.textPatches) };
 }
 
 function rotateHalfTurn({ page, corners, raster, shapes, textPatches }: CleanPage): CleanPage {
@@ -41,16 +39,27 @@ function rotateHalfTurn({ page, corners, raster, shapes, textPatches }: CleanPag
   };
 }
 
-function buildPage({ page, raster, lines, shapes, corners, legibility }: Reading): ParsedPage {
+async function readTrustedGroups({
+  lines,
+  raster,
+  textPatches,
+  legibility,
+}: Reading): Promise<WordGroup[]> {
+  if (legibility === "illegible") return [];
+  const groups = await readWordGroups(lines, raster, textPatches);
+  return legibility === "legible" ? groups : groups.map((group) => group.filter(isConfident));
+}
+
+async function buildPage(reading: Reading): Promise<ParsedPage> {
+  const { page, raster, shapes, corners, legibility } = reading;
   const pointsPerPixel = getScaleForArea(raster, A4_AREA_SQUARE_PT);
-  const isReadable = legibility !== "illegible";
   return {
     page,
     width: roundCoordinate(raster.width * pointsPerPixel),
     height: roundCoordinate(raster.height * pointsPerPixel),
-    words: isReadable ? buildWords(lines, raster, pointsPerPixel) : [],
+    words: buildWords(await readTrustedGroups(reading), raster, pointsPerPixel),
     shapes: shapes.map((shape) => ({ ...shape, ...scaleBox(shape, pointsPerPixel) })),
-    isReadable,
+    isReadable: legibility !== "illegible",
     correction: { corners, aspectRatio: raster.width / raster.height },
   };
 }

@@ -1,5 +1,6 @@
 import type { Box } from "../../quote.types.ts";
 import { decodeBoldSequence } from "../bold-sequence.ts";
+import { padBox } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
 import { getQuantile } from "../statistics.ts";
 import type { LineSegment } from "./line-segments.ts";
@@ -33,10 +34,6 @@ export function createBoldDetector(
     });
     return decodeBoldSequence(evidence, WEIGHT_CHANGE_COST);
   };
-}
-
-function padBox({ x, y, width, height }: Box, margin: number): Box {
-  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }
 
 /** A stroke's width is twice its area divided by its outline, here both summed over grey levels. */

@@ -12,12 +12,18 @@ export interface RecognizedWord extends Box {
   confidence: number;
 }
 
+const SEGMENTATION_MODES = { page: Tesseract.PSM.AUTO, line: Tesseract.PSM.SINGLE_LINE };
+
 let workerPromise: Promise<Tesseract.Worker> | undefined;
 
 /** Returns the words of a grey page by line. A line may run across several columns. */
-export async function recognizeLines(page: Raster): Promise<RecognizedWord[][]> {
+export async function recognizeLines(
+  page: Raster,
+  extent: keyof typeof SEGMENTATION_MODES,
+): Promise<RecognizedWord[][]> {
   workerPromise ??= startWorker();
   const worker = await workerPromise;
+  await worker.setParameters({ tessedit_pageseg_mode: SEGMENTATION_MODES[extent] });
   const { data } = await worker.recognize(encodePgm(page), {}, { blocks: true, text: false });
   return (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs)
@@ -35,10 +41,10 @@ async function startWorker(): Promise<Tesseract.Worker> {
     errorHandler: () => undefined,
   });
   await worker.setParameters({
-    tessedit_pageseg_mode: Tesseract.PSM.AUTO,
     // Banners are already inverted, so a second pass over each doubtful line gains nothing.
     tessedit_do_invert: "0",
     user_defined_dpi: "220",
+    // Silences diagnostics. The path is in the WebAssembly module's own file system.
     debug_file: "/dev/null",
   });
   return worker;

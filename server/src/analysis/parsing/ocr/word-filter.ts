@@ -1,5 +1,6 @@
 import { sumBy } from "../statistics.ts";
 import { joinFragments } from "../word-text.ts";
+import { getMeanConfidence } from "./legibility.ts";
 import { hasAlphanumeric } from "./line-segments.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
@@ -35,18 +36,10 @@ function isDoubtfulFigure({ text, confidence }: RecognizedWord): boolean {
   return confidence < MIN_FIGURE_CONFIDENCE && FIGURE_PATTERN.test(text);
 }
 
-function getMeanConfidence(words: RecognizedWord[]): number {
-  return sumBy(words, ({ text, confidence }) => text.length * confidence) / countCharacters(words);
-}
-
 function isNoise(words: RecognizedWord[]): boolean {
-  const isFragment = countCharacters(words) <= MAX_FRAGMENT_LENGTH;
+  const isFragment = sumBy(words, ({ text }) => text.length) <= MAX_FRAGMENT_LENGTH;
   return (
     !words.some(hasAlphanumeric) ||
     getMeanConfidence(words) < (isFragment ? MIN_FRAGMENT_CONFIDENCE : MIN_GROUP_CONFIDENCE)
   );
-}
-
-function countCharacters(words: RecognizedWord[]): number {
-  return sumBy(words, ({ text }) => text.length);
 }

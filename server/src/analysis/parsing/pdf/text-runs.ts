@@ -39,11 +39,17 @@ export function getQuarterTurns(page: PdfPage): number {
 
 /** Returns the upright, visible text of the page, in the coordinates of the upright page. */
 export function readTextRuns(page: PdfPage, quarterTurns: number): TextRun[] {
-  return page.textItems
+  const runs = page.textItems
     .filter((item) => getSlantDegrees(item, quarterTurns) <= MAX_SLANT_DEGREES)
     .filter((item) => getOpacity(item.fillColor) >= MIN_TEXT_OPACITY)
     .map((item) => readRunWords(item, page, quarterTurns))
     .filter((run): run is TextRun => run.length > 0);
+  // liteparse orders runs by their position on the page as it is displayed.
+  return quarterTurns === 0 ? runs : runs.sort(compareRunPositions);
+}
+
+function compareRunPositions([{ word: first }]: TextRun, [{ word: second }]: TextRun): number {
+  return Math.round(first.y) - Math.round(second.y) || first.x - second.x;
 }
 
 function getSlantDegrees(item: TextItem, quarterTurns: number): number {

@@ -26,6 +26,7 @@ const MIN_FILL_THICKNESS_PX = 13;
 const MAX_ICON_SIZE_PX = 70;
 const MAX_ICON_ASPECT_RATIO = 1.4;
 const MIN_ICON_SIZE_PX = 22;
+const MIN_ICON_FILL_SHARE = 0.85;
 const MIN_BANNER_WIDTH_PX = 40;
 const SAMPLE_STRIDE = 7;
 const MIN_TEXT_CONTRAST_LEVELS = 30;
@@ -94,7 +95,7 @@ function isLightGlyph({ width, height, pixelCount }: Component): boolean {
 }
 
 /** Returns null for a fill without light text, which needs no change. */
-function createLevelMap(fill: Box, levels: number[]): ((level: number) => number) | null {
+function createLevelMap(fill: Component, levels: number[]): ((level: number) => number) | null {
   const fillLevel = getMedian(levels);
   if (isIcon(fill)) return () => fillLevel;
 
@@ -106,10 +107,12 @@ function createLevelMap(fill: Box, levels: number[]): ((level: number) => number
     clampValue((textLevel * (textLevel - level)) / (textLevel - fillLevel), 0, textLevel);
 }
 
-function isIcon({ width, height }: Box): boolean {
+/** A large bold "o" has the size of an icon, but leaves the corners of its box empty. */
+function isIcon({ width, height, pixelCount }: Component): boolean {
   const length = Math.max(width, height);
   const thickness = Math.min(width, height);
   return (
+    pixelCount >= width * height * MIN_ICON_FILL_SHARE &&
     thickness >= MIN_ICON_SIZE_PX &&
     length <= Math.min(MAX_ICON_SIZE_PX, thickness * MAX_ICON_ASPECT_RATIO)
   );

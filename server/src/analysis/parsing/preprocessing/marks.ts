@@ -9,6 +9,7 @@ const MIN_MARK_HEIGHT_PX = 14;
 const MAX_MARK_SIZE_PX = 60;
 const MAX_MARK_ASPECT_RATIO = 1.6;
 const MAX_WORD_GAP_SHARE = 1.2;
+const MAX_SPACE_SHARE = 0.6;
 const MIN_SATURATION = 0.25;
 const MIN_CHROMA_LEVELS = 22;
 
@@ -22,6 +23,7 @@ export function extractMarks(page: Raster, patches: Box[], getInkColor: InkColor
     .filter((patch) => isSignalColor(getInkColor(patch)));
   const marks = coloredPatches
     .filter(hasMarkSize)
+    .filter((patch) => !patches.some((other) => followsWord(patch, other)))
     .filter((patch) => !coloredPatches.some((other) => other !== patch && isAdjacent(patch, other)))
     .map(({ x, y, width, height }): Shape => {
       const box = { x, y, width, height };
@@ -41,6 +43,16 @@ function isSignalColor([red, green, blue]: Rgb): boolean {
   const peak = Math.max(red, green);
   const chroma = peak - Math.min(red, green, blue);
   return peak > blue && chroma >= Math.max(MIN_CHROMA_LEVELS, peak * MIN_SATURATION);
+}
+
+/** A mark opens a line or a cell. Inside a line, subpixel rendering can colour a short word. */
+function followsWord(patch: Box, other: Box): boolean {
+  return (
+    other.x < patch.x &&
+    other.width > patch.height &&
+    isOnSameLine(patch, other) &&
+    getHorizontalGap(patch, other) < patch.height * MAX_SPACE_SHARE
+  );
 }
 
 function isAdjacent(first: Box, second: Box): boolean {

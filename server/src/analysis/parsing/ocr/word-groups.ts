@@ -1,0 +1,84 @@
+import type { Box } from "../../quote.types.ts";
+import { overlapsOnLine, padBox } from "../geometry.ts";
+import type { Raster } from "../image/raster.ts";
+import { getMedian } from "../statistics.ts";
+import { trimToInk } from "./ink-box.ts";
+import { getMeanConfidence, isConfident } from "./legibility.ts";
+import { recognizeLines, type RecognizedWord } from "./tesseract.ts";
+
+/** A gap of this many median word heights separates columns or cells. */
+const MIN_GROUP_GAP_RATIO = 1.5;
+const MAX_RETRY_COUNT_PER_PAGE = 30;
+const INK_MARGIN_PX = 2;
+const BLANK_MARGIN_PX = 10;
+
+/** The adjacent words of one line within one column or cell. */
+export type WordGroup = RecognizedWord[];
+
+/**
+ * Splits lines into groups, and reads the doubtful and skipped ones again on their own. Tesseract
+ * misreads a line that it has joined across columns with different baselines, and skips lone cells.
+ */
+export async function readWordGroups(
+  lines: RecognizedWord[][],
+  page: Raster,
+  textPatches: Box[],
+): Promise<WordGroup[]> {
+  const groups = lines.flatMap((line) => splitLine(line.map((word) => trimToInk(word, page))));
+  const words = groups.flat();
+  const skippedGroups = textPatches
+    .filter((patch) => !words.some((word) => overlapsOnLine(word, patch)))
+    .map((patch) => [{ ...patch, text: "", confidence: 0 }]);
+
+  let retryCount = 0;
+  const results: WordGroup[] = [];
+  for (const group of [...groups, ...skippedGroups]) {
+    const needsRetry = !group.every(isConfident) && retryCount < MAX_RETRY_COUNT_PER_PAGE;
+    if (needsRetry) retryCount += 1;
+    results.push(needsRetry ? await retryGroup(group, page) : group);
+  }
+  return results;
+}
+
+function splitLine(line: RecognizedWord[]): WordGroup[] {
+  const minGap = getMedian(line.map(({ height }) => height)) * MIN_GROUP_GAP_RATIO;
+  const groups: WordGroup[] = [];
+  let previousRight = -Infinity;
+  for (const word of line) {
+    if (word.x - previousRight > minGap) groups.push([]);
+    groups.at(-1)?.push(word);
+    previousRight = word.x + word.width;
+  }
+  return groups;
+}
+
+async function retryGroup(group: WordGroup, page: Raster): Promise<WordGroup> {
+  const inkBox = padBox(getBoundingBox(group), INK_MARGIN_PX);
+  const frame = padBox(inkBox, BLANK_MARGIN_PX);
+  const lines = await recognizeLines(isolateBox(page, inkBox, frame), "line");
+  const words = lines
+    .flat()
+    .map((word) => trimToInk({ ...word, x: word.x + frame.x, y: word.y + frame.y }, page));
+  const confidence = getMeanConfidence(words);
+  return isConfident({ confidence }) && confidence > getMeanConfidence(group) ? words : group;
+}
+
+/** Returns the part of the page inside `frame`, blank except for `box`. */
+function isolateBox(page: Raster, box: Box, frame: Box): Raster {
+  const data = new Uint8Array(frame.width * frame.height).fill(255);
+  const left = Math.max(0, box.x);
+  const right = Math.min(page.width, box.x + box.width);
+  for (let y = Math.max(0, box.y); y < box.y + box.height; y++) {
+    const row = page.data.subarray(y * page.width + left, y * page.width + right);
+    data.set(row, (y - frame.y) * frame.width + left - frame.x);
+  }
+  return { data, width: frame.width, height: frame.height, channels: 1 };
+}
+
+function getBoundingBox(boxes: Box[]): Box {
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const right = Math.max(...boxes.map((box) => box.x + box.width));
+  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
