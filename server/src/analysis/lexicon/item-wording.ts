@@ -116,7 +116,7 @@ export const DANGLING_ENDING =
 
 /** A statement that only points to another part of the document, or is its imprint. */
 export const CROSS_REFERENCE =
-  /^(?:please )?(?:see|refer|read|check)\b|\b(?:anything|exclusions?) (?:mentioned|listed|shown|set out|described|specified|contained)\b|\bgeneral (?:exclusions?|exceptions?|conditions)\b|^(?:this|the) (?:section|pds|document|booklet|table|part) (?:below )?(?:sets out|outlines|explains|shows|describes|tells)|\bregistered (?:in|office|no)\b|^\S+\.(?:com|co\.\w\w)\S*$|^\w+ 20\d\d$|^\S*\d{4}\S* |^(?:otherwise )?excluded (?:under|elsewhere)/i;
+  /^(?:please )?(?:see|refer|read|check)\b|\b(?:anything|exclusions?) (?:mentioned|listed|shown|set out|described|specified|contained)\b|\bgeneral (?:exclusions?|exceptions?|conditions)\b|^(?:this|the) (?:section|pds|document|booklet|table|part) (?:below )?(?:sets out|outlines|explains|shows|describes|tells)|\bregistered (?:in|office|no)\b|^\S+\.(?:com|co\.\w\w)\S*$|^\w+ 20\d\d$|^(?:product|company):|^section \w+ is divided|^\S*\d{4}\S* |^(?:otherwise )?excluded (?:under|elsewhere)/i;
 
 /** Benefit names that their category's plain title replaces. */
 export const JARGON_NAME =

@@ -85,6 +85,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `^${INSURER} provides? (?:\\w+ ){0,3}cover(?:age)?(?! to no)`,
       "(?:cover|benefit|insurance|policy|plan) (?:provides|pays|will pay) (?:you )?an? (?:lump sum|(?:monthly |weekly |daily |cash )?benefit)",
       "(?<=is an? [a-z ]{0,30})(?:policy|plan|insurance) (?:which|that) (?:covers|pays)",
+      `${INSURER} will(?: either)?(?=:$)`,
       "you will (?:get|receive|be (?:given|paid|provided with|reimbursed))(?! (?:an? |your |the )?(?:\\w+ )?(?:refund|letter|notice|email|confirmation|renewal|discount|response|written))",
       `${INSURER} (?:can|may|will) (?:choose|decide|elect) to(?=:| either| repair| replace)`,
       "(?=is |are |will )(?<!\\b(?:that|which|who|you|they|it|not|if \\w+|if \\w+ \\w+) )(?:is|are|will be) (?:also |automatically )?(?:covered|insured)(?= (?:for|against|up to|if|when|while|whilst|anywhere)\\b|\\.?$)",

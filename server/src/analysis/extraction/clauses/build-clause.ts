@@ -1,10 +1,13 @@
 import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
+import { CLAUSE_BOUNDARY, PREPOSITION_BOUNDARY } from "../../lexicon/item-wording.ts";
 import { OPTIONAL_WORDING } from "../../lexicon/role-cues.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
 import { findDefinedTerm, isSectionHeading, readBareName, readSubject } from "./labels.ts";
 import type { Scope } from "./outline.ts";
 import { buildQuoteContext } from "./quote-context.ts";
+
+const INCLUDED_COLUMN = /\b(?:included|standard) (?:benefits|cover)/i;
 
 /** What stands above and beside a statement. */
 export interface Surroundings {
@@ -33,11 +36,18 @@ function findContinuedSubject({ form, label }: Statement, previous: Clause | nul
   return isInTable || previous.role === "other" ? null : getOwnSubject(previous);
 }
 
+/** A peril that is too long for a subject gives its opening words. */
+function findRowSubject({ label, quote }: Clause): string | null {
+  const [mainPart = ""] = quote.text.split(CLAUSE_BOUNDARY, 1);
+  const [head = ""] = mainPart.split(PREPOSITION_BOUNDARY, 1);
+  return readSubject(label ?? quote.text) ?? readSubject(mainPart) ?? readSubject(head);
+}
+
 function findNearbySubject(
   statement: Statement,
   { parent, rowHeader, previous }: Surroundings,
 ): string | null {
-  const rowSubject = rowHeader && readSubject(rowHeader.label ?? rowHeader.quote.text);
+  const rowSubject = rowHeader && findRowSubject(rowHeader);
   const source = parent ?? rowHeader;
   return (
     statement.subject ??
@@ -82,10 +92,11 @@ function findTerm({ quote, label }: Statement, { scope, parent }: Surroundings):
 }
 
 function isOptionalCover(
-  { isOptional, role, quote }: Statement,
+  { isOptional, role, quote, cells }: Statement,
   { scope, parent }: Surroundings,
 ): boolean {
-  if (isOptional || scope.isOptional || parent?.isOptional) return true;
+  const isListedAsIncluded = INCLUDED_COLUMN.test(cells?.[0]?.header ?? "");
+  if (isOptional || (scope.isOptional && !isListedAsIncluded) || parent?.isOptional) return true;
   return role !== "exclusion" && OPTIONAL_WORDING.test(quote.text);
 }
 

@@ -2,6 +2,7 @@ import { groupBy } from "../../group-by.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
+import { CROSS_REFERENCE } from "../../lexicon/item-wording.ts";
 import { EXCLUSION_ENTRY } from "../../lexicon/role-cues.ts";
 import type { Clause } from "./clauses.types.ts";
 import { isSectionHeading } from "./labels.ts";
@@ -43,6 +44,7 @@ function opensBenefit(clause: Clause, clauses: Clause[], product: Product): bool
     clauses[index - 1]?.subject === subject
   )
     return false;
+  if (CROSS_REFERENCE.test(clause.quote.text)) return false;
   const isBenefitHeading = BENEFIT_NAME.test(subject) || headingPath.some(isSectionHeading);
   return (
     isBenefitHeading &&

@@ -85,8 +85,9 @@ function removeLoneTier(readings: CellReading[]): CellReading[] {
 }
 
 function readRowTiers(readings: CellReading[]): Pick<Clause, "tiers" | "excludedTiers"> {
-  const getTiers = (statuses: CellReading["status"][]): string[] =>
-    readings.flatMap(({ status, tiers }) => (statuses.includes(status) ? tiers : []));
+  const getTiers = (statuses: CellReading["status"][]): string[] => [
+    ...new Set(readings.flatMap(({ status, tiers }) => (statuses.includes(status) ? tiers : []))),
+  ];
   const excludedTiers = getTiers(["not_included"]);
   const optionalTiers = getTiers(["optional"]);
   const includedTiers = getTiers(["included", null]);

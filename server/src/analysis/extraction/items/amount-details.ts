@@ -41,10 +41,14 @@ export function isTotalExcess({ meaning, cell }: ClauseAmount): boolean {
   return meaning === "excess" && TOTAL_COLUMN.test(cell?.header ?? "");
 }
 
-function findRowBasis({ label }: Clause, { cell, tiers }: ClauseAmount): string | null {
+function findRowBasis(
+  { label, amounts }: Clause,
+  { cell, tiers, value }: ClauseAmount,
+): string | null {
   if (label && BASIS_LABEL.test(label)) return label;
-  const header = cell?.header ?? "";
-  return tiers.length === 0 && header.length <= MAX_BASIS_HEADER_LENGTH && BASIS_COLUMN.test(header)
+  const isSameEverywhere = amounts.length > 2 && amounts.every((other) => other.value === value);
+  const header = tiers.reduce((text, tier) => text.replace(tier, ""), cell?.header ?? "").trim();
+  return !isSameEverywhere && header.length <= MAX_BASIS_HEADER_LENGTH && BASIS_COLUMN.test(header)
     ? header
     : null;
 }

@@ -5,14 +5,15 @@ import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { describeAmount, isTotalExcess } from "./amount-details.ts";
 import { findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
-import { createTitle, type ItemTitle } from "./item-titles.ts";
+import { createTitle, findNameTitle, type ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { capitalize } from "./plain-text.ts";
 
 const BARE_FIGURE = /^[\d,]+$/;
 /** Captures what a figure is counted per, from the words after it. */
 const UNIT =
-  /^(?: ?\/ ?| (?:per|an?|each|for (?:each|any one)) )(individual|person|couple|family|item|day|night|week|month|year|trip|visit)\b/i;
+  /^(?: ?\/ ?| (?:per|an?|each|for (?:each|any one)) (?:full |complete )?)(individual|person|couple|family|item|day|night|week|month|year|trip|visit|\d+ hours)\b/i;
+const ITEM_LIMIT_PREFIX = /\b(?:single|any one) (?:item|article)\b[^.\d]{0,20}$/i;
 
 export interface AmountItemOptions {
   /** The titles of the covered items, by clause index. */
@@ -64,6 +65,36 @@ function findTitle(
     : createTitle(capitalize(term), "name", passage);
 }
 
+/** Returns the unit that tells a figure from its neighbour, or from its benefit's overall limit. */
+function findUnit(
+  { quote }: Clause,
+  amount: ClauseAmount,
+  { isBroad }: ItemTitle,
+  listedAmounts: ClauseAmount[],
+): string | null {
+  const unit = UNIT.exec(quote.text.slice(amount.endOffset))?.[1]?.toLowerCase() ?? null;
+  const isItemLimit =
+    unit === "item" || ITEM_LIMIT_PREFIX.test(quote.text.slice(0, amount.startOffset));
+  if (isBroad && isItemLimit) return "item";
+  const hasNeighbour = listedAmounts.some(
+    ({ meaning, value }) => meaning === amount.meaning && value !== amount.value,
+  );
+  return hasNeighbour && amount.tiers.length === 0 ? unit : null;
+}
+
+/** A figure that is titled by its own words applies only within the benefit that it stands under. */
+function findScopes(passage: Passage, { titleSource, categories }: ItemTitle): string[] {
+  const hasOwnWords = titleSource === "phrase" || titleSource === "fragment";
+  const benefit =
+    hasOwnWords && passage.documentKind === "booklet"
+      ? findNameTitle(passage, passage.clause.subject)
+      : null;
+  return benefit?.categories[0] &&
+    !categories.some((category) => benefit.categories.includes(category))
+    ? [benefit.title]
+    : [];
+}
+
 function buildPassageItems(passage: Passage, options: AmountItemOptions): ItemDraft[] {
   const { clause } = passage;
   const amounts = clause.amounts.filter((amount) =>
@@ -74,13 +105,12 @@ function buildPassageItems(passage: Passage, options: AmountItemOptions): ItemDr
   return amounts.flatMap((amount) => {
     const title = findTitle(passage, amount, options);
     if (!title) return [];
-    const hasSibling =
-      amount.tiers.length === 0 &&
-      amounts.some(({ meaning, value }) => meaning === amount.meaning && value !== amount.value);
-    const unit = hasSibling ? UNIT.exec(clause.quote.text.slice(amount.endOffset))?.[1] : undefined;
+    const unit = findUnit(clause, amount, title, amounts);
     return createItemDraft(passage, title, {
       kind: amount.meaning === "excess" ? "excess" : "limit",
-      title: unit ? `${title.title}, per ${unit.toLowerCase()}` : title.title,
+      title: unit ? `${title.title}, per ${unit}` : title.title,
+      isBroad: title.isBroad && unit === null,
+      scopes: findScopes(passage, title),
       detail: describeAmount(passage, amount, title.title),
       amount: amount.kind === "money" ? amount.value : null,
       amountText: formatAmount(amount, options.currency),

@@ -24,6 +24,8 @@ import type { Passage } from "./passages.ts";
 /** A sentence with more content words than "The most we will pay is…" limits one case only. */
 const MAX_PLAIN_LIMIT_WORD_COUNT = 3;
 
+const MAX_MENTION_DISTANCE = 120;
+
 const QUESTION_OPENING = /^what (?:is|are) (?:the|my|your) |(?: for this plan)?\?$/gi;
 const NAMED_EXCESS = /(?<!\b(?:your|an|the|of)) (?:excess|deductible)$/i;
 const CONDITIONAL_EXCESS = /\b(?:additional|extra|further)\b/i;
@@ -43,7 +45,8 @@ function findObjectTitle(passage: Passage, { before, after }: AmountSentence): I
   const title = createTitle(phrase.text, phrase.isComplete ? "phrase" : "fragment", passage);
   const isVague =
     !phrase.isComplete && title.categories.length === 0 && countContentWords(phrase.text) < 2;
-  return isVague ? null : title;
+  if (isVague) return null;
+  return title.isBroad && !phrase.isComplete ? markAsPartial(title) : title;
 }
 
 /** The heading over a schedule's figure is often a salutation or the insurer's name. */
@@ -120,7 +123,12 @@ export function findProseAmountTitle(
   const name =
     benefitTitle ?? (countContentWords(label ?? "") > 0 ? findNameTitle(passage, label) : null);
   const objectTitle = findObjectTitle(passage, sentence);
-  if (name && earlierAmounts.length === 0 && (sentenceOffset === 0 || !objectTitle)) return name;
+  if (name && earlierAmounts.length === 0 && (sentenceOffset === 0 || !objectTitle)) {
+    // A benefit that is only mentioned, far before the figure, may not be what the figure limits.
+    return name.titleSource === "category" && amount.startOffset > MAX_MENTION_DISTANCE
+      ? markAsPartial(name)
+      : name;
+  }
   if (objectTitle) return objectTitle;
   // "£1,000 an item, up to £5,000" gives two figures for one thing.
   const firstOfSentence = earlierAmounts.find(({ startOffset }) => startOffset >= sentenceOffset);

@@ -104,5 +104,7 @@ export function findSituationTitle(passage: Passage, earlierPassages: Passage[])
       earlier.clause.roleSource === "wording" && earlier.clause.headingPath.includes(heading),
   );
   const phrase = isTaken ? null : findHeadPhrase(heading);
-  return phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
+  if (!phrase?.isComplete) return null;
+  const categories = findCategoryTitle(passage, passage.text)?.categories ?? [];
+  return { title: phrase.text, titleSource: "phrase", categories, isBroad: false };
 }

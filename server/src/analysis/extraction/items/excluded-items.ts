@@ -16,12 +16,20 @@ import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { getDescription } from "./details.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
-import { createCategoryTitle, createTitle, type ItemTitle, markAsPartial } from "./item-titles.ts";
+import {
+  createCategoryTitle,
+  createTitle,
+  type ItemTitle,
+  markAsPartial,
+  namesBenefit,
+} from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 import { containsQuote } from "./quote-ranges.ts";
 
 const MIN_LISTED_WEIGHT = 5;
+/** A longer phrase gives way to the title of a circumstance that it names. */
+const MAX_SHORT_TITLE_LENGTH = 56;
 /** A circumstance that a long clause mentions later than this is not what the clause is about. */
 const MAX_CIRCUMSTANCE_OFFSET = 220;
 
@@ -32,7 +40,11 @@ const DEFINITION_VERB = /\bmeans\b/;
 function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
   const phrase = findHeadPhrase(statement.replace(INNER_EXCLUSION, ""));
   const wholeTitle = phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
-  if (wholeTitle && !VERB_OPENING.test(wholeTitle.title)) return wholeTitle;
+  const readsWell =
+    wholeTitle &&
+    !VERB_OPENING.test(wholeTitle.title) &&
+    (wholeTitle.title.length <= MAX_SHORT_TITLE_LENGTH || namesBenefit(wholeTitle));
+  if (readsWell) return wholeTitle;
   const [sentence = ""] = splitSentenceTexts(statement.slice(0, MAX_CIRCUMSTANCE_OFFSET));
   const circumstances = matchCategories(
     sentence.split(/\b(?:unless|except)\b/i, 1)[0] ?? "",

@@ -15,7 +15,7 @@ const MIN_QUALIFIER_LENGTH = 55;
 const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
 const HARM_WORD =
-  /\b(?:accidental|accidents|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|incidents?|whole|part|would)\b/gi;
+  /\b(?:accidental|accidents|bodily|injury|illness|death|legal|nature|kind|whatsoever|way|anyway|incidents?|whole|part|would)\b/gi;
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
 const CONDITIONAL_OPENING = /^if\b/i;
 const BRAND_OPENING = /^[a-z][A-Z]/;

@@ -28,8 +28,17 @@ function getWeight(draft: ItemDraft): number {
   const circumstances = categories.filter(({ isCircumstance }) => isCircumstance);
   if (kind === "excluded" && circumstances.length > 0)
     return Math.max(...circumstances.map(({ weight }) => weight));
+  const isRow = draft.clause.form === "table_row";
   const [category] = categories;
   if (!category) return UNCATEGORIZED_WEIGHT;
+  // A heading that joins several benefits is a main section.
+  if (
+    kind === "covered" &&
+    draft.titleSource === "name" &&
+    categories.length - circumstances.length > 1 &&
+    !isRow
+  )
+    return category.weight - 1;
   // "Theft of keys" and "theft by a lodger" matter less than theft itself.
   if (isBroad && !isPartial && !category.isCircumstance) return category.weight;
   // "Theft of keys" and "theft by a lodger" matter less than theft itself.
@@ -51,6 +60,7 @@ const ADJUSTMENTS: [applies: (draft: ItemDraft) => boolean, points: number][] = 
       kind === "limit" && amount === null && amountText !== "Unlimited",
     -3,
   ],
+  [({ kind, scopes }) => kind !== "excluded" && scopes.length > 0, -5],
   [({ isOptional }) => isOptional, -3],
 ];
 
