@@ -53,6 +53,8 @@ export interface RenewalComparison {
 /** One policy's column on an insight card. */
 export interface FindingSide {
   policyId: string;
+  /** As in the finding's sentences: with the insurer when two policies share a name. */
+  policyName: string;
   /** "Up to £1,000" */
   headline: string;
   /** "Excess £50" */

@@ -251,6 +251,14 @@ describe("an overlap card", () => {
 
     expect(overlap.notes).toEqual(["Travel (Tallowby) has no dates, so it counts as current."]);
   });
+
+  it("names a side as its sentences do", () => {
+    const bank = createTravelPolicy("Bank", { name: "Travel", insurer: "Tallowby" });
+
+    const [overlap] = findOverlaps(createTravelPolicy("Travel"), bank);
+
+    expect(overlap.sides.map((side) => side.policyName)).toContain("Travel (Tallowby)");
+  });
 });
 
 describe("identity", () => {

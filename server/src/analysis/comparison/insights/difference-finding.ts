@@ -93,7 +93,13 @@ function describeExclusion({ policy, cover, other, exclusion }: ExcludedCover): 
     sentence: `${policy.name} covers ${subject}. ${other.name} lists this as not covered.`,
     sides: [
       createCoverSide(policy, cover),
-      { policyId: other.id, headline: value, caption: null, uniqueCover: [] },
+      {
+        policyId: other.id,
+        policyName: other.name,
+        headline: value,
+        caption: null,
+        uniqueCover: [],
+      },
     ],
     evidence: {
       title: cover.category.title,

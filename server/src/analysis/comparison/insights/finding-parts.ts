@@ -41,6 +41,7 @@ export function createCoverSide(policy: IndexedPolicy, cover: Cover): FindingSid
   const excess = getExcess(policy, cover);
   return {
     policyId: policy.id,
+    policyName: policy.name,
     headline: describeCover(policy, cover),
     caption: excess ? `Excess ${formatFigure(excess)}` : null,
     uniqueCover: [],

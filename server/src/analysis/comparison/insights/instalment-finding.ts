@@ -43,6 +43,7 @@ export function findInstalmentSaving(policy: IndexedPolicy, today: IsoDate): Fin
     sides: [
       {
         policyId,
+        policyName: name,
         headline: `${monthlyPrice} in instalments`,
         caption: `${singlePrice} in one payment`,
         uniqueCover: [],
