@@ -1,16 +1,16 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { toast } from "sonner-native";
 
 import { updateInsight, type Insight, type InsightList, type InsightState } from "@/api/generated";
 import { listInsightsOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { playHaptic } from "@/libs/haptics";
+import { showUndoToast } from "@/libs/undo-toast";
 
 const MUTATION_KEY = ["changeInsightState"];
 
 const CONFIRMATIONS: Record<InsightState, string> = {
-  open: "Moved to Open",
-  acted: "Moved to Acted on",
-  dismissed: "Moved to Dismissed",
+  open: "Moved back to Open",
+  acted: "Marked as acted",
+  dismissed: "Insight dismissed",
 };
 
 interface StateChange {
@@ -52,18 +52,6 @@ export function useChangeInsightState(): (insight: Insight, state: InsightState)
     );
   }
 
-  function offerUndo({ id, state, previousState }: StateChange): void {
-    const toastId = toast.success(CONFIRMATIONS[state], {
-      action: {
-        label: "Undo",
-        onClick: () => {
-          toast.dismiss(toastId);
-          mutate({ id, state: previousState, previousState: state, isUndo: true });
-        },
-      },
-    });
-  }
-
   const { mutate } = useMutation<unknown, Error, StateChange>({
     mutationKey: MUTATION_KEY,
     scope: { id: "insights" },
@@ -73,8 +61,11 @@ export function useChangeInsightState(): (insight: Insight, state: InsightState)
       await queryClient.cancelQueries({ queryKey });
       storeState(id, state);
     },
-    onSuccess: (_response, change) => {
-      if (!change.isUndo) offerUndo(change);
+    onSuccess: (_response, { id, state, previousState, isUndo }) => {
+      if (isUndo) return;
+      showUndoToast(CONFIRMATIONS[state], () =>
+        mutate({ id, state: previousState, previousState: state, isUndo: true }),
+      );
     },
     onError: (_error, { id, previousState }) => storeState(id, previousState),
     onSettled: () => {

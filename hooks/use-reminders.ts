@@ -42,6 +42,7 @@ export function useSaveReminder(): UseMutationResult<Reminder, Error, ReminderSe
       const reminders = queryClient.getQueryData(queryKey) ?? [];
       const otherReminders = reminders.filter(({ id }) => id !== savedReminder.id);
       queryClient.setQueryData(queryKey, [...otherReminders, savedReminder]);
+      void queryClient.invalidateQueries({ queryKey });
       void queryClient.invalidateQueries({ queryKey: getAccountQueryKey() });
 
       const wasEnabled = reminders.some(({ id, enabled }) => id === savedReminder.id && enabled);

@@ -7,6 +7,7 @@ import { InsightFallback } from "@/components/insights/insight-fallback";
 import { StackScreen } from "@/components/ui/screen";
 import { useInsight } from "@/hooks/use-insights";
 import { getInsightPath } from "@/libs/insights/insights";
+import { navigateBack } from "@/libs/navigation";
 
 export default function InsightScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -17,7 +18,9 @@ export default function InsightScreen(): ReactElement {
   return (
     <StackScreen
       title={insight?.kind === "saving" ? "Possible saving" : "Side by side"}
-      footer={insight && <InsightActions insight={insight} size="regular" />}
+      footer={
+        insight && <InsightActions insight={insight} size="regular" onStateChange={navigateBack} />
+      }
     >
       {insight ? <InsightDetail insight={insight} /> : <InsightFallback result={result} />}
     </StackScreen>

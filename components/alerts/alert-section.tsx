@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "flex-end",
+    alignItems: "baseline",
     justifyContent: "space-between",
     paddingRight: 4,
   },

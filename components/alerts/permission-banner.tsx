@@ -16,7 +16,7 @@ export function PermissionBanner({ hasReminders }: { hasReminders: boolean }): R
 
   return (
     <Banner
-      tone={hasReminders ? "warning" : "neutral"}
+      tone={hasReminders ? "warning" : "accent"}
       icon="notifications-off"
       message={
         hasReminders

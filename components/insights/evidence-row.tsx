@@ -48,9 +48,11 @@ export function EvidenceRow({
         <View style={styles.columns}>
           {entries.map(({ policyId, policyName, value }) => (
             <View key={policyId} style={styles.column}>
-              <AppText variant="caption" color="textMuted" numberOfLines={1}>
-                {policyName}
-              </AppText>
+              {sides.length > 1 && (
+                <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                  {policyName}
+                </AppText>
+              )}
               <AppText>{value}</AppText>
             </View>
           ))}

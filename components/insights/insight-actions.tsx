@@ -19,9 +19,14 @@ const CLOSED_ACTIONS: Action[] = [
 interface InsightActionsProps {
   insight: Insight;
   size: ButtonProps["size"];
+  onStateChange?: () => void;
 }
 
-export function InsightActions({ insight, size }: InsightActionsProps): ReactElement {
+export function InsightActions({
+  insight,
+  size,
+  onStateChange,
+}: InsightActionsProps): ReactElement {
   const changeState = useChangeInsightState();
   const isOnline = useIsOnline();
   const actions = insight.state === "open" ? OPEN_ACTIONS : CLOSED_ACTIONS;
@@ -34,7 +39,10 @@ export function InsightActions({ insight, size }: InsightActionsProps): ReactEle
           size={size}
           accessibilityLabel={`${buttonProps.label}: ${insight.title}`}
           isDisabled={!isOnline}
-          onPress={() => changeState(insight, nextState)}
+          onPress={() => {
+            changeState(insight, nextState);
+            onStateChange?.();
+          }}
           style={styles.button}
         />
       ))}
@@ -43,6 +51,6 @@ export function InsightActions({ insight, size }: InsightActionsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  row: { flexDirection: "row", gap: 8 },
   button: { flex: 1, paddingHorizontal: 4 },
 });

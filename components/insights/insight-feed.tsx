@@ -50,6 +50,8 @@ export function InsightFeed({ insights, savingsTracker, refresh }: InsightFeedPr
       )}
       itemLayoutAnimation={LinearTransition}
       skipEnteringExitingAnimations
+      // Android's default detaches off-screen views, which a moving card must not be.
+      removeClippedSubviews={false}
       ListHeaderComponent={
         <View style={styles.header}>
           {hasInsights && (

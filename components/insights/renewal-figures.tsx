@@ -6,10 +6,18 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 
+/** When one change has more characters than this, all have their values below their titles. */
+const MAX_LINE_LENGTH = 26;
+
+function fitsOneLine({ title, entries }: InsightEvidence): boolean {
+  return [title, ...entries.map(({ value }) => value)].join("").length <= MAX_LINE_LENGTH;
+}
+
 /** The main changes of a renewal that have both an old and a new value. */
 export function RenewalFigures({ evidence }: { evidence: InsightEvidence[] }): ReactElement | null {
   const changes = evidence.filter(({ entries }) => entries.length === 2);
   if (changes.length === 0) return null;
+  const isTable = changes.every(fitsOneLine);
   return (
     <Card isInset style={styles.panel}>
       {changes.map(({ title, entries: [previous, current] }, index) => (
@@ -17,7 +25,7 @@ export function RenewalFigures({ evidence }: { evidence: InsightEvidence[] }): R
           key={index}
           accessible
           aria-label={`${title}: was ${previous.value}, now ${current.value}`}
-          style={styles.row}
+          style={isTable && styles.row}
         >
           <AppText variant="callout" style={styles.title}>
             {title}

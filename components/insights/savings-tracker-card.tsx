@@ -24,7 +24,11 @@ export function SavingsTrackerCard({ tracker }: { tracker: SavingsTracker }): Re
   return (
     <OverviewCard>
       <View style={styles.totals}>
-        <View accessible aria-label={`Savings you acted on: ${actedText} a year`}>
+        <View
+          accessible
+          aria-label={`Savings you acted on: ${actedText} a year`}
+          style={styles.acted}
+        >
           <AppText variant="captionStrong" color="overviewTextMuted">
             Savings you acted on
           </AppText>
@@ -38,10 +42,10 @@ export function SavingsTrackerCard({ tracker }: { tracker: SavingsTracker }): Re
           </StatusFade>
         </View>
         <View accessible style={styles.found}>
-          <AppText variant="captionStrong" color="overviewTextMuted">
+          <AppText variant="captionStrong" color="overviewTextMuted" align="right">
             Found so far
           </AppText>
-          <AppText variant="amount" color="overviewText">
+          <AppText variant="amount" color="overviewText" align="right">
             {formatMoney(found.amount, found.currency)}
           </AppText>
         </View>
@@ -105,12 +109,11 @@ function EmptyTrackerCard(): ReactElement {
 const styles = StyleSheet.create({
   totals: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
     columnGap: 12,
     marginBottom: -8,
   },
-  found: { alignItems: "flex-end", gap: 2 },
+  acted: { flex: 1 },
+  found: { maxWidth: "40%", gap: 2 },
   // Each label is as wide as its bar and half of the gap on both sides.
   months: { flexDirection: "row", marginTop: 6, marginHorizontal: -4 },
   month: { flex: 1 },

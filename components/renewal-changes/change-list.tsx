@@ -21,8 +21,9 @@ import { SPACING } from "@/libs/theme";
 import { ChangeCard } from "./change-card";
 import { ChangesHeading } from "./changes-heading";
 
-/** This many of the most important changes always show their quotes. A longer list gets a filter. */
-const KEY_CHANGE_COUNT = 6;
+/** A longer list gets a filter, and opens with the quotes of its most important changes only. */
+const MAX_SHORT_LIST_LENGTH = 6;
+const INITIALLY_EXPANDED_COUNT = 2;
 
 interface ChangeListProps {
   policy: Policy;
@@ -36,11 +37,14 @@ export function ChangeList({ policy, comparison, refresh }: ChangeListProps): Re
   // The list recycles its cards, so they can't hold this state.
   const [isExpandedById, setIsExpandedById] = useState<Record<string, boolean>>({});
   const padding = useContentPadding();
+  const isLongList = changes.length > MAX_SHORT_LIST_LENGTH;
+  const visibleChanges =
+    isLongList && selectedKind ? changes.filter(({ change }) => change === selectedKind) : changes;
 
   function renderChange(change: RenewalChange): ReactElement {
-    if (changes.indexOf(change) < KEY_CHANGE_COUNT)
-      return <ChangeCard change={change} isExpanded />;
-    const isExpanded = isExpandedById[change.id] ?? false;
+    if (!isLongList) return <ChangeCard change={change} isExpanded />;
+    const isExpanded =
+      isExpandedById[change.id] ?? changes.indexOf(change) < INITIALLY_EXPANDED_COUNT;
     return (
       <ChangeCard
         change={change}
@@ -52,7 +56,7 @@ export function ChangeList({ policy, comparison, refresh }: ChangeListProps): Re
 
   return (
     <FlashList
-      data={changes.filter(({ change }) => selectedKind === null || change === selectedKind)}
+      data={visibleChanges}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.item}>{renderChange(item)}</View>}
       ListHeaderComponent={
@@ -63,7 +67,7 @@ export function ChangeList({ policy, comparison, refresh }: ChangeListProps): Re
             {summary}
           </AppText>
           {scopeNote && <Banner tone="neutral" message={scopeNote} />}
-          {changes.length > KEY_CHANGE_COUNT && (
+          {isLongList && (
             <KindFilter changes={changes} value={selectedKind} onChange={setSelectedKind} />
           )}
         </View>

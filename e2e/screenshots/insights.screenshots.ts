@@ -25,6 +25,7 @@ test("insights with findings", async ({ page, context }) => {
   await page.getByRole("button", { name: /^Mark as acted: Two policies/ }).click();
   await expect(page.getByText("Undo")).toBeVisible();
   await captureScreen(page, "insights-undo");
+  await expect(page.getByText("Undo")).toBeHidden();
   await page.getByRole("radio", { name: "Acted on" }).click();
   await captureScreen(page, "insights-acted");
   await page.getByRole("radio", { name: "Dismissed" }).click();

@@ -1,7 +1,7 @@
 import type { LeadDays, PolicyOverview, PolicyVersion, Reminder } from "@/api/generated";
 import { countDaysBetween, formatIsoDate } from "@/libs/calendar-dates";
 import { formatDate } from "@/libs/format";
-import { getRenewalDate } from "@/libs/policies/policy-state";
+import { describeKeyDate } from "@/libs/policies/policy-labels";
 
 export const LEAD_DAY_OPTIONS: readonly LeadDays[] = [7, 14, 30];
 const DEFAULT_LEAD_DAYS: LeadDays = 14;
@@ -9,10 +9,21 @@ const [MIN_LEAD_DAYS] = LEAD_DAY_OPTIONS;
 
 /** The newest ready version of each policy, which is the one that the server keeps a reminder on. */
 export function listRemindablePolicies(policies: PolicyOverview[]): PolicyOverview[] {
-  return policies.flatMap((policy) => {
+  const readyPolicies = policies.flatMap((policy) => {
     const version = policy.versions.find(({ status }) => status === "ready");
     return version ? { ...policy, ...version } : [];
   });
+  return readyPolicies.map((policy) => ({
+    ...policy,
+    name: getDistinctName(policy, readyPolicies),
+  }));
+}
+
+/** Adds the insurer to a name that two policies share, as the insights do. */
+function getDistinctName(policy: PolicyOverview, policies: PolicyOverview[]): string {
+  const { name, insurer } = policy;
+  const isAmbiguous = policies.some((other) => other.name === name && other.insurer !== insurer);
+  return isAmbiguous && insurer ? `${name} (${insurer})` : name;
 }
 
 export function isUpcoming(reminder: Reminder, now: Date): boolean {
@@ -37,9 +48,8 @@ export function describeReminder(
     const { fireAt } = reminder;
     return `Reminds you ${formatDate(fireAt, "dayMonth")} at ${formatDate(fireAt, "time")}`;
   }
-  if (policy.endDate < formatIsoDate(now)) return `Ended ${formatDate(policy.endDate)}`;
-  const verb = getRenewalDate(policy) ? "Renews" : "Ends";
-  return `${verb} ${formatDate(policy.endDate, "dayMonthLong")}`;
+  // Without a start date, the key date of a policy that has yet to start is its end date too.
+  return describeKeyDate({ ...policy, startDate: null }, formatIsoDate(now));
 }
 
 /** Says why an enabled reminder won't fire, or returns null when it will. */

@@ -19,6 +19,17 @@ describe("listRemindablePolicies", () => {
     expect(listRemindablePolicies(fakePolicies.listPolicies())).toMatchObject([{ id, endDate }]);
   });
 
+  it("tells two policies of one name apart by their insurers", () => {
+    const policies = ["Northlark", "Meridian"].map((insurer) =>
+      fakePolicies.addPolicy({ name: "Travel", insurer }),
+    );
+
+    expect(listRemindablePolicies(policies)).toMatchObject([
+      { name: "Travel (Northlark)" },
+      { name: "Travel (Meridian)" },
+    ]);
+  });
+
   it("leaves out a policy that has no ready version", () => {
     fakePolicies.addPolicy({ status: "failed" });
 
@@ -41,8 +52,8 @@ describe("describeReminder", () => {
   });
 
   it.each([
-    [{ endDate: "2027-08-14" }, "Renews 14 August"],
-    [{ endDate: "2027-08-14", premiumPeriod: "once" }, "Ends 14 August"],
+    [{ endDate: "2027-08-14" }, "Renews 14 Aug"],
+    [{ endDate: "2027-08-14", premiumPeriod: "once" }, "Ends 14 Aug"],
     [{ endDate: "2040-08-14" }, "Renews 14 Aug 2040"],
     [{ endDate: "2027-03-09" }, "Ended 9 Mar 2027"],
     [{ endDate: null }, "No renewal date yet"],
