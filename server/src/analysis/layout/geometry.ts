@@ -32,7 +32,7 @@ export function getVerticalOverlap(first: Box, second: Box): number {
   return Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
 }
 
-/** True when the boxes share more than half of the height of the lower one. */
+/** True when the boxes share more than half of the height of the smaller one. */
 export function isOnSameLine(first: Box, second: Box): boolean {
   return getVerticalOverlap(first, second) > Math.min(first.height, second.height) / 2;
 }

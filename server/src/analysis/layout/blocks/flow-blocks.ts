@@ -83,23 +83,26 @@ function groupHeadingCandidates(blocks: DraftBlock[], body: BodyStyle): DraftBlo
   const runs: DraftBlock[][] = [];
   let runStyle: string | null = null;
   for (const [index, block] of blocks.entries()) {
-    const [line] = block.lines;
     const style =
       isHeading(block, body) && !precedesSibling(block, blocks[index + 1])
-        ? [
-            block.fontHeight,
-            line?.isBold,
-            line?.color,
-            block.marker?.style,
-            isUppercase(block.text),
-            findGenericRole(block.text),
-          ].join()
+        ? getStyleKey(block)
         : null;
     if (style !== null && style !== runStyle) runs.push([]);
     if (style !== null) runs.at(-1)?.push(block);
     runStyle = style;
   }
   return runs;
+}
+
+function getStyleKey({ fontHeight, lines: [line], marker, text }: DraftBlock): string {
+  return [
+    fontHeight,
+    line?.isBold,
+    line?.color,
+    marker?.style,
+    isUppercase(text),
+    findGenericRole(text),
+  ].join();
 }
 
 /** A heading is in no clause, so text that states a figure or a sentence must not become one. */

@@ -71,7 +71,7 @@ export function joinFragments(fragments: TextLine[]): TextLine[] {
 }
 
 /** Returns the words of `line` with its marker as the first word. */
-export function getPrintedWords(line: TextLine): Word[] {
+function getPrintedWords(line: TextLine): Word[] {
   const { marker, words, fontHeight, fontName, color, isBold } = line;
   if (!marker) return words;
   const { x, y, width, height, text } = marker;

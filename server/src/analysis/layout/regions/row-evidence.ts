@@ -7,6 +7,7 @@ import {
   MAX_WRAP_GAP_EM,
   type TextLine,
 } from "../lines/text-line.ts";
+import { sliceSorted } from "../slice-sorted.ts";
 import { endsSentence, startsInLowercase } from "../text-patterns.ts";
 
 const MAX_SINGLE_ROW_LINE_COUNT = 2;
@@ -23,6 +24,7 @@ const MAX_PADDED_LINE_RATIO = 0.75;
 const MIN_PADDED_ROW_COUNT = 2;
 const LABEL_OFFSET_TOLERANCE_EM = 0.6;
 const CELL_OFFSET_TOLERANCE_EM = 0.2;
+const NEARBY_DISTANCE_EM = 2;
 const MIN_PROSE_WORD_COUNT = 4;
 const MIN_WRAPPED_LINE_COUNT = 4;
 const MIN_WRAPPED_RATIO = 0.2;
@@ -91,9 +93,13 @@ function isSingleRow(leftLines: TextLine[], rightLines: TextLine[]): boolean {
 
 function hasValuesBesideLabels(leftLines: TextLine[], rightLines: TextLine[]): boolean {
   const values = rightLines.filter(
-    (line) => isValueLine(line) && leftLines.some((label) => getVerticalOverlap(label, line) > 0),
+    (line) =>
+      isValueLine(line) &&
+      findNearbyLines(leftLines, line).some((label) => getVerticalOverlap(label, line) > 0),
   );
-  const isLevel = rightLines.every((line) => leftLines.some((label) => isOnSameLine(label, line)));
+  const isLevel = rightLines.every((line) =>
+    findNearbyLines(leftLines, line).some((label) => isOnSameLine(label, line)),
+  );
   const isSparse = (values.length > 1 || isLevel) && !isProse(leftLines) && !isProse(rightLines);
   return values.length >= (isSparse ? MIN_SPARSE_VALUE_RATIO : MIN_VALUE_RATIO) * rightLines.length;
 }
@@ -104,7 +110,7 @@ function hasMarkedLabels(leftLines: TextLine[], rightLines: TextLine[]): boolean
   const labels = leftLines.filter((label) => {
     const hasColon = label.text.endsWith(":");
     if (!hasColon && !isEmphasized(label)) return false;
-    return rightLines.some(
+    return findNearbyLines(rightLines, label).some(
       (line) => isOnSameLine(label, line) && (hasColon || !isEmphasized(line)),
     );
   });
@@ -121,7 +127,7 @@ function hasAlignedParagraphs(leftLines: TextLine[], rightLines: TextLine[]): bo
   });
   const areAligned = (starts: TextLine[], toleranceEm: number): boolean => {
     const alignedStarts = starts.filter((start) =>
-      rightStarts.some(
+      findNearbyLines(rightStarts, start).some(
         (line) => Math.abs(getCenterY(line) - getCenterY(start)) <= toleranceEm * line.fontHeight,
       ),
     );
@@ -148,4 +154,14 @@ function findLinesAfterGap(lines: TextLine[], minGapEm: number): TextLine[] {
     const previous = lines[index - 1];
     return !previous || getLineGapEm(previous, line) >= minGapEm;
   });
+}
+
+function findNearbyLines(linesFromTop: TextLine[], line: TextLine): TextLine[] {
+  const distance = NEARBY_DISTANCE_EM * line.fontHeight;
+  return sliceSorted(
+    linesFromTop,
+    getCenterY,
+    getCenterY(line) - distance,
+    getCenterY(line) + distance,
+  );
 }

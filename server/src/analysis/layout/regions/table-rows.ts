@@ -128,6 +128,7 @@ function followsLineBreak(cell: CellLine): boolean {
   if (!above) return false;
   if (line.marker || startsWithLabel(above.text) || getLineGapEm(above, line) > MAX_WRAP_GAP_EM)
     return true;
+  if (above.text.endsWith(".") && startsInLowercase(line.text)) return true;
   const changesStyle =
     above.isBold !== line.isBold ||
     above.color !== line.color ||
