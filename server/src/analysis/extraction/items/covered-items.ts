@@ -38,6 +38,10 @@ export function isUnderCoverHeading({ headingPath }: Clause): boolean {
   return findHeadingRole(headingPath.at(-1) ?? "") === "cover";
 }
 
+function opensCoverHeading(clause: Clause): boolean {
+  return clause.separator === null && isUnderCoverHeading(clause);
+}
+
 function findOpening(passages: Passage[]): Passage | undefined {
   const candidates = passages
     .slice(0, MAX_PREAMBLE_COUNT)
@@ -50,6 +54,7 @@ function findOpening(passages: Passage[]): Passage | undefined {
     candidates.find(
       ({ clause }) => clause.roleSource === "wording" && isUnderCoverHeading(clause),
     ) ??
+    candidates.find(({ clause }) => opensCoverHeading(clause)) ??
     candidates.find(isGrant) ??
     passages[0]
   );
@@ -118,7 +123,7 @@ function statesCover({ clause, text, isListOpener }: Passage): boolean {
 /** Most later statements spell out their benefit. Returns true for one that adds cover. */
 function addsCover(passage: Passage, title: ItemTitle, benefit: Benefit): boolean {
   const { clause, text, documentKind } = passage;
-  if (documentKind === "summary" || hasLimit(passage)) return true;
+  if (documentKind === "summary" || hasLimit(passage) || opensCoverHeading(clause)) return true;
   if (isUnderProcedureHeading(clause)) return false;
   const hasOwnCategory = title.categories.some(
     (category) => !category.isCircumstance && !benefit.title?.categories.includes(category),
@@ -156,8 +161,18 @@ function createCoveredItem(passage: Passage, title: ItemTitle): ItemDraft {
   });
 }
 
-function buildBenefitItems(passages: Passage[]): ItemDraft[] {
-  const benefit = readBenefit(passages);
+/** Each "What is covered" opens a benefit of its own, so a repeated heading isn't its real name. */
+function retitleRepeatedBenefit({ title, opening }: Benefit, usedTitles: Set<string>): Benefit {
+  if (!title || !opening || !isUnderCoverHeading(opening.clause)) return { title, opening };
+  const isRepeated = usedTitles.has(title.title);
+  usedTitles.add(title.title);
+  return {
+    title: (isRepeated ? findStatementTitle(opening, opening.text) : null) ?? title,
+    opening,
+  };
+}
+
+function buildBenefitItems(passages: Passage[], benefit: Benefit): ItemDraft[] {
   return passages.flatMap((passage, index) => {
     const title = chooseTitle(
       passage,
@@ -184,8 +199,11 @@ export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
       clause.role === "cover" && (clause.form === "paragraph" || clause.form === "list_item"),
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
+  const usedTitles = new Set<string>();
   return [...benefits.values()]
-    .flatMap(buildBenefitItems)
+    .flatMap((group) =>
+      buildBenefitItems(group, retitleRepeatedBenefit(readBenefit(group), usedTitles)),
+    )
     .filter(
       (draft) =>
         !isScheduleDetail(draft) && !UNINSURABLE_CATEGORY_IDS.has(draft.categories[0]?.id ?? ""),

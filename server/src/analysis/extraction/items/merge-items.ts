@@ -45,11 +45,17 @@ function getFigure({ kind, amount, clause }: ItemDraft): number | null {
 /** Rates how well a draft explains its benefit. Each signal outweighs all later ones. */
 function rateCover(draft: ItemDraft): number {
   const { clause, titleSource, detail, quote } = draft;
+  // The promise right under "Benefit" or "Insuring agreement" grants the cover that it names.
+  const isGrant =
+    clause.subject === null &&
+    clause.separator === null &&
+    clause.roleSource === "wording" &&
+    isUnderCoverHeading(clause);
   const signals = [
-    !isRow(draft) && detail !== "" && titleSource !== "category",
-    titleSource === "name",
+    !isRow(draft) && detail !== "" && (titleSource !== "category" || isGrant),
+    titleSource === "name" || isGrant,
+    isGrant || (clause.subject !== null && isUnderCoverHeading(clause)),
     titleSource !== "category",
-    clause.subject !== null && isUnderCoverHeading(clause),
     !clause.headingPath.slice(-2).some((heading) => OVERVIEW_HEADING.test(heading)),
     clause.headingPath.some(isSectionHeading),
     clause.roleSource !== "heading" || clause.label !== null,
