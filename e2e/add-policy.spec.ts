@@ -7,6 +7,7 @@ import { failRequests } from "./support/network";
 import { renderPageImages } from "./support/page-images";
 import { choosePolicyAction } from "./support/policy-menu";
 import { getSamplePath } from "./support/samples";
+import { API_URL } from "./support/servers";
 
 const OCR_TIMEOUT_MS = 90_000;
 
@@ -19,11 +20,17 @@ test("acceptance check 2: an uploaded PDF shows a progress card, then a ready po
 }) => {
   await openApp(page, await createAccount());
   await getButton(page, "Add a policy").click();
-
   await pickFiles(page, getSamplePath("travel"));
+  // The server reads three pages before the list's first refetch, which would replace the card.
+  const progressCardShown = page.getByText("Reading your policy…").waitFor();
+  await page.route(`${API_URL}/policies`, async (route) => {
+    if (route.request().method() === "GET") await progressCardShown;
+    await route.continue();
+  });
+
   await getButton(page, "Read my policy").click();
 
-  await expect(page.getByText("Reading your policy…")).toBeVisible();
+  await progressCardShown;
   await getButton(page, /travel/i).click();
   await expect(page.getByRole("radio", { name: /^Covered.*[1-9]/ })).toBeVisible();
   await expect(page.getByRole("radio", { name: /^Not covered.*[1-9]/ })).toBeVisible();
@@ -40,6 +47,7 @@ test("acceptance check 3: a free user's second policy opens the Paywall", async 
   await page.getByRole("radio", { name: "New policy" }).click();
 
   await expect(page).toHaveURL("/paywall?limit=policies");
+  await expect(getButton(page, "Restore purchases")).toBeVisible();
 });
 
 test("acceptance check 10: a denied camera is explained, and Upload still works", async ({

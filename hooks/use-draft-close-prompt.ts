@@ -22,7 +22,7 @@ export function useDraftClosePrompt(
       cancelLabel: "Keep for later",
       isDestructive: true,
     });
-    if (isDiscarded) await editor.removeAllFiles();
+    if (isDiscarded) void editor.removeAllFiles();
     // An upload that finished behind the dialog has closed the sheet already.
     if (navigation.isFocused()) navigation.dispatch(data.action);
   });

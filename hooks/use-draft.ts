@@ -5,15 +5,18 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
+import { reportError } from "@/libs/crash-reports";
 import type { Draft, UploadTarget } from "@/libs/drafts/draft";
 import { createDraftEditor, getDraftQueryKey, type DraftEditor } from "@/libs/drafts/draft-editor";
-import { readDraft } from "@/libs/drafts/draft-storage";
+import { deleteUnreachableDrafts, readDraft } from "@/libs/drafts/draft-storage";
 import { importFiles } from "@/libs/drafts/import-files";
 import type { SourceFile } from "@/libs/drafts/pick-files";
 import { playHaptic } from "@/libs/haptics";
 import { useServices } from "@/libs/services/services-context";
+
+import { usePolicies } from "./use-policies";
 
 const SOURCE_ERROR_MESSAGE = "That didn't work, and nothing was added. Please try again.";
 
@@ -43,6 +46,17 @@ export function useDraftEditor(draftId: string): DraftEditor {
     () => createDraftEditor(queryClient, draftFileStore, draftId),
     [queryClient, draftFileStore, draftId],
   );
+}
+
+/** Deletes a policy's drafts when the policy leaves the list. */
+export function useDraftCleanup(): void {
+  const { draftFileStore } = useServices();
+  const { data: policies } = usePolicies();
+
+  useEffect(() => {
+    const policyIds = policies?.flatMap(({ versions }) => versions.map(({ id }) => id));
+    if (policyIds) deleteUnreachableDrafts(draftFileStore, policyIds).catch(reportError);
+  }, [policies, draftFileStore]);
 }
 
 type GetSources = () => Promise<SourceFile[]>;

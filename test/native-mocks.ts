@@ -57,10 +57,26 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
-jest.mock("expo-notifications", () => jest.requireActual("./notification-center").notificationsMock);
+jest.mock(
+  "expo-notifications",
+  () => jest.requireActual("./notification-center").notificationsMock,
+);
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => undefined),
   unregisterTaskAsync: jest.fn(async () => undefined),
 }));
+
+jest.mock("expo-camera", () => jest.requireActual("./media").cameraMock);
+jest.mock("expo-document-picker", () => jest.requireActual("./media").documentPickerMock);
+jest.mock("expo-image-picker", () => jest.requireActual("./media").imagePickerMock);
+jest.mock("expo-image-manipulator", () => jest.requireActual("./media").imageManipulatorMock);
+
+// Dragging needs more of Reanimated than its mock has, so only the end-to-end tests drag.
+jest.mock("react-native-sortables", () => {
+  const { cloneElement } = jest.requireActual("react");
+  const Grid = ({ data, renderItem }) =>
+    data.map((item, index) => cloneElement(renderItem({ item, index }), { key: item.id }));
+  return { Grid, Handle: "SortableHandle", Touchable: "SortableTouchable" };
+});

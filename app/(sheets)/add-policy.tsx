@@ -9,7 +9,7 @@ import type { AddPolicyParams } from "@/libs/drafts/upload-target";
 
 function getTitle({ addTo, replaceDocumentId }: AddPolicyParams): string {
   if (!addTo) return "Add policy";
-  return replaceDocumentId ? "Replace file" : "Add files";
+  return replaceDocumentId ? "Replace file" : "Add documents";
 }
 
 export default function AddPolicyRoute(): ReactElement {

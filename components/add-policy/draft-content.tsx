@@ -27,7 +27,7 @@ export function DraftContent({
       ref={scrollRef}
       // Without this, Android's sheet takes a downward drag and closes instead of scrolling.
       nestedScrollEnabled
-      contentContainerStyle={padding}
+      contentContainerStyle={[styles.fill, padding]}
       onContentSizeChange={() => showsEnd && scrollRef.current?.scrollToEnd()}
     >
       <View
@@ -42,6 +42,7 @@ export function DraftContent({
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.cardGap },
+  fill: { flexGrow: 1 },
+  column: { flexGrow: 1, gap: SPACING.cardGap },
   locked: { opacity: 0.5, pointerEvents: "none" },
 });

@@ -49,7 +49,7 @@ export function DraftFooter({
   const label = isTransientError(error) ? "Try again" : SUBMIT_LABELS[draft.target.kind];
   return (
     <>
-      {error && !hasRefusedFile && !getReachedLimit(error) && (
+      {error && isOnline && !hasRefusedFile && !getReachedLimit(error) && (
         <Banner tone="error" message={getErrorMessage(error)} />
       )}
       {requiredStep !== null && (

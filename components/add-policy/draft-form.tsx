@@ -25,6 +25,7 @@ import { navigateBack, openPaywall } from "@/libs/navigation";
 
 import { DraftContent } from "./draft-content";
 import { DraftFooter } from "./draft-footer";
+import { EmptyDraft } from "./empty-draft";
 import { PageGrid } from "./page-grid";
 import { PdfList } from "./pdf-list";
 import { SourceButtons, type FileSource } from "./source-buttons";
@@ -54,6 +55,7 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
     else router.dismissTo("/");
   }, [isUploaded, target.kind]);
 
+  const isLocked = isUploading || isUploaded;
   const photos = listPhotos(files);
   const remainingPhotoCount = MAX_PHOTO_COUNT - photos.length;
   const planNotice = getPlanNotice(draft, holdings);
@@ -94,10 +96,10 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
         />
       }
     >
-      <DraftContent scrollRef={scrollRef} isLocked={isUploading} showsEnd={refusal !== null}>
+      <DraftContent scrollRef={scrollRef} isLocked={isLocked} showsEnd={refusal !== null}>
         <OfflineBanner message="You're offline. Connect to add documents." />
         <TargetFields target={target} policies={holdings.policies} onChange={changeTarget} />
-        {planNotice && !isUploading && !isUploaded && (
+        {planNotice && !isLocked && (
           <Banner
             tone={planNotice.isBlocking ? "warning" : "accent"}
             icon={planNotice.isBlocking ? "lock-closed" : undefined}
@@ -115,7 +117,8 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
         ))}
         <PageGrid draftId={draftId} photos={photos} refusal={refusal} scrollRef={scrollRef} />
         <PdfList files={files} refusal={refusal} onRemove={editor.removeFile} />
-        {!planNotice && !refusal && <UploadTip target={target} />}
+        {!planNotice && !upload.error && !isLocked && <UploadTip target={target} />}
+        {files.length === 0 && !isLocked && <EmptyDraft />}
       </DraftContent>
     </SheetScreen>
   );

@@ -59,7 +59,7 @@ export function PageTile({
         <Sortable.Touchable
           accessible
           role="button"
-          aria-label={`Page ${pageNumber} of ${photoCount}`}
+          aria-label={`Page ${pageNumber} of ${photoCount}${isRefused ? ", can't be read" : ""}`}
           accessibilityHint="Opens the page, where you can move it"
           accessibilityActions={[{ name: "activate" }]}
           onAccessibilityAction={openPage}

@@ -5,8 +5,9 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { IconCircle } from "@/components/ui/icon-circle";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { MAX_FILE_SIZE_BYTES, MAX_PHOTO_COUNT } from "@/libs/drafts/draft";
-import { formatCount, formatFileSize, joinCaption, NO_BREAK_SPACE } from "@/libs/format";
+import { formatFileSize, joinCaption } from "@/libs/format";
 import { SPACING } from "@/libs/theme";
 
 /** Above this text scale, a card's title no longer fits half the width. */
@@ -22,9 +23,7 @@ interface SourceButtonsProps {
 
 function describePhotoLimit(remainingCount: number): string {
   if (remainingCount === MAX_PHOTO_COUNT) return `Up to ${MAX_PHOTO_COUNT} pages`;
-  return remainingCount === 0
-    ? `All ${MAX_PHOTO_COUNT} pages added`
-    : `Up to ${formatCount(remainingCount, "more page")}`;
+  return remainingCount === 0 ? `${MAX_PHOTO_COUNT} pages added` : `Up to ${remainingCount} more`;
 }
 
 export function SourceButtons({
@@ -34,7 +33,7 @@ export function SourceButtons({
 }: SourceButtonsProps): ReactElement {
   const hasColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const arePhotosDisabled = isDisabled || remainingPhotoCount === 0;
-  const maxFileSize = formatFileSize(MAX_FILE_SIZE_BYTES).replace(" ", NO_BREAK_SPACE);
+  const isNarrow = useIsNarrow();
   return (
     <>
       <View style={[styles.cards, hasColumns && styles.columns]}>
@@ -49,7 +48,7 @@ export function SourceButtons({
         <SourceCard
           icon="document-text"
           title="Upload PDF"
-          caption={joinCaption("Or JPEG, PNG", maxFileSize)}
+          caption={joinCaption("Or JPEG, PNG", !isNarrow && formatFileSize(MAX_FILE_SIZE_BYTES))}
           isColumn={hasColumns}
           isDisabled={isDisabled}
           onPress={() => onChoose("documents")}

@@ -1,3 +1,4 @@
+import { useDraftCleanup } from "@/hooks/use-draft";
 import { useNotificationSync } from "@/hooks/use-notification-sync";
 import { useOfflinePrefetch } from "@/hooks/use-offline-prefetch";
 import { usePolicyListEffects } from "@/hooks/use-policy-list-effects";
@@ -6,6 +7,7 @@ import { usePolicyListEffects } from "@/hooks/use-policy-list-effects";
 export function SignedInEffects(): null {
   usePolicyListEffects();
   useOfflinePrefetch();
+  useDraftCleanup();
   useNotificationSync();
   return null;
 }

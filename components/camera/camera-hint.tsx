@@ -19,9 +19,7 @@ export function CameraHint({ isFull, errorMessage }: CameraHintProps): ReactElem
         <Banner tone="error" message={errorMessage} />
       ) : (
         <AppText variant="callout" align="center" aria-live="polite" {...CAMERA_TEXT_PROPS}>
-          {isFull
-            ? "That's the most for one upload. You can add more to the policy afterwards."
-            : "Lay the page flat and fill the frame."}
+          {isFull ? "That's the most for one upload." : "Lay the page flat and fill the frame."}
         </AppText>
       )}
     </View>

@@ -17,15 +17,15 @@ const CORNER_GUIDES_PATH = [
 /** Gives the camera preview the largest 3:4 frame that fits, with a guide in each corner. */
 export function Viewfinder({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
-  const [maxWidth, setMaxWidth] = useState<number>();
+  const [frameWidth, setFrameWidth] = useState(0);
 
-  function fitToHeight({ nativeEvent }: LayoutChangeEvent): void {
-    setMaxWidth(nativeEvent.layout.height * SENSOR_ASPECT_RATIO);
+  function fitFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setFrameWidth(Math.min(layout.width, layout.height * SENSOR_ASPECT_RATIO));
   }
 
   return (
-    <View onLayout={fitToHeight} style={styles.area}>
-      <View style={[styles.frame, { maxWidth, backgroundColor: colors.cameraControl }]}>
+    <View onLayout={fitFrame} style={styles.area}>
+      <View style={[styles.frame, { width: frameWidth, backgroundColor: colors.cameraControl }]}>
         {children}
         <Svg aria-hidden viewBox="0 0 300 400" style={StyleSheet.absoluteFill}>
           <Path
@@ -42,6 +42,6 @@ export function Viewfinder({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
-  frame: { width: "100%", aspectRatio: SENSOR_ASPECT_RATIO },
+  area: { flex: 1, alignItems: "center", justifyContent: "center" },
+  frame: { aspectRatio: SENSOR_ASPECT_RATIO },
 });

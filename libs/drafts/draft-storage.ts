@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { DraftFileStore } from "@/libs/services/draft-file-store";
 
 import { storedDraftSchema, type Draft } from "./draft";
+import { isDraftReachable } from "./upload-target";
 
 const KEY_PREFIX = "draft:";
 
@@ -23,9 +24,27 @@ export function writeDraft(draftId: string, draft: Draft): Promise<void> {
     : AsyncStorage.setItem(KEY_PREFIX + draftId, JSON.stringify(storedDraftSchema.parse(draft)));
 }
 
-export async function deleteAllDrafts(fileStore: DraftFileStore): Promise<void> {
-  for (const key of await AsyncStorage.getAllKeys()) {
-    if (key.startsWith(KEY_PREFIX)) await AsyncStorage.removeItem(key);
+async function listDraftIds(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length));
+}
+
+/** Deletes the drafts of every policy that is not in `policyIds`. */
+export async function deleteUnreachableDrafts(
+  fileStore: DraftFileStore,
+  policyIds: string[],
+): Promise<void> {
+  for (const draftId of await listDraftIds()) {
+    if (isDraftReachable(draftId, policyIds)) continue;
+    const draft = await readDraft(fileStore, draftId);
+    await AsyncStorage.removeItem(KEY_PREFIX + draftId);
+    for (const { id } of draft?.files ?? []) await fileStore.deleteFile(id);
   }
+}
+
+export async function deleteAllDrafts(fileStore: DraftFileStore): Promise<void> {
+  for (const draftId of await listDraftIds()) await AsyncStorage.removeItem(KEY_PREFIX + draftId);
   await fileStore.deleteAllFiles();
 }

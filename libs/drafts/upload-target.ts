@@ -3,6 +3,8 @@ import type { PolicyOverview, Usage } from "@/api/generated";
 import type { Draft, PolicyTarget, UploadTarget } from "./draft";
 import { listPdfs } from "./draft-files";
 
+const DEFAULT_DRAFT_ID = "default";
+
 /** The search parameters of `/add-policy`. */
 export type AddPolicyParams = { renewalOf?: string; addTo?: string; replaceDocumentId?: string };
 
@@ -15,8 +17,13 @@ export type UploadLimit = "policies" | "pdfs";
 
 /** Each way of opening the sheet has its own draft, so files never move to another policy unasked. */
 export function getDraftId({ renewalOf, addTo, replaceDocumentId }: AddPolicyParams): string {
-  if (addTo) return replaceDocumentId ? `replace-${replaceDocumentId}` : `documents-${addTo}`;
-  return renewalOf ? `renewal-${renewalOf}` : "policy";
+  if (addTo) return `${addTo}:${replaceDocumentId ?? "documents"}`;
+  return renewalOf ? `${renewalOf}:renewal` : DEFAULT_DRAFT_ID;
+}
+
+/** A draft that was opened from a policy can't be opened again once that policy is gone. */
+export function isDraftReachable(draftId: string, policyIds: string[]): boolean {
+  return draftId === DEFAULT_DRAFT_ID || policyIds.some((policyId) => draftId.startsWith(policyId));
 }
 
 /** The user's own policies that have been read or are being read. These use the plan's quota. */

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Illustration } from "@/components/ui/illustrations/illustration";
+import { MAX_FILE_SIZE_BYTES, MAX_PDF_COUNT, MAX_PHOTO_COUNT } from "@/libs/drafts/draft";
+import { formatFileSize } from "@/libs/format";
+
+export function EmptyDraft(): ReactElement {
+  const maxFileSize = formatFileSize(MAX_FILE_SIZE_BYTES);
+  return (
+    <View style={styles.container}>
+      <Illustration name="documents" />
+      <AppText variant="row" align="center">
+        One policy, all its documents
+      </AppText>
+      <AppText variant="caption" color="textMuted" align="center">
+        {`Up to ${MAX_PHOTO_COUNT} photos and ${MAX_PDF_COUNT} PDFs, ${maxFileSize} each.`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: "center", gap: 3 },
+});
