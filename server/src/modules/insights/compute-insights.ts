@@ -51,9 +51,7 @@ function describeFinding(
   return {
     sides: finding.sides.flatMap((side) => {
       const policy = policies.find(({ id }) => id === side.policyId);
-      return policy
-        ? [{ ...side, policyName: policy.name, type: policy.type, subtype: policy.subtype }]
-        : [];
+      return policy ? [{ ...side, type: policy.type, subtype: policy.subtype }] : [];
     }),
     evidence: finding.evidence.map(({ title, entries }) => ({
       title,
