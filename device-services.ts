@@ -7,6 +7,7 @@ import { NativeSwitch } from "@/components/native/native-switch";
 import { NativeTabNavigator } from "@/components/native/native-tab-navigator";
 import { NativeWebView } from "@/components/native/native-web-view";
 import { systemBackgroundTask } from "@/libs/services/background-task";
+import { unavailableBilling } from "@/libs/services/billing";
 import { confirmWithAlert } from "@/libs/services/confirm-action";
 import { deviceDraftFileStore } from "@/libs/services/draft-file-store";
 import { systemFileSharer } from "@/libs/services/file-sharer";
@@ -14,6 +15,7 @@ import { createGoogleSignIn } from "@/libs/services/google-sign-in";
 import { systemNotifier } from "@/libs/services/notifier";
 import { filePageStore } from "@/libs/services/page-store";
 import type { Services } from "@/libs/services/services";
+import { shareText } from "@/libs/services/share-text";
 import { secureTokenStorage } from "@/libs/services/token-storage";
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -23,6 +25,8 @@ export function createDeviceServices(apiUrl: string): Services {
     pageStore: filePageStore,
     draftFileStore: deviceDraftFileStore,
     fileSharer: systemFileSharer,
+    shareText,
+    billing: unavailableBilling,
     notifier: systemNotifier,
     backgroundTask: systemBackgroundTask,
     openSettings: () => Linking.openSettings(),

@@ -46,6 +46,9 @@ function RootStack(): ReactElement {
           <Stack.Screen name="insights/[id]" />
           <Stack.Screen name="alerts" />
           <Stack.Screen name="viewer" />
+          <Stack.Screen name="household" />
+          <Stack.Screen name="join" />
+          <Stack.Screen name="paywall" options={{ presentation: "modal" }} />
           <Stack.Screen name="(sheets)/add-policy" options={sheetOptions} />
           <Stack.Screen name="camera" options={{ presentation: "fullScreenModal" }} />
           <Stack.Screen name="draft-page" options={{ presentation: "modal" }} />

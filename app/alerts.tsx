@@ -11,16 +11,12 @@ import { useAlerts } from "@/hooks/use-alerts";
 import { usePolicies } from "@/hooks/use-policies";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useReminders } from "@/hooks/use-reminders";
+import { combineQueries } from "@/libs/query/combine-queries";
 
 export default function AlertsScreen(): ReactElement {
   const queries = [useAlerts(), useReminders(), usePolicies()] as const;
   const [{ data: alerts }, { data: reminders }, { data: policies }] = queries;
-  const combinedQuery = {
-    isError: queries.some(({ isError }) => isError),
-    isPaused: queries.some(({ isPaused }) => isPaused),
-    isFetching: queries.some(({ isFetching }) => isFetching),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
+  const combinedQuery = combineQueries(queries);
   const refresh = usePullToRefresh(combinedQuery.refetch);
 
   function renderContent(): ReactElement {

@@ -14,6 +14,7 @@ import { fakeFileSharer } from "./file-sharer.fake";
 import { fakeNotifier } from "./notifier.fake";
 import { openFakeSettings } from "./open-settings.fake";
 import { fakePageStore } from "./page-store.fake";
+import { shareTextInDialog } from "./share-text.fake";
 import { fakeTokenStorage } from "./token-storage.fake";
 
 /**
@@ -25,6 +26,7 @@ export const previewServices: Partial<Services> = {
   pageStore: fakePageStore,
   draftFileStore: fakeDraftFileStore,
   fileSharer: fakeFileSharer,
+  shareText: shareTextInDialog,
   notifier: fakeNotifier,
   backgroundTask: fakeBackgroundTask,
   openSettings: openFakeSettings,

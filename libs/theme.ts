@@ -11,6 +11,7 @@ const LIGHT_COLORS = {
   textOnFill: "#58585D",
   textOnAccent: "#FFFFFF",
   iconMuted: "#8E8E93",
+  iconOnHue: "#FFFFFF",
   divider: "#E0E0E5",
   accent: "#0062CC",
   accentTint: "#E5F1FF",
@@ -85,6 +86,7 @@ export const TONES: Record<Tone, { foreground: ColorToken; background: ColorToke
 
 /** Decorative icon colours, equal in both themes. */
 export const HUES = {
+  blue: "#1F87FF",
   indigo: "#5B7CFA",
   pink: "#EC5B91",
   teal: "#12A5B8",
@@ -136,6 +138,7 @@ export const TEXT_VARIANTS = {
     letterSpacing: -0.2,
     fontVariant: ["tabular-nums"],
   },
+  code: { fontSize: 30, lineHeight: 42, fontWeight: "700", letterSpacing: 3 },
   quote: { fontSize: 15, lineHeight: 22, fontFamily: SERIF_FONT_FAMILY },
   quoteContext: { fontSize: 14, lineHeight: 19, fontFamily: SERIF_FONT_FAMILY },
 } satisfies Record<string, TextStyle>;

@@ -26,7 +26,7 @@ export function PdfList({ files, refusal, onRemove }: PdfListProps): ReactElemen
         <View key={id} style={refusal?.fileId === id && styles.refused}>
           <ListRow
             title={name}
-            isFileName
+            isSingleLine
             subtitle={formatFileSize(sizeBytes)}
             leading={<Icon name="document-text" size={24} color="statusError" />}
             trailing={<RemoveButton label={`Remove ${name}`} onPress={() => onRemove(id)} />}

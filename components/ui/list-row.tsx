@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useTheme } from "@/hooks/use-theme";
 import type { ColorToken } from "@/libs/theme";
 
 import { AppText } from "./app-text";
@@ -13,13 +14,15 @@ interface ListRowProps {
   /** Muted text before the chevron. */
   value?: string;
   titleColor?: ColorToken;
-  /** Keeps the title to one line, cut in the middle so that its extension stays visible. */
-  isFileName?: boolean;
+  /** Keeps the title to one line, cut in the middle so that a file's extension or an address's domain stays visible. */
+  isSingleLine?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   /** Defaults to true for a pressable row without `trailing`. */
   hasChevron?: boolean;
+  /** Shows a spinner in place of `trailing` and the chevron, and ignores presses. */
+  isBusy?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -28,13 +31,15 @@ export function ListRow({
   subtitle,
   value,
   titleColor,
-  isFileName = false,
+  isSingleLine = false,
   leading,
   trailing,
   onPress,
   hasChevron = onPress !== undefined && !trailing,
+  isBusy = false,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(", "),
 }: ListRowProps): ReactElement {
+  const { colors } = useTheme();
   const content = (
     <>
       {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -42,7 +47,7 @@ export function ListRow({
         <AppText
           variant={subtitle ? "row" : "body"}
           color={titleColor}
-          {...(isFileName && { numberOfLines: 1, ellipsizeMode: "middle" })}
+          {...(isSingleLine && { numberOfLines: 1, ellipsizeMode: "middle" })}
         >
           {title}
         </AppText>
@@ -53,13 +58,20 @@ export function ListRow({
         ) : null}
       </View>
       {value ? <AppText color="textMuted">{value}</AppText> : null}
-      {trailing ? <View>{trailing}</View> : null}
-      {hasChevron && <Icon name="chevron-forward" size={17} color="iconMuted" />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors.textMuted} />}
+      {trailing && !isBusy ? <View>{trailing}</View> : null}
+      {hasChevron && !isBusy && <Icon name="chevron-forward" size={17} color="iconMuted" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

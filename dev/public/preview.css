@@ -62,3 +62,22 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+.dev-menu {
+  display: grid;
+  gap: 6px;
+  padding: 16px;
+  border: 0;
+  border-radius: 20px;
+  color-scheme: light dark;
+  font: 600 17px system-ui;
+}
+
+.dev-menu button {
+  min-height: 44px;
+  padding: 0 16px;
+  border: 0;
+  border-radius: 12px;
+  font: 16px system-ui;
+  text-align: left;
+}

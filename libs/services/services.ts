@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 import type { Appearance } from "react-native";
 
 import type { BackgroundTask } from "./background-task";
+import type { BillingService } from "./billing";
 import type { ConfirmAction } from "./confirm-action";
 import type {
   DatePickerProps,
@@ -26,6 +27,8 @@ export interface Services {
   pageStore: PageStore;
   draftFileStore: DraftFileStore;
   fileSharer: FileSharer;
+  shareText: (subject: string, message: string) => Promise<void>;
+  billing: BillingService;
   notifier: Notifier;
   backgroundTask: BackgroundTask;
   /** Opens the app's page in the system's settings, where a refused permission can be granted. */

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { PlanLimit } from "@/api/generated";
+import { AppText } from "@/components/ui/app-text";
+import { Badge } from "@/components/ui/badge";
+import { StackScreen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/screen-content";
+import { LIMIT_MESSAGES } from "@/libs/error-messages";
+
+import { BenefitList } from "./benefit-list";
+
+/** In a shorter window, the benefits would push the plans out of view, so the plans come first. */
+const MIN_REGULAR_HEIGHT_PT = 780;
+
+const HEADLINES: Record<PlanLimit, string> = {
+  policies: "Keep every policy in one place",
+  pdfs: "Make room for every document",
+  questions: "Ask as many questions as you like",
+  reminders: "Never miss a renewal date",
+  household: "Share your cover with your household",
+};
+
+interface PremiumOfferProps {
+  limit: PlanLimit | undefined;
+  /** The plans, or what replaces them. */
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+export function PremiumOffer({ limit, children, footer }: PremiumOfferProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_REGULAR_HEIGHT_PT;
+  return (
+    <StackScreen isModal footer={footer}>
+      <ScrollContent>
+        <View style={styles.heading}>
+          <Badge label="Coverlight Premium" tone="accent" />
+          <AppText role="heading" variant={isShort ? "title" : "screenTitle"}>
+            {HEADLINES[limit ?? "policies"]}
+          </AppText>
+          <AppText variant="callout" color="textMuted">
+            {limit ? LIMIT_MESSAGES[limit] : "See overlaps and savings across all your insurance."}
+          </AppText>
+        </View>
+        {!isShort && <BenefitList />}
+        {children}
+        {isShort && <BenefitList />}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 8, marginBottom: 4 },
+});
