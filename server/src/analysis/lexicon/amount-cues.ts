@@ -18,7 +18,7 @@ export const LIMIT_WORD =
   /\b(?:limits?|limited|max(?:imum)?|sums? (?:insured|assured)|up to|(?:cover(?:age)?|benefit|insured) amount|amount of (?:cover|insurance)|most we)\b/i;
 
 export const PRICE_WORD =
-  /\b(?:premiums?|cost|price|minimum|discounts?|tax|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
+  /\b(?:premiums?|cost|price|minimum|discounts?|refunds?|tax|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
 
 /** The first matching cue gives a figure its meaning. */
 export const AMOUNT_CUES: AmountCue[] = [

@@ -146,6 +146,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "coverage summary",
       "(?:supplementary|additional) payments",
       "features and benefits",
+      "key features",
     ]),
   ],
 ];

@@ -1,10 +1,10 @@
 /** Patterns for the formulaic parts of a clause, which a title or a detail line leaves out. */
 
-const INSURER = "(?:we|(?:the|your) (?:company|insurers?|underwriters?))";
+const INSURER = "(?:we|(?:the|your) (?:company|insurers?|underwriters?)|insurers?|underwriters)";
 const CONTRACT =
   "(?:it|this|(?:this|the|your) (?:policy|insurance|section|plan|contract|cover|coverage|benefit|extension|option|peril))";
 const AUXILIARY =
-  "(?:['’]ll| will| shall| do| does| can| agrees? to)?(?: also)?(?: not|n['’]t| won['’]t| cannot)?(?: also| still)?";
+  "(?:['’]ll| will| shall| do| does| can| agrees? to| undertakes to)?(?: also)?(?: not|n['’]t| won['’]t| cannot)?(?: also| still)?";
 const PAYING_VERB =
   "(?:pays?|covers?|insures?|reimburses?|indemnify|compensate|includes?|excludes?|apply to|be liable(?: to (?:pay|make any payment))?|be responsible|provides? (?:[\\w/]+ ){0,4}cover(?:age)?|make any payment|(?:is )?extend(?:s|ed) to(?: cover| include)?)";
 const SCHEDULED_LIMIT =

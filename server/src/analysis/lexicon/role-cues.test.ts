@@ -6,6 +6,8 @@ describe("findSentenceRole", () => {
     ["We'll pay to replace your locks.", "cover"],
     ["The Company shall indemnify the Insured against fire.", "cover"],
     ["If the premium is not paid by card, we will cover the bank's charge.", "cover"],
+    ["This insurance will pay up to the limit of cover for a lost passport.", "cover"],
+    ["Subject to the limit of liability, we will pay for towing.", "cover"],
     ["Mobile phones are covered against theft.", "cover"],
     ["We won't pay for cracked tiles.", "exclusion"],
     ["We don't provide Towing Coverage for any trailer.", "exclusion"],

@@ -1,7 +1,8 @@
 import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
 import { compileCues, normalizeCueText } from "./cue-text.ts";
 
-const INSURER = "(?:we|(?:the|your) (?:company|insurers?|underwriters?))";
+const INSURER =
+  "(?:we|(?:the|your) (?:company|insurers?|underwriters?)|^(?:insurers?|underwriters))";
 const CONTRACT =
   "(?:this|the|your) (?:policy|insurance|section|plan|contract|cover|coverage|benefit|extension|option)";
 const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate)";
@@ -37,8 +38,8 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `(?:${INSURER} )?(?:will|shall|do) not pay (?:any )?more than`,
       "(?:is|are|be) (?:limited|restricted|capped) (?:to|at)",
       "(?:will|shall|must) not exceed",
-      "(?:maximum|total) (?:amount|benefit|liability|limit|sum)",
-      "(?:the|a|our) (?:cover )?limit (?:of|is|for)",
+      "(?<!\\b(?:to|within) (?:the |a |our |your )?)(?:maximum|total) (?:amount|benefit|liability|limit|sum)",
+      "(?<!\\b(?:to|within) )(?:the|a|our) (?:cover )?limit (?:of|is|for)",
     ]),
   ],
   [
@@ -56,6 +57,7 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
       `(?:^|${CONTRACT} |this |it |we )exclud(?:es?|ing)`,
       "^(?:but )?not (?:covered|insured|included)",
       "^but not",
+      "benefits? (?:will|shall) not be available",
       "(?:you|they) (?:can|will) not (?:be able to )?(?:make a )?claim",
       "you will not (?:get|receive|be eligible|be entitled)(?!(?: \\w+){0,3} (?:refund|discount|premium))",
       "^(?!general|the |this |an? )[a-z ,/-]{3,70} exclusion(?: endorsement)?$",
@@ -76,9 +78,9 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
   [
     "cover",
     compileCues([
-      `${NOT_SUBORDINATE}${INSURER} (?:(?:will|shall|do|agrees? to) )?(?:also |still |then )?${PAYING_VERB}s?`,
+      `${NOT_SUBORDINATE}${INSURER} (?:(?:will|shall|do|(?:hereby )?(?:agrees?|undertakes?) to) )?(?:also |still |then )?${PAYING_VERB}s?`,
       `${NOT_SUBORDINATE}${INSURER} (?:will|shall) (?:also |either )?(?:repair|replace|arrange|contribute|provide (?:cover|coverage|you with|an? )|extend|put things right|meet|bear|get you|take you|give you an? )`,
-      `${NOT_SUBORDINATE}${CONTRACT} (?:also |will )?(?:covers?|insures|pays|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
+      `${NOT_SUBORDINATE}${CONTRACT} (?:also |will |shall )?(?:covers?|insures?|pays?|indemnif(?:y|ies)|reimburses?|protects? you|provides (?:cover|coverage)|(?:is )?extend(?:s|ed) to)`,
       `${NOT_SUBORDINATE}you (?:are|will be) (?:also |automatically |still )?(?:covered|insured)`,
       "you can (?:also )?claim(?!.* (?:from (?:anyone|someone|another|any other)|elsewhere))",
       `${INSURER} (?:will|shall),? (?:at (?:our|its)|subject to|in the event|upon)[^.]{0,160}?(?: ${PAYING_VERB}|(?=:$))`,

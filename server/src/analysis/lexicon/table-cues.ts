@@ -8,7 +8,7 @@ const CELL_STATUS_CUES: [CellStatus, RegExp][] = [
     compileCues(
       [
         "^(?:no|off|x)\\.?$",
-        "^not (?:covered|included|insured|selected|purchased|taken|chosen|added|available|applicable|operative|in force|required|requested|elected|provided)",
+        "^not (?:covered|included|insured|selected|purchased|taken|chosen|added|available|operative|in force|required|requested|elected|provided)",
         "^(?:insured )?(?:rejects?|rejected|declined)",
         "^excluded$",
         "^no (?:cover|coverage|benefit)\\.?$",

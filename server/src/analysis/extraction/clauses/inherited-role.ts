@@ -1,8 +1,11 @@
 import type { Block } from "../../layout/layout.types.ts";
+import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
+import { EXCESS_LEAD_IN } from "../../lexicon/role-cues.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { Surroundings } from "./build-clause.ts";
+import type { Clause } from "./clauses.types.ts";
 import { findDefinedTerm } from "./labels.ts";
 import { getListRole, type InheritedRole } from "./resolve-role.ts";
 
@@ -57,11 +60,21 @@ function findDefinitionRole(
     : null;
 }
 
+/** Returns true for "Deductibles:", and for the rows after it that don't say so themselves. */
+function opensExcessRows({ form, role, quote }: Clause): boolean {
+  const namesExcess = [quote, ...quote.context].some(({ text }) => EXCESS_WORD.test(text));
+  return (
+    EXCESS_LEAD_IN.test(quote.text) || (form === "table_row" && role === "excess" && !namesExcess)
+  );
+}
+
 function getHeadingRole(
   block: Block,
   label: string | null,
   { scope, previous }: Surroundings,
 ): InheritedRole {
+  if (block.kind === "table_row" && previous && opensExcessRows(previous))
+    return { role: "excess", roleSource: "heading", isBinding: false };
   const role = scope.roleHeading?.role;
   if (!role) {
     // A table of limits needs no heading to be one.

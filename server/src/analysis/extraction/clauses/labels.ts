@@ -12,9 +12,9 @@ const MAX_BARE_NAME_LENGTH = 45;
 
 const LIST_CONTINUATION = /^[a-z]|(?:[:;,]|\b(?:and|or))$/;
 const NUMBERING =
-  /^(?:(?:(?:sub-?)?section|part|coverage|cover|benefit|module|chapter|step|item|option|extension|endorsement) (?:[A-Z]?\d+(?:\.\d+)*[A-Za-z]?|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)\b[.:)]?|\d+(?:\.\d+)+\.?|\d{1,2} ?[.)]|\d{1,2}(?= [A-Z])|\(?[A-Za-z][.)](?= ))\s*[–—:/-]?\s*/i;
+  /^(?:(?:(?:sub-?)?section|part|coverage|cover|benefit|module|chapter|step|item|option|extension|endorsement)(?:: -)? (?:[A-Z]?\d+(?:\.\d+)*[A-Za-z]?|[IVX]{1,4}|[A-Z]|one|two|three|four|five|six|seven|eight|nine|ten)\b(?: ?\([ivx]+\))?[.:)]?|\d+(?:\.\d+)+\.?|\d{1,2} ?[.)]|\d{1,2}(?= [A-Z])|\(?[A-Za-z][.)](?= ))\s*[–—:/-]?\s*/i;
 const SECTION_HEADING =
-  /^(?:section|part|coverage|benefit|module) (?:\d|[IVX]{1,4}\b|[A-Z]\d*\b|one|two|three|four|five|six|seven|eight|nine|ten)/i;
+  /^(?:section|part|coverage|benefit|module)(?:: -)? (?:\d|[IVX]{1,4}\b|[A-Z]\d*\b|one|two|three|four|five|six|seven|eight|nine|ten)/i;
 const NON_LATIN_TEXT = /[\u2e80-\u9fff\uff00-\uffef][^A-Za-z$£€]*/g;
 const LABEL_SUFFIX =
   /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?| section$| \((?:pg|page)\.? ?[\d -]+\)|[\s*^†#:.,;–—-])+$/i;
@@ -30,7 +30,7 @@ const ROW_LABEL_NOTE =
 const LABEL_END = /[:.–—-]$/;
 const TEXT_AFTER_LABEL = /^(?:$|\s*[:–—(-]|\s+[A-Z“"])/;
 const SENTENCE_WORD =
-  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|note|reminder|important|includ(?:es?|ing))\b/i;
+  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|^any|note|reminder|important|includ(?:es?|ing))\b/i;
 const DEFINITION_OPENING =
   /^[“"‘']{0,2}([A-Z][^“”".:;]{1,50}?)[”"’']{0,2}:? (?:means|shall mean|refers? to|is defined as)\b|^[“"‘]{1,2}([A-Z][^“”"]{1,50})[”"] (?:is|are)\b/;
 

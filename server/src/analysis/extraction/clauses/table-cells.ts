@@ -21,10 +21,10 @@ const MAX_TIER_NAME_LENGTH = 40;
 const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| per\b)/;
 /** An extra's price, as in "Legal cover £30.00". */
 const SMALL_PRICE = /^\D*\d{1,3}\.\d\d$/;
-const BARE_ANSWER = /^(?:yes|no|on|off|x|standard|not applicable)\b/i;
+const BARE_ANSWER = /^(?:yes|no|on|off|x|standard)\b/i;
 const TOTAL_LABEL = /^total$/i;
 const PLAN_NAME = /^\w+(?: \w+)? plan$/i;
-const BLANK_VALUE = /^(?:[–—-]+|n\/a)$/i;
+const BLANK_VALUE = /^(?:[–—-]+|n\/a|not applicable)$/i;
 const TIER_NAME_SUFFIX = /\s+(?:maximum|limits?|sums? insured|up to|\(|\S{0,2}[$£€]).*$/i;
 
 /** What a cell's row and the headings above it say. */
@@ -146,6 +146,8 @@ function getCellStatus(
   const statedStatus = findCellStatus(cell.span.text);
   if (statedStatus) return statedStatus;
   const limits = amounts.filter(({ meaning }) => meaning === "limit");
-  if (limits.length > 0 && limits.every(({ value }) => value === 0)) return "not_included";
+  // Without a header, "Nil" is as likely an excess as a limit.
+  if (limits.length > 0 && limits.every(({ value }) => value === 0))
+    return cell.columnHeaders.length > 0 ? "not_included" : null;
   return cell.mark === "tick" || limits.length > 0 ? "included" : null;
 }

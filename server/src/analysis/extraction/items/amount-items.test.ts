@@ -78,6 +78,17 @@ describe("excesses", () => {
     expect(items).toMatchObject([{ kind: "excess", title: "Subsidence excess", amount: 1000 }]);
   });
 
+  it("reads the rows after 'Deductibles:' as excesses", () => {
+    const { items } = readSchedule(
+      "travel",
+      "These are your deductibles:",
+      "Personal accident | Nil",
+      "Medical expenses | $100",
+    );
+
+    expect(items.map(({ kind }) => kind)).toEqual(["excess", "excess"]);
+  });
+
   it("lists a total with its parts", () => {
     const { getItems } = readSchedule(
       "car",

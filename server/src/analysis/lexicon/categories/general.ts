@@ -132,7 +132,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "hospital_cash",
         "Cash while in hospital",
         3,
-        "hospital benefit, hospital cash, hospitalisation benefit, cash allowance, cash benefit, hospital allowance",
+        "hospital benefit, hospital cash, hospitalisation benefit, cash allowance, cash benefit, hospital allowance, daily allowance",
       ],
     ],
   },
