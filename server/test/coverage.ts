@@ -38,6 +38,7 @@ export function readCoverage(type: PolicyType, content: string | TestDocument[])
   const getItems = (kind: CoverageItemKind) => coverage.items.filter((item) => item.kind === kind);
   return {
     ...coverage,
+    facts,
     clauses,
     pages: layouts.flatMap(({ pages }) => pages),
     getItems,

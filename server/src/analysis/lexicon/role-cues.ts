@@ -98,6 +98,8 @@ const SENTENCE_CUES: [ClauseRole, RegExp][] = [
   ],
 ];
 
+export const LEAD_IN_END = /:-?$/;
+
 /** A lead-in whose list undoes it: "We cover X except:", "We won't pay unless:". */
 export const EXCEPTION_LEAD_IN =
   /\b(?:unless|except|but not|excluding|other than|apart from)(?: (?:for|to|if|when|where|you|your \w+|it|they|is|are|have|the following|caused by|in|as|all of|of|apply))*[\s:–-]*$/i;

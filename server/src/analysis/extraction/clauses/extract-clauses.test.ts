@@ -17,6 +17,12 @@ describe("roles", () => {
   it.each([
     ["its heading", "## What is not insured\n- Kayaks", "exclusion"],
     ["its lead-in", "We do not cover:\n- Kayaks", "exclusion"],
+    [
+      "a lead-in without an indent",
+      "We cover:\n1. Tents\n2. We will not pay for:\n3. sails;\n4. rafts and Kayaks",
+      "exclusion",
+    ],
+    ["a lead-in without markers", "We will not pay for:\nKayaks or their paddles", "exclusion"],
     ["a cross", "## Highlights\n✗ Kayaks", "exclusion"],
     ["a tick", "## Highlights\n✓ Kayaks", "cover"],
     ["an exception to cover", "We cover all sports gear except:\n- Kayaks", "exclusion"],

@@ -7,6 +7,7 @@ import type { PolicyFacts } from "../fields/fields.types.ts";
 import { applySchedule, getProduct } from "./apply-schedule.ts";
 import { buildClause, type Surroundings } from "./build-clause.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
+import { findNamingClause, findUnindentedLeadIn } from "./implicit-parents.ts";
 import { getInheritedRole } from "./inherited-role.ts";
 import { findRunInLabel, readBareName } from "./labels.ts";
 import { createScopeReader, type Scope } from "./outline.ts";
@@ -27,24 +28,9 @@ function readStatements(block: Block, surroundings: Surroundings, product: Produ
     block.kind === "paragraph" && block.continuesIndex === null && inherited.role !== "exclusion";
   const row = block.kind === "table_row" ? block : canBeRow && findInlineRow(block, product);
   if (row) return readTableStatements(row, inherited, product);
-  const ownForm = block.kind === "list_item" ? "list_item" : "paragraph";
+  const ownForm = block.kind === "list_item" || surroundings.parent ? "list_item" : "paragraph";
   const form = block.continuesIndex === null ? ownForm : "continuation";
   return readProseStatements(block.span, inherited, { form, label });
-}
-
-/** A paragraph right after a bare name, such as "4. Freezer contents.", explains that name. */
-function findNamingClause(
-  { form, label, quote }: Statement,
-  previous: Clause | null,
-): Clause | null {
-  const isExplanation = form === "paragraph" && label === null && readBareName(quote.text) === null;
-  const isName =
-    previous &&
-    (previous.form === "list_item" || previous.label !== null) &&
-    previous.form !== "table_row" &&
-    previous.role !== "other" &&
-    readBareName(previous.quote.text) !== null;
-  return isExplanation && isName && previous.parentIndex === null ? previous : null;
 }
 
 /** A heading is a statement too when it gives a figure or a promise: "Your deductible is $100". */
@@ -115,11 +101,13 @@ function appendDocument(
     if (scope.sectionHeading !== sectionHeading) sectionIndex += 1;
     sectionHeading = scope.sectionHeading;
     const leadInIndex = block.kind === "list_item" ? block.leadInIndex : null;
+    const leadIn = clausesByBlock.get(block.continuesIndex ?? leadInIndex)?.at(-1) ?? null;
+    const previous = findPrevious(clauses, scope);
     const surroundings: Surroundings = {
       scope,
-      parent: clausesByBlock.get(block.continuesIndex ?? leadInIndex)?.at(-1) ?? null,
+      parent: (previous && findUnindentedLeadIn(block, leadIn, clauses)) ?? leadIn,
       rowHeader: clausesByBlock.get(block.rowHeaderIndex)?.[0] ?? null,
-      previous: findPrevious(clauses, scope),
+      previous,
     };
     const statements = readStatements(block, surroundings, product);
     const firstIndex = clauses.length;

@@ -3,6 +3,7 @@ import { groupBy } from "../../group-by.ts";
 import type { PageText } from "../../layout/layout.types.ts";
 import type { Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { LEAD_IN_END } from "../../lexicon/role-cues.ts";
 import type { Quote } from "../../quote.types.ts";
 import { getProduct } from "../clauses/apply-schedule.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
@@ -12,8 +13,9 @@ import { removePromise, trimListEnding } from "./plain-text.ts";
 import { extendQuote, fitsInOneQuote } from "./quote-ranges.ts";
 
 const MAX_LEAD_IN_LENGTH = 90;
+/** Bounds the time that titles and details take on a list that runs for pages. */
+const MAX_TEXT_LENGTH = 1500;
 
-const LEAD_IN_END = /:-?$/;
 /** A lead-in whose list items are each a peril, a benefit or an exclusion of their own. */
 const OPEN_LEAD_IN =
   /\b(?:caused by|(?:arising|resulting)(?: \w+){0,3} (?:from|out of)|result of|due to|event of|the following|these|below|as follows|towards|plus)\b[^,;]{0,40}$/i;
@@ -126,7 +128,7 @@ export function buildPassages(clauses: Clause[], pages: PageText[], facts: Polic
       pageText,
       documentKind: documentKinds.get(clause.quote.documentId) ?? "schedule",
       quote: endOffset ? extendQuote(clause.quote, endOffset, pageText) : clause.quote,
-      text: ownOpening + readWithDependents(clause),
+      text: (ownOpening + readWithDependents(clause)).slice(0, MAX_TEXT_LENGTH),
       leadIn:
         ownOpening === "" && clause.form === "list_item"
           ? readNarrowingLeadIn(clauses[clause.parentIndex ?? -1], product)
