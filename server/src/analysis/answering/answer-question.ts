@@ -9,7 +9,9 @@ import { ADVICE_REFUSAL, NOT_FOUND_ANSWER, NOTICE } from "./fixed-answers.ts";
 import { describeSubject } from "./question/facets.ts";
 import { suggestFollowUps } from "./suggest-questions.ts";
 
-const MAX_DESCRIBED_POLICY_COUNT = 4;
+const MAX_DESCRIBED_POLICY_COUNT = 6;
+/** Shared between the policies of one answer. */
+const MAX_CITATION_COUNT = 6;
 
 /** Across policies, any cover outranks an exclusion, and "excluded" needs all of them to agree. */
 function combineVerdicts(drafts: PolicyDraft[]): Verdict | null {
@@ -25,7 +27,7 @@ function combineSentences(drafts: PolicyDraft[], otherDrafts: PolicyDraft[]): st
   );
   if (otherDrafts.length === 0) return sentences;
   const labels = otherDrafts.map(({ search }) => search.policyLabel);
-  return [...sentences, toSentence(`there is more on this in ${formatList(labels)}`)];
+  return [...sentences, toSentence(`there is more on this in ${formatList([...new Set(labels)])}`)];
 }
 
 export function answerQuestion(request: AnswerRequest): Answer {
@@ -48,7 +50,7 @@ export function answerQuestion(request: AnswerRequest): Answer {
   ].join(" ");
   const citations = describedDrafts.flatMap(({ sources, search }) =>
     sources
-      .slice(0, drafts.length > 1 ? 2 : undefined)
+      .slice(0, Math.floor(MAX_CITATION_COUNT / describedDrafts.length))
       .map((source) => createCitation(source, text, search)),
   );
   return {

@@ -13,7 +13,7 @@ export const CLAUSE_FIELDS = ["body", "context", "heading"] as const;
 export type ClauseField = (typeof CLAUSE_FIELDS)[number];
 
 export interface IndexedClause extends Clause {
-  /** The distinct stems and concept keys of each field, and of the label or subject as `title`. */
+  /** The distinct stems and concept keys of each field, and of the defined term, label or subject as `title`. */
   keys: Record<ClauseField | "title", string[]>;
 }
 
@@ -52,8 +52,9 @@ function getFieldTexts({ quote, headingPath, subject }: Clause): Record<ClauseFi
 }
 
 /** "The first £100 of each claim" is about the excess without naming it. */
-function addRoleKeys(keys: string[], { role }: Clause): string[] {
-  return role === "excess" ? [...new Set([...keys, getConceptKey("excess")])] : keys;
+function addRoleKeys(keys: string[], { role, amounts }: Clause): string[] {
+  const statesExcess = role === "excess" || amounts.some(({ meaning }) => meaning === "excess");
+  return statesExcess ? [...new Set([...keys, getConceptKey("excess")])] : keys;
 }
 
 function buildPostings(clauses: IndexedClause[], field: ClauseField): Map<string, IndexedClause[]> {
@@ -99,7 +100,7 @@ export function buildPolicyIndex(extraction: PolicyExtraction): PolicyIndex {
         body: addRoleKeys(getKeys(body), clause),
         context: getKeys(context),
         heading: getKeys(heading),
-        title: getKeys(clause.label ?? clause.subject ?? ""),
+        title: getKeys(clause.definedTerm ?? clause.label ?? clause.subject ?? ""),
       },
     };
   });

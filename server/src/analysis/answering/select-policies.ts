@@ -1,3 +1,4 @@
+import { CORE_CONCEPTS } from "../lexicon/concepts/implicit-concepts.ts";
 import { PRODUCT_WORDS } from "../lexicon/intent-cues.ts";
 import { splitPhrases } from "../lexicon/phrase-list.ts";
 import { createPhraseMatcher } from "../lexicon/phrase-matcher.ts";
@@ -41,36 +42,35 @@ export function selectNamedPolicies(
   };
 }
 
-function givesCover({ verdict }: PolicyDraft): boolean {
-  return verdict === "covered" || verdict === "conditional";
-}
-
-/** True when the question mentions what the policy insures: a car for a car policy. */
-function isOnTopic({ search }: PolicyDraft): boolean {
-  return search.facets.some((facet) => facet.kind === "implicit");
+/** True when the question mentions what the policy exists for: a car for a car policy. */
+function isOnTopic({ search: { facets, index } }: PolicyDraft): boolean {
+  const coreIds = CORE_CONCEPTS[index.policyType] ?? [];
+  return facets.some(
+    ({ kind, conceptIds }) => kind === "implicit" || conceptIds.some((id) => coreIds.includes(id)),
+  );
 }
 
 /**
- * Keeps the policies that apply, those with cover first. A home policy's exclusion of cars is
- * no answer to "my car was stolen" when there is a car policy.
+ * Keeps the policies that apply, best first. A home policy's exclusion of cars is no answer to
+ * "my car was stolen" when there is a car policy.
  */
 export function selectApplicableDrafts(drafts: PolicyDraft[]): PolicyDraft[] {
-  const hasTopicPolicy = drafts.some(isOnTopic);
-  const bestShare = Math.max(...drafts.map((draft) => draft.matchedShare));
-  const closeDrafts = drafts.filter(
-    (draft) =>
-      isOnTopic(draft) ||
-      (draft.matchedShare >= bestShare * MIN_RELATIVE_MATCHED_SHARE &&
-        (!hasTopicPolicy || givesCover(draft))),
+  const rankedDrafts = drafts.toSorted(
+    (left, right) =>
+      Number(isOnTopic(right)) - Number(isOnTopic(left)) || right.matchedShare - left.matchedShare,
   );
-  const hasCover = closeDrafts.some(givesCover);
-  return closeDrafts
-    .filter(
-      (draft) => !hasCover || givesCover(draft) || (isOnTopic(draft) && draft.verdict !== null),
-    )
-    .sort(
-      (left, right) =>
-        Number(givesCover(right)) - Number(givesCover(left)) ||
-        right.matchedShare - left.matchedShare,
-    );
+  const bestShare = Math.max(...drafts.map((draft) => draft.matchedShare));
+  const isClose = (draft: PolicyDraft): boolean =>
+    draft.matchedShare >= bestShare * MIN_RELATIVE_MATCHED_SHARE;
+  const criteria: ((draft: PolicyDraft) => boolean)[] = [
+    (draft) => (isOnTopic(draft) && draft.isDirect) || (isClose(draft) && draft.cover === "exact"),
+    isOnTopic,
+    (draft) => isClose(draft) && draft.isDirect,
+    isClose,
+  ];
+  return (
+    criteria
+      .map((isApplicable) => rankedDrafts.filter(isApplicable))
+      .find((group) => group.length > 0) ?? []
+  );
 }

@@ -1,3 +1,4 @@
+import { JARGON_EXPLANATIONS } from "../lexicon/jargon.ts";
 import { GENERAL_QUESTIONS, STARTER_QUESTIONS } from "../lexicon/starter-questions.ts";
 import type { AnswerCitation, AnswerScope } from "./answering.types.ts";
 import type { PolicyDraft } from "./composition/composition.types.ts";
@@ -37,15 +38,14 @@ export function suggestQuestions(scope: AnswerScope): string[] {
   ];
 }
 
-/** Returns a question on the longest defined term that is highlighted in a citation. */
-function findDefinitionQuestions(citations: AnswerCitation[]): string[] {
+/** Returns a question on the longest defined term that the answer uses. */
+function findDefinitionQuestions(answerText: string, citations: AnswerCitation[]): string[] {
   return citations
-    .flatMap(({ definedTerms, highlights }) =>
-      definedTerms.filter((term) =>
-        highlights.some(
-          (range) => range.startOffset < term.endOffset && term.startOffset < range.endOffset,
-        ),
-      ),
+    .flatMap((citation) => citation.definedTerms)
+    .filter(
+      ({ term }) =>
+        answerText.includes(toPlainLanguage(term)) &&
+        !(toPlainLanguage(term) in JARGON_EXPLANATIONS),
     )
     .sort((left, right) => right.term.length - left.term.length)
     .slice(0, 1)
@@ -54,7 +54,7 @@ function findDefinitionQuestions(citations: AnswerCitation[]): string[] {
 
 /** Suggests next questions that the policy behind `draft` answers. */
 export function suggestFollowUps(
-  { search, verdict }: PolicyDraft,
+  { search, verdict, sentences }: PolicyDraft,
   citations: AnswerCitation[],
   scope: AnswerScope,
 ): string[] {
@@ -64,7 +64,7 @@ export function suggestFollowUps(
       ? ["What am I covered for?", "What else isn't covered?"]
       : GENERAL_QUESTIONS;
   return selectAnswerable(
-    [...findDefinitionQuestions(citations), ...generalQuestions],
+    [...findDefinitionQuestions(sentences.join(" "), citations), ...generalQuestions],
     FOLLOW_UP_COUNT,
     { ...scope, policies },
     (followUp) => followUp.search.question.intent !== search.question.intent,

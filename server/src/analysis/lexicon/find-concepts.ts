@@ -37,8 +37,18 @@ function getMatcher(
   return matcher;
 }
 
-function isExactMatch({ value }: PhraseMatch<ConceptPhrase>): boolean {
-  return value.phrase.startsWith(EXACT_WORD_PREFIX);
+/** Where a word has its own "=" entry, drops the entries that it only inflects: "keyed" is no "key". */
+function preferExactWords(
+  matches: PhraseMatch<ConceptPhrase>[],
+  tokens: readonly Token[],
+): PhraseMatch<ConceptPhrase>[] {
+  const exactMatches = matches.filter(({ value }) => value.phrase.startsWith(EXACT_WORD_PREFIX));
+  return matches.filter(
+    (match) =>
+      exactMatches.includes(match) ||
+      match.value.phrase === tokens[match.startIndex]?.word ||
+      exactMatches.every(({ startIndex }) => startIndex !== match.startIndex),
+  );
 }
 
 /** A stem alone is too loose for a one-word phrase: "alternator" and "alternative" share one. */
@@ -61,20 +71,11 @@ export function findConcepts(
   policyType: PolicyType | null,
 ): PhraseMatch<string>[] {
   const matcher = getMatcher(source, policyType);
+  const isForm = ({ value, startIndex, endIndex }: PhraseMatch<ConceptPhrase>): boolean =>
+    endIndex - startIndex > 1 || isFormOfWord(tokens[startIndex]?.word ?? "", value.phrase);
   const matches =
-    source === "question" ? matcher.findLongestMatches(tokens) : matcher.findMatches(tokens);
-  const formMatches = matches.filter(
-    ({ value, startIndex, endIndex }) =>
-      endIndex - startIndex > 1 || isFormOfWord(tokens[startIndex]?.word ?? "", value.phrase),
-  );
-  const exactIndexes = formMatches.filter(isExactMatch).map((match) => match.startIndex);
-  return formMatches
-    .filter(
-      (match) =>
-        source === "policy" ||
-        isExactMatch(match) ||
-        match.value.phrase === tokens[match.startIndex]?.word ||
-        !exactIndexes.includes(match.startIndex),
-    )
-    .map(({ value, startIndex, endIndex }) => ({ value: value.conceptId, startIndex, endIndex }));
+    source === "question"
+      ? preferExactWords(matcher.findLongestMatches(tokens).filter(isForm), tokens)
+      : matcher.findMatches(tokens).filter(isForm);
+  return matches.map((match) => ({ ...match, value: match.value.conceptId }));
 }

@@ -36,6 +36,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "what (?:am i|are we) (?:covered|insured) (?:for|against)",
       `what (?:does|do|will) ${THE_POLICY} (?:actually )?(?:cover|include|pay for)`,
       `what (?:${POLICY}|benefits) (?:do i have|have i got|do i get)`,
+      `^(?:am i|are we) (?:covered|insured)$|^(?:do i have|have i got) (?:any |a )?\\w+ (?:insurance|policy)$`,
       "what can i claim for|summari[sz]e|summary|overview",
     ]),
   ],

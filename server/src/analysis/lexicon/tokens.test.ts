@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { stemWord, tokenizeText } from "./tokens.ts";
+import { removeInflection, stemWord, tokenizeText } from "./tokens.ts";
 
 describe("tokenizeText", () => {
   it.each([
@@ -42,5 +42,16 @@ describe("stemWord", () => {
     ["used", "us"],
   ])("keeps %s apart from %s", (left, right) => {
     expect(stemWord(left)).not.toBe(stemWord(right));
+  });
+});
+
+describe("removeInflection", () => {
+  it.each([
+    ["delayed", "delay"],
+    ["dropping", "drop"],
+    ["batteries", "battery"],
+    ["damaged", "damage"],
+  ])("gives %s and %s one form", (left, right) => {
+    expect(removeInflection(left)).toBe(removeInflection(right));
   });
 });

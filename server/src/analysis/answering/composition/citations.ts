@@ -2,6 +2,7 @@ import { findAmounts } from "../../extraction/amounts.ts";
 import { tokenizeText } from "../../lexicon/tokens.ts";
 import type { Quote, TextRange } from "../../quote.types.ts";
 import type { AnswerCitation, DefinedTerm } from "../answering.types.ts";
+import { findDefinitions } from "../defined-terms.ts";
 import { findFigures } from "../figures.ts";
 import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
@@ -41,7 +42,7 @@ function findHighlights(quote: Quote, answerText: string, search: Search): TextR
 function findDefinedTerms(quote: Quote, { index }: Search): DefinedTerm[] {
   const tokens = tokenizeText(quote.text);
   const definedTerms: DefinedTerm[] = [];
-  for (const { value, startIndex, endIndex } of index.definitions.findLongestMatches(tokens)) {
+  for (const { value, startIndex, endIndex } of findDefinitions(tokens, index.definitions)) {
     const startOffset = tokens[startIndex]?.startOffset ?? 0;
     const endOffset = tokens[endIndex - 1]?.endOffset ?? 0;
     const isRedundant = definedTerms.some(

@@ -1,7 +1,8 @@
-import { getMatchedShare, selectEvidence } from "../retrieval/evidence.ts";
+import { getEvidenceStrength, getMatchedShare, selectEvidence } from "../retrieval/evidence.ts";
 import { rankClauses } from "../retrieval/rank-clauses.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
-import { assessCover } from "../verdict/assess-cover.ts";
+import { assessCover, type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";
+import { findCoverScope } from "../verdict/clause-scope.ts";
 import type { Draft } from "./composition.types.ts";
 import { findDetails } from "./cover-details.ts";
 import { describeAssessment } from "./main-sentences.ts";
@@ -12,6 +13,20 @@ import { describeLocation } from "./topics.ts";
 const MAX_SOURCE_COUNT = 3;
 /** A clause that scores this far below the best one is not worth showing beside it. */
 const MAX_RUNNER_UP_SCORE_GAP = 5;
+
+function classifyCover({ verdict, primary }: CoverAssessment, search: Search): Draft["cover"] {
+  if (verdict === null || deniesCover(primary, search)) return "none";
+  const namedFacets = search.facets.filter(
+    ({ kind, text }) => text !== "" && ["object", "event", "benefit"].includes(kind),
+  );
+  const matchedKinds = namedFacets
+    .filter((facet) => getEvidenceStrength(facet, primary.matches) > 0)
+    .map((facet) => facet.kind);
+  const isExact =
+    namedFacets.every(({ kind }) => matchedKinds.includes(kind)) &&
+    findCoverScope(primary, search) === "full";
+  return isExact ? "exact" : "partial";
+}
 
 /** Answers from the best-ranked clauses. Returns null when none is about the question's subject. */
 export function draftFromClauses(search: Search): Draft | null {
@@ -47,5 +62,6 @@ export function draftFromClauses(search: Search): Draft | null {
     sources: createSources(citedClauses, runnersUp, search.index).slice(0, MAX_SOURCE_COUNT),
     matchedShare: getMatchedShare(search.facets, matches),
     isDirect: mainSentences !== null,
+    cover: classifyCover(assessment, search),
   };
 }

@@ -15,6 +15,8 @@ export interface Draft {
   matchedShare: number;
   /** False when the text only says where to look. */
   isDirect: boolean;
+  /** `exact`: it grants cover for all that the question names. `partial`: for some of it, or in passing. */
+  cover: "exact" | "partial" | "none";
 }
 
 export interface PolicyDraft extends Draft {

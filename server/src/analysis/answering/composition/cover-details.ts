@@ -3,7 +3,7 @@ import { findSectionClauses } from "../clause-relations.ts";
 import type { IndexedClause } from "../policy-index.ts";
 import { isSubjectFacet } from "../question/facets.ts";
 import { getMatchedShare } from "../retrieval/evidence.ts";
-import { isDirect } from "../retrieval/match-clauses.ts";
+import { findUnaskedKinds, isDirect } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";
 import { describeClause } from "./main-sentences.ts";
@@ -11,12 +11,35 @@ import { rewordClause } from "./reword-clause.ts";
 import { selectAmounts } from "./table-rows.ts";
 
 const MAX_DETAIL_COUNT = 2;
+/** Stating the first of more exclusions than this would make it look like the only one. */
+const MAX_SHORT_LIST_LENGTH = 2;
 const MAX_EXCLUSION_WORD_COUNT = 28;
 
 /** A sentence that adds to a cover answer, with the clause that it comes from. */
 export interface Detail {
   sentence: string;
   clause: IndexedClause;
+}
+
+/** True for a clause about another thing, such as spectacles under Baggage or keys under Theft. */
+function namesOtherObject(clause: IndexedClause, search: Search): boolean {
+  return findUnaskedKinds(clause.keys.body, search).includes("object");
+}
+
+function isGeneralOrMatching(
+  clause: IndexedClause,
+  evidence: Candidate[],
+  search: Search,
+): boolean {
+  const matches = evidence.find((candidate) => candidate.clause === clause)?.matches ?? [];
+  const namesSubject = matches.some(
+    (match) =>
+      isDirect(match) &&
+      match.field === "body" &&
+      isSubjectFacet(match.facet) &&
+      match.facet.kind !== "event",
+  );
+  return namesSubject || !namesOtherObject(clause, search);
 }
 
 /** Finds the one clause of the cover's section, or the table row on its subject, with such an amount. */
@@ -27,8 +50,9 @@ function findAmountClause(
   search: Search,
 ): IndexedClause | undefined {
   const hasAmount = (clause: IndexedClause): boolean =>
-    selectAmounts(clause, meaning, search).length > 0;
-  if (hasAmount(cover.clause)) return undefined;
+    selectAmounts(clause, meaning, search).length > 0 &&
+    isGeneralOrMatching(clause, evidence, search);
+  if (selectAmounts(cover.clause, meaning, search).length > 0) return undefined;
 
   const coverShare = getMatchedShare(search.facets, cover.matches);
   const row = evidence.find(
@@ -42,7 +66,7 @@ function findAmountClause(
         ) >= coverShare),
   );
   const sectionClauses = findSectionClauses(cover.clause, search.index).filter(
-    (clause) => clause.role === meaning && hasAmount(clause),
+    (clause) => (meaning === "excess" || clause.role === meaning) && hasAmount(clause),
   );
   const isSectionFigure = cover.clause.subject !== null && sectionClauses.length === 1;
   return row?.clause ?? (isSectionFigure ? sectionClauses[0] : undefined);
@@ -74,31 +98,39 @@ function bearsOnCover(exclusion: Candidate, cover: Candidate): boolean {
       (left, right) => right.facet.importance * right.rarity - left.facet.importance * left.rarity,
     );
   const { subject, sectionIndex } = exclusion.clause;
+  const facets = exclusion.matches
+    .filter((match) => isDirect(match) && match.field === "body")
+    .map((match) => match.facet);
+  if (sectionIndex === cover.clause.sectionIndex) return facets.some(isSubjectFacet);
   return (
-    (subject === null ||
-      subject === cover.clause.subject ||
-      sectionIndex === cover.clause.sectionIndex) &&
-    exclusion.matches.some((match) => isDirect(match) && match.facet === mainMatch?.facet)
+    (subject === null || subject === cover.clause.subject) &&
+    facets.some((facet) => facet === mainMatch?.facet)
   );
 }
 
 /** States the exclusion that bears on the question, or else points to those of the cover's section. */
 function describeExclusion(cover: Candidate, evidence: Candidate[], search: Search): Detail[] {
-  const exclusion = evidence.find(
-    (candidate) => candidate.clause.role === "exclusion" && bearsOnCover(candidate, cover),
+  const exclusions = evidence.filter(
+    (candidate) =>
+      candidate.clause.role === "exclusion" &&
+      bearsOnCover(candidate, cover) &&
+      isGeneralOrMatching(candidate.clause, evidence, search),
   );
+  const exclusion =
+    exclusions.find(({ clause }) => !namesOtherObject(clause, search)) ?? exclusions[0];
   const sectionExclusions = findSectionClauses(cover.clause, search.index).filter(
-    ({ role }) => role === "exclusion",
+    (clause) => cover.clause.subject !== null && clause.role === "exclusion",
   );
   const clause =
-    exclusion?.clause ?? (cover.clause.subject === null ? undefined : sectionExclusions[0]);
+    exclusion?.clause ??
+    sectionExclusions.find((other) => isGeneralOrMatching(other, evidence, search)) ??
+    sectionExclusions[0];
   if (!clause) return [];
 
-  const isSpecific = exclusion?.matches.some(
-    (match) => isDirect(match) && match.field === "body" && isSubjectFacet(match.facet),
-  );
   const predicate =
-    isSpecific || sectionExclusions.length === 1 ? rewordClause(clause, search) : null;
+    exclusion || sectionExclusions.length <= MAX_SHORT_LIST_LENGTH
+      ? rewordClause(clause, search)
+      : null;
   const isUsable =
     predicate?.startsWith("doesn't") && predicate.split(" ").length <= MAX_EXCLUSION_WORD_COUNT;
   return [

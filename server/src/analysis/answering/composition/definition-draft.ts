@@ -4,7 +4,7 @@ import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { isSubjectWord } from "../../lexicon/stop-words.ts";
 import { buildAlternation } from "../../regular-expressions.ts";
 import { findChildren } from "../clause-relations.ts";
-import type { Definition } from "../defined-terms.ts";
+import { type Definition, findDefinitions } from "../defined-terms.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import type { Draft } from "./composition.types.ts";
 import { createFactDraft } from "./field-drafts.ts";
@@ -18,13 +18,11 @@ const DEFINING_VERB =
 /** Returns the definition of the term that makes up the whole subject of the question. */
 function findAskedDefinition({ question: { tokens }, index }: Search): Definition | undefined {
   const intentWords = INTENT_WORDS.definition?.split(" ") ?? [];
-  return index.definitions
-    .findLongestMatches(tokens)
-    .find(({ startIndex, endIndex }) =>
-      tokens
-        .toSpliced(startIndex, endIndex - startIndex)
-        .every(({ word }) => !isSubjectWord(word) || intentWords.includes(word)),
-    )?.value;
+  return findDefinitions(tokens, index.definitions).find(({ startIndex, endIndex }) =>
+    tokens
+      .toSpliced(startIndex, endIndex - startIndex)
+      .every(({ word }) => !isSubjectWord(word) || intentWords.includes(word)),
+  )?.value;
 }
 
 /** Returns the words after "Term means", when they are the whole definition and short. */

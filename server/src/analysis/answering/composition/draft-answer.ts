@@ -1,3 +1,4 @@
+import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import { INTENT_CONCEPTS } from "../../lexicon/intent-cues.ts";
 import { isSubjectFacet } from "../question/facets.ts";
 import type { Facet, Intent } from "../question/question.types.ts";
@@ -6,6 +7,7 @@ import { draftFromClauses } from "./clause-draft.ts";
 import type { Draft } from "./composition.types.ts";
 import { draftDefinition } from "./definition-draft.ts";
 import {
+  appendGeneralExcess,
   draftDates,
   draftExcess,
   draftInsurer,
@@ -48,10 +50,28 @@ function findOwnFacets({ question, facets }: Search): Facet[] {
   );
 }
 
+function draftCover(search: Search): Draft | null {
+  const { facets, asksForVerdict } = search;
+  // "Is my phone covered?" asks a phone policy for all that it does.
+  const asksForAll =
+    asksForVerdict &&
+    facets.length > 0 &&
+    facets.every(({ conceptIds }) =>
+      conceptIds.some(
+        (id) => search.implicitConceptIds.includes(id) && getConcept(id).kind !== "circumstance",
+      ),
+    );
+  const overview = asksForAll ? draftOverview(search) : null;
+  if (overview) return { ...overview, verdict: "conditional", cover: "exact" };
+  const draft = draftFromClauses(search);
+  return draft && appendGeneralExcess(draft, search);
+}
+
 /** Returns what one policy says in answer to the question, or null when it says nothing. */
 export function draftAnswer(search: Search): Draft | null {
   const { intent } = search.question;
   if (intent === "definition") return draftDefinition(search) ?? draftFromClauses(search);
+  if (intent === "coverage") return draftCover(search);
   const draftWholePolicy = WHOLE_POLICY_DRAFTERS[intent];
   const ownFacets = findOwnFacets(search);
   if (ownFacets.length === 0) return draftWholePolicy?.(search) ?? draftFromClauses(search);

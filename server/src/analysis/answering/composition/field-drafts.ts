@@ -6,6 +6,7 @@ import type { Draft, Source } from "./composition.types.ts";
 import { toSentence } from "./plain-language.ts";
 import { overlaps } from "./sources.ts";
 
+const MAX_SENTENCE_COUNT = 3;
 const VISIBLE_POLICY_NUMBER_LENGTH = 4;
 
 const PERIOD_PHRASES: Record<PremiumPeriod, string> = {
@@ -44,6 +45,7 @@ export function createFactDraft(sentences: string[], sources: Source[]): Draft {
     ),
     matchedShare: 1,
     isDirect: true,
+    cover: "none",
   };
 }
 
@@ -76,26 +78,52 @@ export function draftExcess(search: Search): Draft | null {
   );
 }
 
+/** Adds the general excess to a cover answer that has room for it and states none of its own. */
+export function appendGeneralExcess(draft: Draft, search: Search): Draft {
+  const { excessAmount, currency } = search.profile;
+  const { excessTerm } = search.index;
+  const isStated = draft.sources.some(
+    ({ role, quote }) => role === "excess" || quote.text.toLowerCase().includes(excessTerm),
+  );
+  // Services and liability often have no excess, so it is only mentioned for a loss.
+  const isLoss = search.facets.some(({ kind }) => kind === "event" || kind === "object");
+  if (
+    !excessAmount ||
+    isStated ||
+    !isLoss ||
+    draft.cover === "none" ||
+    draft.sentences.length >= MAX_SENTENCE_COUNT
+  )
+    return draft;
+
+  const amount = markCorrection(formatMoney(excessAmount, currency), "excessAmount", search);
+  return {
+    ...draft,
+    sentences: [
+      ...draft.sentences,
+      toSentence(`the general ${excessTerm}, which you pay, is ${amount}`),
+    ],
+    sources: [...draft.sources, ...getFieldSources("excessAmount", search)],
+  };
+}
+
 export function draftPrice(search: Search): Draft | null {
   const { premiumAmount, premiumPeriod, currency } = search.profile;
   if (premiumAmount === null) return null;
   const formatPrice = (amount: number, period: PremiumPeriod | null): string =>
     formatMoney(amount, currency) + (period ? ` ${PERIOD_PHRASES[period]}` : "");
   const price = markCorrection(formatPrice(premiumAmount, premiumPeriod), "premiumAmount", search);
-  const alternatives = search.index.extraction.paymentOptions
-    .filter((option) => option.period !== premiumPeriod && !isCorrected("premiumAmount", search))
-    .slice(0, 1);
+  const alternative = search.index.extraction.paymentOptions.find(
+    (option) => option.period !== premiumPeriod,
+  );
+  const sources = getFieldSources("premiumAmount", search);
+  if (!alternative || isCorrected("premiumAmount", search))
+    return createFactDraft([`${search.policyLabel} costs ${price}`], sources);
   return createFactDraft(
     [
-      `${search.policyLabel} costs ${price}`,
-      ...alternatives.map(
-        ({ amount, period }) => `it also shows a price of ${formatPrice(amount, period)}`,
-      ),
+      `${search.policyLabel} costs ${price}, or ${formatPrice(alternative.amount, alternative.period)}`,
     ],
-    [
-      ...getFieldSources("premiumAmount", search),
-      ...alternatives.map(({ quote }): Source => ({ quote, role: "other" })),
-    ],
+    [...sources, { quote: alternative.quote, role: "other" }],
   );
 }
 

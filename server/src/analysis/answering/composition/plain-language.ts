@@ -15,6 +15,7 @@ const JARGON_TERM = new RegExp(
 const EMPHASISED_WORD =
   /\b(?!(?:Section|Part|Coverage|Plan) [A-Z\d])[A-Z][a-z]+\b|^A\b|\b(?:[A-Z]{6,}|OR|AND|NOT|ONLY|YOU|YOUR|WE|OUR)\b/g;
 const DECORATION = /["“”*†^✓✗]|(?<!\w)['‘](?=\w)|(?<=[^s\s])['’](?!\w)/g;
+const INSURER_TITLE = /\b[Tt]he Company\b/g;
 const MIN_SHOUTED_LENGTH = 5;
 
 /**
@@ -22,7 +23,9 @@ const MIN_SHOUTED_LENGTH = 5;
  * removes one, so negations, qualifiers and figures all survive.
  */
 export function toPlainLanguage(text: string): string {
-  const bareText = trimListEnding(text.replace(DECORATION, "").replace(/\s+/g, " ").trim());
+  const bareText = trimListEnding(
+    text.replace(DECORATION, "").replace(INSURER_TITLE, "the insurer").replace(/\s+/g, " ").trim(),
+  );
   const isShouted = bareText.length >= MIN_SHOUTED_LENGTH && !/[a-z\d]/.test(bareText);
   const lowerCased = isShouted
     ? bareText.toLowerCase()

@@ -18,12 +18,15 @@ const PRODUCT_LABELS: Record<PolicyType | PolicySubtype, string> = {
   home_emergency: "your home emergency policy",
 };
 
-/** Names a policy inside a sentence: by its product, or by its own name where that is ambiguous. */
+/** Names a policy inside a sentence, in the shortest way that tells it from the others in scope. */
 export function getPolicyLabel(profile: PolicyProfile, profilesInScope: PolicyProfile[]): string {
   const product = profile.subtype ?? profile.type;
-  const isAmbiguous = profilesInScope.some(
+  const similarProfiles = profilesInScope.filter(
     (other) =>
       other !== profile && (product === "other" || (other.subtype ?? other.type) === product),
   );
-  return isAmbiguous ? `your “${profile.name}” policy` : PRODUCT_LABELS[product];
+  if (similarProfiles.length === 0) return PRODUCT_LABELS[product];
+  const needsInsurer =
+    profile.insurer !== null && similarProfiles.some(({ name }) => name === profile.name);
+  return `your “${profile.name}” policy${needsInsurer ? ` with ${profile.insurer}` : ""}`;
 }

@@ -14,6 +14,7 @@ function selectItems(kind: "covered" | "excluded", { index, profile }: Search): 
     (item) =>
       item.kind === kind &&
       !item.isOptional &&
+      !item.isPartial &&
       appliesToTier(item.tiers, profile.selectedTier) &&
       isNounPhrase(item.title),
   );
@@ -25,7 +26,11 @@ function selectItems(kind: "covered" | "excluded", { index, profile }: Search): 
 /** Titles such as "Fire, smoke and explosion" need semicolons between them. */
 function listTitles(items: CoverageItem[]): string {
   const titles = items.map((item) => lowerFirst(item.title));
-  return titles.some((title) => /,| and /.test(title)) ? titles.join("; ") : formatList(titles);
+  const needsSemicolons =
+    titles.length > 1 && titles.some((title) => title.includes(",") || title.includes(" and "));
+  return needsSemicolons
+    ? `${titles.slice(0, -1).join("; ")}; and ${titles.at(-1)}`
+    : formatList(titles);
 }
 
 export function draftOverview(search: Search): Draft | null {
@@ -34,7 +39,7 @@ export function draftOverview(search: Search): Draft | null {
   return createFactDraft(
     [
       `the cover in ${search.policyLabel} includes ${listTitles(items)}`,
-      "limits and exclusions apply, and the policy's own page lists them all",
+      "limits and exclusions apply: open the policy to see them all",
     ],
     items.map(({ quote }) => ({ quote, role: "cover" })),
   );
@@ -46,7 +51,7 @@ export function draftExclusions(search: Search): Draft | null {
   return createFactDraft(
     [
       `the exclusions in ${search.policyLabel} include ${listTitles(items)}`,
-      "the policy's own page has the full list",
+      "open the policy to see the full list",
     ],
     items.map(({ quote }) => ({ quote, role: "exclusion" })),
   );

@@ -27,8 +27,8 @@ function findCorrection(word: string, wordVectors: WordVectors): string | undefi
   const candidates = [...dictionary.fuzzyGet(word, MAX_EDIT_DISTANCE)]
     .map(([candidate, [, distance]]) => ({
       candidate,
-      // Levenshtein distance counts swapped letters as two edits, but they are one slip.
-      editCount: sortLetters(candidate) === sortLetters(word) ? 1 : distance,
+      // Levenshtein distance counts swapped letters as two edits, but they are the likeliest slip.
+      editCount: sortLetters(candidate) === sortLetters(word) ? 0 : distance,
       rank: wordVectors.findRank(candidate) ?? Number.MAX_SAFE_INTEGER,
     }))
     .filter(({ candidate, editCount }) => editCount <= maxEditCount && candidate[0] === word[0]);

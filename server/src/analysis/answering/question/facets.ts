@@ -14,7 +14,7 @@ import { getConceptKey } from "../policy-index.ts";
 import type { WordVectors } from "../word-vectors.ts";
 import type { Facet, ParsedQuestion, SearchTerm } from "./question.types.ts";
 
-export const IMPORTANCE: Record<Facet["kind"], number> = {
+const IMPORTANCE: Record<Facet["kind"], number> = {
   event: 1,
   benefit: 1,
   circumstance: 1.2,
@@ -24,15 +24,16 @@ export const IMPORTANCE: Record<Facet["kind"], number> = {
   setting: 0.4,
   implicit: 0.2,
 };
-export const P = {
-  broader: 0.6,
-  partial: 0.35,
-  rareRank: 8000,
-  minWord: 0.3,
-  implied: 0.75,
-  idf: 1,
-  defined: 0.8,
-};
+/** An implied concept is a guess from two other words, so it counts for less than a stated one. */
+const IMPLIED_IMPORTANCE_RATIO = 0.75;
+/** Applied once for each step to a broader concept. */
+const BROADER_STRENGTH = 0.6;
+const PARTIAL_STRENGTH = 0.35;
+/** From this frequency rank in general English, a word has its full importance. */
+const RARE_WORD_RANK = 8000;
+const MIN_WORD_RARITY = 0.3;
+
+const NUMBER_OR_LETTER = /^(?:[\d.]+|\w)$/;
 
 type Product = Pick<PolicyProfile, "type" | "subtype">;
 
@@ -49,7 +50,7 @@ function createLiteralTerms(tokens: Token[]): SearchTerm[] {
   const partialTerms = subjectTokens.map(({ stem }): SearchTerm => ({
     keys: [stem],
     relation: "partial",
-    strength: P.partial,
+    strength: PARTIAL_STRENGTH,
   }));
   return [
     ...(isComplete ? [{ keys, relation: "literal", strength: 1 } as const] : []),
@@ -68,31 +69,31 @@ function createConceptFacet(conceptIds: string[], tokens: Token[], product: Prod
     .map(([conceptId, distance]): SearchTerm => ({
       keys: [getConceptKey(conceptId)],
       relation: distance === 0 ? "concept" : "broader",
-      strength: P.broader ** distance,
+      strength: BROADER_STRENGTH ** distance,
     }));
   return {
     text: tokens.map((token) => token.word).join(" "),
     kind,
     conceptIds,
-    importance: IMPORTANCE[kind] * (tokens.length ? 1 : P.implied),
+    importance: IMPORTANCE[kind] * (tokens.length > 0 ? 1 : IMPLIED_IMPORTANCE_RATIO),
     terms: [...createLiteralTerms(tokens), ...conceptTerms],
   };
 }
 
-/** A word outside the lexicon matters more the rarer it is in general English. */
 function createWordFacet(token: Token, wordVectors: WordVectors): Facet {
-  const isNumber = !Number.isNaN(Number(token.word));
-  const isBackground = isNumber || token.word.length === 1 || BACKGROUND_WORDS.has(token.word);
-  const rank = isBackground ? 0 : (wordVectors.findRank(token.word) ?? P.rareRank);
-  const rarity = Math.min(1, Math.sqrt(rank / P.rareRank));
-  // A rare word such as "windscreen" keeps its kind in a policy whose lexicon lacks it.
-  const [foreignMatch] = rarity === 1 ? findConcepts([token], "policy", null) : [];
+  const facet = { text: token.word, conceptIds: [], terms: createLiteralTerms([token]) };
+  if (NUMBER_OR_LETTER.test(token.word) || BACKGROUND_WORDS.has(token.word)) {
+    return { ...facet, kind: "setting", importance: IMPORTANCE.word * MIN_WORD_RARITY };
+  }
+  // A word outside the lexicon matters more the rarer it is in general English.
+  const rank = Math.min(wordVectors.findRank(token.word) ?? RARE_WORD_RANK, RARE_WORD_RANK);
+  const importance = IMPORTANCE.word * Math.max(MIN_WORD_RARITY, Math.sqrt(rank / RARE_WORD_RANK));
+  // "Windscreen" is still an object when it is put to a health policy, whose lexicon lacks it.
+  const [foreignMatch] = rank === RARE_WORD_RANK ? findConcepts([token], "policy", null) : [];
   return {
-    text: token.word,
-    kind: foreignMatch ? getConcept(foreignMatch.value).kind : isBackground ? "setting" : "word",
-    conceptIds: [],
-    importance: IMPORTANCE.word * Math.max(P.minWord, rarity),
-    terms: createLiteralTerms([token]),
+    ...facet,
+    kind: foreignMatch ? getConcept(foreignMatch.value).kind : "word",
+    importance,
   };
 }
 
@@ -130,6 +131,16 @@ function findIntentFacets({ intent }: ParsedQuestion, facets: Facet[], product: 
   return conceptId && !isReplaced ? [createConceptFacet([conceptId], [], product)] : [];
 }
 
+function removeOverriddenFacets(facets: Facet[]): Facet[] {
+  const overriddenIds = facets
+    .flatMap((facet) => facet.conceptIds)
+    .flatMap((conceptId) => getConcept(conceptId).overrides ?? []);
+  return facets.filter(
+    ({ conceptIds }) =>
+      conceptIds.length === 0 || conceptIds.some((id) => !overriddenIds.includes(id)),
+  );
+}
+
 /** Merges facets of one concept, so that "nicked" and "stolen" in one question count once. */
 function mergeRepeatedFacets(facets: Facet[]): Facet[] {
   const facetsByKey = new Map<string, Facet>();
@@ -163,11 +174,8 @@ export function buildFacets(
     (inherited) => ownFacets.every((facet) => facet.kind !== inherited.kind),
   );
   const facets = [...ownFacets, ...inheritedFacets];
-  return mergeRepeatedFacets([
-    ...facets,
-    ...findImpliedFacets(facets, product),
-    ...findIntentFacets(question, facets, product),
-  ]);
+  const allFacets = removeOverriddenFacets([...facets, ...findImpliedFacets(facets, product)]);
+  return mergeRepeatedFacets([...allFacets, ...findIntentFacets(question, facets, product)]);
 }
 
 /** Returns the words that a follow-up question inherits, or null when there is no subject. */

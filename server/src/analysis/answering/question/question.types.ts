@@ -49,7 +49,7 @@ export interface Facet {
   /** `word` is outside the lexicon. `implicit` is what the whole policy is about: a car policy's car. */
   kind: ConceptKind | "word" | "implicit";
   conceptIds: string[];
-  /** From 0 to 1. */
+  /** About 1 for a subject, and less for background. */
   importance: number;
   terms: SearchTerm[];
 }

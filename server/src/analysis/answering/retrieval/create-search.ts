@@ -2,8 +2,9 @@ import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
 import type { AnswerablePolicy } from "../answering.types.ts";
 import { getSearchableIndex } from "../previous-booklet.ts";
 import { buildFacets } from "../question/facets.ts";
-import type { ParsedQuestion } from "../question/question.types.ts";
+import type { Facet, ParsedQuestion } from "../question/question.types.ts";
 import type { WordVectors } from "../word-vectors.ts";
+import { addDefinitionTerms } from "./definition-terms.ts";
 import { getSubjectFacets } from "./evidence.ts";
 import { addNeighbourTerms } from "./neighbour-terms.ts";
 import type { Search } from "./retrieval.types.ts";
@@ -27,11 +28,12 @@ export function createSearch(
   const index = getSearchableIndex(policy);
   const product = { type: index.policyType, subtype: profile.subtype };
   const facets = buildFacets(question, product, wordVectors).map((facet) =>
-    addNeighbourTerms(facet, index, wordVectors),
+    addNeighbourTerms(addDefinitionTerms(facet, index), index, wordVectors),
   );
   return {
     question,
     facets,
+    askedKeys: new Set(facets.flatMap((facet) => facet.terms.flatMap((term) => term.keys))),
     asksForVerdict:
       question.intent === "coverage" && !question.asksForAdvice && !isAdministrative(facets),
     implicitConceptIds: IMPLICIT_CONCEPTS[product.subtype ?? product.type],

@@ -1,12 +1,16 @@
+import { getConceptKey } from "../policy-index.ts";
 import { isSubjectFacet } from "../question/facets.ts";
 import type { Facet } from "../question/question.types.ts";
-import { isEvidence } from "./match-clauses.ts";
+import { findUnaskedKinds, isDirect, isEvidence } from "./match-clauses.ts";
 import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** The share of the question's subject that a clause and the rest of the policy match on average. */
 const MIN_MATCHED_SHARE = 0.33;
 
 const MIN_ROLELESS_SHARE = 0.7;
+
+/** Events that can happen to anything, so that only their object tells one clause from another. */
+const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
 
 /** What a question asks about, most telling first. In "Is my kayak covered if it is stolen?" it is the kayak. */
 const TOPIC_KINDS: Facet["kind"][][] = [
@@ -65,10 +69,29 @@ function canStateCover(
   );
 }
 
+/** "If your pet is stolen" shares the event with "my bike was stolen", but not the object. */
+function isAboutAnotherObject({ clause, matches }: Candidate, search: Search): boolean {
+  const isDistinctive = (match: TermMatch): boolean => {
+    const { kind, conceptIds } = match.facet;
+    if (kind === "object") return isDirect(match) || match.field !== "heading";
+    return (
+      !["word", "setting", "implicit"].includes(kind) &&
+      !conceptIds.some((id) => GENERIC_EVENTS.includes(id))
+    );
+  };
+  return (
+    search.facets.some((facet) => facet.kind === "object") &&
+    findUnaskedKinds(clause.keys.body, search).includes("object") &&
+    !matches.filter(isEvidence).some(isDistinctive)
+  );
+}
+
 /** Keeps the candidates that are about the question's subject, and none if the policy is silent on it. */
 export function selectEvidence(rankedCandidates: Candidate[], search: Search): Candidate[] {
   const { facets } = search;
-  const candidates = rankedCandidates.filter((candidate) => canStateCover(candidate, search));
+  const candidates = rankedCandidates.filter(
+    (candidate) => canStateCover(candidate, search) && !isAboutAnotherObject(candidate, search),
+  );
   const policyMatches = candidates.flatMap((candidate) => candidate.matches);
   const topicFacets = findTopicFacets(facets);
   const isTopicMissing =
@@ -77,8 +100,14 @@ export function selectEvidence(rankedCandidates: Candidate[], search: Search): C
   if (isTopicMissing) return [];
 
   const policyShare = getMatchedShare(facets, policyMatches);
-  return candidates.filter(({ matches }) => {
+  const evidence = candidates.filter(({ matches }) => {
     const clauseShare = getMatchedShare(facets, matches);
     return clauseShare > 0 && (clauseShare + policyShare) / 2 >= MIN_MATCHED_SHARE;
   });
+  const excessEvidence = evidence.filter(({ clause }) =>
+    clause.keys.body.includes(getConceptKey("excess")),
+  );
+  return search.question.intent === "excess" && excessEvidence.length > 0
+    ? excessEvidence
+    : evidence;
 }

@@ -1,12 +1,15 @@
-import { P } from "../question/facets.ts";
+import { getConcept } from "../../lexicon/concepts/concepts.ts";
+import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
 import {
   CLAUSE_FIELDS,
   type ClauseField,
+  getConceptIds,
+  getConceptKey,
   type IndexedClause,
   type PolicyIndex,
 } from "../policy-index.ts";
 import type { Facet, SearchTerm } from "../question/question.types.ts";
-import type { TermMatch } from "./retrieval.types.ts";
+import type { Search, TermMatch } from "./retrieval.types.ts";
 
 function findClauses(term: SearchTerm, field: ClauseField, index: PolicyIndex): IndexedClause[] {
   const [firstKey = "", ...otherKeys] = term.keys;
@@ -21,7 +24,7 @@ export function matchClauses(facets: Facet[], index: PolicyIndex): Map<IndexedCl
   for (const facet of facets) {
     for (const term of facet.terms) {
       const frequency = Math.max(1, findClauses(term, "body", index).length);
-      const rarity = (Math.log(1 + clauseCount / frequency) / Math.log(1 + clauseCount)) ** P.idf;
+      const rarity = Math.log(1 + clauseCount / frequency) / Math.log(1 + clauseCount);
       for (const field of CLAUSE_FIELDS) {
         for (const clause of findClauses(term, field, index)) {
           const matches = matchesByClause.get(clause) ?? [];
@@ -56,4 +59,17 @@ export function sumBestMatches(
   let sum = 0;
   for (const [facet, value] of bestValues) sum += facet.importance * value;
   return sum;
+}
+
+/** Returns the kinds of the concepts among `keys` that the question doesn't mention. */
+export function findUnaskedKinds(
+  keys: string[],
+  { askedKeys, implicitConceptIds }: Search,
+): ConceptKind[] {
+  return getConceptIds(keys)
+    .filter(
+      (conceptId) =>
+        !askedKeys.has(getConceptKey(conceptId)) && !implicitConceptIds.includes(conceptId),
+    )
+    .map((conceptId) => getConcept(conceptId).kind);
 }

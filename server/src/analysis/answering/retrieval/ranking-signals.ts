@@ -1,17 +1,17 @@
 import type { ClauseRole } from "../../extraction/clauses/clauses.types.ts";
-import { getConcept } from "../../lexicon/concepts/concepts.ts";
-import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
+
 import { STOP_WORDS } from "../../lexicon/stop-words.ts";
 import { findFigures } from "../figures.ts";
-import {
-  type ClauseField,
-  getConceptIds,
-  getConceptKey,
-  type IndexedClause,
-} from "../policy-index.ts";
-import type { Intent } from "../question/question.types.ts";
+import { type ClauseField, getConceptIds, type IndexedClause } from "../policy-index.ts";
+import type { FigureKind, Intent } from "../question/question.types.ts";
 import { getEvidenceStrength } from "./evidence.ts";
-import { isDirect, isEvidence, matchClauses, sumBestMatches } from "./match-clauses.ts";
+import {
+  findUnaskedKinds,
+  isDirect,
+  isEvidence,
+  matchClauses,
+  sumBestMatches,
+} from "./match-clauses.ts";
 import type { Search, TermMatch } from "./retrieval.types.ts";
 
 const MAX_CANDIDATE_COUNT = 60;
@@ -19,6 +19,10 @@ const FIELD_WEIGHTS: Record<ClauseField, number> = { body: 1, context: 0.7, head
 const NEARBY_OFFSETS = [-2, -1, 0, 1, 2];
 /** A first match at this word of a clause gets half of the `earlyMatch` signal. */
 const EARLY_MATCH_WORD_COUNT = 5;
+
+const SCHEDULED_AMOUNT_SCORE = 0.5;
+const SCHEDULED_AMOUNT =
+  /\b(?:amounts?|limits?|sums? insured) (?:as )?(?:shown|stated|specified|set out) (?:in|on)\b/i;
 
 const VERDICT_ROLES: ClauseRole[] = ["cover", "exclusion"];
 const EXPECTED_ROLES: Partial<Record<Intent, ClauseRole[]>> = {
@@ -77,27 +81,41 @@ function computeMatchSignals(
   };
 }
 
+/** A booklet that leaves an amount to the schedule answers "how much?" in part. */
+function scoreFigure(clause: IndexedClause, expectedFigure: FigureKind | null): number {
+  if (expectedFigure === null) return 0;
+  if (findFigures(clause, expectedFigure).length > 0) return 1;
+  return expectedFigure === "money" && SCHEDULED_AMOUNT.test(clause.quote.text)
+    ? SCHEDULED_AMOUNT_SCORE
+    : 0;
+}
+
+/** True when the quote lacks the question's object or event, and names another one. */
+function hasRivalSubject({ clause, matches }: MatchedClause, search: Search): boolean {
+  const bodyMatches = matches.filter((match) => match.field === "body");
+  const unmatchedKinds = search.facets
+    .filter((facet) => facet.text !== "" && getEvidenceStrength(facet, bodyMatches) === 0)
+    .map((facet) => facet.kind);
+  return findUnaskedKinds(clause.keys.body, search).some(
+    (kind) => (kind === "object" || kind === "event") && unmatchedKinds.includes(kind),
+  );
+}
+
 function computeClauseSignals(
   { clause, matches }: MatchedClause,
-  askedKeys: Set<string>,
+
   search: Search,
 ): Record<ClauseSignal, number> {
   const { intent, expectedFigure, tokens } = search.question;
   const { body, heading, title } = clause.keys;
-  const findUnaskedKinds = (keys: string[]): ConceptKind[] =>
-    getConceptIds(keys)
-      .filter(
-        (conceptId) =>
-          !askedKeys.has(getConceptKey(conceptId)) &&
-          !search.implicitConceptIds.includes(conceptId),
-      )
-      .map((conceptId) => getConcept(conceptId).kind);
+  const { askedKeys } = search;
   const stems = tokens.filter((token) => !STOP_WORDS.has(token.word)).map((token) => token.stem);
+
   const askedBodyKeys = body.filter((key) => askedKeys.has(key));
   const expectedRoles = search.asksForVerdict ? VERDICT_ROLES : (EXPECTED_ROLES[intent] ?? []);
 
   return {
-    askedFigure: Number(expectedFigure !== null && findFigures(clause, expectedFigure).length > 0),
+    askedFigure: scoreFigure(clause, expectedFigure),
     expectedRole: Number(
       expectedRoles.includes(clause.role) ||
         clause.amounts.some(({ meaning }) => meaning === intent),
@@ -117,17 +135,11 @@ function computeClauseSignals(
     noRole: Number(clause.role === "other"),
     tableRow: Number(clause.form === "table_row"),
     optional: Number(clause.isOptional),
-    unaskedTitle: Number(findUnaskedKinds(title).some((kind) => kind !== "setting")),
-    unaskedCircumstance: Number(findUnaskedKinds([...heading, ...body]).includes("circumstance")),
-    rivalSubject: Number(
-      search.facets.some(
-        (facet) =>
-          ["object", "event"].includes(facet.kind) &&
-          facet.text !== "" &&
-          getEvidenceStrength(facet, matches) === 0 &&
-          findUnaskedKinds(body).includes(facet.kind),
-      ),
+    unaskedTitle: Number(findUnaskedKinds(title, search).some((kind) => kind !== "setting")),
+    unaskedCircumstance: Number(
+      findUnaskedKinds([...heading, ...body], search).includes("circumstance"),
     ),
+    rivalSubject: Number(hasRivalSubject({ clause, matches }, search)),
     position: clause.index / search.index.clauses.length,
   };
 }
@@ -140,9 +152,6 @@ export function findCandidateSignals(search: Search): (MatchedClause & { signals
     .sort((left, right) => right.relevance - left.relevance)
     .slice(0, MAX_CANDIDATE_COUNT);
   const bestRelevance = matchedClauses[0]?.relevance ?? 1;
-  const askedKeys = new Set(
-    search.facets.flatMap((facet) => facet.terms.flatMap((term) => term.keys)),
-  );
 
   return matchedClauses.map(({ clause, matches }) => {
     const nearbyMatches = NEARBY_OFFSETS.flatMap(
@@ -150,7 +159,7 @@ export function findCandidateSignals(search: Search): (MatchedClause & { signals
     ).flatMap((nearbyClause) => matchesByClause.get(nearbyClause) ?? []);
     const signals = {
       ...computeMatchSignals(matches, nearbyMatches, bestRelevance),
-      ...computeClauseSignals({ clause, matches }, askedKeys, search),
+      ...computeClauseSignals({ clause, matches }, search),
     };
     return { clause, matches, signals };
   });

@@ -26,6 +26,8 @@ export interface Search {
   asksForVerdict: boolean;
   /** What the whole policy is about, such as a car policy's car. */
   implicitConceptIds: string[];
+  /** The keys of all search terms. */
+  askedKeys: Set<string>;
   profile: PolicyProfile;
   /** Names the policy inside a sentence: "your travel policy". */
   policyLabel: string;

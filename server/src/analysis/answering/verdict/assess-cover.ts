@@ -1,14 +1,16 @@
 import { appliesToTier } from "../../policy-rules.ts";
 import type { Verdict } from "../answering.types.ts";
 import { findSectionClauses, getLeadInText } from "../clause-relations.ts";
-import type { Facet } from "../question/question.types.ts";
+
 import { getEvidenceStrength, getMatchedShare, getSubjectFacets } from "../retrieval/evidence.ts";
+import { isDirect } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { type ExclusionScope, findCoverScope, findExclusionScope } from "./clause-scope.ts";
 
 /** A clause that scores this far below the best one has no say in the verdict. */
 const MAX_SCORE_GAP = 6;
 
+const MAX_PREFERENCE_SCORE_GAP = 1.5;
 const MIN_COVER_SHARE = 0.3;
 
 const EXCLUSION_VERDICTS: Record<ExclusionScope, Verdict | null> = {
@@ -42,9 +44,9 @@ function grantsCover(candidate: Candidate, search: Search): boolean {
   );
 }
 
-/** Returns the subject facets that `candidate` matches more closely than `other` does. */
-function findCloserFacets(candidate: Candidate, other: Candidate, search: Search): Facet[] {
-  return getSubjectFacets(search.facets).filter(
+/** True when `candidate` matches some part of the subject more closely than `other` does. */
+function matchesMore(candidate: Candidate, other: Candidate, search: Search): boolean {
+  return getSubjectFacets(search.facets).some(
     (facet) =>
       getEvidenceStrength(facet, candidate.matches) > getEvidenceStrength(facet, other.matches),
   );
@@ -72,59 +74,65 @@ function isUnconditional(cover: Candidate, evidence: Candidate[], search: Search
   );
 }
 
-function assessExclusion(exclusion: Candidate, search: Search): CoverAssessment {
-  return { verdict: EXCLUSION_VERDICTS[findExclusionScope(exclusion, search)], primary: exclusion };
+/** An exclusion of how it happened ("after drinking") counts however well the cover matches the rest. */
+function excludesCircumstance({ clause, matches }: Candidate, covers: Candidate[]): boolean {
+  return (
+    (clause.subject === null ||
+      clause.subject === clause.label ||
+      covers.some((cover) => cover.clause.subject === clause.subject)) &&
+    matches.some(
+      (match) => isDirect(match) && match.field === "body" && match.facet.kind === "circumstance",
+    )
+  );
 }
 
-/** Weighs the best cover clause against the best exclusion. `evidence` is best first. */
+/** Prefers a clause that is about the subject to a slightly better one that only mentions it. */
+function selectCover(covers: Candidate[], search: Search): Candidate | undefined {
+  const minScore = (covers[0]?.score ?? 0) - MAX_PREFERENCE_SCORE_GAP;
+  return (
+    covers.find((cover) => cover.score >= minScore && findCoverScope(cover, search) === "full") ??
+    covers[0]
+  );
+}
+
+/**
+ * Weighs the best exclusion against the cover clauses. `evidence` is best first. The exclusion decides
+ * when it outranks them and says something about the question that no cover clause says.
+ */
 export function assessCover(
   best: Candidate,
   evidence: Candidate[],
   search: Search,
 ): CoverAssessment {
   const contenders = evidence.filter(({ score }) => best.score - score <= MAX_SCORE_GAP);
-  const cover = contenders.find((candidate) => grantsCover(candidate, search));
-  const exclusion = contenders.find((candidate) => deniesCover(candidate, search));
-  const undecided = { verdict: null, primary: best };
-  if (!cover) return exclusion ? assessExclusion(exclusion, search) : undecided;
+  const covers = contenders.filter((candidate) => grantsCover(candidate, search));
+  const exclusions = contenders.filter((candidate) => deniesCover(candidate, search));
+  const leadingExclusion = exclusions.find(
+    (candidate) =>
+      covers.every(({ score }) => score < candidate.score) ||
+      excludesCircumstance(candidate, covers),
+  );
+  const exclusion = leadingExclusion ?? exclusions[0];
+  const scope = exclusion && findExclusionScope(exclusion, search);
 
-  const coverScope = findCoverScope(cover, search);
-  (globalThis as any).DBG = [
-    coverScope,
-    exclusion && findExclusionScope(exclusion, search),
-    exclusion
-      ? [
-          exclusion.score > cover.score ? "E>" : "C>",
-          findCloserFacets(exclusion, cover, search).length ? "Eclose" : "",
-        ].join("")
-      : best === cover
-        ? ""
-        : "notbest",
-    exclusion
-      ? exclusion.clause.sectionIndex === cover.clause.sectionIndex
-        ? "same"
-        : exclusion.clause.subject
-          ? "subj"
-          : "gen"
-      : "",
-  ].join(" ");
-  if (
-    exclusion &&
-    exclusion.score > cover.score &&
-    findCloserFacets(exclusion, cover, search).length > 0
-  ) {
-    return assessExclusion(exclusion, search);
-  }
-  // A clause that only mentions the subject in passing can't overrule an exclusion of it.
-  if (
-    exclusion &&
-    coverScope === "incidental" &&
-    findExclusionScope(exclusion, search) !== "narrow" &&
-    findCloserFacets(cover, exclusion, search).length === 0
-  ) {
-    return exclusion.score > cover.score ? assessExclusion(exclusion, search) : undecided;
-  }
-  if (getMatchedShare(search.facets, cover.matches) < MIN_COVER_SHARE) return undecided;
-  const verdict = isUnconditional(cover, evidence, search) ? "covered" : "conditional";
-  return { verdict, primary: cover };
+  const standingCovers = covers.filter((candidate) => {
+    if (!exclusion) return true;
+    if (leadingExclusion && matchesMore(exclusion, candidate, search)) return false;
+    // A clause that mentions the subject in passing can't overrule an outright exclusion of it.
+    return (
+      scope === "narrow" ||
+      findCoverScope(candidate, search) === "full" ||
+      matchesMore(candidate, exclusion, search)
+    );
+  });
+  const cover = selectCover(standingCovers, search);
+
+  if (!cover && exclusion && scope)
+    return { verdict: EXCLUSION_VERDICTS[scope], primary: exclusion };
+  if (!cover || getMatchedShare(search.facets, cover.matches) < MIN_COVER_SHARE)
+    return { verdict: null, primary: best };
+  return {
+    verdict: isUnconditional(cover, evidence, search) ? "covered" : "conditional",
+    primary: cover,
+  };
 }

@@ -4,6 +4,8 @@ import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
 
 import type { TextRange } from "../../quote.types.ts";
 import { findChildren, getLeadInText } from "../clause-relations.ts";
+import { getConceptKey } from "../policy-index.ts";
+import { findUnaskedKinds } from "../retrieval/match-clauses.ts";
 import {
   countFacets,
   findMentions,
@@ -24,23 +26,23 @@ export type ExclusionScope = "full" | "excepted" | "narrow";
  */
 export type CoverScope = "full" | "incidental" | "negated";
 
+/** A clause this short has no room to mention anything in passing. */
+const MAX_SHORT_CLAUSE_WORD_COUNT = 15;
 const MIN_INCIDENTAL_CONCEPT_COUNT = 2;
 const REQUIREMENT_KINDS: ConceptKind[] = ["event", "object", "circumstance", "benefit"];
 
 const EXCEPTION =
-  /\b(?:unless|except|apart from|other than as|however|does not apply (?:to|if|when|where)|but we (?:will|do) (?!not)|(?:al)?though we|(?:within|for|in|during) the first|within \d+ (?:days|months|years?) (?:of|from))\b/i;
+  /\b(?:unless|except|apart from|other than as|however|does not apply (?:to|if|when|where)|but we (?:will|do) (?!not)|(?:al)?though we)\b/i;
+const TIME_LIMIT =
+  /\b(?:(?:within|for|in|during) the first|within \d+ (?:days|months|years?) (?:of|from))\b/i;
 const NEGATION =
   /\b(?:except(?: for)?|excluding|but not(?! limited)|other than|do(?:es)? not (?:include|apply))\b[^().;]*$|\(not [^()]*$/i;
 const RESTRICTION = /^[^.;]*\b(?:if|when|whenever|while|whilst|where|without)\b/i;
 const ENTRY_SEPARATOR = /[,;:.()]\s|\sor\s|\sand\s/g;
 
-/** Returns the concepts among `mentions` that the question lacks and that are no alternative to one it has. */
+/** Returns the concepts among `mentions` that the question lacks. */
 function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
   const askedMentions = mentions.filter((mention) => mention.facets.length > 0);
-  const askedKinds = askedMentions.flatMap(({ conceptId, facets }) =>
-    conceptId ? getConcept(conceptId).kind : facets.map((facet) => facet.kind),
-  );
-
   const unaskedIds = mentions
     .filter((mention) =>
       askedMentions.every(
@@ -50,11 +52,7 @@ function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
     .flatMap((mention) => mention.conceptId ?? [])
     .filter((conceptId) => {
       const { kind } = getConcept(conceptId);
-      return (
-        REQUIREMENT_KINDS.includes(kind) &&
-        !askedKinds.includes(kind) &&
-        !search.implicitConceptIds.includes(conceptId)
-      );
+      return REQUIREMENT_KINDS.includes(kind) && !search.implicitConceptIds.includes(conceptId);
     });
   return new Set(unaskedIds);
 }
@@ -97,7 +95,8 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
 
   const hasException =
     EXCEPTION.test(text.slice(subjectMentions[0]?.startOffset)) ||
-    EXCEPTION.test(getLeadInText(clause)) ||
+    (TIME_LIMIT.test(text) && !search.askedKeys.has(getConceptKey("waiting_period"))) ||
+    getLeadInText(clause).includes("unless") ||
     findChildren(clause, search.index).some((child) => child.role === "condition");
   return hasException ? "excepted" : "full";
 }
@@ -114,13 +113,24 @@ export function findCoverScope({ clause }: Candidate, search: Search): CoverScop
   const grantedNames = grantedMentions.map(getName);
   if (subjectMentions.some((mention) => !grantedNames.includes(getName(mention)))) return "negated";
 
-  const isTitled = findSubjectMentions(clause.label ?? clause.subject ?? "", search).length > 0;
-  const isListed = subjectMentions.some((mention) => {
-    const entry = findEntry(text, mention);
-    return isFormulaic(removePromise(text.slice(entry.startOffset, mention.startOffset)));
-  });
-  const unaskedCount = findUnaskedConcepts(findMentions(text, search), search).size;
-  return isTitled || (isListed && unaskedCount < MIN_INCIDENTAL_CONCEPT_COUNT)
+  const isSpecialBenefit = findUnaskedKinds(clause.keys.title, search).some(
+    (kind) => kind === "benefit" || kind === "circumstance",
+  );
+  const isTitled =
+    !isSpecialBenefit &&
+    findSubjectMentions(clause.label ?? clause.subject ?? "", search).length > 0;
+  const isListed =
+    text.split(" ").length <= MAX_SHORT_CLAUSE_WORD_COUNT ||
+    subjectMentions.some((mention) => {
+      const entry = findEntry(text, mention);
+      return isFormulaic(removePromise(text.slice(entry.startOffset, mention.startOffset)));
+    });
+  // Other concepts of the subject's own kind are alternatives to it: "fire, storm or theft".
+  const askedKinds = subjectMentions.flatMap(({ facets }) => facets.map((facet) => facet.kind));
+  const unaskedCount = [...findUnaskedConcepts(findMentions(text, search), search)].filter(
+    (conceptId) => !askedKinds.includes(getConcept(conceptId).kind),
+  ).length;
+  return isTitled || (isListed && !isSpecialBenefit && unaskedCount < MIN_INCIDENTAL_CONCEPT_COUNT)
     ? "full"
     : "incidental";
 }

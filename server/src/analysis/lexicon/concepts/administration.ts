@@ -79,6 +79,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       ["delay", "paying"],
       ["delay", "premium"],
     ],
+    overrides: ["payment_method", "delay"],
   },
   reinstatement: {
     kind: "administration",
@@ -139,7 +140,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       how do I cancel, wish to cancel, to cancel this`,
     triggers: `get out of, stop the policy, stop my cover, stop my insurance, end my cover,
       end my insurance, end the contract, quit, opt out, close my policy, leave the plan, ditch,
-      do not want it any more, do not want it anymore, no longer need, walk away`,
+      do not want it any more, do not want it anymore, no longer need, walk away, can I cancel,
+      want to cancel`,
     broader: ["cancelling"],
   },
   cooling_off: {

@@ -8,7 +8,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: `belongings, personal belongings, personal possessions, possessions, personal effects,
       personal property, personal items`,
     triggers: "stuff, my things, our things, gear, kit, bits and pieces, things in, all my things",
-    broader: ["contents"],
+    broader: ["contents", "baggage"],
   },
   contents: {
     kind: "object",
@@ -49,10 +49,10 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   phone: {
     kind: "object",
     label: "phones",
-    terms: `mobile phone, smartphone, cell phone, cellular phone, handset, mobile telephone, phone,
+    terms: `mobile phone, smartphone, cell phone, cellular phone, mobile telephone, phone,
       smart phone`,
     triggers: `mobile, iphone, android, samsung, galaxy, pixel, cellphone, cell, handphone, huawei,
-      oneplus, xiaomi`,
+      oneplus, xiaomi, handset`,
     broader: ["electronics"],
   },
   computer: {
@@ -203,7 +203,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "glasses",
     terms: `glasses, spectacles, eyeglasses, sunglasses, contact lenses, corneal lenses, =lenses,
       eyewear`,
-    triggers: "=specs, =shades, ray bans, contacts lenses, =frames, sunnies",
+    triggers: "=specs, =shades, ray bans, contacts lenses, =frames, =sunnies",
     broader: ["optical", "belongings"],
   },
   hearing_aid: {
@@ -270,7 +270,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: "bicycle, pedal cycle, cycle, bike",
     triggers: "pushbike, push bike, mountain bike, road bike, bmx, brompton",
     broader: ["sports_equipment"],
-    policyTypes: ["home", "contents", "car", "travel", "other", "liability"],
+    policyTypes: ["home", "contents", "car", "travel", "other", "liability", "life", "pet"],
   },
   electric_bicycle: {
     kind: "object",

@@ -24,6 +24,8 @@ export interface Concept {
   broader?: string[];
   /** Pairs of concepts that together mean this one: baggage and delay mean baggage delay. */
   impliedBy?: [string, string][];
+  /** Concepts that lose their own meaning beside this one: a burst pipe's "flood" is no flood. */
+  overrides?: string[];
   /** The policy types in which the phrases have this meaning. The default is all types. */
   policyTypes?: PolicyType[];
 }

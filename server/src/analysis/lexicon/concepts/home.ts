@@ -142,12 +142,13 @@ export const HOME_CONCEPTS: ConceptTable = {
       water escapes, water that escapes`,
     triggers: `burst pipe, pipe burst, leaky, water everywhere, water came through,
       water coming through, through the ceiling, sprang a leak, gushing, overflowed,
-      flooded the kitchen, flooded the bathroom, =soaked, drenched`,
+      flooded the kitchen, flooded the bathroom, =soaked, drenched, leak`,
     impliedBy: [
       ["plumbing", "flood"],
       ["appliance", "flood"],
       ["neighbour", "flood"],
     ],
+    overrides: ["flood"],
     policyTypes: ["home", "contents", "liability", "other"],
   },
   escape_of_oil: {
@@ -430,6 +431,7 @@ export const HOME_CONCEPTS: ConceptTable = {
     triggers: `roof is leaking, roof leaks, roof leak, leaking roof, leaky roof, rain came in,
       rain comes in, rain got in, rain gets in, rain coming through`,
     broader: ["storm"],
+    overrides: ["escape_of_water"],
     policyTypes: ["home", "contents", "other"],
   },
   locks_and_doors: {

@@ -18,3 +18,15 @@ export const IMPLICIT_CONCEPTS: Record<PolicyType | PolicySubtype, string[]> = {
   legal_expenses: [],
   home_emergency: ["home"],
 };
+
+const HOME_CONCEPTS = ["escape_of_water", "burglary", "outbuilding", "garden", "furniture", "roof"];
+
+/** Further concepts that point to one type of policy when a question is put to several. */
+export const CORE_CONCEPTS: Partial<Record<PolicyType, string[]>> = {
+  home: HOME_CONCEPTS,
+  contents: HOME_CONCEPTS,
+  car: ["collision", "windscreen", "courtesy_car", "tyres"],
+  travel: ["flight", "baggage", "passport", "trip_cancellation"],
+  life: ["death", "beneficiary", "terminal_illness"],
+  pet: ["vet_fees"],
+};

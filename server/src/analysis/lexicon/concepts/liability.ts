@@ -39,6 +39,7 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
       ["bite", "friend"],
       ["injury", "domestic_staff"],
     ],
+    overrides: ["personal_injury_protection", "bite"],
   },
   damage_to_others: {
     kind: "benefit",
@@ -71,6 +72,7 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
       ["breaking", "accommodation"],
       ["accidental_damage", "accommodation"],
     ],
+    overrides: ["own_damage", "accidental_damage", "cosmetic_damage"],
   },
   legal_expenses: {
     kind: "benefit",

@@ -367,6 +367,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: "vermin, insect, rodent, pest, infestation, moth, termite, woodworm, birds, wildlife",
     triggers: `rat, mouse, squirrel, cockroach, roach, ants, possum, raccoon, pigeon, wasp, hornet,
       nest, gnawed, bugs, critters, =bees, rats, silverfish, fleas, borer, bats, snake, birds nest`,
+    overrides: ["pet_damage"],
   },
   bed_bugs: {
     kind: "event",
@@ -421,6 +422,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
       ["engine", "breaking"],
       ["appliance", "breaking"],
     ],
+    overrides: ["death"],
   },
   defect: {
     kind: "circumstance",
@@ -454,6 +456,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
       burning out`,
     triggers: `spike, fried, voltage, fuse blew, motor burnt out, motor burns out, blew my,
       blew up my`,
+    overrides: ["fire", "explosion"],
   },
   cyber: {
     kind: "event",

@@ -153,6 +153,7 @@ export const PET_CONCEPTS: ConceptTable = {
     triggers: `runs away, ran away, runs off, ran off, escaped, escapes, got out, wandered,
       never comes back, not come home, dognapped, go missing, goes missing`,
     impliedBy: [["pet", "loss"]],
+    overrides: ["loss"],
     policyTypes: ["pet"],
   },
   advertising_and_reward: {
@@ -178,6 +179,7 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: `holiday cancellation, cancel your holiday, vacation cancellation,
       cut short your holiday`,
     impliedBy: [["cancelling", "trip"]],
+    overrides: ["policy_cancellation"],
     policyTypes: ["pet"],
   },
   pet_travel: {

@@ -103,6 +103,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       ["jury_service", "trip"],
       ["family", "critical_illness"],
     ],
+    overrides: ["refund", "policy_cancellation", "cooling_off"],
     policyTypes: ["travel"],
   },
   curtailment: {
@@ -193,6 +194,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       financial default, liquidation, supplier failure`,
     triggers: `goes bust, went bust, gone bust, go bust, goes under, went under, bankrupt,
       out of business, ceases trading, stops trading, =folds, goes broke`,
+    overrides: ["refund"],
   },
   travel_provider: {
     kind: "setting",
@@ -234,7 +236,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   baggage: {
     kind: "object",
     label: "baggage",
-    terms: "baggage, luggage, suitcase, personal baggage, bag, checked in, checked baggage",
+    terms: "baggage, luggage, suitcase, personal baggage, bag, checked baggage",
     triggers: `rucksack, backpack, holdall, carry on, hand luggage, daypack, duffel, my case, bags,
       duffle, trolley case`,
     broader: ["belongings"],
@@ -249,6 +251,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       does not turn up, did not show up, does not show up, carousel, wrong airport`,
     broader: ["baggage"],
     impliedBy: [["baggage", "delay"]],
+    overrides: ["travel_delay"],
     policyTypes: ["travel"],
   },
   passport: {
@@ -441,6 +444,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     triggers: `flight got cancelled, flight was cancelled, flight gets cancelled, airline cancelled,
       airline cancels, cancelled flight`,
     broader: ["travel_delay"],
+    overrides: ["refund"],
     policyTypes: ["travel"],
   },
   trip_postponement: {
@@ -492,5 +496,13 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     terms: "hiring replacement, equipment hire, hire of replacement, cost of hiring",
     triggers: "rent skis, hire skis, rent clubs, hire clubs",
     policyTypes: ["travel"],
+  },
+  checked_baggage: {
+    kind: "circumstance",
+    label: "checked-in luggage",
+    terms: "checked in, checked baggage, checked luggage, cargo hold, in the hold",
+    triggers: "checked bag, hold luggage, hold bag",
+    broader: ["baggage"],
+    policyTypes: ["travel", "other"],
   },
 };

@@ -1,0 +1,241 @@
+import { describe, expect, it } from "vitest";
+import {
+  askQuestion,
+  createAnswerablePolicy,
+  createCarPolicy,
+  createHomePolicy,
+  createTravelPolicy,
+  TRAVEL_SCHEDULE,
+} from "../../../test/answerable-policies.ts";
+import { ADVICE_REFUSAL, NOT_FOUND_ANSWER, NOTICE } from "./fixed-answers.ts";
+
+const travel = createTravelPolicy();
+const car = createCarPolicy();
+const home = createHomePolicy();
+
+describe("a question about cover", () => {
+  it("states the cover, the exclusion that narrows it, and the excess", () => {
+    const { text } = askQuestion("My bag was stolen. Am I covered?", travel);
+
+    expect(text).toBe(
+      "Your travel policy pays up to £1,200 for theft of or damage to your baggage. " +
+        "It doesn't cover theft of baggage left unattended in a public place. " +
+        `The general excess, which you pay, is £80. ${NOTICE}`,
+    );
+  });
+
+  it.each([
+    ["someone nicked my rucksack", "theft of or damage to your baggage"],
+    ["got food poisoning in Spain, can I claim?", "medical treatment"],
+    ["the plane was 14 hours late", "flight is delayed"],
+    ["fell over after a few beers", "alcohol"],
+    ["is stoeln lugage coverd", "theft of or damage to your baggage"],
+  ])("finds the passage for %j", (question, expectedQuote) => {
+    const { citations } = askQuestion(question, travel);
+
+    expect(citations[0].quote.text).toContain(expectedQuote);
+  });
+
+  it("states the section's own excess", () => {
+    expect(askQuestion("Is my windscreen covered?", car).text).toContain("You pay the first £25.");
+  });
+
+  it("says that optional cover applies only if it was added", () => {
+    expect(askQuestion("Is ski equipment covered?", travel).text).toContain("only if you added");
+  });
+
+  it("explains jargon that the question doesn't use", () => {
+    expect(askQuestion("a pipe burst, am I covered?", home).text).toContain(
+      "escape of water (water leaking",
+    );
+  });
+});
+
+describe("the evidence test", () => {
+  it.each([
+    ["another product's subject", "Are vet bills covered?", travel],
+    ["a shared event with another object", "My bike was stolen, am I covered?", home],
+    ["a shared common word", "Is there a public car park?", travel],
+    ["no words", "???", travel],
+  ])("gives the fixed reply for %s", (_, question, policy) => {
+    expect(askQuestion(question, policy)).toEqual(NOT_FOUND_ANSWER);
+  });
+
+  it("gives the fixed reply without a policy", () => {
+    expect(askQuestion("What's my excess?", [])).toEqual(NOT_FOUND_ANSWER);
+  });
+});
+
+describe("a question about a fact", () => {
+  it.each([
+    ["What's my excess?", "The excess on your travel policy is £80."],
+    ["how much do I pay?", "Your travel policy costs £96 a year."],
+    ["when does my cover run out", "runs from 1 January 2026 until 31 December 2026"],
+    ["who is my insurer", "Fernhollow"],
+    ["what's my policy number", "ends in 1204."],
+    ["How do I claim?", "call 020 7946 0555"],
+    ["how long do I have to make a claim", "28 days"],
+    ["what's the most I get for my suitcase", "£1,200"],
+    ["can I cancel and get my money back", "within 14 days"],
+    ["what does unattended mean", "“unattended” means out of your sight or beyond your reach."],
+    ["what am I covered for", "baggage"],
+    ["what isn't covered", "war or terrorism"],
+  ])("answers %j without a verdict", (question, expectedText) => {
+    expect(askQuestion(question, travel)).toMatchObject({
+      text: expect.stringContaining(expectedText),
+      verdict: null,
+    });
+  });
+
+  it("shows a summed excess with its parts", () => {
+    const markup =
+      "# Car insurance schedule\nPolicy number: CA-1234\nCompulsory excess: £150\nVoluntary excess: £100";
+    const policy = createAnswerablePolicy("car", [{ markup, kind: "schedule" }]);
+
+    expect(askQuestion("What's my excess?", policy).text).toContain(
+      "£250: £150 compulsory plus £100 voluntary",
+    );
+  });
+
+  it("marks a corrected value and cites no quote for it", () => {
+    const policy = createTravelPolicy({ excessAmount: 120, correctedFields: ["excessAmount"] });
+
+    expect(askQuestion("What's my excess?", policy)).toMatchObject({
+      text: expect.stringContaining("£120 (as you entered it)"),
+      citations: [],
+    });
+  });
+});
+
+describe("cover levels", () => {
+  const markup = `# Table of benefits
+**Benefit** | **Silver** | **Gold**
+Cancellation | £1,000 | £4,000
+Baggage | £750 | £2,500`;
+
+  it("names each level's amount when none is chosen", () => {
+    const policy = createAnswerablePolicy("travel", markup);
+
+    expect(askQuestion("baggage limit?", policy).text).toContain(
+      "£750 on Silver and £2,500 on Gold",
+    );
+  });
+
+  it("gives only the chosen level's amount", () => {
+    const policy = createAnswerablePolicy("travel", markup, { selectedTier: "Gold" });
+
+    expect(askQuestion("baggage limit?", policy).text).toContain(
+      "pays up to £2,500 on Gold for baggage",
+    );
+  });
+});
+
+describe("a follow-up question", () => {
+  const previousSubject = askQuestion("My bag was stolen", travel).subject;
+
+  it("inherits the previous subject", () => {
+    expect(askQuestion("and the limit?", travel, { previousSubject }).text).toContain("£1,200");
+  });
+
+  it("replaces the object and keeps the event", () => {
+    const { subject } = askQuestion("what about my phone?", home, { previousSubject });
+
+    expect(subject).toBe("phone, stolen");
+  });
+
+  it("ignores the previous subject when it stands alone", () => {
+    const question = "Is cosmetic surgery covered?";
+
+    expect(askQuestion(question, travel, { previousSubject })).toEqual(
+      askQuestion(question, travel),
+    );
+  });
+});
+
+describe("a request for advice", () => {
+  it("is refused, with what the policy says on the subject", () => {
+    const { text } = askQuestion("Should I cancel this policy?", travel);
+
+    expect(text).toContain(`${ADVICE_REFUSAL} Your travel policy says that you may cancel`);
+  });
+
+  it("is refused when the policy says nothing on the subject", () => {
+    expect(askQuestion("Is this a good deal?", travel).text).toBe(`${ADVICE_REFUSAL} ${NOTICE}`);
+  });
+});
+
+describe("caveats", () => {
+  it.each([
+    ["2027-02-01", "This policy has ended."],
+    ["2025-12-01", "This policy has not started yet."],
+  ])("on %s says %j", (today, expectedText) => {
+    expect(askQuestion("Is my bag covered?", travel, { today }).text).toContain(expectedText);
+  });
+
+  it("warns that a summary may leave out exclusions", () => {
+    const markup = "# Home insurance\n## What is insured?\n✓ Fire\n✓ Storm";
+    const policy = createAnswerablePolicy("home", [{ markup, kind: "summary" }]);
+
+    expect(askQuestion("Is fire covered?", policy).text).toContain(
+      "The full booklet may have more exclusions.",
+    );
+  });
+});
+
+describe("a renewal without a booklet", () => {
+  const markup = TRAVEL_SCHEDULE.replace("£80", "£95");
+  const renewal = {
+    ...createAnswerablePolicy("travel", [{ markup, kind: "schedule" }]),
+    previousVersionIndex: travel.index,
+  };
+
+  it("quotes the previous booklet and marks the quote", () => {
+    const { citations } = askQuestion("Is cosmetic surgery covered?", renewal);
+
+    expect(citations[0]).toMatchObject({
+      quote: { text: "Cosmetic surgery." },
+      isFromPreviousVersion: true,
+    });
+  });
+
+  it("says that the answer uses the previous booklet", () => {
+    expect(askQuestion("Is cosmetic surgery covered?", renewal).text).toContain(
+      "uses the previous one",
+    );
+  });
+
+  it("takes figures from its own schedule", () => {
+    expect(askQuestion("What's my excess?", renewal).text).toContain("is £95.");
+  });
+});
+
+describe("citations", () => {
+  const { citations } = askQuestion("my rucksack was nicked", travel);
+  const sliceRanges = ({ quote }, ranges) =>
+    ranges.map((range) => quote.text.slice(range.startOffset, range.endOffset));
+
+  it("highlight the matched words and the stated figure", () => {
+    expect(sliceRanges(citations[0], citations[0].highlights)).toEqual([
+      "£1,200",
+      "theft",
+      "baggage",
+    ]);
+  });
+
+  it("carry the policy's definition of a defined term", () => {
+    expect(citations[1].definedTerms).toMatchObject([
+      { term: "Unattended", definition: { text: expect.stringContaining("out of your sight") } },
+    ]);
+  });
+
+  it("show a lead-in and its list as one quote", () => {
+    const policy = createAnswerablePolicy(
+      "car",
+      "# Theft\nWe will not pay for theft if:\n- a door is open; or\n- a window is down.",
+    );
+
+    const [citation] = askQuestion("Is theft covered?", policy).citations;
+
+    expect(citation.quote.text).toMatch(/^We will not pay for theft if:.*a window is down\.$/s);
+  });
+});

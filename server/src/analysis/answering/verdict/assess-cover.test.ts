@@ -1,0 +1,77 @@
+import { describe, expect, it } from "vitest";
+import {
+  askQuestion,
+  createAnswerablePolicy,
+  createHomePolicy,
+  createTravelPolicy,
+} from "../../../../test/answerable-policies.ts";
+
+const travel = createTravelPolicy();
+const home = createHomePolicy();
+
+function findVerdict(question, ...lines) {
+  return askQuestion(
+    question,
+    createAnswerablePolicy("home", ["# Home insurance", ...lines].join("\n")),
+  ).verdict;
+}
+
+describe("the verdict", () => {
+  it.each([
+    ["Is storm damage covered?", home, "conditional"],
+    ["The wind blew my fence down", home, "excluded"],
+    ["Is flooding covered?", home, "excluded"],
+    ["someone took my rucksack while I was in the sea", travel, "excluded"],
+    ["Can I go scuba diving?", travel, "conditional"],
+    ["Is ski equipment covered?", travel, "conditional"],
+  ])("of %j follows the clause that matches most of it", (question, policy, expectedVerdict) => {
+    expect(askQuestion(question, policy).verdict).toBe(expectedVerdict);
+  });
+
+  it("is covered when nothing qualifies the cover", () => {
+    expect(
+      findVerdict("Is lightning covered?", "We will pay for damage caused by lightning."),
+    ).toBe("covered");
+  });
+
+  it.each([
+    "We will pay for damage caused by lightning if you have a conductor.",
+    "We will pay for damage caused by lightning, subject to a survey.",
+  ])("is conditional for %j", (clause) => {
+    expect(findVerdict("Is lightning covered?", clause)).toBe("conditional");
+  });
+
+  it("is not covered when the policy names only a broader concept", () => {
+    expect(findVerdict("Is my guitar covered?", "We will pay for damage to valuables.")).toBe(
+      "conditional",
+    );
+  });
+
+  it("is withheld when a cover clause carves the subject out", () => {
+    expect(
+      findVerdict(
+        "Is my jewellery covered?",
+        "We will pay for damage to furniture (except jewellery).",
+      ),
+    ).toBeNull();
+  });
+
+  it.each([
+    "We will not pay for storm damage to fences.",
+    "We will not pay for storm damage while you are on holiday.",
+  ])("is withheld when the only clause is narrower than the question: %j", (clause) => {
+    expect(findVerdict("Are storms covered?", clause)).toBeNull();
+  });
+
+  it("is not taken from a flood exclusion when a burst pipe floods a room", () => {
+    expect(askQuestion("A pipe burst and the hall flooded", home).verdict).not.toBe("excluded");
+  });
+
+  it("is excluded when the chosen cover level lacks the benefit", () => {
+    const markup =
+      "# Table of benefits\n**Benefit** | **Silver** | **Gold**\nCancellation | £1,000 | £4,000\nBaggage | Not covered | £2,500";
+    const policy = createAnswerablePolicy("travel", markup, { selectedTier: "Silver" });
+
+    expect(askQuestion("Is my luggage covered?", policy).verdict).toBe("excluded");
+  });
+});
