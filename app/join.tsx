@@ -15,7 +15,7 @@ export default function JoinScreen(): ReactElement {
     <StackScreen title="Join a household">
       <FormContent>
         {!isNarrow && <Illustration name="household" />}
-        <AppText color="textMuted" align="center">
+        <AppText variant={isNarrow ? "callout" : "body"} color="textMuted" align="center">
           Read and ask about the policies your household shares. Members see your email address, but
           your own policies stay private.
         </AppText>

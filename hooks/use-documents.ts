@@ -50,7 +50,7 @@ export function usePageImage(
   }
 
   return useQuery({
-    queryKey: ["pageImage", imageName, { isFinal }],
+    queryKey: ["pageImage", policy.id, imageName, { isFinal }],
     queryFn: async () => {
       const bytes = (await pageStore.readImage(policy.id, imageName)) ?? (await downloadImage());
       return `data:image/jpeg;base64,${fromByteArray(bytes)}`;

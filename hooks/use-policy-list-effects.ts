@@ -1,4 +1,4 @@
-import { useQueryClient } from "@tanstack/react-query";
+import { useQueryClient, type QueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
 import type { PolicyVersion } from "@/api/generated";
@@ -10,7 +10,7 @@ import { usePolicies } from "./use-policies";
 
 /** Brings the rest of the device up to date when a policy has been read, has failed or is gone. */
 export function usePolicyListEffects(): void {
-  const { pageStore } = useServices();
+  const { pageStore, fileSharer } = useServices();
   const queryClient = useQueryClient();
   const { data: policies } = usePolicies();
   const previousVersionsRef = useRef<PolicyVersion[]>([]);
@@ -25,7 +25,24 @@ export function usePolicyListEffects(): void {
     previousVersionsRef.current = versions;
 
     pageStore.retainPolicies([...statusById.keys()]).catch(reportError);
+    const removedIds = changedVersions.map(({ id }) => id).filter((id) => !statusById.has(id));
+    if (removedIds.length > 0) {
+      resetDerivedQueries(queryClient, removedIds);
+      fileSharer.deleteSharedFiles();
+    }
     if (changedVersions.length > 0) void queryClient.invalidateQueries();
     if (changedVersions.some(({ id }) => statusById.get(id) === "ready")) playHaptic("success");
-  }, [policies, pageStore, queryClient]);
+  }, [policies, pageStore, fileSharer, queryClient]);
+}
+
+/**
+ * Drops the answers, insights, alerts and reminders that refer to `policyIds`, which invalidation
+ * would keep if their refetch failed. `useOfflinePrefetch` evicts the policies' own queries.
+ */
+function resetDerivedQueries(queryClient: QueryClient, policyIds: string[]): void {
+  const includesPolicyId = (text: string): boolean => policyIds.some((id) => text.includes(id));
+  void queryClient.resetQueries({
+    predicate: ({ queryHash, state }) =>
+      !includesPolicyId(queryHash) && includesPolicyId(JSON.stringify(state.data ?? null)),
+  });
 }

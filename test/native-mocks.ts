@@ -55,6 +55,7 @@ jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   randomUUID: () => crypto.randomUUID(),
 }));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 jest.mock(

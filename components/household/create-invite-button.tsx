@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import { useCreateInvite } from "@/hooks/use-household";
 import { useIsOnline } from "@/hooks/use-is-online";
 
-export function CreateInviteButton(props: Pick<ButtonProps, "size" | "variant">): ReactElement {
+export function CreateInviteButton(props: Partial<ButtonProps>): ReactElement {
   const creation = useCreateInvite();
   const isOnline = useIsOnline();
   return (

@@ -25,8 +25,8 @@ export function InviteSection({ invite }: { invite: Invite | null }): ReactEleme
         <InviteCard invite={invite} />
       ) : (
         <Card style={styles.card}>
-          <AppText variant="callout" color="textMuted">
-            Each invite lets one person join for free, and lasts 7 days.
+          <AppText variant="callout" color="textMuted" align="center">
+            Each invite lets one person join for free.
           </AppText>
           <CreateInviteButton variant="tinted" size="compact" />
         </Card>
@@ -80,6 +80,13 @@ function InviteCard({ invite }: { invite: Invite }): ReactElement {
           style={buttonStyle}
         />
       </View>
+      <CreateInviteButton
+        label="Invite another person"
+        icon="add"
+        variant="plain"
+        size="compact"
+        style={styles.nextInviteButton}
+      />
     </Card>
   );
 }
@@ -87,6 +94,7 @@ function InviteCard({ invite }: { invite: Invite }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 14 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  nextInviteButton: { marginVertical: -10 },
   equalWidthButton: { flex: 1 },
   contentWidthButton: { flexGrow: 1 },
 });

@@ -55,7 +55,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
         control={control}
         name="code"
         label="Invite code"
-        hint="8 letters and numbers, from the household's owner."
+        hint="Ask the household's owner for one."
         autoFocus={!initialCode}
         autoCapitalize="characters"
         autoComplete="off"

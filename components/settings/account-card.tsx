@@ -30,6 +30,7 @@ export function AccountCard({ account }: { account: Account }): ReactElement {
       {account.plan === "free" && (
         <Button
           label="See Premium"
+          accessibilityLabel="See Premium plans"
           variant="tinted"
           size="compact"
           onPress={() => router.navigate("/paywall")}

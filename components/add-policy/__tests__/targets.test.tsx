@@ -127,6 +127,9 @@ describe("a free user with one policy", () => {
     selectSegment("New policy");
 
     expect(screen).toHavePathnameWithParams("/paywall?limit=policies");
+    expect(
+      await screen.findByText("The free plan holds one policy, and you're using it."),
+    ).toBeOnTheScreen();
   });
 
   it("gets the Paywall in place of the camera for a new policy", async () => {

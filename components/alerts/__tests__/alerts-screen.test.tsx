@@ -137,6 +137,7 @@ describe("reminders", () => {
     toggleSwitch("Reminder for Car");
 
     await waitFor(() => expect(screen).toHavePathnameWithParams("/paywall?limit=reminders"));
+    expect(screen.getByText(/has one reminder, and you're using it/)).toBeOnTheScreen();
     await pressButton("Close");
     expect(screen.getByRole("switch", { checked: true })).toHaveAccessibleName(TRAVEL_SWITCH);
   });
