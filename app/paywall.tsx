@@ -5,6 +5,7 @@ import { zPlanLimit } from "@/api/generated/zod.gen";
 import { PlansFallback } from "@/components/paywall/plans-fallback";
 import { PremiumOffer } from "@/components/paywall/premium-offer";
 import { PurchaseForm } from "@/components/paywall/purchase-form";
+import { PurchasesUnavailable } from "@/components/paywall/purchases-unavailable";
 import { SubscriptionConfirmation } from "@/components/paywall/subscription-confirmation";
 import { useAccount } from "@/hooks/use-account";
 import { useBillingPlans, useCheckout } from "@/hooks/use-subscription";
@@ -20,14 +21,15 @@ export default function PaywallScreen(): ReactElement {
   if (account && account.plan !== "free") {
     return <SubscriptionConfirmation account={account} checkout={checkout} />;
   }
-  if (account && plans?.length) {
+  if (plans?.length === 0) return <PurchasesUnavailable limit={limit} />;
+  if (account && plans) {
     return (
       <PurchaseForm limit={limit} plans={plans} hasTrial={!account.trialUsed} checkout={checkout} />
     );
   }
   return (
     <PremiumOffer limit={limit}>
-      <PlansFallback query={combineQueries(queries)} isUnavailable={plans?.length === 0} />
+      <PlansFallback query={combineQueries(queries)} />
     </PremiumOffer>
   );
 }

@@ -32,7 +32,7 @@ export function describePrice({ id, price, currency }: BillingPlan): string {
 export function describeTerms(plan: BillingPlan, hasTrial: boolean, now: Date): string {
   if (!hasTrial) return `Renews at ${describePrice(plan)}. Cancel any time.`;
   const trialEnd = formatDate(addDays(now, TRIAL_DAY_COUNT).toISOString(), "dayMonthLong");
-  return `Free until ${trialEnd}, then ${describePrice(plan)}. Cancel any time.`;
+  return `Free until ${trialEnd}, then ${describePrice(plan)}.\nCancel any time.`;
 }
 
 /** Only the store knows of a cancellation, so a plan without an `entitlement` is taken to renew. */

@@ -107,6 +107,7 @@ const SERIF_FONT_FAMILY = Platform.select({ android: "serif", default: "Georgia"
 
 export const TEXT_VARIANTS = {
   screenTitle: { fontSize: 34, lineHeight: 41, fontWeight: "700", letterSpacing: -0.6 },
+  headline: { fontSize: 31, lineHeight: 36, fontWeight: "700", letterSpacing: -0.6 },
   title: { fontSize: 26, lineHeight: 31, fontWeight: "700", letterSpacing: -0.4 },
   section: { fontSize: 20, lineHeight: 25, fontWeight: "700", letterSpacing: -0.3 },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: "600", letterSpacing: -0.2 },

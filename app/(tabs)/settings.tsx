@@ -17,7 +17,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <TabScreen title="Settings">
       <ScrollContent refresh={refresh}>
-        <OfflineBanner message="Connect to the internet to export or delete your data." />
+        <OfflineBanner message="You're offline. Connect to export or delete your data." />
         {query.data ? <AccountCard account={query.data} /> : <AccountCardFallback query={query} />}
         <SettingsRows />
         <AccountActions />

@@ -7,6 +7,7 @@ import { Badge } from "@/components/ui/badge";
 import { StackScreen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/screen-content";
 import { LIMIT_MESSAGES } from "@/libs/error-messages";
+import { NO_BREAK_SPACE } from "@/libs/format";
 
 import { BenefitList } from "./benefit-list";
 
@@ -14,11 +15,11 @@ import { BenefitList } from "./benefit-list";
 const MIN_REGULAR_HEIGHT_PT = 780;
 
 const HEADLINES: Record<PlanLimit, string> = {
-  policies: "Keep every policy in one place",
+  policies: `Keep every policy in one${NO_BREAK_SPACE}place`,
   pdfs: "Make room for every document",
   questions: "Ask as many questions as you like",
   reminders: "Never miss a renewal date",
-  household: "Share your cover with your household",
+  household: "Share your policies with your household",
 };
 
 interface PremiumOfferProps {
@@ -36,7 +37,7 @@ export function PremiumOffer({ limit, children, footer }: PremiumOfferProps): Re
       <ScrollContent>
         <View style={styles.heading}>
           <Badge label="Coverlight Premium" tone="accent" />
-          <AppText role="heading" variant={isShort ? "title" : "screenTitle"}>
+          <AppText role="heading" variant={isShort ? "title" : "headline"}>
             {HEADLINES[limit ?? "policies"]}
           </AppText>
           <AppText variant="callout" color="textMuted">

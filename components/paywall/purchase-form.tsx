@@ -78,13 +78,7 @@ function PurchaseFooter({ plan, hasTrial, checkout }: PurchaseFooterProps): Reac
         isDisabled={!isOnline || hasOpenPurchase || runningKind === "restore"}
       />
       <View>
-        <AppText
-          variant="caption"
-          color="textMuted"
-          align="center"
-          maxFontSizeMultiplier={1.3}
-          style={styles.terms}
-        >
+        <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
           {describeTerms(plan, hasTrial, now)}
         </AppText>
         <Button
@@ -103,6 +97,5 @@ function PurchaseFooter({ plan, hasTrial, checkout }: PurchaseFooterProps): Reac
 
 const styles = StyleSheet.create({
   plans: { gap: 8 },
-  terms: { alignSelf: "center", maxWidth: 290 },
   restoreButton: { marginBottom: -SPACING.cardGap },
 });

@@ -48,7 +48,7 @@ export function SubscriptionConfirmation({
           </View>
           <BenefitList />
           <AppText variant="caption" color="textMuted" align="center">
-            Change or cancel your plan in {STORE_NAME}.
+            A plan renews until you cancel it in {STORE_NAME}.
           </AppText>
         </View>
       </ScrollContent>

@@ -44,5 +44,5 @@ function UsageMeter({ label, quota }: { label: string; quota: Quota }): ReactEle
 
 const styles = StyleSheet.create({
   meters: { flexDirection: "row", flexWrap: "wrap", gap: 14 },
-  meter: { flexGrow: 1, gap: 2 },
+  meter: { flexGrow: 1, gap: 3 },
 });

@@ -12,7 +12,7 @@ it.each([
 });
 
 it.each([
-  [YEARLY_PLAN, true, "Free until 15 January, then £29.99 a year. Cancel any time."],
+  [YEARLY_PLAN, true, "Free until 15 January, then £29.99 a year.\nCancel any time."],
   [MONTHLY_PLAN, false, "Renews at £3.99 a month. Cancel any time."],
 ])("describes the terms of %j with hasTrial %s", (plan, hasTrial, expectedTerms) => {
   expect(describeTerms(plan, hasTrial, new Date("2027-01-08T12:00:00Z"))).toBe(expectedTerms);
