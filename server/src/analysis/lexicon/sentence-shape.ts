@@ -27,5 +27,5 @@ export function isFullSentence(text: string): boolean {
 
 /** Returns true for words that can stand as the name of a thing: "Theft from a car". */
 export function isNounPhrase(text: string): boolean {
-  return !NON_NOUN_OPENING.test(text.toLowerCase()) && !isFullSentence(text);
+  return !NON_NOUN_OPENING.test(text.toLowerCase().replace("(", "")) && !isFullSentence(text);
 }

@@ -14,7 +14,7 @@ export const CLAUSE_ROLES = [
 export type ClauseRole = (typeof CLAUSE_ROLES)[number];
 
 /** What settled a clause's role. A heading alone is the weakest evidence. */
-export type RoleSource = "wording" | "table" | "marker" | "lead_in" | "heading";
+type RoleSource = "wording" | "table" | "marker" | "lead_in" | "heading";
 
 /** `other` is a figure that is not the user's cover: a price, a threshold or a worked example. */
 export type AmountMeaning = "limit" | "excess" | "other";

@@ -22,6 +22,7 @@ const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| 
 /** An extra's price, as in "Legal cover £30.00". */
 const SMALL_PRICE = /^\D*\d{1,3}\.\d\d$/;
 const BARE_ANSWER = /^(?:yes|no|on|off|x|standard)\b/i;
+const CURRENCY_HEADER = /^[A-Z]{0,2}[$£€/]+$/;
 const TOTAL_LABEL = /^total$/i;
 const PLAN_NAME = /^\w+(?: \w+)? plan$/i;
 const BLANK_VALUE = /^(?:[–—-]+|n\/a|not applicable)$/i;
@@ -97,7 +98,7 @@ export function findCellAmounts(cell: TableCell): Amount[] {
 
 function getCellAmountMeaning(amount: Amount, cell: TableCell, row: RowContext): AmountMeaning {
   const header = getHeaderText(cell);
-  const isLimitColumn = LIMIT_WORD.test(header);
+  const isLimitColumn = LIMIT_WORD.test(header) || CURRENCY_HEADER.test(header);
   const isExcessColumn = EXCESS_WORD.test(header) && !isLimitColumn;
   const isPriceColumn = PRICE_WORD.test(header) && !isLimitColumn && !isExcessColumn;
   const statedMeaning = findAmountMeaning(cell.span.text, amount);
@@ -146,8 +147,10 @@ function getCellStatus(
   const statedStatus = findCellStatus(cell.span.text);
   if (statedStatus) return statedStatus;
   const limits = amounts.filter(({ meaning }) => meaning === "limit");
-  // Without a header, "Nil" is as likely an excess as a limit.
+  // Outside a column of limits, "Nil" is as likely an excess as a limit.
   if (limits.length > 0 && limits.every(({ value }) => value === 0))
-    return cell.columnHeaders.length > 0 ? "not_included" : null;
+    return LIMIT_WORD.test(getHeaderText(cell)) || readTierNames(cell).length > 0
+      ? "not_included"
+      : null;
   return cell.mark === "tick" || limits.length > 0 ? "included" : null;
 }

@@ -23,10 +23,11 @@ const NON_COVER_COLUMN = /\b(?:names?|drivers?|questions?)\b/i;
 const PREVIOUS_COLUMN = /\b(?:last year|previous|prior|expiring|old)\b/i;
 const CURRENT_COLUMN = /^current\b/i;
 const RENEWAL_COLUMN = /^(?:new|renewal|next year)\b/i;
+const DIGIT_OPENING = /^\d/;
 const YEAR = /\b20\d\d\b/;
 
 /** A row header with its values: "Baggage | ✓ £1,500 | ✗". */
-export interface ValueRow {
+interface ValueRow {
   span: Span;
   label: string;
   headerCell: TableCell;
@@ -55,7 +56,11 @@ function getRowRole(
   if (statuses.has("included") || statuses.has("optional")) {
     return { role: meanings.has("limit") ? "limit" : "cover", roleSource };
   }
-  if (statuses.has("not_included")) return { role: "exclusion", roleSource };
+  if (statuses.has("not_included")) {
+    // A figure beside "Not available" is the limit of a cover level whose header is missing.
+    const hasBareFigure = readings.some(({ cell }) => DIGIT_OPENING.test(cell.span.text));
+    return { role: hasBareFigure ? "other" : "exclusion", roleSource };
+  }
   if (meanings.has("excess")) return { role: "excess", roleSource };
   return { role: inherited.role, roleSource: inherited.roleSource };
 }

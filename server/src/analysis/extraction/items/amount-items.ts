@@ -15,7 +15,7 @@ const UNIT =
   /^(?: ?\/ ?| (?:per|an?|each|for (?:each|any one)) (?:full |complete )?)(individual|person|couple|family|item|day|night|week|month|year|trip|visit|\d+ hours)\b/i;
 const ITEM_LIMIT_PREFIX = /\b(?:single|any one) (?:item|article)\b[^.\d]{0,20}$/i;
 
-export interface AmountItemOptions {
+interface AmountItemOptions {
   /** The titles of the covered items, by clause index. */
   benefitTitles: Map<number, ItemTitle>;
   /** The documents' own word: "excess" or "deductible". */

@@ -1,5 +1,5 @@
 import { sliceSpan } from "../../layout/spans.ts";
-import { matchCategories } from "../../lexicon/categories/match-categories.ts";
+import { matchCategories, namesOnlyCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import {
   CROSS_REFERENCE,
@@ -59,7 +59,8 @@ function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
 function nameExclusion(passage: Passage): { title: ItemTitle; scope: string | null } {
   const { clause, text } = passage;
   const subject = formatName(clause.subject);
-  const name = formatName(readSubject(clause.label ?? ""));
+  const label = clause.label ?? "";
+  const name = formatName(namesOnlyCategories(label, passage.product) ? label : readSubject(label));
   const statement = clause.label ? getDescription(text, clause.label) : text;
   const nameTitle = name ? createTitle(name, "name", passage) : null;
   // In "Theft: theft by a lodger" the label names a benefit and the text what is excluded from it.

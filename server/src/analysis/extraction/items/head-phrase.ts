@@ -29,7 +29,7 @@ const EXAMPLE_SUFFIX = / \(e\.g\..*\)$/;
 const SITUATION_OPENING = /^(?:if|when|while|whilst|where|in|outside|during|after|as an?)\b/i;
 
 /** The opening words of a statement, cut where they still form a phrase. */
-export interface HeadPhrase {
+interface HeadPhrase {
   text: string;
   /** False when the cut dropped words that narrow the phrase, as in "Theft [from a car]". */
   isComplete: boolean;

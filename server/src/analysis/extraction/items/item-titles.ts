@@ -43,10 +43,19 @@ export function createCategoryTitle(category: CoverageCategory): ItemTitle {
   return { title: category.title, titleSource: "category", categories: [category], isBroad: true };
 }
 
+/** On a declarations page, "Comprehensive" with a figure is a coverage and not a cover level. */
+export function namesTier(name: string, { clause, documentKind }: Passage): boolean {
+  const isDeclaredCoverage =
+    documentKind === "schedule" &&
+    name.toLowerCase() === "comprehensive" &&
+    clause.amounts.some(({ meaning }) => meaning === "excess");
+  return TIER_NAME.test(name) && !isDeclaredCoverage;
+}
+
 /** Makes a title of a heading, a label or a row header. A cover level's name is not one. */
 export function findNameTitle(passage: Passage, name: string | null): ItemTitle | null {
   const text = formatName(name);
-  return text && !TIER_NAME.test(text) ? createTitle(text, "name", passage) : null;
+  return text && !namesTier(text, passage) ? createTitle(text, "name", passage) : null;
 }
 
 /** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */

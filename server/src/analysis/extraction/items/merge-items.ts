@@ -2,6 +2,7 @@ import { groupBy } from "../../group-by.ts";
 import { isSectionHeading } from "../clauses/labels.ts";
 import type { DocumentKind, PolicyFacts } from "../fields/fields.types.ts";
 import { isUnderCoverHeading } from "./covered-items.ts";
+import { TIER_DEPENDENT_DETAIL } from "./details.ts";
 import { isGeneralExcess, type ItemDraft } from "./item-draft.ts";
 import { containsQuote } from "./quote-ranges.ts";
 
@@ -64,8 +65,19 @@ function rateCover(draft: ItemDraft): number {
   return signals.reduce((rating, signal) => 2 * rating + Number(signal), 0);
 }
 
+/** A row that gives the figure for the user's own cover level says more than the wording does. */
+function hasScheduledFigure({ clause, detail }: ItemDraft): boolean {
+  return (
+    detail !== TIER_DEPENDENT_DETAIL &&
+    new Set(clause.amounts.flatMap(({ tiers, value }) => (tiers.length > 0 ? [value] : []))).size >
+      1
+  );
+}
+
 function mergeCover(drafts: ItemDraft[]): ItemDraft[] {
-  const [best] = drafts.toSorted((left, right) => rateCover(right) - rateCover(left));
+  const best =
+    drafts.find(hasScheduledFigure) ??
+    drafts.toSorted((left, right) => rateCover(right) - rateCover(left))[0];
   if (!best) return [];
   const { title, titleSource } =
     [best, ...drafts].find((draft) => draft.titleSource === "name") ?? best;

@@ -33,6 +33,15 @@ describe("table rows", () => {
     expect(items).toEqual([]);
   });
 
+  it("does not read a benefit that only one unnamed level lacks as not covered", () => {
+    const { getItems } = readCoverage(
+      "travel",
+      "Lift pass | Not available | 200 | 400\nGreen fees | Not available | 150 | 300",
+    );
+
+    expect(getItems("excluded")).toEqual([]);
+  });
+
   it("reads a tick in a table of exclusions as an exclusion", () => {
     const { items } = readCoverage(
       "life",
@@ -51,6 +60,14 @@ describe("table rows", () => {
     expect(items).toMatchObject([
       { kind: "covered", detail: "In network: 15% coinsurance. Out of network: 40% coinsurance" },
     ]);
+  });
+
+  it("does not present the comprehensive deductible as the general one", () => {
+    const markup = "**Coverage** | **Deductible**\nComprehensive | $250";
+
+    const { getTitles } = readCoverage("car", [{ markup, kind: "schedule" }]);
+
+    expect(getTitles("excess")).toEqual(["Comprehensive deductible"]);
   });
 
   it("reads a schedule line without a gap as a row", () => {

@@ -1,15 +1,16 @@
 import { COST_SHARE, LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { BASIS_LABEL, findCellStatus, TIER_NAME } from "../../lexicon/table-cues.ts";
+import { BASIS_LABEL, findCellStatus } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { describeCellAmount, hasUnnamedAlternative, TIER_DEPENDENT_DETAIL } from "./details.ts";
 import { formatName } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
-import { createTitle } from "./item-titles.ts";
+import { createTitle, namesTier } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 import { formatDetail } from "./plain-text.ts";
 
 const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
+const WORD = /[a-z]{3}/;
 const NETWORK = /network/i;
 const LIMIT_SUFFIX = / (?:sum insured|limit)$/i;
 
@@ -61,7 +62,7 @@ function buildCoveredRow(passage: Passage, scheduledTier: string | null): ItemDr
 function buildExcludedRow(passage: Passage): ItemDraft | null {
   const { role, label, excludedTiers } = passage.clause;
   const name = role === "exclusion" || excludedTiers.length > 0 ? formatName(label) : null;
-  if (!name) return null;
+  if (!name || !WORD.test(name)) return null;
   return createItemDraft(passage, createTitle(name, "name", passage), {
     kind: "excluded",
     detail:
@@ -74,12 +75,8 @@ function buildExcludedRow(passage: Passage): ItemDraft | null {
 /** Returns what a table shows as covered and as not covered. One row can be both, by cover level. */
 export function buildRowItems(passages: Passage[], scheduledTier: string | null): ItemDraft[] {
   return passages
-    .filter(
-      ({ clause }) =>
-        clause.form === "table_row" &&
-        clause.roleSource === "table" &&
-        !TIER_NAME.test(clause.label ?? ""),
-    )
+    .filter(({ clause }) => clause.form === "table_row" && clause.roleSource === "table")
+    .filter((passage) => !namesTier(passage.clause.label ?? "", passage))
     .flatMap((passage) => [buildCoveredRow(passage, scheduledTier), buildExcludedRow(passage)])
     .filter((draft) => draft !== null);
 }

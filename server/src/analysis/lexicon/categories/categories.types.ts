@@ -38,7 +38,7 @@ export interface CoverageCategory {
 }
 
 /** `phrases` is comma-separated. */
-export type CategoryRow = [id: string, title: string, weight: number, phrases: string];
+type CategoryRow = [id: string, title: string, weight: number, phrases: string];
 
 /** The categories that share a subject, a topic and products. */
 export interface CategoryGroup {

@@ -249,7 +249,7 @@ export const GENERAL_CATEGORY_GROUPS: CategoryGroup[] = [
         "mechanical_failure",
         "Mechanical or electrical faults",
         7,
-        "mechanical, mechanical or electrical, electrical or mechanical breakdown, electrical breakdown, electrical fault, electrical failure",
+        "mechanical breakdown, mechanical failure, mechanical fault, mechanical electrical, mechanical and electrical, mechanical or electrical, electrical or mechanical breakdown, electrical breakdown, electrical fault, electrical failure",
       ],
       [
         "faulty_work",
