@@ -27,17 +27,16 @@ export async function createScan(pdf: Buffer, { page = 1, dpi = 150 } = {}): Pro
 /** Returns a JPEG of `scan` lying on a desk, in perspective, slightly blurred and half in shadow. */
 export async function createPhoto(
   scan: Buffer,
-  { width = 1512, deskColor = "#4a3626" } = {},
+  { width = 1512, deskColor = [74, 54, 38] } = {},
 ): Promise<Buffer> {
   const height = Math.round((width * 4) / 3);
-  // The warp repeats this border over the rest of the photo.
   const { data, info } = await sharp(scan)
     .removeAlpha()
-    .extend({ top: 2, right: 2, bottom: 2, left: 2, background: deskColor })
+
     .raw()
     .toBuffer({ resolveWithObject: true });
   const frame = mapQuad(FULL_FRAME, createInverseProjection(SHEET_CORNERS));
-  const photo = warpRaster({ ...info, data, channels: 3 }, frame, { width, height });
+  const photo = warpRaster({ ...info, data, channels: 3 }, frame, { width, height }, deskColor);
   const shadow = `<svg width="${width}" height="${height}">
     <linearGradient id="shadow" x2="1" y2="1">
       <stop stop-opacity="0.55"/><stop offset="1" stop-opacity="0.05"/>

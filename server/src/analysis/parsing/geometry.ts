@@ -1,3 +1,4 @@
+import { getHorizontalOverlap, isOnSameLine } from "../layout/geometry.ts";
 import type { Box } from "../quote.types.ts";
 import type { Point, Quad } from "./parsing.types.ts";
 
@@ -45,20 +46,6 @@ export function rotateQuad(quad: Quad, quarterTurns: number): Quad {
   return rotateQuad([quad[1], quad[2], quad[3], quad[0]], quarterTurns - 1);
 }
 
-/** Moves a box to the upright page from one whose content appears turned clockwise by `quarterTurns`. */
-export function rotateBox(box: Box, page: Size, quarterTurns: number): Box {
-  if (quarterTurns === 0) return box;
-  return rotateBox(
-    { x: box.y, y: page.width - box.x - box.width, width: box.height, height: box.width },
-    rotateSize(page, 1),
-    quarterTurns - 1,
-  );
-}
-
-export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
-  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
-}
-
 export function mapQuad(quad: Quad, mapCorner: (corner: Point, index: number) => Point): Quad {
   return [
     mapCorner(quad[0], 0),
@@ -78,18 +65,8 @@ export function getBoundingQuad(points: Point[], margin = 0): Quad {
   }));
 }
 
-export function isOnSameLine(first: Box, second: Box): boolean {
-  const centerDistance = Math.abs(first.y + first.height / 2 - second.y - second.height / 2);
-  return centerDistance < Math.max(first.height, second.height) / 2;
-}
-
-/** Negative when the boxes overlap. */
-export function getHorizontalGap(first: Box, second: Box): number {
-  return Math.max(first.x - second.x - second.width, second.x - first.x - first.width);
-}
-
 export function overlapsOnLine(first: Box, second: Box): boolean {
-  return isOnSameLine(first, second) && getHorizontalGap(first, second) < 0;
+  return isOnSameLine(first, second) && getHorizontalOverlap(first, second) > 0;
 }
 
 export function padBox({ x, y, width, height }: Box, margin: number): Box {

@@ -11,8 +11,8 @@ const pdf = await createPdf();
 const png = await createScan(pdf);
 const jpeg = await sharp(png).jpeg().toBuffer();
 
-function declarePngSize(width, height) {
-  const bytes = Buffer.from(png);
+async function declarePngSize(width, height, pngOptions = {}) {
+  const bytes = await sharp(png).ensureAlpha().png(pngOptions).toBuffer();
   bytes.writeUInt32BE(width, 16);
   bytes.writeUInt32BE(height, 20);
   bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
@@ -49,6 +49,11 @@ describe("inspectDocument", () => {
     ["a truncated PNG", "file_corrupt", () => png.subarray(0, png.length / 2)],
     ["a text file", "file_type_unsupported", () => "My policy number is 12345."],
     ["a GIF", "file_type_unsupported", () => sharp(png).resize(20).gif().toBuffer()],
+    [
+      "an interlaced image too large to decode",
+      "image_too_large",
+      () => declarePngSize(10_500, 10_500, { progressive: true }),
+    ],
     ["an image of 121 megapixels", "image_too_large", () => declarePngSize(11_000, 11_000)],
     [
       "a small file that declares 10 gigapixels",

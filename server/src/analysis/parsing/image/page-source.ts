@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from "sharp";
+import sharp, { type Metadata, type Sharp } from "sharp";
 import { DocumentRejectedError } from "../document-rejected-error.ts";
 import type { Size } from "../geometry.ts";
 import type { DocumentFile } from "../parsing.types.ts";
@@ -6,6 +6,7 @@ import { getPdfPageSize, rasterizePdfPage } from "../pdf/pdfium.ts";
 import { getRasterSize, limitScale, type Raster } from "./raster.ts";
 
 const MAX_IMAGE_PIXEL_COUNT = 120_000_000;
+const MAX_BUFFERED_IMAGE_BYTES = 400_000_000;
 
 // The pools provide the parallelism, and a cached operation would keep a user's file open.
 sharp.concurrency(1);
@@ -34,11 +35,13 @@ export async function openPage({ filePath, mimeType, page }: PageReference): Pro
 export async function openImage(filePath: string): Promise<PageSource> {
   // Phone cameras write JPEGs that decode with warnings, which sharp refuses by default.
   const image = sharp(filePath, { autoOrient: true, failOn: "error", limitInputPixels: false });
-  const { autoOrient: size } = await image.metadata().catch(rejectImage);
-  if (size.width * size.height > MAX_IMAGE_PIXEL_COUNT) {
+  const metadata = await image.metadata().catch(rejectImage);
+  const size = metadata.autoOrient;
+  const maxPixelCount = getMaxPixelCount(metadata);
+  if (size.width * size.height > maxPixelCount) {
     throw new DocumentRejectedError(
       "image_too_large",
-      `Image of ${size.width} x ${size.height} pixels exceeds ${MAX_IMAGE_PIXEL_COUNT} pixels`,
+      `Image of ${size.width} x ${size.height} pixels exceeds ${maxPixelCount} pixels`,
     );
   }
   return {
@@ -52,6 +55,16 @@ export async function openImage(filePath: string): Promise<PageSource> {
 
 export function toSharp({ data, width, height, channels }: Raster): Sharp {
   return sharp(data, { raw: { width, height, channels } });
+}
+
+/** A progressive JPEG or an interlaced PNG cannot be streamed, so all of it must fit in memory. */
+function getMaxPixelCount({ isProgressive, channels, depth, chromaSubsampling }: Metadata): number {
+  if (!isProgressive) return MAX_IMAGE_PIXEL_COUNT;
+  const bytesPerSample = depth === "ushort" || chromaSubsampling === "4:4:4" ? 2 : 1;
+  return Math.min(
+    MAX_IMAGE_PIXEL_COUNT,
+    Math.floor(MAX_BUFFERED_IMAGE_BYTES / (channels * bytesPerSample)),
+  );
 }
 
 async function decodeRgb(image: Sharp): Promise<Raster> {

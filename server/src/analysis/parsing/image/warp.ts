@@ -1,6 +1,7 @@
 import type { Size } from "../geometry.ts";
 import type { Point, Quad } from "../parsing.types.ts";
 import type { PageSource } from "./page-source.ts";
+import { getChannelQuantiles } from "./pixels.ts";
 import { getHomography } from "./projection.ts";
 import type { Raster } from "./raster.ts";
 
@@ -25,10 +26,15 @@ export function measureQuad([topLeft, topRight, bottomRight, bottomLeft]: Quad, 
 }
 
 /**
- * Resamples bilinearly, repeating the edge pixels outside the source. sharp has no perspective
+ * Resamples bilinearly, with `background` levels outside the source. sharp has no perspective
  * transform, and OpenCV would add its load time and memory to every process that renders pages.
  */
-export function warpRaster(source: Raster, corners: Quad, { width, height }: Size): Raster {
+export function warpRaster(
+  source: Raster,
+  corners: Quad,
+  { width, height }: Size,
+  background = getChannelQuantiles(source, 0.5),
+): Raster {
   const { a, b, c, d, e, f, g, h } = getHomography(corners);
   const { data: input, channels, width: sourceWidth, height: sourceHeight } = source;
   const data = new Uint8Array(width * height * channels);
@@ -38,8 +44,14 @@ export function warpRaster(source: Raster, corners: Quad, { width, height }: Siz
     for (let column = 0; column < width; column++) {
       const u = (column + 0.5) / width;
       const inverseW = 1 / (g * u + h * v + 1);
-      const x = toFixedPoint((a * u + b * v + c) * inverseW, sourceWidth);
-      const y = toFixedPoint((d * u + e * v + f) * inverseW, sourceHeight);
+      const xShare = (a * u + b * v + c) * inverseW;
+      const yShare = (d * u + e * v + f) * inverseW;
+      if (xShare < 0 || xShare > 1 || yShare < 0 || yShare > 1) {
+        for (const level of background) data[outputIndex++] = level;
+        continue;
+      }
+      const x = toFixedPoint(xShare, sourceWidth);
+      const y = toFixedPoint(yShare, sourceHeight);
       const rightWeight = x & 255;
       const lowerWeight = y & 255;
       const right = rightWeight === 0 ? 0 : channels;

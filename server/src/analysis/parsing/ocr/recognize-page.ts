@@ -1,4 +1,5 @@
-import { rotateBox, rotateQuad, roundCoordinate, scaleBox } from "../geometry.ts";
+import type { Box } from "../../quote.types.ts";
+import { rotateQuad, roundCoordinate, scaleBox } from "../geometry.ts";
 import { getScaleForArea } from "../image/raster.ts";
 import type { ParsedPage } from "../parsing.types.ts";
 import type { CleanPage } from "../preprocessing/preprocess-page.ts";
@@ -30,12 +31,17 @@ async function readPage(page: CleanPage): Promise<Reading> {
 }
 
 function rotateHalfTurn({ page, corners, raster, shapes, textPatches }: CleanPage): CleanPage {
+  const rotateBox = <Item extends Box>(box: Item): Item => ({
+    ...box,
+    x: raster.width - box.x - box.width,
+    y: raster.height - box.y - box.height,
+  });
   return {
     page,
     corners: rotateQuad(corners, 2),
     raster: { ...raster, data: raster.data.toReversed() },
-    shapes: shapes.map((shape) => ({ ...shape, ...rotateBox(shape, raster, 2) })),
-    textPatches: textPatches.map((patch) => rotateBox(patch, raster, 2)),
+    shapes: shapes.map(rotateBox),
+    textPatches: textPatches.map(rotateBox),
   };
 }
 

@@ -1,17 +1,15 @@
 import { describe, expect, it } from "vitest";
 import { filterWords } from "./word-filter.ts";
 
-function filterText(text, confidenceByText = {}) {
-  const group = text
-    .split(" ")
-    .map((word, index) => ({
-      text: word,
-      confidence: confidenceByText[word] ?? 95,
-      x: index * 100,
-      y: 0,
-      width: 90,
-      height: 30,
-    }));
+function filterText(text, confidenceByText = {}, gap = 15) {
+  const group = text.split(" ").map((word, index) => ({
+    text: word,
+    confidence: confidenceByText[word] ?? 95,
+    x: index * 100,
+    y: 0,
+    width: 100 - gap,
+    height: 30,
+  }));
   return filterWords(group)
     .map((word) => word.text)
     .join(" ");
@@ -31,6 +29,15 @@ describe("filterWords", () => {
     ["No", "No"],
   ])("converts %j to %j", (text, expected) => {
     expect(filterText(text)).toBe(expected);
+  });
+
+  it.each([
+    ["$15, 000", 5, "$15,000"],
+    ["$1 5,000", 9, "$15,000"],
+    ["$15, 100", 15, "$15, 100"],
+    ["2 2031", 9, "2 2031"],
+  ])("converts %j with a gap of %i pixels to %j", (text, gap, expected) => {
+    expect(filterText(text, {}, gap)).toBe(expected);
   });
 
   it("drops a short fragment that was read with low confidence", () => {

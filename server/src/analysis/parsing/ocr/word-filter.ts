@@ -8,11 +8,14 @@ const MIN_GROUP_CONFIDENCE = 35;
 const MAX_FRAGMENT_LENGTH = 3;
 const MIN_FRAGMENT_CONFIDENCE = 60;
 const MIN_FIGURE_CONFIDENCE = 45;
+/** Relative to the height of the ink. A real space is about half that height. */
+const MAX_DIGIT_GAP_RATIO = 0.36;
 
 /** What Tesseract reads for a bullet, tick or cross, which its English model does not have. */
 const MISREAD_BULLET_PATTERN = /^(?:[«»*®©°¢¥+=~>.·•■eoxX]|[vV]{1,2}[/'"]?)$/;
 const FIGURE_PATTERN = /\d\d/;
-const SPLIT_FIGURE_PATTERN = /\d [.,]\d/;
+const SPLIT_DECIMAL_PATTERN = /\d [.,]\d/;
+const SPLIT_AMOUNT_PATTERN = /\d[.,] \d|[£$€]\d{1,3} \d/;
 const RULE_REMNANT_PATTERN = /^[|_~]*$/;
 
 /** Returns the words of one column or cell of a line without the noise from icons, rules and pictures. */
@@ -27,9 +30,12 @@ export function filterWords(group: RecognizedWord[]): RecognizedWord[] {
     : words;
 }
 
-/** Tesseract can read a space before a decimal point, which would drop the cents from an amount. */
+/** Tesseract can read a space inside an amount, which would turn $15,000 into $15. */
 function continuesFigure(word: RecognizedWord, fragment: RecognizedWord): boolean {
-  return SPLIT_FIGURE_PATTERN.test(`${word.text} ${fragment.text}`);
+  const text = `${word.text} ${fragment.text}`;
+  const gap = fragment.x - word.x - word.width;
+  const isNarrowGap = gap < Math.min(word.height, fragment.height) * MAX_DIGIT_GAP_RATIO;
+  return SPLIT_DECIMAL_PATTERN.test(text) || (isNarrowGap && SPLIT_AMOUNT_PATTERN.test(text));
 }
 
 function isDoubtfulFigure({ text, confidence }: RecognizedWord): boolean {

@@ -1,13 +1,15 @@
+import { getBoundingBox, getHorizontalOverlap, getVerticalOverlap } from "../../layout/geometry.ts";
 import type { Box } from "../../quote.types.ts";
 import { overlapsOnLine, padBox } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
-import { getMedian } from "../statistics.ts";
+import { getMedian, sumBy } from "../statistics.ts";
 import { trimToInk } from "./ink-box.ts";
 import { getMeanConfidence, isConfident } from "./legibility.ts";
 import { recognizeLines, type RecognizedWord } from "./tesseract.ts";
 
 /** A gap of this many median word heights separates columns or cells. */
 const MIN_GROUP_GAP_RATIO = 1.5;
+const MAX_SPACE_RATIO = 0.6;
 const MAX_RETRY_COUNT_PER_PAGE = 30;
 const INK_MARGIN_PX = 2;
 const BLANK_MARGIN_PX = 10;
@@ -17,7 +19,8 @@ export type WordGroup = RecognizedWord[];
 
 /**
  * Splits lines into groups, and reads the doubtful and skipped ones again on their own. Tesseract
- * misreads a line that it has joined across columns with different baselines, and skips lone cells.
+ * misreads a line that it has joined across columns, skips lone cells, and can put a column
+ * boundary through a word.
  */
 export async function readWordGroups(
   lines: RecognizedWord[][],
@@ -27,17 +30,51 @@ export async function readWordGroups(
   const groups = lines.flatMap((line) => splitLine(line.map((word) => trimToInk(word, page))));
   const words = groups.flat();
   const skippedGroups = textPatches
-    .filter((patch) => !words.some((word) => overlapsOnLine(word, patch)))
+    .filter((patch) => !isCovered(patch, words))
     .map((patch) => [{ ...patch, text: "", confidence: 0 }]);
 
   let retryCount = 0;
   const results: WordGroup[] = [];
-  for (const group of [...groups, ...skippedGroups]) {
-    const needsRetry = !group.every(isConfident) && retryCount < MAX_RETRY_COUNT_PER_PAGE;
+  for (const parts of collectTouchingGroups([...groups, ...skippedGroups])) {
+    const group = parts.flat();
+    const isDoubtful = parts.length > 1 || !group.every(isConfident);
+    const needsRetry = isDoubtful && retryCount < MAX_RETRY_COUNT_PER_PAGE;
     if (needsRetry) retryCount += 1;
-    results.push(needsRetry ? await retryGroup(group, page) : group);
+    const result = needsRetry ? await retryGroup(group, page) : group;
+    results.push(result.filter(({ text }) => text !== ""));
   }
   return results;
+}
+
+function isCovered(patch: Box, words: RecognizedWord[]): boolean {
+  const coveredWidth = sumBy(words, (word) =>
+    overlapsOnLine(word, patch) ? getHorizontalOverlap(word, patch) : 0,
+  );
+  return patch.width - coveredWidth < patch.height;
+}
+
+/** Collects, from left to right, the groups that are no more than a space apart. */
+function collectTouchingGroups(groups: WordGroup[]): WordGroup[][] {
+  const collections: { box: Box; parts: WordGroup[] }[] = [];
+  const entries = groups.map((group) => ({ group, box: getBoundingBox(group) }));
+  for (const { group, box } of entries.sort((first, second) => first.box.x - second.box.x)) {
+    const collection = collections.find((candidate) => areTouching(candidate.box, box));
+    if (collection) {
+      collection.box = getBoundingBox([collection.box, box]);
+      collection.parts.push(group);
+    } else {
+      collections.push({ box, parts: [group] });
+    }
+  }
+  return collections.map(({ parts }) => parts);
+}
+
+function areTouching(first: Box, second: Box): boolean {
+  const height = Math.max(first.height, second.height);
+  return (
+    getVerticalOverlap(first, second) > height / 2 &&
+    -getHorizontalOverlap(first, second) < height * MAX_SPACE_RATIO
+  );
 }
 
 function splitLine(line: RecognizedWord[]): WordGroup[] {
@@ -60,7 +97,8 @@ async function retryGroup(group: WordGroup, page: Raster): Promise<WordGroup> {
     .flat()
     .map((word) => trimToInk({ ...word, x: word.x + frame.x, y: word.y + frame.y }, page));
   const confidence = getMeanConfidence(words);
-  return isConfident({ confidence }) && confidence > getMeanConfidence(group) ? words : group;
+  const isBetter = words.every(isConfident) || confidence > getMeanConfidence(group);
+  return isConfident({ confidence }) && isBetter ? words : group;
 }
 
 /** Returns the part of the page inside `frame`, blank except for `box`. */
@@ -73,12 +111,4 @@ function isolateBox(page: Raster, box: Box, frame: Box): Raster {
     data.set(row, (y - frame.y) * frame.width + left - frame.x);
   }
   return { data, width: frame.width, height: frame.height, channels: 1 };
-}
-
-function getBoundingBox(boxes: Box[]): Box {
-  const x = Math.min(...boxes.map((box) => box.x));
-  const y = Math.min(...boxes.map((box) => box.y));
-  const right = Math.max(...boxes.map((box) => box.x + box.width));
-  const bottom = Math.max(...boxes.map((box) => box.y + box.height));
-  return { x, y, width: right - x, height: bottom - y };
 }

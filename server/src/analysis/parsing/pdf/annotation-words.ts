@@ -1,6 +1,6 @@
 import type { ParsedPage as PdfPage } from "@llamaindex/liteparse";
 import type { Box } from "../../quote.types.ts";
-import { containsCenter, rotateBox, scaleBox } from "../geometry.ts";
+import { containsCenter, scaleBox } from "../geometry.ts";
 import type { Word } from "../parsing.types.ts";
 import { normalizeWordText } from "../word-text.ts";
 
@@ -17,7 +17,7 @@ const LINE_BREAK_PATTERN = /\r\n?|\n/;
  */
 export function readAnnotationWords(
   page: PdfPage,
-  quarterTurns: number,
+
   pageWords: Word[],
 ): Word[] {
   const fields = (page.formFields ?? [])
@@ -29,8 +29,7 @@ export function readAnnotationWords(
 
   return [...fields, ...textBoxes].flatMap(({ text, rect }) => {
     if (!text || !rect) return [];
-    const outline = rotateBox(rect, page, quarterTurns);
-    return pageWords.some((word) => containsCenter(outline, word)) ? [] : fitText(text, outline);
+    return pageWords.some((word) => containsCenter(rect, word)) ? [] : fitText(text, rect);
   });
 }
 

@@ -1,8 +1,7 @@
 import type { ParsedPage as PdfPage, TextItem } from "@llamaindex/liteparse";
 import type { Box } from "../../quote.types.ts";
-import { getWordTop, rotateBox, roundCoordinate } from "../geometry.ts";
+import { getWordTop, roundCoordinate } from "../geometry.ts";
 import type { Word } from "../parsing.types.ts";
-import { findDominantKey } from "../statistics.ts";
 import { normalizeWordText } from "../word-text.ts";
 import { getOpacity, toHexColor } from "./colors.ts";
 import { getFontName } from "./fonts.ts";
@@ -26,53 +25,27 @@ export interface RunWord {
 /** Words that liteparse read as one piece of a line. All have the style of the first glyph. */
 export type TextRun = [RunWord, ...RunWord[]];
 
-/** Returns by how many clockwise quarter turns most of the page's text appears turned. */
-export function getQuarterTurns(page: PdfPage): number {
-  return (
-    findDominantKey(
-      page.textItems,
-      (item) => Math.round((item.rotation ?? 0) / 90) % 4,
-      (item) => item.text.length,
-    ) ?? 0
-  );
-}
-
-/** Returns the upright, visible text of the page, in the coordinates of the upright page. */
-export function readTextRuns(page: PdfPage, quarterTurns: number): TextRun[] {
-  const runs = page.textItems
-    .filter((item) => getSlantDegrees(item, quarterTurns) <= MAX_SLANT_DEGREES)
+/** Returns the upright, visible text of the page. */
+export function readTextRuns(page: PdfPage): TextRun[] {
+  return page.textItems
+    .filter(({ rotation = 0 }) => Math.min(rotation, 360 - rotation) <= MAX_SLANT_DEGREES)
     .filter((item) => getOpacity(item.fillColor) >= MIN_TEXT_OPACITY)
-    .map((item) => readRunWords(item, page, quarterTurns))
+    .map(readRunWords)
     .filter((run): run is TextRun => run.length > 0);
-  // liteparse orders runs by their position on the page as it is displayed.
-  return quarterTurns === 0 ? runs : runs.sort(compareRunPositions);
 }
 
-function compareRunPositions([{ word: first }]: TextRun, [{ word: second }]: TextRun): number {
-  return Math.round(first.y) - Math.round(second.y) || first.x - second.x;
-}
-
-function getSlantDegrees(item: TextItem, quarterTurns: number): number {
-  const degrees = Math.abs((item.rotation ?? 0) - quarterTurns * 90);
-  return Math.min(degrees, 360 - degrees);
-}
-
-function readRunWords(item: TextItem, page: PdfPage, quarterTurns: number): RunWord[] {
+function readRunWords(item: TextItem): RunWord[] {
   const run: RunWord[] = [];
   const wordBoxes = item.words?.length ? item.words : [item];
-  const fontHeight = getFontHeight(
-    item,
-    rotateBox(wordBoxes[0] ?? item, page, quarterTurns).height,
-  );
+  const fontHeight = getFontHeight(item, (wordBoxes[0] ?? item).height);
   if (fontHeight < MIN_FONT_HEIGHT_PT) return run;
 
   const fontName = getFontName(item);
   const color = toHexColor(item.fillColor);
   const ascentShare = 1 - getDescentShare(item);
-  for (const wordBox of wordBoxes) {
-    const text = normalizeWordText(wordBox.text);
+  for (const box of wordBoxes) {
+    const text = normalizeWordText(box.text);
     if (text === "") continue;
-    const box = rotateBox(wordBox, page, quarterTurns);
     const word = {
       text,
       x: roundCoordinate(box.x),

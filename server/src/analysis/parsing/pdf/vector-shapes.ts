@@ -1,5 +1,5 @@
 import type { ParsedPage as PdfPage, VectorLine, VectorShape } from "@llamaindex/liteparse";
-import { rotateBox, scaleBox } from "../geometry.ts";
+import { scaleBox } from "../geometry.ts";
 import type { Shape } from "../parsing.types.ts";
 import { getShapeKind } from "../shape-kind.ts";
 import { getOpacity, toHexColor } from "./colors.ts";
@@ -7,15 +7,15 @@ import { getOpacity, toHexColor } from "./colors.ts";
 /** More shapes of one kind than this are an illustration or a pattern, and would slow layout down. */
 const MAX_SHAPE_COUNT_PER_KIND = 2000;
 
-/** Returns the page's rules, panels and marks, in the coordinates of the upright page. */
-export function readVectorShapes(page: PdfPage, quarterTurns: number): Shape[] {
+/** Returns the page's rules, panels and marks. */
+export function readVectorShapes(page: PdfPage): Shape[] {
   const { shapes: paths = [], lines = [] } = page.vectorGraphics ?? {};
   const shapes = [...paths.flatMap(convertPath), ...lines.flatMap(convertLine)];
   const counts = { rule: 0, panel: 0, mark: 0 };
   for (const { kind } of shapes) counts[kind] += 1;
   return shapes
     .filter(({ kind }) => counts[kind] <= MAX_SHAPE_COUNT_PER_KIND)
-    .map((shape) => ({ ...shape, ...scaleBox(rotateBox(shape, page, quarterTurns), 1) }));
+    .map((shape) => ({ ...shape, ...scaleBox(shape, 1) }));
 }
 
 /** The straight segments of an unfilled path arrive as lines, so only a mark is taken from it. */

@@ -1,6 +1,5 @@
 import { decodeBoldSequence } from "../bold-sequence.ts";
 import { roundCoordinate } from "../geometry.ts";
-import type { Word } from "../parsing.types.ts";
 import { clampValue, findDominantKey, getMedian } from "../statistics.ts";
 import { isBoldFont, isSymbolFont } from "./fonts.ts";
 import { fitGlyphWidths, getWidthError, type GlyphWidths } from "./glyph-widths.ts";

@@ -2,15 +2,14 @@ import type { Box } from "../../quote.types.ts";
 import type { Raster } from "../image/raster.ts";
 import { createProjection } from "../image/projection.ts";
 import type { Quad } from "../parsing.types.ts";
-import { clampValue, getQuantile, sumBy } from "../statistics.ts";
-import { visitPixels } from "../image/pixels.ts";
+import { clampValue, sumBy } from "../statistics.ts";
+import { getChannelQuantiles, visitPixels } from "../image/pixels.ts";
 
 export type Rgb = [red: number, green: number, blue: number];
 
 /** Returns the mean colour of the ink in a box of the cleaned page, as it would look in white light. */
 export type InkColorSampler = (box: Box) => Rgb;
 
-const PAPER_SAMPLE_STRIDE = 1999;
 const PAPER_QUANTILE = 0.9;
 /** The edge of a stroke is mixed with the colour of the paper. */
 const MAX_STROKE_CORE_LEVEL = 110;
@@ -26,15 +25,7 @@ export function createInkColorSampler(photo: Raster, corners: Quad, page: Raster
     return (Math.floor(y * photo.height) * photo.width + Math.floor(x * photo.width)) * 3;
   };
 
-  const paperOffsets = Array.from(
-    { length: Math.ceil(page.data.length / PAPER_SAMPLE_STRIDE) },
-    (_, index) => getPhotoOffset(index * PAPER_SAMPLE_STRIDE),
-  );
-  const paper = mapChannels((channel) => {
-    const levels = paperOffsets.map((offset) => photo.data[offset + channel] ?? 0);
-    return Math.max(1, getQuantile(levels, PAPER_QUANTILE));
-  });
-
+  const paper = getChannelQuantiles(photo, PAPER_QUANTILE);
   return (box) => {
     const offsets: number[] = [];
     visitPixels(box, page.width, (index) => {
@@ -43,7 +34,7 @@ export function createInkColorSampler(photo: Raster, corners: Quad, page: Raster
     return mapChannels((channel) => {
       const mean =
         sumBy(offsets, (offset) => photo.data[offset + channel] ?? 0) / (offsets.length || 1);
-      return clampValue(Math.round((255 * mean) / paper[channel]), 0, 255);
+      return clampValue(Math.round((255 * mean) / (paper[channel] || 1)), 0, 255);
     });
   };
 }

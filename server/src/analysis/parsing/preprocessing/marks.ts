@@ -1,5 +1,5 @@
 import type { Box } from "../../quote.types.ts";
-import { getHorizontalGap, isOnSameLine } from "../geometry.ts";
+import { getHorizontalOverlap, isOnSameLine } from "../../layout/geometry.ts";
 import type { Raster } from "../image/raster.ts";
 import type { Shape } from "../parsing.types.ts";
 import { formatColor, type InkColorSampler, type Rgb } from "./color-sampler.ts";
@@ -51,13 +51,13 @@ function followsWord(patch: Box, other: Box): boolean {
     other.x < patch.x &&
     other.width > patch.height &&
     isOnSameLine(patch, other) &&
-    getHorizontalGap(patch, other) < patch.height * MAX_SPACE_SHARE
+    -getHorizontalOverlap(patch, other) < patch.height * MAX_SPACE_SHARE
   );
 }
 
 function isAdjacent(first: Box, second: Box): boolean {
   return (
     isOnSameLine(first, second) &&
-    getHorizontalGap(first, second) < first.height * MAX_WORD_GAP_SHARE
+    -getHorizontalOverlap(first, second) < first.height * MAX_WORD_GAP_SHARE
   );
 }

@@ -39,10 +39,16 @@ export function createMat(): Mat {
   return trackAllocation(new cv.Mat());
 }
 
-export function toMat({ data, width, height, channels }: Raster): Mat {
-  const mat = trackAllocation(new cv.Mat(height, width, channels === 1 ? cv.CV_8UC1 : cv.CV_8UC3));
+/** Copies a grey raster into OpenCV's memory. */
+export function toMat({ data, width, height }: Raster): Mat {
+  const mat = trackAllocation(new cv.Mat(height, width, cv.CV_8UC1));
   mat.data.set(data);
   return mat;
+}
+
+/** Copies a one-channel Mat out of OpenCV's memory. */
+export function toRaster({ data, cols, rows }: Mat): Raster {
+  return { data: data.slice(), width: cols, height: rows, channels: 1 };
 }
 
 export function resizeMat(source: Mat, { width, height }: Size): Mat {

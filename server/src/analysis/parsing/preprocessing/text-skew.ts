@@ -1,19 +1,18 @@
 import { FULL_FRAME, getBoundingQuad, mapQuad, type Size } from "../geometry.ts";
 import type { Point, Quad } from "../parsing.types.ts";
-import { clampValue, getMedian } from "../statistics.ts";
+import { sumBy } from "../statistics.ts";
 
 const DEGREE = Math.PI / 180;
-const MAX_SKEW_RADIANS = 44 * DEGREE;
-const COARSE_STEP_RADIANS = 0.5 * DEGREE;
-const FINE_STEP_RADIANS = 0.05 * DEGREE;
-const MAX_CONVERGENCE_RADIANS = 4 * DEGREE;
+const SKEW_SEARCH = { limit: 44 * DEGREE, step: 0.5 * DEGREE };
+const COARSE_TILT_SEARCH = { limit: 5 * DEGREE, step: 0.5 * DEGREE };
+const COARSE_CONVERGENCE_SEARCH = { limit: 14 * DEGREE, step: 1.5 * DEGREE };
+const FINE_SEARCH = { limit: DEGREE, step: 0.05 * DEGREE };
 /** Below this, resampling would blur a straight scan for no gain. */
-const MIN_CORRECTED_RADIANS = 0.12 * DEGREE;
+const MIN_CORRECTED_RADIANS = 0.15 * DEGREE;
 const MIN_POINT_COUNT = 1500;
-const COARSE_SAMPLE_COUNT = 8000;
-const FINE_SAMPLE_COUNT = 20_000;
-/** The slopes of two halves of the text are extrapolated only from this far apart. */
-const MIN_HALF_DISTANCE_SHARE = 0.2;
+const SAMPLE_COUNT = 12_000;
+/** Convergence is extrapolated to the whole page only from text that is spread this far. */
+const MIN_TEXT_SPREAD_SHARE = 0.08;
 
 /**
  * Returns the corners, as fractions of `size`, of a frame in which the text lines are level. The top
@@ -21,85 +20,86 @@ const MIN_HALF_DISTANCE_SHARE = 0.2;
  */
 export function findLevelFrame(inkPoints: Point[], size: Size): Quad {
   if (inkPoints.length < MIN_POINT_COUNT) return FULL_FRAME;
-  const points = samplePoints(inkPoints, FINE_SAMPLE_COUNT);
-  const skew = findLineAngle(
-    samplePoints(inkPoints, COARSE_SAMPLE_COUNT),
-    MAX_SKEW_RADIANS,
-    COARSE_STEP_RADIANS,
+  const stride = Math.ceil(inkPoints.length / SAMPLE_COUNT);
+  const points = inkPoints.filter((_, index) => index % stride === 0);
+  const skew = findBestAngle(SKEW_SEARCH, (angle) =>
+    measureSharpness(points, size, Math.tan(angle), 0),
   );
 
   const frame = getBoundingQuad(
     FULL_FRAME.map(({ x, y }) => rotatePoint({ x: x * size.width, y: y * size.height }, -skew)),
   );
+  const centerX = (frame[0].x + frame[1].x) / 2;
   const getSlope = fitLineSlopes(
     points.map((point) => rotatePoint(point, -skew)),
-    size.height,
+    centerX,
+    size,
   );
   if (frame.every(({ y }) => Math.abs(skew + getSlope(y)) < MIN_CORRECTED_RADIANS))
     return FULL_FRAME;
 
-  const centerX = (frame[0].x + frame[1].x) / 2;
   return mapQuad(frame, ({ x, y }) => {
     const corner = rotatePoint({ x, y: y + (x - centerX) * getSlope(y) }, skew);
     return { x: corner.x / size.width, y: corner.y / size.height };
   });
 }
 
-function samplePoints(points: Point[], maxCount: number): Point[] {
-  const stride = Math.ceil(points.length / maxCount);
-  return points.filter((_, index) => index % stride === 0);
-}
+/** Returns the slope of nearly level text lines as a linear function of their y at `centerX`. */
+function fitLineSlopes(points: Point[], centerX: number, size: Size): (y: number) => number {
+  const centerY = sumBy(points, ({ y }) => y) / points.length;
+  const offsets = points.map(({ x, y }) => ({ x: x - centerX, y: y - centerY }));
+  const isSpread =
+    sumBy(offsets, ({ y }) => Math.abs(y)) / points.length >= size.height * MIN_TEXT_SPREAD_SHARE;
 
-/** Returns the slope of nearly level text lines as a linear function of their y coordinate. */
-function fitLineSlopes(points: Point[], pageHeight: number): (y: number) => number {
-  const measureLines = (part: Point[]): { y: number; slope: number } => ({
-    y: getMedian(part.map(({ y }) => y)),
-    slope: findLineAngle(part, MAX_CONVERGENCE_RADIANS, FINE_STEP_RADIANS),
-  });
-  const middleY = getMedian(points.map(({ y }) => y));
-  const upper = measureLines(points.filter(({ y }) => y <= middleY));
-  const lower = measureLines(points.filter(({ y }) => y >= middleY));
-  if (lower.y - upper.y < pageHeight * MIN_HALF_DISTANCE_SHARE) {
-    const { slope } = measureLines(points);
+  const getScore = (tilt: number, convergence: number): number =>
+    measureSharpness(offsets, size, tilt, convergence);
+  if (!isSpread) {
+    const slope = findBestAngle(FINE_SEARCH, (angle) => getScore(angle, 0));
     return () => slope;
   }
 
-  const gradient = (lower.slope - upper.slope) / (lower.y - upper.y);
-  return (y) =>
-    clampValue(
-      upper.slope + (y - upper.y) * gradient,
-      -MAX_CONVERGENCE_RADIANS,
-      MAX_CONVERGENCE_RADIANS,
-    );
+  const findTilt = (convergence: number): number =>
+    findBestAngle(COARSE_TILT_SEARCH, (angle) => getScore(angle, convergence));
+  let convergence = findBestAngle(COARSE_CONVERGENCE_SEARCH, (angle) =>
+    getScore(findTilt(angle), angle),
+  );
+  let tilt = findTilt(convergence);
+  tilt += findBestAngle(FINE_SEARCH, (angle) => getScore(tilt + angle, convergence));
+  convergence += findBestAngle(FINE_SEARCH, (angle) => getScore(tilt, convergence + angle));
+  return (y) => tilt + (convergence * (y - centerY)) / size.height;
 }
 
-/** Returns the angle along which the points fall into the most distinct lines. */
-function findLineAngle(points: Point[], maxAngle: number, step: number): number {
-  const radius = points.reduce(
-    (maximum, { x, y }) => Math.max(maximum, Math.abs(x) + Math.abs(y)),
-    0,
-  );
-  let best = { angle: 0, sharpness: measureSharpness(points, 0, radius) };
-  for (let magnitude = step; magnitude <= maxAngle; magnitude += step) {
+/** Returns the angle from `-limit` to `limit` with the highest score, and the smallest on a tie. */
+function findBestAngle(
+  { limit, step }: typeof SKEW_SEARCH,
+  getScore: (angle: number) => number,
+): number {
+  let best = { angle: 0, score: getScore(0) };
+  for (let magnitude = step; magnitude <= limit; magnitude += step) {
     for (const angle of [magnitude, -magnitude]) {
-      const sharpness = measureSharpness(points, angle, radius);
-      if (sharpness > best.sharpness) best = { angle, sharpness };
+      const score = getScore(angle);
+      if (score > best.score) best = { angle, score };
     }
   }
   return best.angle;
 }
 
-/** Sums the squared differences between nearby rows of the points' projection along `angle`. */
-function measureSharpness(points: Point[], angle: number, radius: number): number {
-  const slope = Math.tan(angle);
-  const rowCounts = new Int32Array(2 * Math.ceil(radius) + 2);
+/**
+ * Scores how distinctly the points fall into lines whose slope is `slope` at y = 0 and grows by
+ * `convergence` over the page's height.
+ */
+function measureSharpness(points: Point[], size: Size, slope: number, convergence: number): number {
+  const radius = size.width + size.height;
+  const gradient = convergence / size.height;
+  const rowCounts = new Int32Array(2 * radius);
   for (const { x, y } of points) {
-    const row = (y - x * slope + radius + 0.5) | 0;
+    const row = ((y - x * slope) / (1 + x * gradient) + radius + 0.5) | 0;
     rowCounts[row] = (rowCounts[row] ?? 0) + 1;
   }
   let sharpness = 0;
   for (let row = 2; row < rowCounts.length; row++) {
-    sharpness += ((rowCounts[row] ?? 0) - (rowCounts[row - 2] ?? 0)) ** 2;
+    const difference = (rowCounts[row] ?? 0) - (rowCounts[row - 2] ?? 0);
+    sharpness += difference * difference;
   }
   return sharpness;
 }
