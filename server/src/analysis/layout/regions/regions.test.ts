@@ -294,3 +294,29 @@ describe("ruled tables", () => {
     expect(getRowTexts(blocks)).toEqual([["Money", "£200"]]);
   });
 });
+
+describe("table titles", () => {
+  it("keeps a title out of the first row when only the rows have a rule below them", () => {
+    const title = { text: "Your excesses", x: 40, y: 244, fontHeight: 13, isBold: true };
+    const car = createGrid(
+      [
+        ["Registration", "AB12 CDE"],
+        ["Named driver", "Sam Reed"],
+      ],
+      [46, 300],
+    );
+    const excesses = createGrid(
+      [
+        ["Compulsory excess", "£150"],
+        ["Voluntary excess", "£200"],
+      ],
+      [46, 300],
+      266,
+    );
+    const rules = [215, 235, 281, 301].map((y) => createHorizontalRule(40, y, 515));
+
+    const blocks = buildPageBlocks([...car, title, ...excesses], rules);
+
+    expect(getRowTexts(blocks)).toContainEqual(["Compulsory excess", "£150"]);
+  });
+});

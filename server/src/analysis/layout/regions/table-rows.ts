@@ -54,7 +54,7 @@ function startsRow(strip: Strip, row: TextLine[], columns: Box[], isRuled: boole
   const cells = findCellLines(strip, row, columns);
   const [label] = cells;
   if (!label || cells.some(continuesPhrase)) return false;
-  if (followsBoldHeader(strip, row)) return true;
+  if (followsBoldHeader(strip, row) || followsTitle(label.line, row)) return true;
 
   const gapEm = (strip.y - getBottom(getBoundingBox(row))) / label.line.fontHeight;
   const hasGap = gapEm > MAX_WRAP_GAP_EM;
@@ -95,6 +95,14 @@ function followsBoldHeader(strip: Strip, row: TextLine[]): boolean {
     row.every((line) => line.isBold && !line.text.endsWith(":") && !isValueLine(line)) &&
     strip.lines.every((line) => !line.isBold) &&
     groupIntoColumns(row).length > 1
+  );
+}
+
+/** A larger bold line is a table's title, also when no rule divides it from the first row. */
+function followsTitle(line: TextLine, row: TextLine[]): boolean {
+  return row.every(
+    ({ isBold, fontHeight }) =>
+      isBold && fontHeight > line.fontHeight && !isSameFontSize(fontHeight, line.fontHeight),
   );
 }
 
