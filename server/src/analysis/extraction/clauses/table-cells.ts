@@ -23,6 +23,8 @@ const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| 
 const SMALL_PRICE = /^\D*\d{1,3}\.\d\d$/;
 const BARE_ANSWER = /^(?:yes|no|on|off|x|standard)\b/i;
 const CURRENCY_HEADER = /^[A-Z]{0,2}[$£€/]+$/;
+const ROUND_FIGURE = /^[1-9][\d,]{0,8}0(?:$| per\b)/;
+const REFERENCE_COLUMN = /\b(?:page|section|clause)\b/i;
 const TOTAL_LABEL = /^total$/i;
 const PLAN_NAME = /^\w+(?: \w+)? plan$/i;
 const BLANK_VALUE = /^(?:[–—-]+|n\/a|not applicable)$/i;
@@ -72,6 +74,11 @@ function readTierNames(cell: TableCell): string[] {
         (TIER_WORD.test(name) || PLAN_NAME.test(name)) &&
         !DESCRIPTIVE_HEADER.test(name),
     );
+}
+
+/** Returns true for a round figure without a currency that is not a page or section number. */
+export function hasBareFigure(cell: TableCell): boolean {
+  return ROUND_FIGURE.test(cell.span.text) && !REFERENCE_COLUMN.test(getHeaderText(cell));
 }
 
 export function findCellAmounts(cell: TableCell): Amount[] {

@@ -18,7 +18,7 @@ import {
 import { readProseStatements } from "./prose-statements.ts";
 import { toContextSpan } from "./quote-context.ts";
 import type { InheritedRole } from "./resolve-role.ts";
-import { findCellAmounts, getHeaderContext, getHeaderText } from "./table-cells.ts";
+import { findCellAmounts, getHeaderContext, getHeaderText, hasBareFigure } from "./table-cells.ts";
 import { readValueRow } from "./value-rows.ts";
 
 const MAX_VALUE_CELL_LENGTH = 60;
@@ -131,7 +131,10 @@ function readRow(
   if (!headerCell || BARE_VALUE.test(headerCell.span.text)) return [];
   const label = findRowLabel(headerCell.span, block.boldPrefix);
   const cells = rowCells.slice(rowCells.indexOf(headerCell) + 1);
-  const valueCells = cells.slice(0, cells.findLastIndex(isValueCell) + 1);
+  const lastValueIndex = cells.some(isValueCell)
+    ? cells.findLastIndex((cell) => isValueCell(cell) || hasBareFigure(cell))
+    : -1;
+  const valueCells = cells.slice(0, lastValueIndex + 1);
   const exclusionIndex = cells.findIndex((cell) => findColumnRole(cell)?.role === "exclusion");
   const noteIndex = valueCells.length || (exclusionIndex < 0 ? cells.length : exclusionIndex);
   const ownCells = [headerCell, ...cells.slice(0, noteIndex)];

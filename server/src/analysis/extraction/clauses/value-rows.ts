@@ -12,6 +12,7 @@ import {
   type CellReading,
   getHeaderContext,
   getHeaderText,
+  hasBareFigure,
   readCell,
   type RowContext,
   toClauseCell,
@@ -23,7 +24,6 @@ const NON_COVER_COLUMN = /\b(?:names?|drivers?|questions?)\b/i;
 const PREVIOUS_COLUMN = /\b(?:last year|previous|prior|expiring|old)\b/i;
 const CURRENT_COLUMN = /^current\b/i;
 const RENEWAL_COLUMN = /^(?:new|renewal|next year)\b/i;
-const DIGIT_OPENING = /^\d/;
 const YEAR = /\b20\d\d\b/;
 
 /** A row header with its values: "Baggage | ✓ £1,500 | ✗". */
@@ -58,8 +58,8 @@ function getRowRole(
   }
   if (statuses.has("not_included")) {
     // A figure beside "Not available" is the limit of a cover level whose header is missing.
-    const hasBareFigure = readings.some(({ cell }) => DIGIT_OPENING.test(cell.span.text));
-    return { role: hasBareFigure ? "other" : "exclusion", roleSource };
+    const differsByLevel = readings.some(({ cell }) => hasBareFigure(cell));
+    return { role: differsByLevel ? "other" : "exclusion", roleSource };
   }
   if (meanings.has("excess")) return { role: "excess", roleSource };
   return { role: inherited.role, roleSource: inherited.roleSource };
