@@ -5,7 +5,7 @@ import type { FoundSavings, SavingsTracker } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { OverviewCard } from "@/components/ui/overview-card";
 import { StatusFade } from "@/components/ui/status-fade";
-import { formatDate, formatMoney, NO_BREAK_SPACE } from "@/libs/format";
+import { formatDate, formatMoney } from "@/libs/format";
 
 import { CurrencyPicker } from "./currency-picker";
 import { SavingsChart } from "./savings-chart";
@@ -33,12 +33,19 @@ export function SavingsTrackerCard({ tracker }: { tracker: SavingsTracker }): Re
             Savings you acted on
           </AppText>
           <StatusFade itemKey={found.currency} status={actedText}>
-            <AppText variant="amountLarge" color="overviewText">
-              {actedText}
-              <AppText variant="callout" color="overviewTextMuted">
-                {` a${NO_BREAK_SPACE}year`}
+            <View style={styles.actedAmount}>
+              <AppText
+                variant="amountLarge"
+                color="overviewText"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {actedText}
               </AppText>
-            </AppText>
+              <AppText variant="callout" color="overviewTextMuted">
+                a year
+              </AppText>
+            </View>
           </StatusFade>
         </View>
         <View accessible style={styles.found}>
@@ -113,6 +120,7 @@ const styles = StyleSheet.create({
     marginBottom: -8,
   },
   acted: { flex: 1 },
+  actedAmount: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 4 },
   found: { maxWidth: "40%", gap: 2 },
   // Each label is as wide as its bar and half of the gap on both sides.
   months: { flexDirection: "row", marginTop: 6, marginHorizontal: -4 },

@@ -114,7 +114,7 @@ describe("the background task", () => {
   it("is registered while signed in", async () => {
     await renderApp();
 
-    expect(registerTaskAsync).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(registerTaskAsync).toHaveBeenCalledTimes(1));
   });
 
   it("is unregistered on sign-out", async () => {
@@ -129,9 +129,9 @@ describe("the background task", () => {
 describe("a pressed notification", () => {
   it("opens its screen in the running app", async () => {
     await openPolicyWithReminder();
-    act(() => router.dismissTo("/"));
+    await act(async () => router.dismissTo("/"));
 
-    act(() => pressNotification(notificationCenter.scheduled[0]));
+    await act(async () => pressNotification(notificationCenter.scheduled[0]));
 
     expect(screen).toHavePathname(`/policies/${POLICY_ID}`);
   });
