@@ -141,11 +141,11 @@ test("a booklet joins the policy of its schedule", async ({ page }) => {
 test("the server's refusal marks the damaged file", async ({ page }) => {
   await openApp(page, await createAccount(), "/add-policy");
   const buffer = Buffer.from("%PDF-1.7\ntruncated");
-  await pickFiles(page, { name: "Résumé  50%.pdf", mimeType: "application/pdf", buffer });
+  await pickFiles(page, { name: "Zoë  schedule.pdf", mimeType: "application/pdf", buffer });
 
   await getButton(page, "Read my policy").click();
 
-  await expect(page.getByRole("alert")).toContainText("“Résumé 50%.pdf” is damaged");
+  await expect(page.getByRole("alert")).toContainText("“Zoë schedule.pdf” is damaged");
   await expect(page.getByText("Remove the file we can't read")).toBeVisible();
 });
 

@@ -118,7 +118,7 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
         <PageGrid draftId={draftId} photos={photos} refusal={refusal} scrollRef={scrollRef} />
         <PdfList files={files} refusal={refusal} onRemove={editor.removeFile} />
         {!planNotice && !upload.error && !isLocked && <UploadTip target={target} />}
-        {files.length === 0 && !isLocked && <EmptyDraft />}
+        {files.length === 0 && !isLocked && <EmptyDraft isCompact={target.kind === "renewal"} />}
       </DraftContent>
     </SheetScreen>
   );

@@ -6,7 +6,7 @@ import type { UploadTarget } from "@/libs/drafts/draft";
 const TIPS: Record<UploadTarget["kind"], string> = {
   newPolicy: "Include your schedule. It has your dates, price and excess.",
   renewal: "Include your new schedule, and we'll show you what changed.",
-  documents: "We'll read the whole policy again. Anything you've corrected stays as it is.",
+  documents: "We'll read the whole policy again, and keep your corrections.",
 };
 
 export function UploadTip({ target }: { target: UploadTarget }): ReactElement {

@@ -37,10 +37,10 @@ export type UploadTarget = z.infer<typeof uploadTargetSchema>;
 export type DocumentsTarget = Extract<UploadTarget, { kind: "documents" }>;
 export type PolicyTarget = Exclude<UploadTarget, DocumentsTarget>;
 
-export interface DraftFile extends z.infer<typeof storedFileSchema> {
+export type DraftFile = z.infer<typeof storedFileSchema> & {
   /** Valid until the app restarts. */
   uri: string;
-}
+};
 
 export interface Draft {
   target: UploadTarget;

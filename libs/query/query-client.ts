@@ -1,5 +1,4 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { toast } from "sonner-native";
 
 import { reportError } from "@/libs/crash-reports";
@@ -11,6 +10,7 @@ import {
   SessionEndedError,
 } from "@/libs/errors";
 import { playHaptic } from "@/libs/haptics";
+import { openPaywall } from "@/libs/navigation";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -59,7 +59,7 @@ function reportUnexpectedError(error: Error): void {
 function showMutationError(error: Error, isShownInline: boolean): void {
   const limit = getReachedLimit(error);
   if (limit) {
-    router.navigate({ pathname: "/paywall", params: { limit } });
+    openPaywall(limit);
   } else if (!isShownInline && !(error instanceof SessionEndedError)) {
     playHaptic("error");
     toast.error(getErrorMessage(error));

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { delay, http, HttpResponse } from "msw";
+import { http, HttpResponse } from "msw";
 
 import { addFiles, createJpegs, createPdf, pressAndSettle, recordUploads } from "@/test/add-policy";
 import { setNetworkConnected } from "@/test/device";
@@ -27,7 +27,7 @@ async function failUpload() {
 }
 
 async function stallUpload() {
-  answerNextUpload(() => delay("infinite"));
+  answerNextUpload(() => new Promise(() => undefined));
   await addFiles([createPdf()]);
   await pressAndSettle("Read my policy");
 }
