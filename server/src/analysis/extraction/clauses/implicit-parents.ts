@@ -32,7 +32,10 @@ export function findUnindentedLeadIn(
     opener.parentIndex === (leadIn?.index ?? null) &&
     startsInLowercase(block.span.text);
   if (continuesList) return opener;
-  return opensExclusions(previous) ? previous : null;
+  // A capitalised entry of the outer list, or a run-in heading, starts something new.
+  const startsList =
+    startsInLowercase(block.span.text) || (block.kind === "paragraph" && block.boldPrefix === null);
+  return startsList && opensExclusions(previous) ? previous : null;
 }
 
 /** A paragraph right after a bare name, such as "4. Freezer contents.", explains that name. */
