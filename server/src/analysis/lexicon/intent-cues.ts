@@ -51,7 +51,8 @@ export const INTENT_CUES: [Intent, RegExp][] = [
   [
     "excess",
     compileCues([
-      "(?<!(?:rental|hire|vehicle|rental car|hire car) )(?:excess|excesses|deductibles?)(?! baggage| luggage)",
+      "^(?!.*(?:rental|hired?) (?:car|vehicle)).*(?:excess|excesses|deductibles?)(?! baggage| luggage)",
+      "(?:do|will|would) (?:i|we) (?:have to |need to )?pay anything",
       "copays?|copayments?|co pay|coinsurance",
       "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|own pocket|my share|chip in|cough up|fork out|kicks in)",
       "(?:how much|what) (?:\\w+ ){1,4}(?:i|we) (?:have to |need to )?pay .*(?:claim|claims)",
@@ -94,7 +95,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "limit",
     compileCues([
       "how much(?! (?:time|notice|warning|longer))",
-      `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge)(?! (?:age|trip|number|length|duration))`,
+      `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge|(?:total|annual) cover(?:age)?)(?! (?:age|trip|number|length|duration))`,
       "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
       "^(?:\\w+ ){0,3}(?<!age |time )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
       `what (?:do|will|would) (?:i|we|my \\w+) get|what (?:does|do|will|would) ${INSURER} pay`,
@@ -141,11 +142,11 @@ export const FIGURE_CUES: [FigureKind, RegExp][] = [
   [
     "phone",
     compileCues([
-      "(?:what|which|phone|telephone|contact|emergency|claims?) number|number (?:to|for|do i|should i)|helpline|hotline",
+      "(?:what|which|phone|telephone|contact|emergency|claims?) number|whats the number$|what is the number$|number (?:to|for|do i|should i)|helpline|hotline",
       "who (?:do|should|can) (?:i|we) (?:call|ring|phone|contact)|how (?:do|can) i (?:contact|reach|get in touch)",
     ]),
   ],
-  ["count", compileCues(["how (?:many|far|deep|high|often)"])],
+  ["count", compileCues(["how (?:many|far|deep|high|often)|(?:maximum|max) number"])],
 ];
 
 /** A request for an opinion on buying, keeping or changing insurance. */

@@ -1,4 +1,5 @@
-import { getEvidenceStrength, getMatchedShare, selectEvidence } from "../retrieval/evidence.ts";
+import { getEvidenceStrength, getMatchedShare } from "../retrieval/matched-share.ts";
+import { selectEvidence } from "../retrieval/evidence.ts";
 import { rankClauses } from "../retrieval/rank-clauses.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import { assessCover, type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";

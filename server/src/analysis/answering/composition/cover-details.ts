@@ -2,7 +2,7 @@ import type { AmountMeaning } from "../../extraction/clauses/clauses.types.ts";
 import { findSectionClauses } from "../clause-relations.ts";
 import type { IndexedClause } from "../policy-index.ts";
 import { isSubjectFacet } from "../question/facets.ts";
-import { getMatchedShare } from "../retrieval/evidence.ts";
+import { getMatchedShare } from "../retrieval/matched-share.ts";
 import { findUnaskedKinds, isDirect } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";

@@ -4,7 +4,7 @@ import { toSentenceCase } from "../../extraction/items/plain-text.ts";
 import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { getConceptIds } from "../policy-index.ts";
-import { getSubjectFacets } from "../retrieval/evidence.ts";
+import { getSubjectFacets } from "../retrieval/matched-share.ts";
 import { isDirect } from "../retrieval/match-clauses.ts";
 import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";

@@ -12,6 +12,7 @@ import type { Token } from "../../lexicon/tokens.ts";
 import type { PolicyProfile } from "../../policy.types.ts";
 import { getConceptKey } from "../policy-index.ts";
 import type { WordVectors } from "../word-vectors.ts";
+import { findFocusTokens } from "./focus.ts";
 import type { Facet, ParsedQuestion, SearchTerm } from "./question.types.ts";
 
 const IMPORTANCE: Record<Facet["kind"], number> = {
@@ -75,13 +76,19 @@ function createConceptFacet(conceptIds: string[], tokens: Token[], product: Prod
     text: tokens.map((token) => token.word).join(" "),
     kind,
     conceptIds,
+    isFocus: false,
     importance: IMPORTANCE[kind] * (tokens.length > 0 ? 1 : IMPLIED_IMPORTANCE_RATIO),
     terms: [...createLiteralTerms(tokens), ...conceptTerms],
   };
 }
 
 function createWordFacet(token: Token, wordVectors: WordVectors): Facet {
-  const facet = { text: token.word, conceptIds: [], terms: createLiteralTerms([token]) };
+  const facet = {
+    text: token.word,
+    conceptIds: [],
+    isFocus: false,
+    terms: createLiteralTerms([token]),
+  };
   if (NUMBER_OR_LETTER.test(token.word) || BACKGROUND_WORDS.has(token.word)) {
     return { ...facet, kind: "setting", importance: IMPORTANCE.word * MIN_WORD_RARITY };
   }
@@ -99,16 +106,22 @@ function createWordFacet(token: Token, wordVectors: WordVectors): Facet {
 
 function findStatedFacets(tokens: Token[], product: Product, wordVectors: WordVectors): Facet[] {
   const matches = findConcepts(tokens, "question", product.type);
+  const focusTokens = findFocusTokens(tokens);
   return tokens.flatMap((token, index) => {
+    const isFocus = focusTokens.includes(token);
     const startingMatches = matches.filter((match) => match.startIndex === index);
     if (startingMatches.length > 0) {
       const phraseTokens = tokens.slice(index, startingMatches[0]?.endIndex);
       const conceptIds = [...new Set(startingMatches.map((match) => match.value))];
       const isFiller = phraseTokens.length === 1 && !isSubjectWord(token.word);
-      return isFiller ? [] : [createConceptFacet(conceptIds, phraseTokens, product)];
+      return isFiller
+        ? []
+        : [{ ...createConceptFacet(conceptIds, phraseTokens, product), isFocus }];
     }
     const isInPhrase = matches.some((match) => match.startIndex < index && index < match.endIndex);
-    return !isInPhrase && isSubjectWord(token.word) ? [createWordFacet(token, wordVectors)] : [];
+    return !isInPhrase && isSubjectWord(token.word)
+      ? [{ ...createWordFacet(token, wordVectors), isFocus }]
+      : [];
   });
 }
 

@@ -49,6 +49,8 @@ export interface Facet {
   /** `word` is outside the lexicon. `implicit` is what the whole policy is about: a car policy's car. */
   kind: ConceptKind | "word" | "implicit";
   conceptIds: string[];
+  /** True when the facet is what is asked about, and not part of the story around it. */
+  isFocus: boolean;
   /** About 1 for a subject, and less for background. */
   importance: number;
   terms: SearchTerm[];

@@ -5,7 +5,7 @@ import { buildFacets } from "../question/facets.ts";
 import type { Facet, ParsedQuestion } from "../question/question.types.ts";
 import type { WordVectors } from "../word-vectors.ts";
 import { addDefinitionTerms } from "./definition-terms.ts";
-import { getSubjectFacets } from "./evidence.ts";
+import { getSubjectFacets } from "./matched-share.ts";
 import { addNeighbourTerms } from "./neighbour-terms.ts";
 import type { Search } from "./retrieval.types.ts";
 

@@ -1,73 +1,24 @@
 import { getConceptKey } from "../policy-index.ts";
-import { isSubjectFacet } from "../question/facets.ts";
 import type { Facet } from "../question/question.types.ts";
-import { findUnaskedKinds, isDirect, isEvidence } from "./match-clauses.ts";
+import { findUnaskedKinds, isDirect, isEvidence, sumBestMatches } from "./match-clauses.ts";
+import { getEvidenceStrength, getMatchedShare, getSubjectFacets } from "./matched-share.ts";
+import { sumWeightedSignals } from "./rank-clauses.ts";
 import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
-/** The share of the question's subject that a clause and the rest of the policy match on average. */
-const MIN_MATCHED_SHARE = 0.33;
-
-const MIN_ROLELESS_SHARE = 0.7;
+/** Fitted by logistic regression on answerable and unanswerable questions. */
+const EVIDENCE_WEIGHTS = {
+  rankingScore: 0.36,
+  matchedRarity: 2.9,
+  missingFocus: -4,
+  missingConcept: -3,
+  unexpectedRole: -2.6,
+};
+const MIN_EVIDENCE_SCORE = 3.1;
+/** A clause's neighbours up to this distance can supply part of the focus, as a lead-in or list does. */
+const MAX_NEARBY_CLAUSE_DISTANCE = 2;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
 const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
-
-/** What a question asks about, most telling first. In "Is my kayak covered if it is stolen?" it is the kayak. */
-const TOPIC_KINDS: Facet["kind"][][] = [
-  ["benefit"],
-  ["administration"],
-  ["object", "circumstance"],
-  ["event"],
-];
-
-/** Returns the facets that the question is about. A question with only background is about that. */
-export function getSubjectFacets(facets: Facet[]): Facet[] {
-  const subjectFacets = facets.filter(isSubjectFacet);
-  return subjectFacets.length > 0 ? subjectFacets : facets;
-}
-
-/** Returns the strength, from 0 to 1, of the best evidence for `facet` among `matches`. */
-export function getEvidenceStrength(facet: Facet, matches: TermMatch[]): number {
-  return matches.reduce(
-    (best, match) =>
-      match.facet === facet && isEvidence(match) ? Math.max(best, match.term.strength) : best,
-    0,
-  );
-}
-
-/** Returns the share, from 0 to 1, of the question's subject that `matches` are evidence for. */
-export function getMatchedShare(facets: Facet[], matches: TermMatch[]): number {
-  let matchedImportance = 0;
-  let totalImportance = 0;
-  for (const facet of getSubjectFacets(facets)) {
-    const strength = getEvidenceStrength(facet, matches);
-    // An implied facet is a guess, so its absence is not held against a clause.
-    if (facet.text === "" && strength === 0) continue;
-    matchedImportance += facet.importance * strength;
-    totalImportance += facet.importance;
-  }
-  return totalImportance > 0 ? matchedImportance / totalImportance : 0;
-}
-
-function findTopicFacets(facets: Facet[]): Facet[] {
-  const statedFacets = facets.filter((facet) => facet.text !== "");
-  const groups = TOPIC_KINDS.map((kinds) =>
-    statedFacets.filter((facet) => kinds.includes(facet.kind)),
-  );
-  return groups.find((group) => group.length > 0) ?? [];
-}
-
-/** Text without a role, such as a privacy notice, says nothing on cover unless it matches the whole question. */
-function canStateCover(
-  { clause, matches }: Candidate,
-  { asksForVerdict, facets }: Search,
-): boolean {
-  return (
-    !asksForVerdict ||
-    clause.role !== "other" ||
-    getMatchedShare(facets, matches) >= MIN_ROLELESS_SHARE
-  );
-}
 
 /** "If your pet is stolen" shares the event with "my bike was stolen", but not the object. */
 function isAboutAnotherObject({ clause, matches }: Candidate, search: Search): boolean {
@@ -86,28 +37,59 @@ function isAboutAnotherObject({ clause, matches }: Candidate, search: Search): b
   );
 }
 
+/** Returns, from 0 to 1, how much `matches` lack of the most neglected of `facets`. */
+function getLargestGap(facets: Facet[], matches: TermMatch[]): number {
+  return Math.max(
+    0,
+    ...facets.map(
+      (facet) => Math.min(1, facet.importance) * (1 - getEvidenceStrength(facet, matches)),
+    ),
+  );
+}
+
+function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search): number {
+  const { clause, matches } = best;
+  const statedFacets = getSubjectFacets(search.facets).filter((facet) => facet.text !== "");
+  const nearbyMatches = candidates
+    .filter((other) => Math.abs(other.clause.index - clause.index) <= MAX_NEARBY_CLAUSE_DISTANCE)
+    .flatMap((other) => other.matches);
+  return sumWeightedSignals(EVIDENCE_WEIGHTS, {
+    rankingScore: best.score,
+    matchedRarity: sumBestMatches(
+      matches.filter(isEvidence),
+      ({ term, rarity }) => term.strength * rarity,
+    ),
+    missingFocus: getLargestGap(
+      statedFacets.filter((facet) => facet.isFocus),
+      nearbyMatches,
+    ),
+    missingConcept: getLargestGap(
+      statedFacets.filter((facet) => facet.kind !== "word"),
+      candidates.flatMap((other) => other.matches),
+    ),
+    unexpectedRole: Number(
+      search.asksForVerdict &&
+        clause.role !== "cover" &&
+        clause.role !== "exclusion" &&
+        clause.form !== "table_row",
+    ),
+  });
+}
+
 /** Keeps the candidates that are about the question's subject, and none if the policy is silent on it. */
 export function selectEvidence(rankedCandidates: Candidate[], search: Search): Candidate[] {
-  const { facets } = search;
   const candidates = rankedCandidates.filter(
-    (candidate) => canStateCover(candidate, search) && !isAboutAnotherObject(candidate, search),
+    (candidate) =>
+      getMatchedShare(search.facets, candidate.matches) > 0 &&
+      !isAboutAnotherObject(candidate, search),
   );
-  const policyMatches = candidates.flatMap((candidate) => candidate.matches);
-  const topicFacets = findTopicFacets(facets);
-  const isTopicMissing =
-    topicFacets.length > 0 &&
-    topicFacets.every((facet) => getEvidenceStrength(facet, policyMatches) === 0);
-  if (isTopicMissing) return [];
+  const [best] = candidates;
+  if (!best || scoreEvidence(best, candidates, search) < MIN_EVIDENCE_SCORE) return [];
 
-  const policyShare = getMatchedShare(facets, policyMatches);
-  const evidence = candidates.filter(({ matches }) => {
-    const clauseShare = getMatchedShare(facets, matches);
-    return clauseShare > 0 && (clauseShare + policyShare) / 2 >= MIN_MATCHED_SHARE;
-  });
-  const excessEvidence = evidence.filter(({ clause }) =>
+  const excessCandidates = candidates.filter(({ clause }) =>
     clause.keys.body.includes(getConceptKey("excess")),
   );
-  return search.question.intent === "excess" && excessEvidence.length > 0
-    ? excessEvidence
-    : evidence;
+  return search.question.intent === "excess" && excessCandidates.length > 0
+    ? excessCandidates
+    : candidates;
 }

@@ -47,18 +47,27 @@ export function isDirect({ term }: Pick<TermMatch, "term">): boolean {
   return term.relation === "literal" || term.relation === "concept";
 }
 
-/** Sums each facet's importance times its highest value, so that synonyms don't count twice. */
+/**
+ * Sums each facet's importance times its highest value. Synonyms of one facet count once, and so
+ * does one term that is the best match of several facets.
+ */
 export function sumBestMatches(
   matches: TermMatch[],
   getValue: (match: TermMatch) => number,
 ): number {
-  const bestValues = new Map<Facet, number>();
-  for (const match of matches) {
-    bestValues.set(match.facet, Math.max(bestValues.get(match.facet) ?? 0, getValue(match)));
+  const valuedMatches = matches
+    .map((match) => ({
+      facet: match.facet,
+      key: match.term.keys[0],
+      value: match.facet.importance * getValue(match),
+    }))
+    .sort((left, right) => right.value - left.value);
+  const countedMatches: typeof valuedMatches = [];
+  for (const match of valuedMatches) {
+    if (countedMatches.every(({ facet, key }) => facet !== match.facet && key !== match.key))
+      countedMatches.push(match);
   }
-  let sum = 0;
-  for (const [facet, value] of bestValues) sum += facet.importance * value;
-  return sum;
+  return countedMatches.reduce((sum, { value }) => sum + value, 0);
 }
 
 /** Returns the kinds of the concepts among `keys` that the question doesn't mention. */

@@ -3,7 +3,7 @@ import { tokenizeText } from "../../lexicon/tokens.ts";
 import type { TextRange } from "../../quote.types.ts";
 import { getConceptKey } from "../policy-index.ts";
 import type { Facet } from "../question/question.types.ts";
-import { getSubjectFacets } from "./evidence.ts";
+import { getSubjectFacets } from "./matched-share.ts";
 import { isEvidence } from "./match-clauses.ts";
 import type { Search } from "./retrieval.types.ts";
 

@@ -3,28 +3,32 @@ import type { Candidate, Search } from "./retrieval.types.ts";
 
 /** Fitted by softmax regression on labelled questions, so a score difference is a log odds ratio. */
 const SIGNAL_WEIGHTS: Signals = {
-  relevance: 3.3,
-  body: 2.2,
-  heading: 2.7,
-  literal: 1,
-  indirect: 2.4,
-  nearby: 2.9,
-  askedFigure: 5.4,
-  expectedRole: 3.2,
-  sharedPhrasing: 1.9,
-  focus: 1.4,
+  relevance: 3.2,
+  body: 1.6,
+  heading: 3.2,
+  literal: 0.8,
+  indirect: 1.8,
+  nearby: 2.6,
+  askedFigure: 5.1,
+  expectedRole: 2.4,
+  sharedPhrasing: 2.6,
+  rarestMatch: 1,
+  concentration: 1.7,
   earlyMatch: 1.1,
-  noRole: -1,
-  tableRow: -1,
-  optional: -0.9,
-  unaskedTitle: -1.6,
-  unaskedCircumstance: -0.5,
-  rivalSubject: -0.5,
-  position: -1.3,
+  noRole: -1.2,
+  tableRow: -0.3,
+  optional: -1.9,
+  unaskedTitle: -1.4,
+  unaskedCircumstance: -0.3,
+  rivalSubject: -0.7,
+  position: -0.8,
 };
 
-function computeScore(signals: Record<string, number>): number {
-  return Object.entries(SIGNAL_WEIGHTS).reduce(
+export function sumWeightedSignals<Values extends Record<string, number>>(
+  weights: Values,
+  signals: Values,
+): number {
+  return Object.entries(weights).reduce(
     (score, [name, weight]) => score + weight * (signals[name] ?? 0),
     0,
   );
@@ -33,6 +37,10 @@ function computeScore(signals: Record<string, number>): number {
 /** Returns the clauses that match the question, best first. */
 export function rankClauses(search: Search): Candidate[] {
   return findCandidateSignals(search)
-    .map(({ clause, matches, signals }) => ({ clause, matches, score: computeScore(signals) }))
+    .map(({ clause, matches, signals }) => ({
+      clause,
+      matches,
+      score: sumWeightedSignals(SIGNAL_WEIGHTS, signals),
+    }))
     .sort((left, right) => right.score - left.score);
 }

@@ -4,7 +4,7 @@ import { STOP_WORDS } from "../../lexicon/stop-words.ts";
 import { findFigures } from "../figures.ts";
 import { type ClauseField, getConceptIds, type IndexedClause } from "../policy-index.ts";
 import type { FigureKind, Intent } from "../question/question.types.ts";
-import { getEvidenceStrength } from "./evidence.ts";
+import { getEvidenceStrength } from "./matched-share.ts";
 import {
   findUnaskedKinds,
   isDirect,
@@ -41,7 +41,8 @@ type ClauseSignal =
   | "askedFigure"
   | "expectedRole"
   | "sharedPhrasing"
-  | "focus"
+  | "concentration"
+  | "rarestMatch"
   | "earlyMatch"
   | "noRole"
   | "tableRow"
@@ -123,7 +124,13 @@ function computeClauseSignals(
     sharedPhrasing:
       stems.filter((stem) => !askedKeys.has(stem) && body.includes(stem)).length /
       Math.max(1, stems.length),
-    focus: getConceptIds(askedBodyKeys).length / (1 + getConceptIds(body).length),
+    rarestMatch: Math.max(
+      0,
+      ...matches
+        .filter((match) => isDirect(match) && match.field === "body")
+        .map(({ facet, rarity }) => facet.importance * rarity),
+    ),
+    concentration: getConceptIds(askedBodyKeys).length / (1 + getConceptIds(body).length),
     earlyMatch:
       1 /
       (1 +

@@ -2,22 +2,22 @@ import { appliesToTier } from "../../policy-rules.ts";
 import type { Verdict } from "../answering.types.ts";
 import { findSectionClauses, getLeadInText } from "../clause-relations.ts";
 
-import { getEvidenceStrength, getMatchedShare, getSubjectFacets } from "../retrieval/evidence.ts";
-import { isDirect } from "../retrieval/match-clauses.ts";
+import {
+  getEvidenceStrength,
+  getMatchedShare,
+  getSubjectFacets,
+} from "../retrieval/matched-share.ts";
+import { isDirect, isEvidence } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import { type ExclusionScope, findCoverScope, findExclusionScope } from "./clause-scope.ts";
+import { findCoverScope, findExclusionScope } from "./clause-scope.ts";
 
 /** A clause that scores this far below the best one has no say in the verdict. */
 const MAX_SCORE_GAP = 6;
 
 const MAX_PREFERENCE_SCORE_GAP = 1.5;
+/** In characters. A longer clause may mean the subject in another sense, such as a cause. */
+const MAX_UNCONDITIONAL_LENGTH = 100;
 const MIN_COVER_SHARE = 0.3;
-
-const EXCLUSION_VERDICTS: Record<ExclusionScope, Verdict | null> = {
-  full: "excluded",
-  excepted: "conditional",
-  narrow: null,
-};
 
 const CONDITION_WORDING =
   /\b(?:if|when|where|while|unless|except|exclud\w+|provided|providing|as long as|subject to|only|must|may|but|other than|more than|within)\b|:$/i;
@@ -61,6 +61,7 @@ function isUnconditional(cover: Candidate, evidence: Candidate[], search: Search
       matches.filter((match) => match.field === "body"),
     ) === 1 &&
     clause.role === "cover" &&
+    clause.quote.text.length <= MAX_UNCONDITIONAL_LENGTH &&
     !clause.isOptional &&
     clause.excludedTiers.length === 0 &&
     !CONDITION_WORDING.test(clause.quote.text) &&
@@ -95,6 +96,39 @@ function selectCover(covers: Candidate[], search: Search): Candidate | undefined
   );
 }
 
+/** True when the question names something that no cover clause mentions and another clause does. */
+function hasOpenPoint(covers: Candidate[], contenders: Candidate[], search: Search): boolean {
+  const coverMatches = covers.flatMap((cover) => cover.matches);
+  return contenders.some((candidate) =>
+    candidate.matches.some(
+      (match) =>
+        isEvidence(match) &&
+        getEvidenceStrength(match.facet, coverMatches) < match.term.strength &&
+        (match.facet.kind === "circumstance"
+          ? getEvidenceStrength(match.facet, coverMatches) === 0
+          : isDirect(match) &&
+            match.field === "body" &&
+            ["event", "object"].includes(match.facet.kind) &&
+            deniesCover(candidate, search) &&
+            findExclusionScope(candidate, search) !== "narrow"),
+    ),
+  );
+}
+
+function assessExclusion(
+  exclusion: Candidate,
+  hasRivalCover: boolean,
+  search: Search,
+): CoverAssessment {
+  const scope = findExclusionScope(exclusion, search);
+  if (scope !== "narrow")
+    return { verdict: scope === "full" ? "excluded" : "conditional", primary: exclusion };
+  // "Is theft covered?" is not settled by one kind of theft. A story that only this clause fits is.
+  const isSpecific =
+    !hasRivalCover && search.facets.filter((facet) => facet.kind !== "implicit").length > 2;
+  return { verdict: isSpecific ? "excluded" : null, primary: exclusion };
+}
+
 /**
  * Weighs the best exclusion against the cover clauses. `evidence` is best first. The exclusion decides
  * when it outranks them and says something about the question that no cover clause says.
@@ -113,24 +147,23 @@ export function assessCover(
       excludesCircumstance(candidate, covers),
   );
   const exclusion = leadingExclusion ?? exclusions[0];
-  const scope = exclusion && findExclusionScope(exclusion, search);
+  const isOutright = exclusion !== undefined && findExclusionScope(exclusion, search) !== "narrow";
 
-  const standingCovers = covers.filter((candidate) => {
+  const standingCovers = covers.filter((cover) => {
     if (!exclusion) return true;
-    if (leadingExclusion && matchesMore(exclusion, candidate, search)) return false;
+    const saysMore = matchesMore(cover, exclusion, search);
+    if (leadingExclusion && matchesMore(exclusion, cover, search)) return saysMore && !isOutright;
     // A clause that mentions the subject in passing can't overrule an outright exclusion of it.
-    return (
-      scope === "narrow" ||
-      findCoverScope(candidate, search) === "full" ||
-      matchesMore(candidate, exclusion, search)
-    );
+    return saysMore || !isOutright || findCoverScope(cover, search) === "full";
   });
   const cover = selectCover(standingCovers, search);
+  if (!cover && exclusion) return assessExclusion(exclusion, covers.length > 0, search);
 
-  if (!cover && exclusion && scope)
-    return { verdict: EXCLUSION_VERDICTS[scope], primary: exclusion };
-  if (!cover || getMatchedShare(search.facets, cover.matches) < MIN_COVER_SHARE)
-    return { verdict: null, primary: best };
+  const isSettled =
+    cover &&
+    getMatchedShare(search.facets, cover.matches) >= MIN_COVER_SHARE &&
+    !hasOpenPoint(covers, contenders, search);
+  if (!isSettled) return { verdict: null, primary: best };
   return {
     verdict: isUnconditional(cover, evidence, search) ? "covered" : "conditional",
     primary: cover,

@@ -29,10 +29,12 @@ export type CoverScope = "full" | "incidental" | "negated";
 /** A clause this short has no room to mention anything in passing. */
 const MAX_SHORT_CLAUSE_WORD_COUNT = 15;
 const MIN_INCIDENTAL_CONCEPT_COUNT = 2;
+/** In characters. */
+const MAX_EXCEPTION_DISTANCE = 80;
 const REQUIREMENT_KINDS: ConceptKind[] = ["event", "object", "circumstance", "benefit"];
 
 const EXCEPTION =
-  /\b(?:unless|except|apart from|other than as|however|does not apply (?:to|if|when|where)|but we (?:will|do) (?!not)|(?:al)?though we)\b/i;
+  /\b(?:unless|except|apart from|other than as|however|does not apply (?:to|if|when|where)|but we (?:will|do) (?!not)|(?:al)?though we|providing|provided that)\b/gi;
 const TIME_LIMIT =
   /\b(?:(?:within|for|in|during) the first|within \d+ (?:days|months|years?) (?:of|from))\b/i;
 const NEGATION =
@@ -87,6 +89,17 @@ function isNarrowerThanQuestion(text: string, subjectMentions: Mention[], search
   );
 }
 
+/** In a long list, an exception belongs to the entry before it, or to what it names itself. */
+function hasRelevantException(text: string, subjectMentions: Mention[]): boolean {
+  return [...text.matchAll(EXCEPTION)].some(({ index }) =>
+    subjectMentions.some(
+      ({ endOffset }) =>
+        Math.abs(index - endOffset) <= MAX_EXCEPTION_DISTANCE &&
+        (endOffset <= index || !text.slice(index, endOffset).includes(")")),
+    ),
+  );
+}
+
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
   const { text } = clause.quote;
   const subjectMentions = findSubjectMentions(text, search);
@@ -94,7 +107,7 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
   if (isNarrowerThanQuestion(text, subjectMentions, search)) return "narrow";
 
   const hasException =
-    EXCEPTION.test(text.slice(subjectMentions[0]?.startOffset)) ||
+    hasRelevantException(text, subjectMentions) ||
     (TIME_LIMIT.test(text) && !search.askedKeys.has(getConceptKey("waiting_period"))) ||
     getLeadInText(clause).includes("unless") ||
     findChildren(clause, search.index).some((child) => child.role === "condition");

@@ -28,6 +28,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     triggers: `break leg, break arm, break ankle, break wrist, break hip, break collarbone,
       break rib, break a bone, break foot, break nose, in plaster, cast`,
     broader: ["injury"],
+    impliedBy: [["breaking", "body_part"]],
   },
   infection: {
     kind: "event",
@@ -235,5 +236,12 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     terms: "transient ischaemic attack, transient ischemic attack, tia",
     triggers: "mini stroke",
     broader: ["stroke"],
+  },
+  body_part: {
+    kind: "setting",
+    label: "parts of the body",
+    terms: "leg, arm, wrist, ankle, rib, bone",
+    triggers: `finger, toe, nose, jaw, collarbone, shoulder, elbow, knee, hip, foot, skull, neck,
+      thumb, pelvis`,
   },
 };

@@ -35,7 +35,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "watches",
     terms: "=watches, wristwatch",
-    triggers: "rolex, omega, timepiece",
+    triggers: "rolex, omega, timepiece, my watch, a watch, his watch, her watch, the watch",
     broader: ["jewellery"],
   },
   electronics: {
@@ -139,6 +139,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "batteries",
     terms: "battery",
     triggers: "holds charge, hold a charge, hold its charge",
+    broader: ["vehicle_parts"],
   },
   unauthorised_use: {
     kind: "event",
@@ -203,7 +204,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "glasses",
     terms: `glasses, spectacles, eyeglasses, sunglasses, contact lenses, corneal lenses, =lenses,
       eyewear`,
-    triggers: "=specs, =shades, ray bans, contacts lenses, =frames, =sunnies",
+    triggers: "=specs, =shades, ray bans, contacts lenses, =sunnies",
     broader: ["optical", "belongings"],
   },
   hearing_aid: {
@@ -467,8 +468,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "moving home",
     terms: `household removal, moving house, moving home, in transit, new home, new address,
-      change of address, newly acquired principal residence, removalist, change address, removals,
-      professional remover, professional mover, moving to a new home`,
+      change of address, newly acquired principal residence, removalist, change address,
+      professional remover, professional mover, moving to a new home, =removals`,
     triggers: `move house, move home, moving out, movers, removal van, relocate, new place,
       new flat, new apartment, removal company, removal men, removal firm, if I move, when I move,
       if we move, when we move, the move, while moving, when moving`,

@@ -83,7 +83,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     label: "seeing a doctor",
     terms: `doctor, gp, general practitioner, primary care, physician, medical practitioner,
       office visit, family doctor, primary care visit`,
-    triggers: "doc, pcp, regular doctor",
+    triggers: "pcp, regular doctor, a doc, the doc",
     broader: ["medical_expenses"],
   },
   specialist: {
@@ -170,7 +170,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
   dental: {
     kind: "benefit",
     label: "dental treatment",
-    terms: "dental, dentist, tooth, oral, gum, dentistry, teeth",
+    terms: "dental, dentist, tooth, oral, dentistry, teeth, =gums, gum disease",
     triggers: `toothache, =filling, crown, root canal, wisdom tooth, cavity, extraction, molar,
       abscess, hygienist, scale and polish, gingivitis, veneers, chipped tooth`,
   },

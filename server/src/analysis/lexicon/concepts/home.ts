@@ -335,7 +335,8 @@ export const HOME_CONCEPTS: ConceptTable = {
   guest: {
     kind: "setting",
     label: "visitors",
-    terms: "guest, visitor, invited, with your consent",
+    terms: `guest, visitor, invited, with your consent, lawfully in, lawfully on,
+      with your permission`,
     triggers: "staying with me, staying over, visiting, came round, comes over",
   },
   domestic_staff: {
@@ -461,6 +462,18 @@ export const HOME_CONCEPTS: ConceptTable = {
     impliedBy: [
       ["death", "fire"],
       ["death", "burglary"],
+    ],
+    policyTypes: ["home", "contents"],
+  },
+  theft_by_guest: {
+    kind: "circumstance",
+    label: "theft by someone you let in",
+    terms: "guest, lawfully in, lawfully on, invited, with your consent, invitee, visitor",
+    impliedBy: [
+      ["theft", "guest"],
+      ["theft", "friend"],
+      ["theft", "domestic_staff"],
+      ["theft", "roommate"],
     ],
     policyTypes: ["home", "contents"],
   },

@@ -11,7 +11,8 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
     triggers: `sue me, sues me, sued, suing me, claim against me, claims against me,
       held responsible, blames me, lawsuit, take me to court, takes me to court, comes after me,
       my fault, I cause, I caused, compensation claim, wants compensation, want compensation,
-      claiming against me, =damages, they sue, if I am sued, get sued, legal claim`,
+      claiming against me, =damages, they sue, if I am sued, get sued, legal claim, want to sue,
+      wants to sue, threatening to sue, going to sue, being sued`,
   },
   injury_to_others: {
     kind: "benefit",
@@ -87,8 +88,10 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
     label: "disputes at work",
     terms: `employment dispute, employment tribunal, unfair dismissal, contract of employment,
       employment`,
-    triggers: "my employer, discrimination, unfairly sacked, wrongful dismissal",
+    triggers: `my employer, discrimination, unfairly sacked, wrongful dismissal, sacked unfairly,
+      unfairly dismissed, dismissed unfairly, fired unfairly, bullied at work`,
     broader: ["legal_expenses"],
+    overrides: ["redundancy"],
   },
   consumer_dispute: {
     kind: "event",

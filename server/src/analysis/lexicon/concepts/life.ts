@@ -14,9 +14,11 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "the payout on death",
     terms: `death benefit, sum assured, life cover, lump sum, cash sum, amount of cover,
       face amount, life insurance benefit, cover amount, benefit amount`,
-    triggers: "family get, family receive, wife get, husband get, kids get",
     broader: ["sum_insured"],
-    impliedBy: [["death", "payout"]],
+    impliedBy: [
+      ["death", "payout"],
+      ["death", "family"],
+    ],
     policyTypes: ["life"],
   },
   payout: {
@@ -74,7 +76,8 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "terminal illness",
     terms: "terminal illness, terminal, life expectancy, terminally ill",
     triggers: `months to live, year to live, not long to live, going to die, am dying, incurable,
-      pay early, pay out early, paid early`,
+      pay early, pay out early, paid early, have given me, has given me, been given months,
+      before I die, before I go, months left, weeks to live, year left`,
   },
   critical_illness: {
     kind: "event",

@@ -43,10 +43,12 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "being tricked",
     terms: `deception, trickery, false pretences, false pretense, fraudulent purchaser, counterfeit,
-      swindle`,
+      swindle, deceive, tricks you`,
     triggers: `scam, scammed, scammer, =conned, con man, conman, tricked, duped, fake buyer, bogus,
-      cheque bounced, fake payment, pretending to be, posing as`,
+      cheque bounced, fake payment, pretending to be, posing as, payment was fake, fake money,
+      fake cheque, never paid me, fake transfer, catfished`,
     broader: ["fraud"],
+    overrides: ["selling_home"],
   },
   loss: {
     kind: "event",
@@ -174,6 +176,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: "hail, hailstorm, hailstone",
     triggers: "sleet",
     broader: ["storm"],
+    overrides: ["cosmetic_damage"],
   },
   rain: {
     kind: "event",
@@ -275,7 +278,10 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: `vandalism, vandal, malicious damage, malicious act, malicious mischief,
       malicious person, malicious, maliciously`,
     triggers: `=keyed, graffiti, spray painted, slashed, =egged, defaced, yobs, hooligans,
-      threw a brick, brick through, vandalised, vandalized`,
+      threw a brick, brick through, vandalised, vandalized, some idiot, someone scratched,
+      someone smashed`,
+    impliedBy: [["deliberate_act", "damage"]],
+    overrides: ["cosmetic_damage", "deliberate_act"],
   },
   riot: {
     kind: "event",
@@ -366,7 +372,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "pests",
     terms: "vermin, insect, rodent, pest, infestation, moth, termite, woodworm, birds, wildlife",
     triggers: `rat, mouse, squirrel, cockroach, roach, ants, possum, raccoon, pigeon, wasp, hornet,
-      nest, gnawed, bugs, critters, =bees, rats, silverfish, fleas, borer, bats, snake, birds nest`,
+      nest, gnawed, bugs, critters, =bees, rats, silverfish, borer, bats, snake, birds nest,
+      white ants`,
     overrides: ["pet_damage"],
   },
   bed_bugs: {
@@ -599,6 +606,6 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "setting",
     label: "rooms",
     terms: "kitchen, bathroom, bedroom, basement",
-    triggers: "lounge, living room, loft, attic, cellar, downstairs",
+    triggers: "living room, loft, attic, cellar, downstairs",
   },
 };

@@ -56,7 +56,7 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "neutering",
     terms: "neutering, spaying, castration, desexing, spay, neuter, sterilisation",
-    triggers: "the snip, =fixed, spayed, desexed",
+    triggers: "the snip, =fixed, spayed, desexed, snip",
     broader: ["preventive_care", "elective_treatment"],
     policyTypes: ["pet"],
   },
@@ -179,7 +179,7 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: `holiday cancellation, cancel your holiday, vacation cancellation,
       cut short your holiday`,
     impliedBy: [["cancelling", "trip"]],
-    overrides: ["policy_cancellation"],
+    overrides: ["cancellation_request"],
     policyTypes: ["pet"],
   },
   pet_travel: {

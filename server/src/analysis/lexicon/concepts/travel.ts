@@ -11,11 +11,11 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   abroad: {
     kind: "circumstance",
     label: "being abroad",
-    terms: `abroad, overseas, outside the uk, outside the united kingdom, foreign,
-      outside australia, outside the u s, outside the united states, outside the country,
-      another country, international, outside india, outside singapore, outside hong kong,
-      out of country, outside canada, outside ireland, outside of`,
-    triggers: "out of the country, other countries, different country",
+    terms: `abroad, overseas, outside the uk, outside the united kingdom, outside australia,
+      outside the u s, outside the united states, outside the country, another country,
+      outside india, outside singapore, outside hong kong, out of country, outside canada,
+      outside ireland, outside of, foreign country, foreign travel`,
+    triggers: "out of the country, other countries, different country, internationally",
     broader: ["territory"],
   },
   territory: {
@@ -24,7 +24,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     terms: `territorial limits, geographical limits, geographical area, where am I covered,
       worldwide, anywhere in the world, policy territory, area of cover, territory,
       geographical scope, territorial, only while, outside of, territorial scope, geographical,
-      =countries`,
+      =countries, only within, covered within`,
     triggers: `which countries, what countries, where does it apply, where does the cover apply,
       where in the world, where is it valid`,
   },
@@ -43,7 +43,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     label: "the USA and Canada",
     terms: "usa, united states, canada, caribbean, north america",
     triggers: `america, the states, new york, florida, california, las vegas, vegas, hawaii, disney,
-      mexico, jamaica, cuba`,
+      mexico, jamaica`,
     broader: ["abroad", "territory"],
   },
   distant_country: {
@@ -53,7 +53,8 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     triggers: `thailand, bali, indonesia, japan, china, vietnam, dubai, egypt, morocco, brazil,
       peru, fiji, nepal, kenya, philippines, korea, sri lanka, maldives, australia, new zealand,
       india, singapore, malaysia, hong kong, south africa, tokyo, bangkok, argentina, cambodia,
-      taiwan, pakistan, uae`,
+      taiwan, pakistan, uae, shenzhen, macau, shanghai, beijing, phuket, jakarta, manila, seoul,
+      sydney, auckland, delhi, mumbai, london, mainland`,
     broader: ["abroad", "territory"],
   },
   domestic_trip: {
@@ -94,7 +95,8 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       could not travel, call off, called off, pull out, back out, not going, no longer go,
       no longer travel, too ill to travel, too sick to travel, too ill to go, too sick to go,
       too sick to fly, have to cancel, had to cancel, before we leave, before I leave, before we go,
-      before I go, before the trip, scrap the trip, miss the holiday, stay home`,
+      before I go, before the trip, scrap the trip, miss the holiday, stay home, cancel and claim,
+      can not face`,
     impliedBy: [
       ["cancelling", "trip"],
       ["cancelling", "flight"],
@@ -103,7 +105,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       ["jury_service", "trip"],
       ["family", "critical_illness"],
     ],
-    overrides: ["refund", "policy_cancellation", "cooling_off"],
+    overrides: ["refund", "cancellation_request", "cooling_off"],
     policyTypes: ["travel"],
   },
   curtailment: {
@@ -206,9 +208,11 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "changing your mind",
     terms: `disinclination, change of mind, change your mind, not wanting to travel,
-      deciding not to, do not want to travel, change of plans, loss of enjoyment`,
+      deciding not to, do not want to travel, change of plans, alter their plans, alter your plans,
+      decides not to, decide not to, not to continue, no longer wish`,
     triggers: `do not fancy, do not feel like, no longer want, do not want to go, cold feet,
       second thoughts, not keen, decide not to go, do not fancy going`,
+    overrides: ["refund"],
     policyTypes: ["travel"],
   },
   travel_warning: {
@@ -291,6 +295,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     terms: `compassionate visit, hospital visit, bedside, relative or friend to,
       friend or relative to, stay with you, accompany you, travel to you`,
     triggers: "fly out to, come out to, be with me, visit me, fly out, come out, fly over",
+    impliedBy: [["hospital", "family"]],
     policyTypes: ["travel", "health"],
   },
   travelling_companion: {
@@ -317,7 +322,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   hijack: {
     kind: "event",
     label: "hijack and kidnap",
-    terms: "hijack, kidnap, hostage, ransom",
+    terms: "hijack, kidnap, hostage",
     triggers: "abducted, kidnapped",
   },
   rental_vehicle_excess: {
@@ -327,6 +332,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       rental car, collision damage waiver, hired vehicle, rental vehicle insurance excess`,
     triggers: `hertz, avis, rented car, car I rented, car I hired, rent a car, hire a car,
       car rental, rental company`,
+    overrides: ["excess", "cosmetic_damage"],
     policyTypes: ["travel"],
   },
   cruise: {
@@ -420,7 +426,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "phone call costs",
     terms: "telephone calls, phone calls, telephone charges, call costs",
-    triggers: "roaming, phone bill",
+    triggers: "phone bill",
   },
   wedding: {
     kind: "circumstance",
@@ -500,9 +506,26 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   checked_baggage: {
     kind: "circumstance",
     label: "checked-in luggage",
-    terms: "checked in, checked baggage, checked luggage, cargo hold, in the hold",
-    triggers: "checked bag, hold luggage, hold bag",
+    terms: "checked in, checked baggage, checked luggage, cargo hold, in the hold, baggage hold",
+    triggers: "checked bag, hold luggage, hold bag, checked suitcase, checked case, checked it in",
     broader: ["baggage"],
     policyTypes: ["travel", "other"],
+  },
+  airport_lounge: {
+    kind: "benefit",
+    label: "airport lounges",
+    terms: "lounge, lounge access, airport lounge",
+    policyTypes: ["travel"],
+  },
+  left_behind: {
+    kind: "circumstance",
+    label: "things left behind",
+    terms: "left behind, leave behind, left in a taxi, forgotten",
+    broader: ["unattended"],
+    impliedBy: [
+      ["leaving", "public_transport"],
+      ["unattended", "public_transport"],
+    ],
+    policyTypes: ["travel", "home", "other"],
   },
 };
