@@ -79,3 +79,7 @@ export function truncateText(text: string, maxLength: number): string {
     .join("")
     .trimEnd()}…`;
 }
+
+export function preventWrapping(text: string): string {
+  return text.replaceAll(" ", NO_BREAK_SPACE);
+}

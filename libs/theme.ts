@@ -39,7 +39,7 @@ const LIGHT_COLORS = {
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
-export type ThemeColors = Record<ColorToken, string>;
+type ThemeColors = Record<ColorToken, string>;
 
 const DARK_COLORS: ThemeColors = {
   ...LIGHT_COLORS,

@@ -19,10 +19,17 @@ export function Thread({
   const lastIndex = entries.length - 1;
   const { key: lastKey, status: lastStatus } = entries[lastIndex];
 
-  // An answer can be taller than the screen, so the thread shows its start and not its end.
-  const revealLastEntry = useEffectEvent(
-    () => void listRef.current?.scrollToIndex({ index: lastIndex }),
-  );
+  const revealLastEntry = useEffectEvent(() => {
+    if (lastStatus === "pending") {
+      // `scrollToIndex` throws if its entry is removed meanwhile, as a question over the limit is.
+      requestAnimationFrame(() =>
+        listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+      );
+    } else {
+      // An answer can be taller than the screen, so the thread shows its start and not its end.
+      void listRef.current?.scrollToIndex({ index: lastIndex });
+    }
+  });
   useEffect(() => {
     if (isLoaded) revealLastEntry();
   }, [isLoaded, lastKey, lastStatus]);

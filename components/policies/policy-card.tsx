@@ -10,7 +10,7 @@ import { IconCircle } from "@/components/ui/icon-circle";
 import { PolicyTypeIcon } from "@/components/ui/policy-type-icon";
 import { StatusFade } from "@/components/ui/status-fade";
 import { useToday } from "@/hooks/use-today";
-import { formatPrice, joinCaption, NO_BREAK_SPACE, truncateText } from "@/libs/format";
+import { formatPrice, joinCaption, preventWrapping, truncateText } from "@/libs/format";
 import { FAILURE_MESSAGES } from "@/libs/policies/failure-messages";
 import { describeKeyDate } from "@/libs/policies/policy-labels";
 import { getPolicyState } from "@/libs/policies/policy-state";
@@ -62,7 +62,7 @@ function PolicyCardContent({ policy }: { policy: PolicyOverview }): ReactElement
     <PolicyCardRow
       icon={<PolicyTypeIcon type={policy.type} subtype={policy.subtype} />}
       title={policy.name}
-      caption={joinCaption(insurer, describeKeyDate(policy, today).replaceAll(" ", NO_BREAK_SPACE))}
+      caption={joinCaption(insurer, preventWrapping(describeKeyDate(policy, today)))}
       price={<PolicyPrice policy={policy} />}
       state={getPolicyState(policy, today)}
     />

@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Divider } from "@/components/ui/divider";
 import { OverviewCard } from "@/components/ui/overview-card";
 import { useToday } from "@/hooks/use-today";
-import { formatPrice, NO_BREAK_SPACE, truncateText } from "@/libs/format";
+import { formatPrice, preventWrapping, truncateText } from "@/libs/format";
 import { describeCountdown, describeOmissions } from "@/libs/policies/policy-labels";
 import { findNextRenewal, MONTH_COUNT_BY_PERIOD, sumPremiums } from "@/libs/policies/premiums";
 
@@ -34,7 +34,7 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
         </AppText>
         {otherPrices.length > 0 && (
           <AppText variant="amountMedium" color="overviewText">
-            {otherPrices.map((price) => `+${NO_BREAK_SPACE}${price}`).join("  ")}
+            {otherPrices.map((price) => preventWrapping(`+ ${price}`)).join("  ")}
           </AppText>
         )}
         {omissionReasons.length > 0 && (
@@ -61,7 +61,7 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
                 <Statistic label="Next renewal">
                   <AppText variant="amount" color="overviewText">
                     {truncateText(nextRenewal.policyName, MAX_POLICY_NAME_LENGTH)},{" "}
-                    {describeCountdown(nextRenewal.date, today)}
+                    {preventWrapping(describeCountdown(nextRenewal.date, today))}
                   </AppText>
                 </Statistic>
               </View>

@@ -8,12 +8,17 @@ import { formatMaskedPolicyNumber } from "@/libs/policies/policy-labels";
 
 import { FieldValue, MissingValue } from "./field-value";
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export function PolicyHeading({ policy }: { policy: Policy }): ReactElement {
   return (
     <View style={styles.heading}>
       <PolicyTypeIcon type={policy.type} subtype={policy.subtype} size={56} />
       <View style={styles.text}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={policy.name.length > MAX_LARGE_TITLE_LENGTH ? "section" : "title"}
+        >
           {policy.name}
         </AppText>
         {policy.status === "ready" && <PolicyIdentity policy={policy} />}

@@ -105,7 +105,13 @@ const styles = StyleSheet.create({
   card: { gap: 14 },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   figure: { flexGrow: 1, minWidth: "44%", maxWidth: "100%", gap: 3 },
-  labelLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, marginBottom: 3 },
+  labelLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 4,
+    marginBottom: 3,
+  },
   amountLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 5 },
   // The link's touch target extends downwards only, to stay clear of the amount above it.
   excessLink: { paddingTop: 0, marginTop: 0, paddingBottom: 25, marginBottom: -25 },

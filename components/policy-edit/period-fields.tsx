@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { FormField } from "@/components/ui/form-field";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { TextLink } from "@/components/ui/text-link";
 import { Touchable } from "@/components/ui/touchable";
 import { useToday } from "@/hooks/use-today";
@@ -80,10 +80,25 @@ function DateRow({ title, label, value, initialValue, onChange }: DateRowProps):
       onPress={() => onChange(initialValue)}
     />
   );
-  return <ListRow title={title} trailing={control} />;
+  return (
+    <View style={styles.row}>
+      <AppText>{title}</AppText>
+      {control}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  // With large text the picker moves under the title.
+  row: {
+    minHeight: 48,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingVertical: 2,
+  },
   picker: { flexDirection: "row", alignItems: "center", marginRight: -12 },
   clearButton: {
     width: MIN_TARGET_SIZE_PT,

@@ -7,7 +7,7 @@ import { TEXT_VARIANTS, type ColorToken, type TextVariant } from "@/libs/theme";
 /** Text that is already large stops scaling here, so that a word still fits on a small phone. */
 const MAX_SCALED_FONT_SIZE_PT = 44;
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   align?: "center" | "right";

@@ -6,7 +6,7 @@ export const MONTH_COUNT_BY_PERIOD = { month: 1, half_year: 6, year: 12 };
 
 export type OmissionReason = "ended" | "paidOnce" | "noPrice" | "noPeriod";
 
-export interface PremiumTotals {
+interface PremiumTotals {
   /** One total for each currency, largest first. */
   monthlyTotals: { currency: string | null; amount: number }[];
   /** One reason for each ready policy that the totals leave out. */
@@ -48,7 +48,7 @@ export function sumPremiums(policies: PolicyOverview[], today: string): PremiumT
   return { monthlyTotals, omissionReasons };
 }
 
-export interface NextRenewal {
+interface NextRenewal {
   policyName: string;
   date: string;
 }
