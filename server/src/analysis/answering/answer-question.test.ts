@@ -19,8 +19,8 @@ describe("a question about cover", () => {
 
     expect(text).toBe(
       "Your travel policy pays up to £1,200 for theft of or damage to your baggage. " +
-        "It doesn't cover theft of baggage left unattended in a public place. " +
-        `The general excess, which you pay, is £80. ${NOTICE}`,
+        "You usually pay the first £80. " +
+        `It doesn't cover theft of baggage left unattended in a public place. ${NOTICE}`,
     );
   });
 

@@ -57,6 +57,7 @@ export function answerQuestion(request: AnswerRequest): Answer {
     text,
     verdict: combineVerdicts(drafts),
     citations,
+    policyIds: drafts.map(({ search }) => search.profile.id),
     followUpQuestions: suggestFollowUps(firstDraft, citations, request),
     subject: describeSubject(firstDraft.search.facets),
   };

@@ -29,8 +29,10 @@ export interface Answer {
   /** Ends with the no-advice notice. */
   text: string;
   verdict: Verdict | null;
-  /** Best first. Empty only for the "couldn't find" reply. */
+  /** Best first. Empty for the "couldn't find" reply, a bare refusal and a user's own value. */
   citations: AnswerCitation[];
+  /** The policies that `text` speaks of, with or without a citation. */
+  policyIds: string[];
   followUpQuestions: string[];
   /** What the question was about, which a short follow-up question inherits. */
   subject: string | null;

@@ -7,6 +7,7 @@ export const NOT_FOUND_ANSWER: Answer = {
   text: `I couldn't find this in your documents. ${NOTICE}`,
   verdict: null,
   citations: [],
+  policyIds: [],
   followUpQuestions: [],
   subject: null,
 };

@@ -99,10 +99,7 @@ export function appendGeneralExcess(draft: Draft, search: Search): Draft {
   const amount = markCorrection(formatMoney(excessAmount, currency), "excessAmount", search);
   return {
     ...draft,
-    sentences: [
-      ...draft.sentences,
-      toSentence(`the general ${excessTerm}, which you pay, is ${amount}`),
-    ],
+    sentences: draft.sentences.toSpliced(1, 0, toSentence(`you usually pay the first ${amount}`)),
     sources: [...draft.sources, ...getFieldSources("excessAmount", search)],
   };
 }

@@ -7,13 +7,13 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** Fitted by logistic regression on answerable and unanswerable questions. */
 const EVIDENCE_WEIGHTS = {
-  rankingScore: 0.36,
-  matchedRarity: 2.9,
+  rankingScore: 0.37,
+  matchedRarity: 2.8,
   missingFocus: -4,
-  missingConcept: -3,
-  unexpectedRole: -2.6,
+  missingConcept: -2.8,
+  unexpectedRole: -2.4,
 };
-const MIN_EVIDENCE_SCORE = 3.1;
+const MIN_EVIDENCE_SCORE = 3.7;
 /** A clause's neighbours up to this distance can supply part of the focus, as a lead-in or list does. */
 const MAX_NEARBY_CLAUSE_DISTANCE = 2;
 
@@ -26,7 +26,7 @@ function isAboutAnotherObject({ clause, matches }: Candidate, search: Search): b
     const { kind, conceptIds } = match.facet;
     if (kind === "object") return isDirect(match) || match.field !== "heading";
     return (
-      !["word", "setting", "implicit"].includes(kind) &&
+      !["setting", "implicit"].includes(kind) &&
       !conceptIds.some((id) => GENERIC_EVENTS.includes(id))
     );
   };

@@ -50,6 +50,7 @@ type ClauseSignal =
   | "unaskedTitle"
   | "unaskedCircumstance"
   | "rivalSubject"
+  | "opensSection"
   | "position";
 
 export type Signals = Record<MatchSignal | ClauseSignal, number>;
@@ -147,6 +148,7 @@ function computeClauseSignals(
       findUnaskedKinds([...heading, ...body], search).includes("circumstance"),
     ),
     rivalSubject: Number(hasRivalSubject({ clause, matches }, search)),
+    opensSection: Number(search.index.clauses[clause.index - 1]?.keys.heading !== heading),
     position: clause.index / search.index.clauses.length,
   };
 }

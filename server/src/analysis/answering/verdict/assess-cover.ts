@@ -9,7 +9,7 @@ import {
 } from "../retrieval/matched-share.ts";
 import { isDirect, isEvidence } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import { findCoverScope, findExclusionScope } from "./clause-scope.ts";
+import { findCoverScope, findExclusionScope, hasSubjectInTitle } from "./clause-scope.ts";
 
 /** A clause that scores this far below the best one has no say in the verdict. */
 const MAX_SCORE_GAP = 6;
@@ -19,6 +19,7 @@ const MAX_PREFERENCE_SCORE_GAP = 1.5;
 const MAX_UNCONDITIONAL_LENGTH = 100;
 const MIN_COVER_SHARE = 0.3;
 
+const NEGATIVE_WORDING = /^[^,.]*(?:\b(?:no|not)|n['’]t)\b/i;
 const CONDITION_WORDING =
   /\b(?:if|when|where|while|unless|except|exclud\w+|provided|providing|as long as|subject to|only|must|may|but|other than|more than|within)\b|:$/i;
 
@@ -35,7 +36,13 @@ export function deniesCover({ clause }: Candidate, { profile: { selectedTier } }
 
 function grantsCover(candidate: Candidate, search: Search): boolean {
   const { role, amounts, tiers } = candidate.clause;
-  const statesLimit = role === "limit" && amounts.some((amount) => amount.meaning === "limit");
+  const statesLimit =
+    role === "limit" &&
+    (amounts.some((amount) => amount.meaning === "limit") ||
+      (hasSubjectInTitle(candidate.clause, search) &&
+        !NEGATIVE_WORDING.test(
+          `${getLeadInText(candidate.clause)} ${candidate.clause.quote.text}`,
+        )));
   return (
     (role === "cover" || statesLimit) &&
     appliesToTier(tiers, search.profile.selectedTier) &&
@@ -87,12 +94,35 @@ function excludesCircumstance({ clause, matches }: Candidate, covers: Candidate[
   );
 }
 
-/** Prefers a clause that is about the subject to a slightly better one that only mentions it. */
-function selectCover(covers: Candidate[], search: Search): Candidate | undefined {
-  const minScore = (covers[0]?.score ?? 0) - MAX_PREFERENCE_SCORE_GAP;
+/** Among the exclusions that outrank the cover, prefers an outright one to a slightly better one. */
+function findLeadingExclusion(
+  exclusions: Candidate[],
+  covers: Candidate[],
+  search: Search,
+): Candidate | undefined {
+  const leaders = exclusions.filter(
+    (exclusion) =>
+      covers.every(({ score }) => score < exclusion.score) ||
+      excludesCircumstance(exclusion, covers),
+  );
+  return selectPreferred(
+    leaders,
+    (exclusion) =>
+      findExclusionScope(exclusion, search) === "full" &&
+      covers.length > 0 &&
+      covers.every((cover) => matchesMore(exclusion, cover, search)),
+  );
+}
+
+/** Returns the best candidate, unless a preferred one scores nearly as well. */
+function selectPreferred(
+  candidates: Candidate[],
+  isPreferred: (candidate: Candidate) => boolean,
+): Candidate | undefined {
+  const minScore = (candidates[0]?.score ?? 0) - MAX_PREFERENCE_SCORE_GAP;
   return (
-    covers.find((cover) => cover.score >= minScore && findCoverScope(cover, search) === "full") ??
-    covers[0]
+    candidates.find((candidate) => candidate.score >= minScore && isPreferred(candidate)) ??
+    candidates[0]
   );
 }
 
@@ -141,11 +171,7 @@ export function assessCover(
   const contenders = evidence.filter(({ score }) => best.score - score <= MAX_SCORE_GAP);
   const covers = contenders.filter((candidate) => grantsCover(candidate, search));
   const exclusions = contenders.filter((candidate) => deniesCover(candidate, search));
-  const leadingExclusion = exclusions.find(
-    (candidate) =>
-      covers.every(({ score }) => score < candidate.score) ||
-      excludesCircumstance(candidate, covers),
-  );
+  const leadingExclusion = findLeadingExclusion(exclusions, covers, search);
   const exclusion = leadingExclusion ?? exclusions[0];
   const isOutright = exclusion !== undefined && findExclusionScope(exclusion, search) !== "narrow";
 
@@ -153,10 +179,16 @@ export function assessCover(
     if (!exclusion) return true;
     const saysMore = matchesMore(cover, exclusion, search);
     if (leadingExclusion && matchesMore(exclusion, cover, search)) return saysMore && !isOutright;
+    const isOutscored =
+      exclusion.score - cover.score > MAX_PREFERENCE_SCORE_GAP && exclusion.clause.subject === null;
+    if (isOutright && isOutscored && !saysMore) return hasSubjectInTitle(cover.clause, search);
     // A clause that mentions the subject in passing can't overrule an outright exclusion of it.
     return saysMore || !isOutright || findCoverScope(cover, search) === "full";
   });
-  const cover = selectCover(standingCovers, search);
+  const cover = selectPreferred(
+    standingCovers,
+    (candidate) => findCoverScope(candidate, search) === "full",
+  );
   if (!cover && exclusion) return assessExclusion(exclusion, covers.length > 0, search);
 
   const isSettled =

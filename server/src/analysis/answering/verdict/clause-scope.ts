@@ -1,3 +1,4 @@
+import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { isFormulaic, removePromise } from "../../extraction/items/plain-text.ts";
 import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
@@ -43,7 +44,7 @@ const RESTRICTION = /^[^.;]*\b(?:if|when|whenever|while|whilst|where|without)\b/
 const ENTRY_SEPARATOR = /[,;:.()]\s|\sor\s|\sand\s/g;
 
 /** Returns the concepts among `mentions` that the question lacks. */
-function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
+function findUnaskedConcepts(mentions: Mention[], search: Search): string[] {
   const askedMentions = mentions.filter((mention) => mention.facets.length > 0);
   const unaskedIds = mentions
     .filter((mention) =>
@@ -56,7 +57,7 @@ function findUnaskedConcepts(mentions: Mention[], search: Search): Set<string> {
       const { kind } = getConcept(conceptId);
       return REQUIREMENT_KINDS.includes(kind) && !search.implicitConceptIds.includes(conceptId);
     });
-  return new Set(unaskedIds);
+  return [...new Set(unaskedIds)];
 }
 
 /** Returns the entry of an enumeration that holds `mention`. */
@@ -70,7 +71,11 @@ function findEntry(text: string, mention: Mention): TextRange {
 
 /** True for "storm damage to fences" and "theft if the car is unlocked" when asked about storms or theft. */
 function isNarrowerThanQuestion(text: string, subjectMentions: Mention[], search: Search): boolean {
-  if (subjectMentions.some(({ facets }) => facets.some((facet) => facet.kind === "circumstance")))
+  if (
+    subjectMentions.some(({ facets }) =>
+      facets.some((facet) => facet.kind === "circumstance" || facet.kind === "administration"),
+    )
+  )
     return false;
   if (
     countFacets(subjectMentions) > 1 &&
@@ -78,11 +83,14 @@ function isNarrowerThanQuestion(text: string, subjectMentions: Mention[], search
   )
     return false;
   const mentions = findMentions(text, search);
-  const hasUnaskedConcept = ({ startOffset, endOffset }: TextRange): boolean =>
-    findUnaskedConcepts(
-      mentions.filter((other) => other.startOffset >= startOffset && other.endOffset <= endOffset),
-      search,
-    ).size > 0;
+  const hasUnaskedConcept = ({ startOffset, endOffset }: TextRange): boolean => {
+    const entryMentions = mentions.filter(
+      (other) => other.startOffset >= startOffset && other.endOffset <= endOffset,
+    );
+    return findUnaskedConcepts(entryMentions, search).some(
+      (conceptId) => conceptId !== "illness" && getConcept(conceptId).kind !== "benefit",
+    );
+  };
   return (
     subjectMentions.every((mention) => hasUnaskedConcept(findEntry(text, mention))) ||
     RESTRICTION.test(text.slice(subjectMentions.at(-1)?.endOffset))
@@ -104,7 +112,7 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
   const { text } = clause.quote;
   const subjectMentions = findSubjectMentions(text, search);
   if (clause.role !== "exclusion" || clause.form === "table_row") return "full";
-  if (isNarrowerThanQuestion(text, subjectMentions, search)) return "narrow";
+  if (text.endsWith(":") || isNarrowerThanQuestion(text, subjectMentions, search)) return "narrow";
 
   const hasException =
     hasRelevantException(text, subjectMentions) ||
@@ -112,6 +120,10 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
     getLeadInText(clause).includes("unless") ||
     findChildren(clause, search.index).some((child) => child.role === "condition");
   return hasException ? "excepted" : "full";
+}
+
+export function hasSubjectInTitle({ label, subject }: Clause, search: Search): boolean {
+  return findSubjectMentions(label ?? subject ?? "", search).length > 0;
 }
 
 export function findCoverScope({ clause }: Candidate, search: Search): CoverScope {
@@ -129,9 +141,7 @@ export function findCoverScope({ clause }: Candidate, search: Search): CoverScop
   const isSpecialBenefit = findUnaskedKinds(clause.keys.title, search).some(
     (kind) => kind === "benefit" || kind === "circumstance",
   );
-  const isTitled =
-    !isSpecialBenefit &&
-    findSubjectMentions(clause.label ?? clause.subject ?? "", search).length > 0;
+  const isTitled = !isSpecialBenefit && hasSubjectInTitle(clause, search);
   const isListed =
     text.split(" ").length <= MAX_SHORT_CLAUSE_WORD_COUNT ||
     subjectMentions.some((mention) => {
@@ -140,7 +150,7 @@ export function findCoverScope({ clause }: Candidate, search: Search): CoverScop
     });
   // Other concepts of the subject's own kind are alternatives to it: "fire, storm or theft".
   const askedKinds = subjectMentions.flatMap(({ facets }) => facets.map((facet) => facet.kind));
-  const unaskedCount = [...findUnaskedConcepts(findMentions(text, search), search)].filter(
+  const unaskedCount = findUnaskedConcepts(findMentions(text, search), search).filter(
     (conceptId) => !askedKinds.includes(getConcept(conceptId).kind),
   ).length;
   return isTitled || (isListed && !isSpecialBenefit && unaskedCount < MIN_INCIDENTAL_CONCEPT_COUNT)

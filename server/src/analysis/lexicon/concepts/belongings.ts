@@ -479,6 +479,6 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "things sent by post",
     terms: `by post, in the post, courier, freight, mailed, consignment, in transit,
       transport provider, =shipping, being transported, =shipped`,
-    triggers: "parcel, package, delivery, posted, amazon, porch pirate",
+    triggers: "parcel, package, posted, amazon, porch pirate",
   },
 };

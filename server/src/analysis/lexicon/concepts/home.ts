@@ -154,8 +154,8 @@ export const HOME_CONCEPTS: ConceptTable = {
   escape_of_oil: {
     kind: "event",
     label: "oil leaks",
-    terms: "escape of oil, oil leak, oil escaping, heating oil, oil tank, leakage of oil",
-    triggers: "kerosene",
+    terms: "escape of oil, oil leak, oil escaping, leakage of oil",
+    impliedBy: [["heating_oil", "escape_of_water"]],
   },
   metered_water: {
     kind: "benefit",
@@ -468,13 +468,22 @@ export const HOME_CONCEPTS: ConceptTable = {
   theft_by_guest: {
     kind: "circumstance",
     label: "theft by someone you let in",
-    terms: "guest, lawfully in, lawfully on, invited, with your consent, invitee, visitor",
+    terms: `guest, lawfully in, lawfully on, invited, with your consent, invitee, visitor,
+      express or implied consent, consent of you`,
     impliedBy: [
       ["theft", "guest"],
       ["theft", "friend"],
       ["theft", "domestic_staff"],
       ["theft", "roommate"],
     ],
+    overrides: ["visitors_property"],
     policyTypes: ["home", "contents"],
+  },
+  heating_oil: {
+    kind: "object",
+    label: "heating oil",
+    terms: "heating oil, heating fuel, oil tank, domestic oil",
+    triggers: "kerosene",
+    policyTypes: ["home", "contents", "other"],
   },
 };

@@ -178,7 +178,8 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
     label: "other people",
     terms: "other people, another person, third party, member of the public, someone else",
     triggers: `somebody else, stranger, passer by, passerby, pedestrian, cyclist, postman, mailman,
-      postie, delivery driver, jogger, another skier, customer, other person`,
+      postie, delivery driver, jogger, another skier, customer, other person, delivery guy,
+      delivery man, courier`,
   },
   neighbour: {
     kind: "setting",

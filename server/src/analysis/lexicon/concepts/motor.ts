@@ -115,8 +115,8 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   engine: {
     kind: "object",
     label: "the engine",
-    terms: "engine, gearbox, transmission, clutch, mechanical",
-    triggers: "cambelt, timing belt, alternator, brakes, exhaust, head gasket",
+    terms: "gearbox, transmission, clutch, mechanical, engine damage, engine failure",
+    triggers: "cambelt, timing belt, alternator, brakes, exhaust, head gasket, engine",
     broader: ["breakdown", "vehicle_parts"],
     policyTypes: ["car", "other"],
   },
@@ -268,7 +268,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       not belonging to you`,
     triggers: `someone else car, somebody else car, friend car, mate car, dad car, mum car, mom car,
       partner car, wife car, husband car, brother car, sister car, neighbour car, parents car,
-      I borrow, car I borrowed, drive another car, drive any car`,
+      I borrow, car I borrowed, drive another car, drive any car, borrow`,
     policyTypes: ["car"],
   },
   other_drivers: {

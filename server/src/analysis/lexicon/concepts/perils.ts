@@ -370,7 +370,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
   pests: {
     kind: "event",
     label: "pests",
-    terms: "vermin, insect, rodent, pest, infestation, moth, termite, woodworm, birds, wildlife",
+    terms: "vermin, insect, rodent, pest, infestation, moth, termite, woodworm",
     triggers: `rat, mouse, squirrel, cockroach, roach, ants, possum, raccoon, pigeon, wasp, hornet,
       nest, gnawed, bugs, critters, =bees, rats, silverfish, borer, bats, snake, birds nest,
       white ants`,
@@ -394,8 +394,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "damage by pets",
     terms: `chewing, scratching tearing, fouling, caused by pets, caused by domestic animals,
-      domestic pets, animals owned or kept, caused by any pet, domestic animal, domestic pet,
-      by pets, by animals, tearing`,
+      domestic pets, animals owned or kept, caused by any pet, domestic pet, by pets, tearing,
+      your pets, by domestic animals, by any domestic`,
     triggers: "chewed, clawed, peed on, weed on, urinated, shredded, scratched up",
     impliedBy: [
       ["pet", "damage"],
