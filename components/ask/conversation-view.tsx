@@ -48,12 +48,16 @@ export function ConversationView({
     canAsk && !isAllowanceSpent(allowance) && draft === ""
       ? listNextQuestions(entries, suggestions)
       : [];
+  // A question over the limit returns to the composer, so it must not flash in the thread first.
+  const visibleEntries = isAllowanceSpent(allowance)
+    ? entries.filter(({ status }) => status !== "pending")
+    : entries;
 
   return (
     // The composer, and not the thread, keeps clear of the tab bar.
     <BottomInsetContext value={0}>
-      {entries.length > 0 ? (
-        <Thread key={scopePolicyId} entries={entries} history={history} />
+      {visibleEntries.length > 0 ? (
+        <Thread key={scopePolicyId} entries={visibleEntries} history={history} />
       ) : (
         <ScrollContent>
           {history.data ? (

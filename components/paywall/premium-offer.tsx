@@ -4,12 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PlanLimit } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
-import { StackScreen } from "@/components/ui/screen";
-import { ScrollContent } from "@/components/ui/screen-content";
 import { LIMIT_MESSAGES } from "@/libs/error-messages";
 import { NO_BREAK_SPACE } from "@/libs/format";
 
 import { BenefitList } from "./benefit-list";
+import { PaywallBody } from "./paywall-body";
 
 /** In a shorter window, the benefits would push the plans out of view, so the plans come first. */
 const MIN_REGULAR_HEIGHT_PT = 780;
@@ -33,22 +32,20 @@ export function PremiumOffer({ limit, children, footer }: PremiumOfferProps): Re
   const { height, fontScale } = useWindowDimensions();
   const isShort = height / fontScale < MIN_REGULAR_HEIGHT_PT;
   return (
-    <StackScreen isModal footer={footer}>
-      <ScrollContent>
-        <View style={styles.heading}>
-          <Badge label="Coverlight Premium" tone="accent" />
-          <AppText role="heading" variant={isShort ? "title" : "headline"}>
-            {HEADLINES[limit ?? "policies"]}
-          </AppText>
-          <AppText variant="callout" color="textMuted">
-            {limit ? LIMIT_MESSAGES[limit] : "See overlaps and savings across all your insurance."}
-          </AppText>
-        </View>
-        {!isShort && <BenefitList />}
-        {children}
-        {isShort && <BenefitList />}
-      </ScrollContent>
-    </StackScreen>
+    <PaywallBody footer={footer}>
+      <View style={styles.heading}>
+        <Badge label="Coverlight Premium" tone="accent" />
+        <AppText role="heading" variant={isShort ? "title" : "headline"}>
+          {HEADLINES[limit ?? "policies"]}
+        </AppText>
+        <AppText variant="callout" color="textMuted">
+          {limit ? LIMIT_MESSAGES[limit] : "See overlaps and savings across all your insurance."}
+        </AppText>
+      </View>
+      {!isShort && <BenefitList />}
+      {children}
+      {isShort && <BenefitList />}
+    </PaywallBody>
   );
 }
 

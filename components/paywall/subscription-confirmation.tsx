@@ -6,13 +6,12 @@ import type { Account } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { IconCircle } from "@/components/ui/icon-circle";
-import { StackScreen } from "@/components/ui/screen";
-import { ScrollContent } from "@/components/ui/screen-content";
 import { useEntitlement, type Checkout } from "@/hooks/use-subscription";
 import { navigateBack } from "@/libs/navigation";
 import { describePlanStatus, STORE_NAME } from "@/libs/subscriptions";
 
 import { BenefitList } from "./benefit-list";
+import { PaywallBody } from "./paywall-body";
 
 interface SubscriptionConfirmationProps {
   account: Account;
@@ -32,27 +31,25 @@ export function SubscriptionConfirmation({
 }: SubscriptionConfirmationProps): ReactElement {
   const { data: entitlement } = useEntitlement();
   return (
-    <StackScreen isModal footer={<Button label="Continue" onPress={navigateBack} />}>
-      <ScrollContent>
-        <View style={styles.content}>
-          <View style={styles.heading}>
-            <Animated.View entering={ZoomIn} style={styles.icon}>
-              <IconCircle icon="shield-checkmark" tone="success" size={88} />
-            </Animated.View>
-            <AppText role="heading" aria-live="polite" variant="title" align="center">
-              {getTitle(account, checkout)}
-            </AppText>
-            <AppText color="textMuted" align="center">
-              {describePlanStatus(account, entitlement)}
-            </AppText>
-          </View>
-          <BenefitList />
-          <AppText variant="caption" color="textMuted" align="center">
-            A plan renews until you cancel it in {STORE_NAME}.
+    <PaywallBody footer={<Button label="Continue" onPress={navigateBack} />}>
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <Animated.View entering={ZoomIn} style={styles.icon}>
+            <IconCircle icon="shield-checkmark" tone="success" size={88} />
+          </Animated.View>
+          <AppText role="heading" aria-live="polite" variant="title" align="center">
+            {getTitle(account, checkout)}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            {describePlanStatus(account, entitlement)}
           </AppText>
         </View>
-      </ScrollContent>
-    </StackScreen>
+        <BenefitList />
+        <AppText variant="caption" color="textMuted" align="center">
+          A plan renews until you cancel it in {STORE_NAME}.
+        </AppText>
+      </View>
+    </PaywallBody>
   );
 }
 

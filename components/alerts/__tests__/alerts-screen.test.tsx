@@ -139,7 +139,9 @@ describe("reminders", () => {
     await waitFor(() => expect(screen).toHavePathnameWithParams("/paywall?limit=reminders"));
     expect(screen.getByText(/has one reminder, and you're using it/)).toBeOnTheScreen();
     await pressButton("Close");
-    expect(screen.getByRole("switch", { checked: true })).toHaveAccessibleName(TRAVEL_SWITCH);
+    expect(await screen.findByRole("switch", { checked: true })).toHaveAccessibleName(
+      TRAVEL_SWITCH,
+    );
   });
 
   it("leads from a policy without an end date to that field", async () => {
