@@ -1,5 +1,9 @@
 const path = require("node:path");
-const { AndroidConfig, withGradleProperties } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require("expo/config-plugins");
 const { version } = require("./package.json");
 
 const APPLICATION_ID = "app.coverlight.mobile";
@@ -19,12 +23,23 @@ function withAsyncStorageSize(config) {
   });
 }
 
+/**
+ * expo-notifications adds the push entitlement. Local notifications don't use it, and a free Apple
+ * developer account can't sign a build that has it.
+ */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
+  });
+}
+
 module.exports = ({ projectRoot }) => {
   // Expo resolves assets against the project root, and dev/ is a second root that shares this file.
   const getAssetPath = (fileName) =>
     `./${path.relative(projectRoot, path.join(__dirname, "assets", fileName))}`;
 
-  return withAsyncStorageSize({
+  const config = {
     name: "Coverlight",
     slug: "coverlight",
     version,
@@ -89,10 +104,12 @@ module.exports = ({ projectRoot }) => {
       ["expo-notifications", { icon: getAssetPath("notification-icon.png"), color: BRAND_COLOR }],
       "expo-background-task",
       "expo-font",
-      "expo-localization",
+      // The app is in English, so a phone in a right-to-left language must not mirror it.
+      ["expo-localization", { supportsRTL: false }],
       "expo-web-browser",
       // This plugin uploads source maps, and fails a release build that has no SENTRY_AUTH_TOKEN.
       ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     ],
-  });
+  };
+  return withoutPushEntitlement(withAsyncStorageSize(config));
 };

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { createRoot } from "react-dom/client";
 import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
 
 import { useTheme } from "@/hooks/use-theme";
@@ -8,7 +7,9 @@ import type { Confirmation } from "@/libs/services/confirm-action";
 import { BACKDROP_COLOR, FLOATING_SHADOW, SYSTEM_FILL_COLOR } from "./system-style";
 
 /** Like the system's alert, the dialog is outside the app's component tree. */
-export function confirmWithFakeDialog(confirmation: Confirmation): Promise<boolean> {
+export async function confirmWithFakeDialog(confirmation: Confirmation): Promise<boolean> {
+  // Phones load this module too, and must not start a second renderer.
+  const { createRoot } = await import("react-dom/client");
   const root = createRoot(document.createElement("div"));
   return new Promise<boolean>((resolve) => {
     root.render(<FakeDialog {...confirmation} onAnswer={resolve} />);
