@@ -6,7 +6,7 @@ import { createFakePolicy } from "./policy-data.fake";
 const PROCESSING_DELAY_MS = 2000;
 
 /** An in-memory stand-in for the server's policies. Screen tests reach it through the fake API. */
-export interface FakePolicyStore {
+interface FakePolicyStore {
   /** Stores a policy as it is. It is ready unless `overrides` say otherwise. */
   addPolicy: (overrides?: Partial<Policy>) => Policy;
   /** Moves a policy to `processing`, and to `ready` after a delay. */

@@ -6,6 +6,7 @@ import { reportError } from "@/libs/crash-reports";
 import { useServices } from "@/libs/services/services-context";
 
 import { useAlerts, useMarkAlertsRead } from "./use-alerts";
+import { useIsForeground } from "./use-is-foreground";
 import { useNotificationPermission } from "./use-notification-permission";
 import { useReminders } from "./use-reminders";
 
@@ -19,6 +20,7 @@ export function useNotificationSync(): void {
   const { data: alerts } = useAlerts();
   const { mutate: markAlertsRead } = useMarkAlertsRead();
   const permission = useNotificationPermission();
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     backgroundTask.registerTask().catch(reportError);
@@ -30,8 +32,9 @@ export function useNotificationSync(): void {
   }, [notifier, reminders, permission]);
 
   useEffect(() => {
-    if (alerts) markAlertsSeen(alerts).catch(reportError);
-  }, [alerts]);
+    // Queries also run when the system wakes the app, and those alerts still need a notification.
+    if (alerts && isForeground) markAlertsSeen(alerts).catch(reportError);
+  }, [alerts, isForeground]);
 
   useEffect(
     () =>

@@ -19,11 +19,12 @@ export interface AppRuntime {
 
 export function createAppRuntime(services: Services): AppRuntime {
   const queryClient = createQueryClient();
+  const persistOptions = createPersistOptions();
   const sessionStore = createSessionStore(services.tokenStorage, () =>
-    eraseAccountData({ services, queryClient }),
+    eraseAccountData({ services, queryClient, persister: persistOptions.persister }),
   );
   configureApiClient(services.apiUrl, sessionStore);
   connectQueriesToDeviceState();
 
-  return { services, sessionStore, queryClient, persistOptions: createPersistOptions() };
+  return { services, sessionStore, queryClient, persistOptions };
 }

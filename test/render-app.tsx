@@ -11,6 +11,8 @@ import { TOKENS } from "./fake-api/auth-handlers";
 import { FAKE_API_URL } from "./fake-api/fake-api";
 
 const TIME_STEP_MS = 250;
+/** Long enough for a request, its retry and the write to storage. */
+export const SYNC_DURATION_MS = 2000;
 
 // In fake time. It outlasts one 3 s poll and one query retry.
 configure({ asyncUtilTimeout: 5000 });

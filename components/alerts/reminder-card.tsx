@@ -75,6 +75,7 @@ export function ReminderCard({ policy, reminder, now }: ReminderCardProps): Reac
             <SegmentedControl
               labels={LEAD_DAY_LABELS}
               selectedIndex={LEAD_DAY_OPTIONS.indexOf(settings.leadDays)}
+              disabled={!isOnline}
               onChange={(index) => save.mutate({ ...settings, leadDays: LEAD_DAY_OPTIONS[index] })}
             />
           )}

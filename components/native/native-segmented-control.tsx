@@ -8,6 +8,7 @@ export function NativeSegmentedControl({
   labels,
   selectedIndex,
   onChange,
+  disabled = false,
 }: SegmentedControlProps): ReactElement {
   const { colors, isDark } = useTheme();
 
@@ -16,6 +17,7 @@ export function NativeSegmentedControl({
       values={[...labels]}
       selectedIndex={selectedIndex}
       onChange={({ nativeEvent }) => onChange(nativeEvent.selectedSegmentIndex)}
+      enabled={!disabled}
       appearance={isDark ? "dark" : "light"}
       tintColor={colors.accentTint}
     />

@@ -10,17 +10,19 @@ export function FakeSegmentedControl({
   labels,
   selectedIndex,
   onChange,
+  disabled,
 }: SegmentedControlProps): ReactElement {
   const { colors, isDark } = useTheme();
   const selectedColor = isDark ? colors.divider : colors.cardBackground;
 
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, disabled && styles.disabledTrack]}>
       {labels.map((label, index) => (
         <Pressable
           key={label}
           role="radio"
           aria-checked={index === selectedIndex}
+          disabled={disabled}
           onPress={() => onChange(index)}
           style={[styles.segment, index === selectedIndex && { backgroundColor: selectedColor }]}
         >
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: 18,
     backgroundColor: SYSTEM_FILL_COLOR,
   },
+  disabledTrack: { opacity: 0.5 },
   segment: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 16 },
   label: { fontSize: 13, fontWeight: "600" },
 });

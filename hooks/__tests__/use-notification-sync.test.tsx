@@ -12,7 +12,7 @@ import { VALID_LINK_TOKEN } from "@/test/fake-api/auth-handlers";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { notificationCenter, pressNotification } from "@/test/notification-center";
 import { openPolicy, POLICY_ID } from "@/test/open-policy";
-import { createTestApp, renderApp } from "@/test/render-app";
+import { advanceTime, createTestApp, renderApp, SYNC_DURATION_MS } from "@/test/render-app";
 import { pressButton } from "@/test/user-actions";
 
 function waitForSchedule(expectedContents: object[]) {
@@ -115,6 +115,19 @@ describe("the background task", () => {
     await renderApp();
 
     await waitFor(() => expect(registerTaskAsync).toHaveBeenCalledTimes(1));
+  });
+
+  it("notifies an alert that the app fetched in the background", async () => {
+    const { queryClient } = await renderApp();
+    await advanceTime(SYNC_DURATION_MS);
+    setAppState("background");
+    serveAlerts([createFakeAlert()]);
+    act(() => void queryClient.invalidateQueries());
+    await advanceTime(SYNC_DURATION_MS);
+
+    await Promise.all([syncNotifications(systemNotifier), advanceTime(SYNC_DURATION_MS)]);
+
+    expect(notificationCenter.delivered).toHaveLength(1);
   });
 
   it("is unregistered on sign-out", async () => {

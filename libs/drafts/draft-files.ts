@@ -3,7 +3,7 @@ import { MAX_PDF_COUNT, MAX_PHOTO_COUNT, type DraftFile } from "./draft";
 type TypedFile = Pick<DraftFile, "mimeType">;
 
 /** Anything else counts as a PDF. The server takes the real type from the file's bytes. */
-export function isPhoto({ mimeType }: TypedFile): boolean {
+function isPhoto({ mimeType }: TypedFile): boolean {
   return mimeType.startsWith("image/");
 }
 

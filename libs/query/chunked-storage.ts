@@ -4,10 +4,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 const MAX_CHUNK_LENGTH = 500_000;
 
 /** A map of strings of any length, kept in AsyncStorage as `<prefix><chunk index>:<name>` rows. */
-export interface ChunkedStorage {
+interface ChunkedStorage {
   readValues: () => Promise<Map<string, string>>;
   /** Writes each entry, or removes it when its value is null. */
   writeValues: (values: Map<string, string | null>) => Promise<void>;
+  clearValues: () => Promise<void>;
 }
 
 interface ChunkKey {
@@ -49,6 +50,9 @@ export function createChunkedStorage(prefix: string): ChunkedStorage {
           await AsyncStorage.setItem(`${prefix}${chunkIndex}:${name}`, chunk);
         }
       }
+    },
+    clearValues: async () => {
+      await Promise.all((await listChunkKeys()).map(({ key }) => AsyncStorage.removeItem(key)));
     },
   };
 }

@@ -13,6 +13,8 @@ export function connectQueriesToDeviceState(): void {
   );
 
   focusManager.setEventListener((setFocused) => {
+    // The system can start the app in the background, to run the background task.
+    setFocused(AppState.currentState !== "background");
     const subscription = AppState.addEventListener("change", (state) => {
       setFocused(state === "active");
       // iOS delivers no network changes to an app in the background.

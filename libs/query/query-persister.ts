@@ -43,6 +43,11 @@ function createPersister(): Persister {
   let storedDataByHash = new Map<string, unknown>();
   let lastWrite = Promise.resolve();
 
+  function enqueueWrite(runWrite: () => Promise<void>): Promise<void> {
+    lastWrite = lastWrite.then(runWrite).catch(reportError);
+    return lastWrite;
+  }
+
   function storeQueries(queries: DehydratedQuery[]): Promise<void> {
     const dataByHash = new Map(queries.map(({ queryHash, state }) => [queryHash, state.data]));
     const changes = new Map<string, string | null>();
@@ -55,15 +60,15 @@ function createPersister(): Persister {
     }
     storedDataByHash = dataByHash;
 
-    if (changes.size > 0) {
-      lastWrite = lastWrite.then(() => storage.writeValues(changes)).catch(reportError);
-    }
-    return lastWrite;
+    return changes.size > 0 ? enqueueWrite(() => storage.writeValues(changes)) : lastWrite;
   }
 
   return {
     persistClient: ({ clientState }) => storeQueries(clientState.queries),
-    removeClient: () => storeQueries([]),
+    removeClient: () => {
+      storedDataByHash.clear();
+      return enqueueWrite(storage.clearValues);
+    },
     restoreClient: async () => {
       const queries: DehydratedQuery[] = [];
       for (const [queryHash, serializedQuery] of await storage.readValues()) {

@@ -55,6 +55,7 @@ export interface SegmentedControlProps {
   labels: readonly string[];
   selectedIndex: number;
   onChange: (index: number) => void;
+  disabled?: boolean;
 }
 
 /** Shows a self-contained page. Its scripts run, but it can't navigate. */

@@ -1,15 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
-import { http, HttpResponse } from "msw";
 
 import { setAppState, setNetworkConnected } from "@/test/device";
 import { TOKENS } from "@/test/fake-api/auth-handlers";
-import { fakeApi, recordRequests } from "@/test/fake-api/fake-api";
+import { failAllRequests, recordRequests } from "@/test/fake-api/fake-api";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
-import { advanceTime, renderApp, restartApp } from "@/test/render-app";
-
-/** Long enough for a request, its retry and the write to storage. */
-const SYNC_DURATION_MS = 2000;
+import { advanceTime, renderApp, restartApp, SYNC_DURATION_MS } from "@/test/render-app";
 
 async function renderSyncedApp() {
   const runtime = await renderApp();
@@ -24,10 +20,6 @@ async function refetchQueries({ queryClient }) {
 
 async function readStorageText() {
   return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
-}
-
-function failAllRequests() {
-  fakeApi.use(http.all("*", () => HttpResponse.error()));
 }
 
 describe("offline cache", () => {
