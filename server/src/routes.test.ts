@@ -6,32 +6,33 @@ import { routes } from "./routes.ts";
 
 const server = await startTestServer();
 
-const owner = await createAccount(server);
-const callers = {
-  stranger: await createAccount(server, "free"),
-  formerMember: await addHouseholdMember(server, owner),
-  member: await addHouseholdMember(server, owner),
-  owner,
-};
+async function createCallers() {
+  const owner = await createAccount(server);
+  const formerMember = await addHouseholdMember(server, owner);
+  await formerMember.api.delete(`/household/members/${formerMember.id}`).expect(204);
+  return {
+    stranger: await createAccount(server, "free"),
+    formerMember,
+    member: await addHouseholdMember(server, owner),
+    owner,
+  };
+}
+
+const callers = await createCallers();
+const { owner } = callers;
 const previousPolicy = await owner.addPolicy("travel");
 const policy = await owner.addPolicy("travel-renewal", { previousVersionId: previousPolicy.id });
 const documentId = policy.documents[0].id;
 const [insight] = (await owner.getJson("/insights")).insights;
-// The owner's requests change or delete these.
-const failedPolicy = await owner.addPolicy(await createRecipeFile());
-const extendedPolicy = await owner.addPolicy(["car-schedule", "car-booklet"]);
-const deletedPolicy = await owner.addPolicy("pet");
-const removedMember = await addHouseholdMember(server, owner);
-await callers.formerMember.askQuestion();
-await callers.formerMember.saveReminder(policy);
-await callers.formerMember.api.delete(`/household/members/${callers.formerMember.id}`).expect(204);
+await owner.askQuestion();
+await owner.saveReminder(policy);
 
 const ANYONE = { stranger: 200, formerMember: 200, member: 200, owner: 200 };
 const ANYONE_NO_CONTENT = { stranger: 204, formerMember: 204, member: 204, owner: 204 };
 const HOUSEHOLD_ONLY = { stranger: 404, formerMember: 404, member: 200, owner: 200 };
 const OWNER_ONLY = { stranger: 404, formerMember: 404, member: 403, owner: 200 };
 
-/** Each route with its request and each caller's expected status. `deleteAccount` must stay last. */
+/** Each caller's expected status and the request, by route. A destructive request creates its own target. */
 const ROUTE_CASES = {
   getAccount: [ANYONE, ({ api }) => api.get("/account")],
   exportAccount: [ANYONE, ({ api }) => api.get("/account/export")],
@@ -42,22 +43,40 @@ const ROUTE_CASES = {
   listPolicies: [ANYONE, ({ api }) => api.get("/policies")],
   getPolicy: [HOUSEHOLD_ONLY, ({ api }) => api.get(`/policies/${policy.id}`)],
   updatePolicy: [OWNER_ONLY, (caller) => caller.updatePolicy(policy, { name: "Holidays" })],
-  retryPolicy: [OWNER_ONLY, ({ api }) => api.post(`/policies/${failedPolicy.id}/retry`)],
+  retryPolicy: [
+    OWNER_ONLY,
+    async ({ api }) => {
+      const { id } = await owner.addPolicy(await createRecipeFile());
+      return api.post(`/policies/${id}/retry`);
+    },
+  ],
   createPolicy: [
     OWNER_ONLY,
-    (caller) => caller.uploadFiles(["pet"], { previousVersionId: deletedPolicy.id }),
+    async (caller) => {
+      const { id } = await owner.addPolicy("pet");
+      return caller.uploadFiles(["pet"], { previousVersionId: id });
+    },
   ],
   deletePolicy: [
     { ...OWNER_ONLY, owner: 204 },
-    ({ api }) => api.delete(`/policies/${deletedPolicy.id}`),
+    async ({ api }) => {
+      const { id } = await owner.addPolicy("pet");
+      return api.delete(`/policies/${id}`);
+    },
   ],
   addDocuments: [
     OWNER_ONLY,
-    (caller) => caller.uploadFiles(["car-booklet"], {}, `/policies/${extendedPolicy.id}/documents`),
+    async (caller) => {
+      const { id } = await owner.addPolicy("pet");
+      return caller.uploadFiles(["pet"], {}, `/policies/${id}/documents`);
+    },
   ],
   deleteDocument: [
     OWNER_ONLY,
-    ({ api }) => api.delete(`/documents/${extendedPolicy.documents[1].id}`),
+    async ({ api }) => {
+      const { documents } = await owner.addPolicy(["pet", "pet"]);
+      return api.delete(`/documents/${documents[1].id}`);
+    },
   ],
   getPageImage: [HOUSEHOLD_ONLY, ({ api }) => api.get(`/documents/${documentId}/pages/1`)],
   getDocumentFile: [HOUSEHOLD_ONLY, ({ api }) => api.get(`/documents/${documentId}/file`)],
@@ -91,9 +110,15 @@ const ROUTE_CASES = {
   ],
   removeHouseholdMember: [
     { ...OWNER_ONLY, owner: 204 },
-    ({ api }) => api.delete(`/household/members/${removedMember.id}`),
+    async ({ api }) => {
+      const { id } = await addHouseholdMember(server, owner);
+      return api.delete(`/household/members/${id}`);
+    },
   ],
-  deleteAccount: [ANYONE_NO_CONTENT, ({ api }) => api.delete("/account")],
+  deleteAccount: [
+    ANYONE_NO_CONTENT,
+    async (_caller, callerName) => (await createCallers())[callerName].api.delete("/account"),
+  ],
 };
 
 const privateContracts = routes.filter((route) => !route.isPublic).map((route) => route.contract);
@@ -146,7 +171,7 @@ describe.each(Object.entries(ROUTE_CASES))(
     it.each(Object.entries(expectedStatuses))(
       "answers the %s with %i",
       async (callerName, expectedStatus) => {
-        const response = await sendRequest(callers[callerName]);
+        const response = await sendRequest(callers[callerName], callerName);
 
         expect(response.status).toBe(expectedStatus);
       },

@@ -60,16 +60,19 @@ export async function createAccount(server, plan = "premium") {
     askQuestion: (text = "What's my excess?", fields = {}) =>
       api.post("/questions").send({ text, ...fields }),
     saveReminder: (policy, settings = {}) =>
-      api
-        .post("/reminders")
-        .send({
-          policyId: policy.id,
-          leadDays: 7,
-          enabled: true,
-          timeZone: "Europe/London",
-          ...settings,
-        }),
+      api.post("/reminders").send({
+        policyId: policy.id,
+        leadDays: 7,
+        enabled: true,
+        timeZone: "Europe/London",
+        ...settings,
+      }),
   };
+}
+
+export async function createAccountWithPolicy(server, plan) {
+  const account = await createAccount(server, plan);
+  return { ...account, policy: await account.addPolicy("travel") };
 }
 
 export async function addHouseholdMember(server, owner, plan = "free") {

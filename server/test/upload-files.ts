@@ -3,25 +3,29 @@ import PdfDocument from "pdfkit";
 import sharp from "sharp";
 import { renderSampleDocument } from "../dev/samples/sample-documents.ts";
 
+// Read before any test moves the clock, because all the tests of a worker share the rendered files.
+const today = new Date();
 const sampleBytesByName = new Map();
 
 export async function createSampleFile(sampleName) {
   if (!sampleBytesByName.has(sampleName))
-    sampleBytesByName.set(sampleName, renderSampleDocument(sampleName, new Date()));
+    sampleBytesByName.set(sampleName, renderSampleDocument(sampleName, today));
   return { name: `${sampleName}.pdf`, bytes: await sampleBytesByName.get(sampleName) };
 }
 
-/** A readable English PDF that is not about insurance, so its policy fails. */
-export async function createRecipeFile({ pageCount = 1, userPassword } = {}) {
+export async function createPdfFile(text, { pageCount = 1, userPassword } = {}) {
   const pdf = new PdfDocument({ userPassword });
-  pdf.text(
-    "Put the flour and the butter in a bowl, add a little water, and then bake the dough for an hour until it is brown. ".repeat(
-      8,
-    ),
-  );
+  pdf.text(text);
   for (let page = 2; page <= pageCount; page++) pdf.addPage();
   pdf.end();
-  return { name: "recipe.pdf", bytes: await buffer(pdf) };
+  return { name: "document.pdf", bytes: await buffer(pdf) };
+}
+
+/** A readable English PDF that is not about insurance, so its policy fails. */
+export function createRecipeFile(options) {
+  const sentence =
+    "Put the flour and the butter in a bowl, add a little water, and then bake the dough for an hour until it is brown. ";
+  return createPdfFile(sentence.repeat(8), options);
 }
 
 export async function createBlankPhotoFile() {

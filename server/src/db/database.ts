@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 /** The connection pool or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -23,7 +24,18 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 export function createDatabase(pool: pg.Pool): NodePgDatabase {
-  return drizzle({ client: pool, casing: "snake_case" });
+  const db = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle never releases a pooled connection on which `begin` fails, so each PostgreSQL restart
+  // could shrink the pool for good. Given a single connection, it leaves the release to its caller.
+  db.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 /** Returns the row of a statement that always produces one, such as `insert … returning`. */

@@ -17,12 +17,12 @@ export function handleUnknownRoute(request: Request): never {
   throw new ApiError("not_found", `no route matches ${request.method} ${request.path}`);
 }
 
-// Express recognises an error handler by its four parameters.
-// eslint-disable-next-line @typescript-eslint/no-unused-vars
 export function handleError(
   error: Error,
   _request: Request,
   response: Response,
+  // Express recognises an error handler by its four parameters.
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars
   _next: NextFunction,
 ): void {
   const { status, body } = convertToApiError(error);

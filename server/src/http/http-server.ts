@@ -3,6 +3,8 @@ import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo, ListenOptions } from "node:net";
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+/** Node.js allows 5 minutes, less than a large upload takes on a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export interface HttpServer {
   port: number;
@@ -14,7 +16,7 @@ export async function startHttpServer(
   listener: RequestListener,
   options: ListenOptions,
 ): Promise<HttpServer> {
-  const server = createServer(listener).listen(options);
+  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, listener).listen(options);
   await once(server, "listening");
   return {
     // A TCP listener's address is always an AddressInfo.

@@ -17,43 +17,47 @@ export const RATE_LIMITS = {
   exportPerUser: { points: 10, duration: secondsInHour },
 } as const;
 
+type RateLimitName = keyof typeof RATE_LIMITS;
+
 export interface RateLimiter {
   /** Counts one use by `subject`, and throws `rate_limited` when it exceeds the limit. */
-  consume(limitName: keyof typeof RATE_LIMITS, subject: string | undefined): Promise<void>;
+  consume(limitName: RateLimitName, subject: string | undefined): Promise<void>;
+  /** Undoes one `consume`. */
+  refund(limitName: RateLimitName, subject: string): Promise<void>;
   deleteCounters(subject: string): Promise<void>;
 }
 
 /** Counters are keyed by a hash of their subject, which keeps e-mail and IP addresses out of the table. */
 export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
-  const storeOptions = {
-    storeClient: pool,
-    tableName: "rate_limits",
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-  };
+  function createLimiter(limitName: RateLimitName): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      ...RATE_LIMITS[limitName],
+      keyPrefix: limitName,
+      storeClient: pool,
+      tableName: "rate_limits",
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+    });
+  }
+
   return {
     async consume(limitName, subject = "unknown") {
-      const limiter = new RateLimiterPostgres({
-        ...storeOptions,
-        ...RATE_LIMITS[limitName],
-        keyPrefix: limitName,
-      });
       try {
-        await limiter.consume(computeKeyedHash(secret, subject));
+        await createLimiter(limitName).consume(computeKeyedHash(secret, subject));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new ApiError("rate_limited", `limit ${limitName} resets in ${error.msBeforeNext} ms`);
       }
     },
 
+    async refund(limitName, subject) {
+      await createLimiter(limitName).reward(computeKeyedHash(secret, subject));
+    },
+
     async deleteCounters(subject) {
-      for (const [limitName, limit] of Object.entries(RATE_LIMITS)) {
-        const limiter = new RateLimiterPostgres({
-          ...storeOptions,
-          ...limit,
-          keyPrefix: limitName,
-        });
-        await limiter.delete(computeKeyedHash(secret, subject));
+      // Object.keys widens the key type to string.
+      for (const limitName of Object.keys(RATE_LIMITS) as RateLimitName[]) {
+        await createLimiter(limitName).delete(computeKeyedHash(secret, subject));
       }
     },
   };

@@ -19,6 +19,12 @@ export function createQueueLogger(logger: Logger): QueueLogger {
 }
 
 export async function startJobRunner(dependencies: Dependencies): Promise<JobRunner> {
+  // The queue does not await the write of a job's result, so during a database outage its rejection
+  // would end the process. The job stays locked, and `requeue_stalled_work` replaces it.
+  const logRejection = (error: unknown): void =>
+    dependencies.logger.error({ err: error }, "unhandled rejection");
+  process.on("unhandledRejection", logRejection);
+
   const shutdownController = new AbortController();
   const { process_photo_policy, ...generalTasks } = createTasks(
     dependencies,
@@ -49,6 +55,7 @@ export async function startJobRunner(dependencies: Dependencies): Promise<JobRun
       const stopPromises = runners.map((runner) => runner.stop());
       shutdownController.abort();
       await Promise.all(stopPromises);
+      process.off("unhandledRejection", logRejection);
     },
   };
 }

@@ -1,11 +1,11 @@
-import type { TaskList } from "graphile-worker";
+import type { Task, TaskList } from "graphile-worker";
 import type { Dependencies } from "../dependencies.ts";
 import {
   raiseEndingAlerts,
   raiseReminderAlerts,
 } from "../modules/alerts/scheduled-alerts.service.ts";
 import { refreshInsights } from "../modules/insights/insight-refresh.service.ts";
-import { requeuePendingAnalyses } from "../modules/insights/pending-analyses.ts";
+import { enqueueDueAnalyses } from "../modules/insights/pending-analyses.ts";
 import {
   deleteExpiredRows,
   deleteOrphanedFiles,
@@ -23,10 +23,25 @@ export const CRONTAB = `
 7 * * * * delete_expired_data ?max=1
 `;
 
+/** The queue stores a failed job's error message, and database and SMTP errors repeat users' data in it. */
+function redactErrors(tasks: TaskList): TaskList {
+  const entries = Object.entries(tasks).map(([taskName, task]): [string, Task] => [
+    taskName,
+    async (payload, helpers) => {
+      try {
+        await task?.(payload, helpers);
+      } catch (cause) {
+        throw new Error(`task ${taskName} failed`, { cause });
+      }
+    },
+  ]);
+  return Object.fromEntries(entries);
+}
+
 /** `shutdownSignal` interrupts processing, so that another worker can take the policy at once. */
 export function createTasks(dependencies: Dependencies, shutdownSignal: AbortSignal): TaskList {
   const { db } = dependencies;
-  return {
+  return redactErrors({
     process_pdf_policy: ({ policyId }) => processPolicy(dependencies, policyId, shutdownSignal),
     process_photo_policy: ({ policyId }) => processPolicy(dependencies, policyId, shutdownSignal),
     send_processing_mail: ({ policyId }) => sendProcessingMail(dependencies, policyId),
@@ -34,7 +49,7 @@ export function createTasks(dependencies: Dependencies, shutdownSignal: AbortSig
     renew_subscriptions: () => renewDueSubscriptions(dependencies),
     async requeue_stalled_work() {
       await requeueStalledPolicies(db);
-      await requeuePendingAnalyses(db);
+      await enqueueDueAnalyses(db);
     },
     async raise_scheduled_alerts() {
       await raiseReminderAlerts(db, new Date());
@@ -44,5 +59,5 @@ export function createTasks(dependencies: Dependencies, shutdownSignal: AbortSig
       await deleteExpiredRows(dependencies, new Date());
       await deleteOrphanedFiles(dependencies, new Date());
     },
-  };
+  });
 }

@@ -1,5 +1,6 @@
 import {
   boolean,
+  date,
   index,
   integer,
   json,
@@ -7,12 +8,11 @@ import {
   pgEnum,
   pgTable,
   text,
-  timestamp,
   unique,
   uuid,
 } from "drizzle-orm/pg-core";
 import type { InsightDetails } from "../../modules/insights/insights.schemas.ts";
-import { createdAt, id, MONEY, WITH_TIME_ZONE } from "./columns.ts";
+import { createdAt, id, MONEY } from "./columns.ts";
 import { users } from "./users.ts";
 
 export const insightKindEnum = pgEnum("insight_kind", [
@@ -52,10 +52,10 @@ export const insights = pgTable(
 );
 export type InsightRow = typeof insights.$inferSelect;
 
-/** The users whose policies changed since their insights were last computed. */
+/** The users whose insights are out of date from `dueOn` (UTC). */
 export const pendingAnalyses = pgTable("pending_analyses", {
   userId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: "cascade" }),
-  requestedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  dueOn: date().notNull().defaultNow(),
 });

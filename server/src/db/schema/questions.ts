@@ -2,7 +2,7 @@ import {
   bigint,
   index,
   integer,
-  jsonb,
+  json,
   pgEnum,
   pgTable,
   primaryKey,
@@ -30,6 +30,8 @@ export const questions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     scopePolicyId: uuid().references(() => policies.id, { onDelete: "cascade" }),
+    /** The scope, and each policy that the answer quotes or describes. Losing any one hides the question. */
+    policyIds: uuid().array().notNull().default([]),
     idempotencyKey: text(),
     text: text().notNull(),
     answer: text().notNull(),
@@ -40,7 +42,11 @@ export const questions = pgTable(
       .notNull()
       .$defaultFn(() => new Date()),
   },
-  (table) => [index().on(table.userId, table.sequence), index().on(table.scopePolicyId)],
+  (table) => [
+    index().on(table.userId, table.sequence),
+    index().on(table.scopePolicyId),
+    index().using("gin", table.policyIds),
+  ],
 );
 export type QuestionRow = typeof questions.$inferSelect;
 
@@ -62,7 +68,7 @@ export const citations = pgTable(
       .references(() => documents.id, { onDelete: "cascade" }),
     page: integer().notNull(),
     quote: text().notNull(),
-    details: jsonb().$type<CitationDetails>().notNull(),
+    details: json().$type<CitationDetails>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.questionId, table.sortIndex] }),

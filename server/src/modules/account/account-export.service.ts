@@ -1,4 +1,7 @@
+import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { Readable } from "node:stream";
+import { callbackify } from "node:util";
 import { eq } from "drizzle-orm";
 import sanitizeFileName from "sanitize-filename";
 import { ZipFile } from "yazl";
@@ -53,9 +56,11 @@ export async function createAccountExport(
   archive.on("error", (error) => archive.outputStream.emit("error", error));
   archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), "coverlight.json");
   for (const document of policies.flatMap((policy) => policy.documents)) {
-    archive.addFile(storage.getOriginalPath(document.id), getArchivePath(document), {
-      compress: false,
-    });
+    // `addFile` would leave its file open when the client stops the download.
+    const readOriginal = callbackify(async () =>
+      Readable.from(await readFile(storage.getOriginalPath(document.id))),
+    );
+    archive.addReadStreamLazy(getArchivePath(document), { compress: false }, readOriginal);
   }
   archive.end();
   return archive.outputStream;

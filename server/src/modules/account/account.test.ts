@@ -14,9 +14,8 @@ async function downloadExport(account) {
 }
 
 describe("deleting an account", () => {
-  // This test runs first, so that the database and the storage hold only its account.
   it("leaves no row and no file", async () => {
-    const emptyState = [await dumpDatabase(server), await server.listStoredPaths()];
+    const expectedState = [await dumpDatabase(server), await server.listStoredPaths()];
     const account = await createAccount(server);
     await sendSignInMail(server.dependencies, account.email);
     await account.api.post("/household/invites");
@@ -30,7 +29,7 @@ describe("deleting an account", () => {
 
     await account.api.delete("/account").expect(204);
 
-    expect([await dumpDatabase(server), await server.listStoredPaths()]).toEqual(emptyState);
+    expect([await dumpDatabase(server), await server.listStoredPaths()]).toEqual(expectedState);
   });
 
   it("ends its sessions", async () => {
@@ -99,6 +98,14 @@ describe("the export", () => {
     const { files } = await downloadExport(account);
 
     expect(Object.keys(files)).toEqual([`documents/${policy.documents[0].id}/bnotes.pdf`]);
+  });
+
+  it("fails when an original file is missing", async () => {
+    const account = await createAccount(server);
+    const policy = await account.addPolicy("travel");
+    await server.storage.deleteDocuments([policy.documents[0].id]);
+
+    await expect(downloadExport(account)).rejects.toThrow();
   });
 
   it("leaves out the files that others share", async () => {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineRoute, type Route } from "../../http/define-route.ts";
+import { idSchema } from "../../http/input.ts";
 import { alertSchema } from "./alerts.schemas.ts";
 import { listAlerts, markAlertsRead } from "./alerts.service.ts";
 
@@ -20,7 +21,7 @@ export const alertRoutes: Route[] = [
       path: "/alerts/read",
       operationId: "markAlertsRead",
       summary: "Mark alerts as read",
-      body: z.object({ alertIds: z.array(z.uuid()) }),
+      body: z.object({ alertIds: z.array(idSchema) }),
     },
     ({ dependencies: { db }, user, body }) => markAlertsRead(db, user.id, body.alertIds),
   ),

@@ -1,5 +1,5 @@
 import { addMinutes, subDays } from "date-fns";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createAccount } from "../../../test/accounts.ts";
 import { startTestServer } from "../../../test/test-server.ts";
 import { createRecipeFile } from "../../../test/upload-files.ts";
@@ -93,6 +93,20 @@ it("raises no ending alert for a policy that has been renewed", async () => {
   await account.addPolicy("travel-renewal", { previousVersionId: previous.id });
 
   await raiseEndingAlerts(server.db, subDays(new Date(previous.endDate), 2));
+
+  expect(await listAlerts(account, "policy_ending")).toEqual([]);
+});
+
+it("raises no ending alert when the newest version has already ended", async () => {
+  const account = await createAccount(server);
+  const previous = await account.addPolicy("travel-renewal");
+  await account.addPolicy("travel", { previousVersionId: previous.id });
+  const now = subDays(new Date(previous.endDate), 2);
+  vi.setSystemTime(now);
+  await account.setPlan("premium");
+  await account.signIn();
+
+  await raiseEndingAlerts(server.db, now);
 
   expect(await listAlerts(account, "policy_ending")).toEqual([]);
 });

@@ -67,7 +67,7 @@ export async function raiseEndingAlerts(db: Database, now: Date): Promise<void> 
 
   for (const chain of chains) {
     const { id, name, endDate } = getRenewingVersion(chain);
-    if (endDate === null || endDate > lastEndDate) continue;
+    if (endDate === null || endDate < formatUtcDate(now) || endDate > lastEndDate) continue;
     await raiseAlerts(db, [
       {
         userId: chain.ownerId,

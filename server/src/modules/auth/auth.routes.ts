@@ -23,8 +23,6 @@ export const authRoutes: Route[] = [
     },
     async ({ dependencies, request, body: { email } }) => {
       await dependencies.rateLimiter.consume("signInMailPerIp", request.ip);
-      await dependencies.rateLimiter.consume("signInMailPerEmail", email);
-      await dependencies.rateLimiter.consume("dailySignInMailPerEmail", email);
       await sendSignInMail(dependencies, email);
       return { email };
     },

@@ -2,8 +2,15 @@ import { z } from "zod";
 import { typedCodeSchema } from "../../http/input.ts";
 
 const MAX_EMAIL_LENGTH = 254;
+/** Keyboards add a space after a full stop, and contact lists copy direction marks with an address. */
+const WHITESPACE_OR_INVISIBLE_PATTERN = /[\s\p{Cf}]/gu;
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+export const emailSchema = z
+  .string()
+  .overwrite((email) => email.replace(WHITESPACE_OR_INVISIBLE_PATTERN, ""))
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email());
 
 export const signInProofSchema = z.union([
   z.object({ email: emailSchema, code: typedCodeSchema }),

@@ -11,13 +11,25 @@ import { computeKeyedHash, generateRandomToken, signToken, verifyToken } from ".
 export const SIGN_IN_LINK_PATH = "/auth/email/link";
 const CHALLENGE_LIFETIME_MINUTES = 15;
 const MAX_ATTEMPT_COUNT = 5;
+const MAIL_RATE_LIMIT_NAMES = ["signInMailPerEmail", "dailySignInMailPerEmail"] as const;
 
 /** Mails a new code and link. It never reads the users table, so it cannot reveal an account. */
 export async function sendSignInMail(dependencies: Dependencies, email: string): Promise<void> {
-  const { db, config, mailer } = dependencies;
+  const { db, config, mailer, rateLimiter } = dependencies;
+  for (const limitName of MAIL_RATE_LIMIT_NAMES) await rateLimiter.consume(limitName, email);
+
   const expiresAt = addMinutes(new Date(), CHALLENGE_LIFETIME_MINUTES);
   const code = dependencies.generateSignInCode(email);
   const token = await signToken(config.authSecret, "sign-in", generateRandomToken(), expiresAt);
+  const link = new URL(`${SIGN_IN_LINK_PATH}?token=${token}`, config.publicUrl);
+  try {
+    await mailer.sendMail(email, composeSignInMail(code, link.href, CHALLENGE_LIFETIME_MINUTES));
+  } catch (cause) {
+    for (const limitName of MAIL_RATE_LIMIT_NAMES) await rateLimiter.refund(limitName, email);
+    throw new ApiError("mail_unavailable", "the SMTP server did not accept the mail", { cause });
+  }
+
+  // Stored after sending, so a refunded mail neither replaces a valid code nor grants new attempts.
   const challenge = {
     email,
     codeHash: computeKeyedHash(config.authSecret, code),
@@ -29,13 +41,6 @@ export async function sendSignInMail(dependencies: Dependencies, email: string):
     .insert(signInChallenges)
     .values(challenge)
     .onConflictDoUpdate({ target: signInChallenges.email, set: challenge });
-
-  const link = new URL(`${SIGN_IN_LINK_PATH}?token=${token}`, config.publicUrl);
-  try {
-    await mailer.sendMail(email, composeSignInMail(code, link.href, CHALLENGE_LIFETIME_MINUTES));
-  } catch (cause) {
-    throw new ApiError("mail_unavailable", "the SMTP server did not accept the mail", { cause });
-  }
 }
 
 /** Deleting and reading in one statement makes a challenge single-use under parallel requests. */

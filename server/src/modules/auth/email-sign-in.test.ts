@@ -153,6 +153,22 @@ describe("starting a sign-in", () => {
     expect(countSuccesses(await sendInParallel(8, () => startSignIn(email)))).toBe(5);
   });
 
+  it.each(["sam @coverlight.example", "sam@coverlight. example", "\u202asam@coverlight.example"])(
+    "ignores the space or invisible character in %j",
+    async (email) => {
+      expect((await startSignIn(email)).body.email).toBe("sam@coverlight.example");
+    },
+  );
+
+  it("does not count a mail that the SMTP server refused", async () => {
+    const email = createEmail();
+    const sendMail = vi.spyOn(server.mailer, "sendMail").mockRejectedValue(new Error("ETIMEDOUT"));
+    await sendInParallel(5, () => startSignIn(email));
+    sendMail.mockRestore();
+
+    expect((await startSignIn(email)).status).toBe(200);
+  });
+
   it("refuses an address with a header in it", async () => {
     expect((await startSignIn("a@coverlight.example\r\nBcc: b@coverlight.example")).body.code).toBe(
       "invalid_request",

@@ -55,22 +55,28 @@ export async function refreshSession(
     computeKeyedHash(config.authSecret, refreshToken),
   );
   const [row] = await db
-    .select({ session: sessions, rotatedAt: refreshTokens.rotatedAt })
+    .select()
     .from(refreshTokens)
-    .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
     .where(and(isThisToken, gt(refreshTokens.expiresAt, now)));
   if (!row) throw new ApiError("unauthorized", "refreshToken is unknown or expired");
 
   if (row.rotatedAt && addSeconds(row.rotatedAt, ROTATION_GRACE_SECONDS) < now) {
-    await db.delete(sessions).where(eq(sessions.id, row.session.id));
+    await db.delete(sessions).where(eq(sessions.id, row.sessionId));
     throw new ApiError("unauthorized", "refreshToken was reused, so its session is revoked");
   }
   return db.transaction(async (transaction) => {
+    // Sign-out locks the session before its tokens. The same order here prevents a deadlock.
+    const [session] = await transaction
+      .select()
+      .from(sessions)
+      .where(eq(sessions.id, row.sessionId))
+      .for("key share");
+    if (!session) throw new ApiError("unauthorized", "the session has ended");
     await transaction
       .update(refreshTokens)
       .set({ rotatedAt: now })
       .where(and(isThisToken, isNull(refreshTokens.rotatedAt)));
-    return issueTokens(transaction, config.authSecret, row.session);
+    return issueTokens(transaction, config.authSecret, session);
   });
 }
 

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { advanceClock, createEmail } from "../../../test/accounts.ts";
+import { advanceClock, createEmail, sendInParallel } from "../../../test/accounts.ts";
 import { dumpDatabase, startTestServer } from "../../../test/test-server.ts";
 import { startSession } from "./sessions.service.ts";
 
@@ -91,4 +91,14 @@ it("keeps the account's other session on sign-out", async () => {
   await signOut(await createSession(email));
 
   expect(await getAccountStatus(otherTokens)).toBe(200);
+});
+
+it("answers a refresh that runs during sign-out without a server error", async () => {
+  const statuses = await sendInParallel(40, async () => {
+    const tokens = await createSession();
+    const [response] = await Promise.all([refreshTokens(tokens), signOut(tokens)]);
+    return response.status;
+  });
+
+  expect(statuses).not.toContain(500);
 });

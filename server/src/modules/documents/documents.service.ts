@@ -1,7 +1,6 @@
 import { and, eq, inArray } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { documents, type DocumentRow } from "../../db/schema/documents.ts";
-import { citations } from "../../db/schema/questions.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { assertWithinQuotas } from "../limits/limits.service.ts";
@@ -30,7 +29,7 @@ export async function getVisibleDocument(
 }
 
 export async function deleteDocumentRow(transaction: Database, documentId: string): Promise<void> {
-  await deleteCitingQuestions(transaction, eq(citations.documentId, documentId));
+  await deleteCitingQuestions(transaction, documentId);
   await transaction.delete(documents).where(eq(documents.id, documentId));
 }
 

@@ -33,6 +33,12 @@ describe("a page image", () => {
     expect(response.body.equals(firstResponse.body)).toBe(true);
   });
 
+  it("is found by an upper-case document id", async () => {
+    const { id } = await addDocument();
+
+    expect((await account.api.get(`/documents/${id.toUpperCase()}/pages/1`)).status).toBe(200);
+  });
+
   it.each(["0", "4", "first"])("of page %s in a 3-page document is not found", async (page) => {
     const { id } = await addDocument();
 

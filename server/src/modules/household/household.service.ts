@@ -69,7 +69,7 @@ export function createInvite({ db, config }: Dependencies, userId: string): Prom
 }
 
 /** An owner whom nobody has joined gives up their household by joining another. */
-async function dissolveEmptyHousehold(transaction: Database, householdId: string): Promise<void> {
+async function deleteEmptyHousehold(transaction: Database, householdId: string): Promise<void> {
   if (
     (await transaction.$count(householdMembers, eq(householdMembers.householdId, householdId))) > 1
   ) {
@@ -93,7 +93,7 @@ export function joinHousehold(
     if (invite.householdId === user.household?.id) {
       throw new ApiError("already_in_household", "code belongs to the user's own household");
     }
-    if (user.household) await dissolveEmptyHousehold(transaction, user.household.id);
+    if (user.household) await deleteEmptyHousehold(transaction, user.household.id);
     await transaction.insert(householdMembers).values({ householdId: invite.householdId, userId });
 
     const { household } = await getUser(transaction, eq(users.id, userId));

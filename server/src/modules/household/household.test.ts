@@ -123,6 +123,17 @@ describe.each([
   );
 });
 
+it("hides an answer that states only a corrected value after unsharing", async () => {
+  const { owner, member } = await createHousehold(server);
+  const policy = await owner.addPolicy("travel");
+  await owner.updatePolicy(policy, { premiumAmount: 123.45 });
+  await member.askQuestion("What is my premium?").expect(/£123\.45/);
+
+  await owner.updatePolicy(policy, { isShared: false });
+
+  expect((await member.getJson("/questions")).questions).toEqual([]);
+});
+
 it("takes a member's shared policy back when they leave", async () => {
   const { owner, member } = await createHousehold(server);
   await member.updatePolicy(await member.addPolicy("phone"), { isShared: true });

@@ -43,7 +43,7 @@ async function loadComparablePolicies(
   });
 }
 
-function describeFinding(
+function buildInsightDetails(
   finding: Finding,
   policies: ComparablePolicy[],
   { createSource }: SourceResolver,
@@ -88,7 +88,7 @@ async function computeFindings(
     body: finding.body,
     estSavingYearly: finding.estimate?.amount ?? null,
     currency: finding.estimate?.currency ?? null,
-    details: describeFinding(finding, policies, sourceResolver),
+    details: buildInsightDetails(finding, policies, sourceResolver),
     involvesEndedPolicy: finding.involvesEndedPolicy,
   }));
 }

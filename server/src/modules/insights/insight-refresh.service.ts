@@ -8,11 +8,11 @@ import { matchVisibleChains } from "../policies/policy-access.ts";
 import { listChains } from "../policies/policy-chains.ts";
 import { getUser } from "../users/users.service.ts";
 import { computeInsights } from "./compute-insights.ts";
-import { takeAnalysisRequest } from "./pending-analyses.ts";
+import { scheduleNextAnalysis, takeAnalysisRequest } from "./pending-analyses.ts";
 
 const policyNameList = new Intl.ListFormat("en-GB");
 
-function describeAlerts({
+function buildAlerts({
   id,
   userId,
   kind,
@@ -30,13 +30,15 @@ function describeAlerts({
   return [];
 }
 
-/** Runs the analysis again if the user's policies changed since its last run. */
+/** Runs the analysis again if one of the user's policies has changed, started or ended since its last run. */
 export function refreshInsights(db: Database, userId: string): Promise<void> {
   return db.transaction(async (transaction) => {
     if (!(await takeAnalysisRequest(transaction, userId))) return;
     const user = await getUser(transaction, eq(users.id, userId));
     const chains = await listChains(transaction, matchVisibleChains(user));
-    const computedInsights = await computeInsights(transaction, chains, formatUtcDate(new Date()));
+    const today = formatUtcDate(new Date());
+    const computedInsights = await computeInsights(transaction, chains, today);
+    await scheduleNextAnalysis(transaction, userId, chains, today);
 
     const currentKeys = computedInsights.map((insight) => insight.key);
     await transaction
@@ -56,7 +58,7 @@ export function refreshInsights(db: Database, userId: string): Promise<void> {
           setWhere: ne(insights.state, "acted"),
         })
         .returning();
-      if (row?.state === "open" && !involvesEndedPolicy) newAlerts.push(...describeAlerts(row));
+      if (row?.state === "open" && !involvesEndedPolicy) newAlerts.push(...buildAlerts(row));
     }
     if (user.plan !== "free") await raiseAlerts(transaction, newAlerts);
   });

@@ -1,5 +1,5 @@
-import { subDays } from "date-fns";
-import { describe, expect, it } from "vitest";
+import { addDays, subDays } from "date-fns";
+import { describe, expect, it, vi } from "vitest";
 import { createAccount } from "../../../test/accounts.ts";
 import { startTestServer } from "../../../test/test-server.ts";
 import { formatUtcDate } from "../../dates.ts";
@@ -51,6 +51,33 @@ describe("an overlap", () => {
     await server.runJobs();
 
     expect(await findOverlap()).toMatchObject({ id: overlap.id, state: "dismissed" });
+  });
+});
+
+describe("without an edit, an overlap", () => {
+  it("says that a policy has ended once its end date has passed", async () => {
+    const { account, phonePolicy, findOverlap } = await createOverlap();
+    await account.updatePolicy(phonePolicy, { endDate: formatUtcDate(addDays(new Date(), 1)) });
+    await server.runJobs();
+
+    vi.setSystemTime(addDays(new Date(), 3));
+    await account.signIn();
+
+    expect((await findOverlap()).notes.join()).toContain(`${phonePolicy.name} ended on`);
+  });
+
+  it("moves to a renewal on its start date", async () => {
+    const account = await createAccount(server);
+    const previous = await account.addPolicy("travel");
+    const renewal = await account.addPolicy("travel-renewal", { previousVersionId: previous.id });
+    await account.updatePolicy(await account.addPolicy("travel"), { endDate: renewal.endDate });
+    await server.runJobs();
+
+    vi.setSystemTime(renewal.startDate);
+    await account.signIn();
+
+    const { insights } = await account.getJson("/insights");
+    expect(insights.find(({ kind }) => kind === "overlap").policyIds).toContain(renewal.id);
   });
 });
 

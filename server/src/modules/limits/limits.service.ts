@@ -110,7 +110,7 @@ export async function assertWithinQuotas(
 }
 
 /** Counts one answered question of a free user. Call it inside `runWithUserLock`. */
-export async function spendQuestion(transaction: Database, user: User): Promise<void> {
+export async function consumeQuestionQuota(transaction: Database, user: User): Promise<void> {
   if (user.plan !== "free") return;
   await transaction
     .insert(usageCounters)

@@ -1,14 +1,14 @@
 import { describe, expect, it, vi } from "vitest";
-import { countSuccesses, createAccount, sendInParallel } from "../../../test/accounts.ts";
+import {
+  countSuccesses,
+  createAccount,
+  createAccountWithPolicy,
+  sendInParallel,
+} from "../../../test/accounts.ts";
 import { startTestServer } from "../../../test/test-server.ts";
 import { createBlankPhotoFile, createRecipeFile } from "../../../test/upload-files.ts";
 
 const server = await startTestServer();
-
-async function createFreeTraveller() {
-  const account = await createAccount(server, "free");
-  return { ...account, policy: await account.addPolicy("travel") };
-}
 
 async function createDowngradedAccount() {
   const account = await createAccount(server);
@@ -23,7 +23,9 @@ async function getUsage(account) {
 
 describe("the policy limit", () => {
   it("refuses a second policy and names the limit", async () => {
-    const response = await (await createFreeTraveller()).uploadFiles(["pet"]);
+    const account = await createAccountWithPolicy(server, "free");
+
+    const response = await account.uploadFiles(["pet"]);
 
     expect(response).toMatchObject({
       status: 403,
@@ -38,7 +40,7 @@ describe("the policy limit", () => {
   });
 
   it("allows a renewal", async () => {
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
 
     expect(
       (await account.uploadFiles(["travel-renewal"], { previousVersionId: account.policy.id }))
@@ -64,7 +66,7 @@ describe("the policy limit", () => {
   });
 
   it("refuses to split a chain in two", async () => {
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
     const renewal = await account.addPolicy("pet", { previousVersionId: account.policy.id });
 
     expect((await account.updatePolicy(renewal, { previousVersionId: null })).body.limit).toBe(
@@ -75,7 +77,7 @@ describe("the policy limit", () => {
 
 describe("the PDF limit", () => {
   it("stops at exactly five under 20 parallel uploads", async () => {
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
 
     await sendInParallel(20, () =>
       account.uploadFiles(["travel"], {}, `/policies/${account.policy.id}/documents`),
@@ -98,28 +100,37 @@ describe("the PDF limit", () => {
 
 describe("the question limit", () => {
   it("reports the remaining count", async () => {
-    expect((await (await createFreeTraveller()).askQuestion()).body.remainingQuestionCount).toBe(9);
+    const account = await createAccountWithPolicy(server, "free");
+
+    expect((await account.askQuestion()).body.remainingQuestionCount).toBe(9);
   });
 
   it("counts a question that finds nothing", async () => {
-    const { body } = await (
-      await createFreeTraveller()
-    ).askQuestion("Is subsidence of my greenhouse covered?");
+    const account = await createAccountWithPolicy(server, "free");
+
+    const { body } = await account.askQuestion("Is subsidence of my greenhouse covered?");
 
     expect(body).toMatchObject({ citations: [], remainingQuestionCount: 9 });
   });
 
   it("answers exactly ten of 20 parallel questions", async () => {
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
 
     const responses = await sendInParallel(20, () => account.askQuestion());
 
     expect(countSuccesses(responses)).toBe(10);
+  });
+
+  it("does not count a refused question", async () => {
+    const account = await createAccountWithPolicy(server, "free");
+
+    await sendInParallel(11, () => account.askQuestion());
+
     expect((await getUsage(account)).questions.used).toBe(10);
   });
 
   it("does not count a question whose answering fails", async () => {
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
     vi.spyOn(server.policyIndexCache, "get").mockImplementation(() => {
       throw new Error("answering failed");
     });
@@ -131,7 +142,7 @@ describe("the question limit", () => {
 
   it("starts again with the UTC month", async () => {
     vi.setSystemTime("2031-03-31T23:59:00Z");
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
     await sendInParallel(10, () => account.askQuestion());
     vi.setSystemTime("2031-04-01T00:00:00Z");
 
@@ -139,7 +150,7 @@ describe("the question limit", () => {
   });
 
   it("does not apply to Premium", async () => {
-    const account = await createFreeTraveller();
+    const account = await createAccountWithPolicy(server, "free");
     await account.setPlan("premium");
 
     expect(countSuccesses(await sendInParallel(11, () => account.askQuestion()))).toBe(11);

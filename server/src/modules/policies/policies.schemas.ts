@@ -3,13 +3,13 @@ import { DOCUMENT_KINDS } from "../../analysis/extraction/fields/fields.types.ts
 import { DOCUMENT_MIME_TYPES } from "../../analysis/parsing/parsing.types.ts";
 import { POLICY_SUBTYPES, POLICY_TYPES, PREMIUM_PERIODS } from "../../analysis/policy.types.ts";
 import { failureReasonEnum, policyStatusEnum } from "../../db/schema/policies.ts";
-import { lineSchema } from "../../http/input.ts";
+import { idSchema, lineSchema } from "../../http/input.ts";
 import { policyContentSchema, summaryFieldNameSchema } from "./policy-content.schemas.ts";
 
 const MAX_NAME_LENGTH = 60;
 const MAX_INSURER_LENGTH = 100;
 const MAX_POLICY_NUMBER_LENGTH = 60;
-const MAX_AMOUNT = 1_000_000_000;
+export const MAX_AMOUNT = 1_000_000_000;
 
 export const policyTypeSchema = z.enum(POLICY_TYPES).meta({ id: "PolicyType" });
 export const policySubtypeSchema = z.enum(POLICY_SUBTYPES).meta({ id: "PolicySubtype" });
@@ -73,12 +73,9 @@ const policyDocumentSchema = z
     pageCount: z.int(),
     sizeBytes: z.int(),
     uploadedAt: z.iso.datetime(),
-    duplicateOf: z
-      .object({ policyId: z.uuid(), policyName: z.string() })
-      .nullable()
-      .meta({
-        description: "The caller's policy that already had this file. It can be this policy.",
-      }),
+    duplicateOf: z.object({ policyId: z.uuid(), policyName: z.string() }).nullable().meta({
+      description: "The caller's policy that already had this file. It can be this policy.",
+    }),
   })
   .meta({ id: "PolicyDocument" });
 export type PolicyDocument = z.infer<typeof policyDocumentSchema>;
@@ -119,8 +116,7 @@ export const policyUpdateSchema = z
     excessAmount: amountInputSchema.nullable(),
     selectedTier: z.string().nullable(),
     isShared: z.boolean(),
-    previousVersionId: z
-      .uuid()
+    previousVersionId: idSchema
       .nullable()
       .meta({ description: "Links the policy as a renewal. Null unlinks it." }),
   })

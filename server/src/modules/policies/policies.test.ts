@@ -19,6 +19,10 @@ describe("a processed policy", async () => {
     });
   });
 
+  it("is found by its id in upper case", async () => {
+    expect((await account.api.get(`/policies/${policy.id.toUpperCase()}`)).body.id).toBe(policy.id);
+  });
+
   it("gives only the last four characters of its number", () => {
     expect(policy.policyNumberLast4).toBe("4821");
     expect(policy).not.toHaveProperty("policyNumber");
@@ -79,6 +83,17 @@ describe("deleting a policy", () => {
     expect(await dumpDatabase(server)).not.toMatch(
       new RegExp([policy.id, policy.documents[0].id, question.body.id].join("|")),
     );
+  });
+
+  it("removes an answer that states only its corrected value", async () => {
+    const account = await createAccount(server);
+    const policy = await account.addPolicy("travel");
+    await account.updatePolicy(policy, { premiumAmount: 123.45 });
+    await account.askQuestion("What is my premium?").expect(/£123\.45/);
+
+    await account.api.delete(`/policies/${policy.id}`);
+
+    expect(await dumpDatabase(server)).not.toContain("£123.45");
   });
 
   it("removes its file and page images", async () => {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, or, sql, type Column, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { policies, policyChains } from "../../db/schema/policies.ts";
 import { ApiError } from "../../http/api-error.ts";
@@ -20,6 +20,11 @@ export function selectVisiblePolicyIds(db: Database, user: User): SQLWrapper {
     .from(policies)
     .innerJoin(policyChains, eq(policyChains.id, policies.chainId))
     .where(matchVisibleChains(user));
+}
+
+/** Matches a row when the user can see every policy in its array column `policyIds`. */
+export function matchVisiblePolicyIds(db: Database, user: User, policyIds: Column): SQL {
+  return sql`${policyIds} <@ array${selectVisiblePolicyIds(db, user)}`;
 }
 
 export async function getVisiblePolicy(

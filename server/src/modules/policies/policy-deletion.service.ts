@@ -3,9 +3,8 @@ import type { Database } from "../../db/database.ts";
 import { documents } from "../../db/schema/documents.ts";
 import { insights } from "../../db/schema/insights.ts";
 import { policies, policyChains, type PolicyRow } from "../../db/schema/policies.ts";
-import { citations } from "../../db/schema/questions.ts";
+import { questions } from "../../db/schema/questions.ts";
 import type { Dependencies } from "../../dependencies.ts";
-import { deleteCitingQuestions } from "../questions/question-history.service.ts";
 import { getOwnedPolicy } from "./policy-access.ts";
 import { runPolicyChange } from "./run-policy-change.ts";
 
@@ -21,7 +20,7 @@ export async function deletePolicyRows(
   const policyIds = policyRows.map((policy) => policy.id);
   const chainIds = policyRows.map((policy) => policy.chainId);
 
-  await deleteCitingQuestions(transaction, inArray(citations.policyId, policyIds));
+  await transaction.delete(questions).where(arrayOverlaps(questions.policyIds, policyIds));
   await transaction.delete(insights).where(arrayOverlaps(insights.policyIds, policyIds));
   const deletedDocuments = await transaction
     .delete(documents)

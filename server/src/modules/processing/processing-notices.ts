@@ -18,7 +18,7 @@ function describeOutcome(policy: PolicyRow): { title: string; body: string } {
 }
 
 /** Raises the owner's alert, which replaces the one of any earlier reading of the policy. */
-export async function announceOutcome(
+export async function notifyOwner(
   transaction: Database,
   ownerId: string,
   policy: PolicyRow,

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
 import { advanceClock, createAccount } from "../../../test/accounts.ts";
 import { dumpDatabase, startTestServer } from "../../../test/test-server.ts";
-import { createRecipeFile } from "../../../test/upload-files.ts";
+import { createPdfFile, createRecipeFile } from "../../../test/upload-files.ts";
 import { acquireLease, LEASE_TIMEOUT_SECONDS } from "./processing-lease.ts";
 import { requeueStalledPolicies } from "./processing-queue.ts";
 import { MAX_PROCESSING_ATTEMPT_COUNT, processPolicy } from "./processing.service.ts";
@@ -62,6 +62,21 @@ describe("failure", () => {
       unreadablePages: [{ documentId: policy.documents[0].id, page: 3 }],
     });
   });
+});
+
+it("leaves out a premium that is too large to be a price", async () => {
+  const file = await createPdfFile(
+    [
+      "Your car insurance policy schedule",
+      "Annual premium: £492,912,345,678,901.00",
+      "We will pay a claim for loss of or damage to the insured car during the period of insurance.",
+      "You must pay the excess for each claim. The policy does not cover wear and tear.",
+    ].join("\n\n"),
+  );
+
+  const policy = await (await createAccount(server)).addPolicy(file);
+
+  expect(policy).toMatchObject({ status: "ready", premiumAmount: null });
 });
 
 describe("retry", () => {
@@ -207,6 +222,17 @@ describe("the result mail", () => {
     await server.runJobs();
 
     expect(server.mailCatcher.findNewestMail(account.email)).toBeUndefined();
+  });
+
+  it("keeps the text of an SMTP error out of the job table", async () => {
+    const { account } = await uploadTravelPolicy();
+    vi.spyOn(server.mailer, "sendMail").mockRejectedValue(new Error(`550 ${account.email}`));
+    advanceClock({ minutes: 4 });
+
+    await server.runJobs();
+
+    const { rows } = await server.pool.query("select last_error from graphile_worker.jobs");
+    expect(rows).toContainEqual({ last_error: "task send_processing_mail failed" });
   });
 
   it("keeps markup in the policy's name as text", async () => {

@@ -4,6 +4,7 @@ import type { PageText } from "../../analysis/layout/layout.types.ts";
 import type { ImageCorrection, ParsedDocument } from "../../analysis/parsing/parsing.types.ts";
 import type { FailureReason, PageReference, PolicyRow } from "../../db/schema/policies.ts";
 import { getPageKey } from "../documents/sources.ts";
+import { MAX_AMOUNT } from "../policies/policies.schemas.ts";
 
 export interface ReadyOutcome {
   status: "ready";
@@ -18,6 +19,16 @@ export interface FailedOutcome {
 }
 
 export type ProcessingOutcome = ReadyOutcome | FailedOutcome;
+
+/** A larger figure is a misread number. The user could not have typed it, and it may not fit its column. */
+function omitImplausibleAmounts(fields: PolicyExtraction["fields"]): PolicyExtraction["fields"] {
+  const { premiumAmount, excessAmount } = fields;
+  return {
+    ...fields,
+    premiumAmount: premiumAmount && premiumAmount.value <= MAX_AMOUNT ? premiumAmount : null,
+    excessAmount: excessAmount && excessAmount.value <= MAX_AMOUNT ? excessAmount : null,
+  };
+}
 
 /** Decides what a policy's parsed documents amount to. Unreadable pages stop it until the user chooses to go on. */
 export function readPolicy(policy: PolicyRow, documents: ParsedDocument[]): ProcessingOutcome {
@@ -40,6 +51,7 @@ export function readPolicy(policy: PolicyRow, documents: ParsedDocument[]): Proc
   const corrections = new Map(parsedPages.map((page) => [getPageKey(page), page.correction]));
   return {
     ...result,
+    extraction: { ...result.extraction, fields: omitImplausibleAmounts(result.extraction.fields) },
     pages: result.pages.map((page) => ({
       ...page,
       correction: corrections.get(getPageKey(page)) ?? null,

@@ -11,7 +11,7 @@ import { createSourceResolver } from "../documents/sources.ts";
 import { runPolicyChange } from "../policies/run-policy-change.ts";
 import { buildPolicyContent } from "./policy-content.ts";
 import { matchLease, type Lease } from "./processing-lease.ts";
-import { announceOutcome } from "./processing-notices.ts";
+import { notifyOwner } from "./processing-notices.ts";
 import type { ProcessingOutcome, ReadyOutcome } from "./read-policy.ts";
 
 /** Returns the policy's columns after `extraction`. What the user set stays as it is. */
@@ -77,6 +77,6 @@ export function saveOutcome(db: Database, lease: Lease, outcome: ProcessingOutco
       .set({ ...columns, status: outcome.status, leaseId: null })
       .where(eq(policies.id, policy.id))
       .returning();
-    await announceOutcome(transaction, lease.policy.ownerId, getFirstRow(savedRows));
+    await notifyOwner(transaction, lease.policy.ownerId, getFirstRow(savedRows));
   });
 }

@@ -1,19 +1,8 @@
-import {
-  and,
-  desc,
-  eq,
-  inArray,
-  isNull,
-  lt,
-  notExists,
-  notInArray,
-  or,
-  type SQL,
-} from "drizzle-orm";
+import { and, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { policies } from "../../db/schema/policies.ts";
 import { citations, questions, type QuestionRow } from "../../db/schema/questions.ts";
-import { selectVisiblePolicyIds } from "../policies/policy-access.ts";
+import { matchVisiblePolicyIds } from "../policies/policy-access.ts";
 import type { User } from "../users/users.service.ts";
 import type { Question, QuestionPage } from "./questions.schemas.ts";
 
@@ -27,23 +16,7 @@ interface HistoryQuery {
 
 /** The user's own questions, less those about a policy that they can no longer see. */
 export function matchVisibleQuestions(db: Database, user: User): SQL | undefined {
-  const hiddenCitations = db
-    .select({ questionId: citations.questionId })
-    .from(citations)
-    .where(
-      and(
-        eq(citations.questionId, questions.id),
-        notInArray(citations.policyId, selectVisiblePolicyIds(db, user)),
-      ),
-    );
-  return and(
-    eq(questions.userId, user.id),
-    or(
-      isNull(questions.scopePolicyId),
-      inArray(questions.scopePolicyId, selectVisiblePolicyIds(db, user)),
-    ),
-    notExists(hiddenCitations),
-  );
+  return and(eq(questions.userId, user.id), matchVisiblePolicyIds(db, user, questions.policyIds));
 }
 
 export async function serializeQuestions(db: Database, rows: QuestionRow[]): Promise<Question[]> {
@@ -113,11 +86,14 @@ export async function findPreviousSubject(db: Database, userId: string): Promise
   return question?.subject ?? null;
 }
 
-/** Deletes every user's questions with a citation that matches `condition`, since their answers restate it. */
-export async function deleteCitingQuestions(transaction: Database, condition: SQL): Promise<void> {
+/** Deletes every user's questions that cite the document, since their answers restate it. */
+export async function deleteCitingQuestions(
+  transaction: Database,
+  documentId: string,
+): Promise<void> {
   const questionIds = transaction
     .select({ id: citations.questionId })
     .from(citations)
-    .where(condition);
+    .where(eq(citations.documentId, documentId));
   await transaction.delete(questions).where(inArray(questions.id, questionIds));
 }

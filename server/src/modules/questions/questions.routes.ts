@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineRoute, type Route } from "../../http/define-route.ts";
+import { idSchema } from "../../http/input.ts";
 import { listQuestions } from "./question-history.service.ts";
 import {
   askedQuestionSchema,
@@ -8,7 +9,7 @@ import {
 } from "./questions.schemas.ts";
 import { askQuestion, listSuggestedQuestions } from "./questions.service.ts";
 
-const scopeQuerySchema = z.object({ scopePolicyId: z.uuid().optional() });
+const scopeQuerySchema = z.object({ scopePolicyId: idSchema.optional() });
 
 export const questionRoutes: Route[] = [
   defineRoute(

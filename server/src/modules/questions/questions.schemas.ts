@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { VERDICTS } from "../../analysis/answering/answering.types.ts";
 import { CLAUSE_ROLES } from "../../analysis/extraction/clauses/clauses.types.ts";
-import { idempotencyKeySchema, lineSchema } from "../../http/input.ts";
+import { idempotencyKeySchema, idSchema, lineSchema } from "../../http/input.ts";
 import { sourceSchema, textRangeSchema } from "../documents/sources.schemas.ts";
 
 const definedTermSchema = z
@@ -54,7 +54,7 @@ export type AskedQuestion = z.infer<typeof askedQuestionSchema>;
 
 export const questionInputSchema = z.object({
   text: lineSchema,
-  scopePolicyId: z.uuid().nullish(),
+  scopePolicyId: idSchema.nullish(),
   idempotencyKey: idempotencyKeySchema.optional(),
 });
 export type QuestionInput = z.infer<typeof questionInputSchema>;

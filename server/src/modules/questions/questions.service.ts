@@ -6,7 +6,7 @@ import { getFirstRow, type Database } from "../../db/database.ts";
 import { citations, questions, type QuestionRow } from "../../db/schema/questions.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/api-error.ts";
-import { getQuota, spendQuestion } from "../limits/limits.service.ts";
+import { getQuota, consumeQuestionQuota } from "../limits/limits.service.ts";
 import { runWithUserLock, type User } from "../users/users.service.ts";
 import { groundAnswer, type GroundedAnswer } from "./ground-answer.ts";
 import {
@@ -38,10 +38,20 @@ async function insertQuestion(
   answer: GroundedAnswer,
 ): Promise<QuestionRow> {
   const { verdict, subject, followUpQuestions } = answer;
+  const citedPolicyIds = answer.citations.map((citation) => citation.policyId);
+  const policyIds = [input.scopePolicyId ?? [], answer.policyIds, citedPolicyIds].flat();
   const question = getFirstRow(
     await transaction
       .insert(questions)
-      .values({ ...input, userId, answer: answer.text, verdict, subject, followUpQuestions })
+      .values({
+        ...input,
+        userId,
+        policyIds,
+        answer: answer.text,
+        verdict,
+        subject,
+        followUpQuestions,
+      })
       .returning(),
   );
   const citationRows = answer.citations.map(
@@ -90,7 +100,7 @@ export async function askQuestion(
       ? await findRepeatedQuestion(transaction, lockedUser, input.idempotencyKey)
       : undefined;
     if (!question) {
-      if (!isPaidByHousehold) await spendQuestion(transaction, lockedUser);
+      if (!isPaidByHousehold) await consumeQuestionQuota(transaction, lockedUser);
       question = await insertQuestion(transaction, user.id, input, answer);
     }
     const { used, limit } = await getQuota(transaction, lockedUser, "questions");

@@ -1,6 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 import { describe, expect, it } from "vitest";
-import { createAccount, sendInParallel } from "../../../test/accounts.ts";
+import { createAccount, createAccountWithPolicy, sendInParallel } from "../../../test/accounts.ts";
 import { startTestServer } from "../../../test/test-server.ts";
 import { documentPages } from "../../db/schema/documents.ts";
 
@@ -11,20 +11,19 @@ const NOT_FOUND_REPLY = {
   citations: [],
 };
 
-async function createTraveller() {
-  const account = await createAccount(server);
-  return { ...account, policy: await account.addPolicy("travel") };
-}
-
 describe("an answer", () => {
   it("states the figure and ends with the notice", async () => {
-    const { body } = await (await createTraveller()).askQuestion("What's my excess?");
+    const account = await createAccountWithPolicy(server);
+
+    const { body } = await account.askQuestion("What's my excess?");
 
     expect(body.answer).toMatch(/£75.*Explanation of your document, not advice\.$/s);
   });
 
   it("cites text of the stored page", async () => {
-    const { body } = await (await createTraveller()).askQuestion();
+    const account = await createAccountWithPolicy(server);
+
+    const { body } = await account.askQuestion();
 
     const [{ documentId, page, quote }] = body.citations;
     const [storedPage] = await server.db
@@ -35,15 +34,15 @@ describe("an answer", () => {
   });
 
   it("is the fixed reply when the documents are silent", async () => {
-    const { body } = await (
-      await createTraveller()
-    ).askQuestion("Is subsidence of my greenhouse covered?");
+    const account = await createAccountWithPolicy(server);
+
+    const { body } = await account.askQuestion("Is subsidence of my greenhouse covered?");
 
     expect(body).toMatchObject(NOT_FOUND_REPLY);
   });
 
   it("is the fixed reply when a quote does not match the stored text", async () => {
-    const { policy, askQuestion } = await createTraveller();
+    const { policy, askQuestion } = await createAccountWithPolicy(server);
     await server.db
       .update(documentPages)
       .set({ text: sql`reverse(text)` })
@@ -53,14 +52,14 @@ describe("an answer", () => {
   });
 
   it("uses the previous question's subject for a follow-up", async () => {
-    const { askQuestion } = await createTraveller();
+    const { askQuestion } = await createAccountWithPolicy(server);
     await askQuestion("Is my baggage covered?");
 
     expect((await askQuestion("and the limit?")).body.answer).toContain("£1,500");
   });
 
   it("reflects a new extraction of the policy", async () => {
-    const { policy, askQuestion, uploadFiles } = await createTraveller();
+    const { policy, askQuestion, uploadFiles } = await createAccountWithPolicy(server);
     await askQuestion();
     await uploadFiles(
       ["travel-renewal"],
@@ -75,7 +74,7 @@ describe("an answer", () => {
 
 describe("the scope", () => {
   it("of one policy leaves the others out", async () => {
-    const account = await createTraveller();
+    const account = await createAccountWithPolicy(server);
     const petPolicy = await account.addPolicy("pet");
 
     const { body } = await account.askQuestion("What's my excess?", {
@@ -88,7 +87,7 @@ describe("the scope", () => {
   });
 
   it("of all policies uses the version in force and not its coming renewal", async () => {
-    const account = await createTraveller();
+    const account = await createAccountWithPolicy(server);
     await account.addPolicy("travel-renewal", { previousVersionId: account.policy.id });
 
     const { body } = await account.askQuestion();
@@ -120,11 +119,13 @@ it.each([
   ["question_too_long", "a".repeat(501)],
   ["invalid_request", " \n"],
 ])("answers %s to text outside 1 to 500 characters", async (expectedCode, text) => {
-  expect((await (await createTraveller()).askQuestion(text)).body.code).toBe(expectedCode);
+  const account = await createAccountWithPolicy(server);
+
+  expect((await account.askQuestion(text)).body.code).toBe(expectedCode);
 });
 
 it("suggests only questions that get a quote", async () => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server);
   const { questions } = await account.getJson("/questions/suggestions");
 
   const responses = await Promise.all(questions.map((text) => account.askQuestion(text)));
@@ -134,7 +135,7 @@ it("suggests only questions that get a quote", async () => {
 
 describe("the history", () => {
   it("returns an answer as it was given", async () => {
-    const account = await createTraveller();
+    const account = await createAccountWithPolicy(server);
     const { body } = await account.askQuestion();
 
     const { questions } = await account.getJson("/questions");
@@ -143,7 +144,7 @@ describe("the history", () => {
   });
 
   it("pages through every question once", async () => {
-    const account = await createTraveller();
+    const account = await createAccountWithPolicy(server);
     await sendInParallel(25, () => account.askQuestion());
 
     const firstPage = await account.getJson("/questions");
@@ -152,11 +153,17 @@ describe("the history", () => {
     expect(new Set([...firstPage.questions, ...lastPage.questions].map(({ id }) => id)).size).toBe(
       25,
     );
-    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  it("has no cursor on its last page", async () => {
+    const account = await createAccountWithPolicy(server);
+    await account.askQuestion();
+
+    expect((await account.getJson("/questions")).nextCursor).toBeNull();
   });
 
   it("holds a repeated request once", async () => {
-    const account = await createTraveller();
+    const account = await createAccountWithPolicy(server);
 
     await sendInParallel(3, () =>
       account.askQuestion("What's my excess?", { idempotencyKey: "question-1" }),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { REMINDER_LEAD_DAYS } from "../../db/schema/alerts.ts";
+import { idSchema } from "../../http/input.ts";
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -10,7 +11,7 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 export const reminderInputSchema = z.object({
-  policyId: z.uuid(),
+  policyId: idSchema,
   leadDays: z.literal(REMINDER_LEAD_DAYS).meta({ id: "LeadDays" }),
   enabled: z.boolean(),
   timeZone: z.string().refine(isTimeZone, "must be an IANA time zone, such as Europe/London"),

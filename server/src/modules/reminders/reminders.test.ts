@@ -1,20 +1,15 @@
 import { expect, it } from "vitest";
-import { createAccount } from "../../../test/accounts.ts";
+import { createAccountWithPolicy } from "../../../test/accounts.ts";
 import { startTestServer } from "../../../test/test-server.ts";
 
 const server = await startTestServer();
-
-async function createTraveller() {
-  const account = await createAccount(server, "free");
-  return { ...account, policy: await account.addPolicy("travel") };
-}
 
 async function listReminders(account) {
   return (await account.getJson("/reminders")).reminders;
 }
 
 it("follows an edited end date", async () => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server, "free");
   await account.saveReminder(account.policy, { leadDays: 14 });
 
   await account.updatePolicy(account.policy, { endDate: "2090-01-20" });
@@ -23,7 +18,7 @@ it("follows an edited end date", async () => {
 });
 
 it("changes its lead time without counting as a second reminder", async () => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server, "free");
   await account.saveReminder(account.policy);
 
   await account.saveReminder(account.policy, { leadDays: 30 });
@@ -32,7 +27,7 @@ it("changes its lead time without counting as a second reminder", async () => {
 });
 
 it("moves to the renewal", async () => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server, "free");
   await account.saveReminder(account.policy);
 
   const renewal = await account.addPolicy("travel-renewal", {
@@ -45,7 +40,7 @@ it("moves to the renewal", async () => {
 });
 
 it("is deleted with its policy", async () => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server, "free");
   await account.saveReminder(account.policy);
 
   await account.api.delete(`/policies/${account.policy.id}`);
@@ -54,14 +49,14 @@ it("is deleted with its policy", async () => {
 });
 
 it("cannot be enabled without an end date", async () => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server, "free");
   await account.updatePolicy(account.policy, { endDate: null });
 
   expect((await account.saveReminder(account.policy)).body.code).toBe("end_date_missing");
 });
 
 it.each([{ leadDays: 10 }, { timeZone: "Mars/Olympus" }])("refuses %j", async (settings) => {
-  const account = await createTraveller();
+  const account = await createAccountWithPolicy(server, "free");
 
   expect((await account.saveReminder(account.policy, settings)).body.code).toBe("invalid_request");
 });

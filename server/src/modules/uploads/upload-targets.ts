@@ -21,7 +21,7 @@ export interface UploadTarget {
 
 type NewPolicy = typeof policies.$inferInsert;
 
-async function describeFirstVersion(
+async function buildFirstVersion(
   transaction: Database,
   { id, household }: User,
 ): Promise<NewPolicy> {
@@ -34,7 +34,7 @@ async function describeFirstVersion(
   return { chainId, versionNumber: 1, name: "New policy" };
 }
 
-async function describeRenewal(
+async function buildRenewal(
   transaction: Database,
   user: User,
   previousVersionId: string,
@@ -76,8 +76,8 @@ export async function prepareNewPolicy(
 ): Promise<UploadTarget> {
   const { previousVersionId, replacePolicyId, locale } = fields;
   const values = previousVersionId
-    ? await describeRenewal(transaction, user, previousVersionId)
-    : await describeFirstVersion(transaction, user);
+    ? await buildRenewal(transaction, user, previousVersionId)
+    : await buildFirstVersion(transaction, user);
   const policy = getFirstRow(
     await transaction
       .insert(policies)

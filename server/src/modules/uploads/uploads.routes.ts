@@ -1,7 +1,7 @@
 import type { Request, Response } from "express";
 import type { Dependencies } from "../../dependencies.ts";
 import { defineRoute, type Route } from "../../http/define-route.ts";
-import { idParamsSchema, parseInput } from "../../http/input.ts";
+import { idParamsSchema, parseFormFields } from "../../http/input.ts";
 import { deleteUnreferencedFiles } from "../documents/documents.service.ts";
 import { policySchema, type Policy } from "../policies/policies.schemas.ts";
 import { getPolicy } from "../policies/policies.service.ts";
@@ -20,7 +20,7 @@ interface UploadContext {
 
 async function handleUpload(
   { dependencies, user, request, response }: UploadContext,
-  parseFields: (body: unknown) => UploadFields,
+  parseFields: (body: Record<string, unknown>) => UploadFields,
 ): Promise<Policy> {
   await dependencies.rateLimiter.consume("uploadAttemptPerUser", user.id);
   const files = await receiveFiles(dependencies.storage, request, response);
@@ -52,7 +52,7 @@ export const uploadRoutes: Route[] = [
       form: policyFieldsSchema.extend(filesShape),
       response: policySchema,
     },
-    (context) => handleUpload(context, (body) => parseInput(policyFieldsSchema, body)),
+    (context) => handleUpload(context, (body) => parseFormFields(policyFieldsSchema, body)),
   ),
   defineRoute(
     {
@@ -66,7 +66,7 @@ export const uploadRoutes: Route[] = [
     },
     (context) =>
       handleUpload(context, (body) => ({
-        ...parseInput(documentFieldsSchema, body),
+        ...parseFormFields(documentFieldsSchema, body),
         policyId: context.params.id,
       })),
   ),

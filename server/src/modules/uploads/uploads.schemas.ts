@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idempotencyKeySchema } from "../../http/input.ts";
+import { idempotencyKeySchema, idSchema } from "../../http/input.ts";
 
 function isLocale(tag: string): boolean {
   try {
@@ -9,10 +9,15 @@ function isLocale(tag: string): boolean {
   }
 }
 
+/** iOS and Android print their own locale identifiers with an underscore: `en_GB`. */
+const localeSchema = z
+  .string()
+  .overwrite((tag) => tag.replaceAll("_", "-"))
+  .refine(isLocale, "must be a BCP 47 tag, such as en-GB");
+
 export const documentFieldsSchema = z.object({
   idempotencyKey: idempotencyKeySchema.optional(),
-  replaceDocumentId: z
-    .uuid()
+  replaceDocumentId: idSchema
     .optional()
     .meta({ description: "The document whose position the files take." }),
 });
@@ -20,15 +25,13 @@ export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 
 export const policyFieldsSchema = z.object({
   idempotencyKey: idempotencyKeySchema.optional(),
-  previousVersionId: z
-    .uuid()
+  previousVersionId: idSchema
     .optional()
     .meta({ description: "Makes the upload the newest version of this policy's chain." }),
-  replacePolicyId: z
-    .uuid()
+  replacePolicyId: idSchema
     .optional()
     .meta({ description: "A failed policy to delete when the upload is accepted." }),
-  locale: z.string().refine(isLocale, "must be a BCP 47 tag, such as en-GB").optional(),
+  locale: localeSchema.optional(),
 });
 export type PolicyFields = z.infer<typeof policyFieldsSchema>;
 
