@@ -41,7 +41,7 @@ export function createSessionAdapter(
     await sessionStore.rotateTokens(data);
   }
 
-  function joinRefresh(session: Session): Promise<void> {
+  function getOrStartRefresh(session: Session): Promise<void> {
     const refresh =
       pendingRefreshes.get(session) ??
       refreshTokens(session).finally(() => pendingRefreshes.delete(session));
@@ -60,7 +60,7 @@ export function createSessionAdapter(
       if (!isUnauthorized(error)) throw error;
     }
     // Another request may have finished a refresh while this one was in flight.
-    if (session.tokens === sentTokens) await joinRefresh(session);
+    if (session.tokens === sentTokens) await getOrStartRefresh(session);
     return sendWithToken(config, session);
   }
 

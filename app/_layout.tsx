@@ -16,13 +16,13 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout(): ReactElement {
   const isReady = useAppStartup();
+  usePendingInvite(isReady);
   return <AppTheme>{isReady && <RootStack />}</AppTheme>;
 }
 
 function RootStack(): ReactElement {
   const { sheetPresenter } = useServices();
   const isSignedIn = useSessionStatus() === "signedIn";
-  usePendingInvite(isSignedIn);
 
   const sheetOptions = {
     presentation: sheetPresenter.presentation,

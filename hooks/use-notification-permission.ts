@@ -37,9 +37,9 @@ export function useRequestNotificationPermission(): UseMutationResult<
 }
 
 /** Asks for the permission at the moment that a screen promises a notification. */
-export function useNotificationPrompt(isNotificationPromised: boolean): void {
+export function useNotificationPrompt(shouldPrompt: boolean): void {
   const { mutate: requestPermission } = useRequestNotificationPermission();
   useEffect(() => {
-    if (isNotificationPromised) requestPermission();
-  }, [isNotificationPromised, requestPermission]);
+    if (shouldPrompt) requestPermission();
+  }, [shouldPrompt, requestPermission]);
 }

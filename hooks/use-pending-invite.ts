@@ -1,29 +1,34 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Linking from "expo-linking";
 import { router } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
+
+import { useSessionStatus, useSessionStore } from "@/libs/session/session-context";
 
 const PENDING_INVITE_KEY = "pendingInviteCode";
 
 /**
- * Remembers an invite link that was opened while signed out, and opens it after sign-in. The code
- * goes to storage because the system may close the app while the user fetches the sign-in mail.
+ * Stores an invite link that was opened while signed out, and opens it after sign-in. The code goes
+ * to storage because the system may close the app while the user fetches the sign-in mail.
  */
-export function usePendingInvite(isSignedIn: boolean): void {
-  const rememberInvite = useEffectEvent(async (url: string | null) => {
-    const code = url && parseInviteCode(url);
-    if (code && !isSignedIn) await AsyncStorage.setItem(PENDING_INVITE_KEY, code);
-  });
+export function usePendingInvite(canNavigate: boolean): void {
+  const { getSession } = useSessionStore();
+  const isSignedIn = useSessionStatus() === "signedIn";
 
   useEffect(() => {
-    void Linking.getInitialURL().then((url) => rememberInvite(url));
-    const subscription = Linking.addEventListener("url", ({ url }) => void rememberInvite(url));
+    async function storeInvite(url: string | null): Promise<void> {
+      const code = url && parseInviteCode(url);
+      if (code && !(await getSession())) await AsyncStorage.setItem(PENDING_INVITE_KEY, code);
+    }
+
+    void Linking.getInitialURL().then(storeInvite);
+    const subscription = Linking.addEventListener("url", ({ url }) => void storeInvite(url));
     return () => subscription.remove();
-  }, []);
+  }, [getSession]);
 
   useEffect(() => {
-    if (isSignedIn) void openPendingInvite();
-  }, [isSignedIn]);
+    if (canNavigate && isSignedIn) void openPendingInvite();
+  }, [canNavigate, isSignedIn]);
 }
 
 function parseInviteCode(url: string): string | null {

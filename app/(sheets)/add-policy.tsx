@@ -21,6 +21,6 @@ export default function AddPolicyRoute(): ReactElement {
   if (!policies.data) return <AddPolicyFallback title={title} query={policies} />;
   if (!account.data) return <AddPolicyFallback title={title} query={account} />;
 
-  const holdings = { policies: policies.data, usage: account.data.usage };
-  return <AddPolicySheet title={title} params={params} holdings={holdings} />;
+  const accountState = { policies: policies.data, usage: account.data.usage };
+  return <AddPolicySheet title={title} params={params} accountState={accountState} />;
 }

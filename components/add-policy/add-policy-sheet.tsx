@@ -5,7 +5,7 @@ import {
   getDraftId,
   getInitialTarget,
   resolveTarget,
-  type AccountHoldings,
+  type AccountState,
   type AddPolicyParams,
 } from "@/libs/drafts/upload-target";
 
@@ -15,16 +15,22 @@ import { DraftForm } from "./draft-form";
 interface AddPolicySheetProps {
   title: string;
   params: AddPolicyParams;
-  holdings: AccountHoldings;
+  accountState: AccountState;
 }
 
-export function AddPolicySheet({ title, params, holdings }: AddPolicySheetProps): ReactElement {
+export function AddPolicySheet({ title, params, accountState }: AddPolicySheetProps): ReactElement {
   const draftId = getDraftId(params);
-  const query = useDraft(draftId, getInitialTarget(params, holdings));
+  const query = useDraft(draftId, getInitialTarget(params, accountState));
   if (!query.data) return <AddPolicyFallback title={title} query={query} />;
 
-  const draft = { ...query.data, target: resolveTarget(query.data.target, holdings.policies) };
+  const draft = { ...query.data, target: resolveTarget(query.data.target, accountState.policies) };
   return (
-    <DraftForm key={draftId} title={title} draftId={draftId} draft={draft} holdings={holdings} />
+    <DraftForm
+      key={draftId}
+      title={title}
+      draftId={draftId}
+      draft={draft}
+      accountState={accountState}
+    />
   );
 }

@@ -11,14 +11,14 @@ interface DraftContentProps {
   /** Dims the content and turns its controls off. It still scrolls. */
   isLocked: boolean;
   /** Keeps the end of the content in view. */
-  showsEnd: boolean;
+  isScrolledToEnd: boolean;
   children: ReactNode;
 }
 
 export function DraftContent({
   scrollRef,
   isLocked,
-  showsEnd,
+  isScrolledToEnd,
   children,
 }: DraftContentProps): ReactElement {
   const padding = useContentPadding();
@@ -28,7 +28,7 @@ export function DraftContent({
       // Without this, Android's sheet takes a downward drag and closes instead of scrolling.
       nestedScrollEnabled
       contentContainerStyle={[styles.fill, padding]}
-      onContentSizeChange={() => showsEnd && scrollRef.current?.scrollToEnd()}
+      onContentSizeChange={() => isScrolledToEnd && scrollRef.current?.scrollToEnd()}
     >
       <View
         collapsable={false}

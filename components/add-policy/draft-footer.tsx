@@ -28,8 +28,8 @@ interface DraftFooterProps {
 /** Returns what the user must do before a draft with files can be sent. */
 function getRequiredStep({ target, files }: Draft, hasRefusedFile: boolean): string | null {
   if (hasRefusedFile) return "Remove the file we can't read to continue.";
-  const lacksPolicy = target.kind === "renewal" && !target.previousVersionId;
-  return lacksPolicy && files.length > 0 ? "Choose the policy that this renews." : null;
+  const isPolicyMissing = target.kind === "renewal" && !target.previousVersionId;
+  return isPolicyMissing && files.length > 0 ? "Choose the policy that this renews." : null;
 }
 
 export function DraftFooter({

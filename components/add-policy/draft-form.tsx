@@ -18,7 +18,7 @@ import { getPlanNotice } from "@/libs/drafts/plan-notice";
 import {
   findExceededLimit,
   isPolicyQuotaUsed,
-  type AccountHoldings,
+  type AccountState,
 } from "@/libs/drafts/upload-target";
 import { isTransientError } from "@/libs/errors";
 import { navigateBack, openPaywall } from "@/libs/navigation";
@@ -36,10 +36,10 @@ interface DraftFormProps {
   title: string;
   draftId: string;
   draft: Draft;
-  holdings: AccountHoldings;
+  accountState: AccountState;
 }
 
-export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): ReactElement {
+export function DraftForm({ title, draftId, draft, accountState }: DraftFormProps): ReactElement {
   const { target, files } = draft;
   const isOnline = useIsOnline();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -58,16 +58,16 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
   const isLocked = isUploading || isUploaded;
   const photos = listPhotos(files);
   const remainingPhotoCount = MAX_PHOTO_COUNT - photos.length;
-  const planNotice = getPlanNotice(draft, holdings);
+  const planNotice = getPlanNotice(draft, accountState);
   const refusal = findFileRefusal(files, upload.error);
 
   function changeTarget(nextTarget: PolicyTarget): void {
     void editor.setTarget(nextTarget);
-    if (nextTarget.kind === "newPolicy" && isPolicyQuotaUsed(holdings)) openPaywall("policies");
+    if (nextTarget.kind === "newPolicy" && isPolicyQuotaUsed(accountState)) openPaywall("policies");
   }
 
   function openSource(source: FileSource): void {
-    const limit = findExceededLimit({ target, files: [] }, holdings);
+    const limit = findExceededLimit({ target, files: [] }, accountState);
     clearErrors();
     if (limit) openPaywall(limit);
     else if (source === "camera") router.navigate({ pathname: "/camera", params: { draftId } });
@@ -76,7 +76,7 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
   }
 
   function submitDraft(): void {
-    const limit = findExceededLimit(draft, holdings);
+    const limit = findExceededLimit(draft, accountState);
     clearErrors();
     // After a lost response, the quota may be used by this very draft. The server then repeats its reply.
     if (limit && !isTransientError(upload.error)) openPaywall(limit);
@@ -96,9 +96,9 @@ export function DraftForm({ title, draftId, draft, holdings }: DraftFormProps): 
         />
       }
     >
-      <DraftContent scrollRef={scrollRef} isLocked={isLocked} showsEnd={refusal !== null}>
+      <DraftContent scrollRef={scrollRef} isLocked={isLocked} isScrolledToEnd={refusal !== null}>
         <OfflineBanner message="You're offline. Connect to add documents." />
-        <TargetFields target={target} policies={holdings.policies} onChange={changeTarget} />
+        <TargetFields target={target} policies={accountState.policies} onChange={changeTarget} />
         {planNotice && !isLocked && (
           <Banner
             tone={planNotice.isBlocking ? "warning" : "accent"}

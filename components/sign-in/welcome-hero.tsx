@@ -8,17 +8,17 @@ import { Illustration } from "@/components/ui/illustrations/illustration";
 const MIN_ILLUSTRATED_HEIGHT_PT = 760;
 
 export function WelcomeHero(): ReactElement {
-  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT_PT;
+  const isTallWindow = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT_PT;
 
   return (
     <View style={styles.hero}>
-      {hasRoom && <Illustration name="documents" />}
+      {isTallWindow && <Illustration name="documents" />}
       <AppText variant="heading" color="accent" align="center">
         Coverlight
       </AppText>
       <AppText
         role="heading"
-        variant={hasRoom ? "screenTitle" : "title"}
+        variant={isTallWindow ? "screenTitle" : "title"}
         align="center"
         maxFontSizeMultiplier={1.5}
       >

@@ -57,7 +57,7 @@ export function scheduleReminders(notifier: Notifier, reminders: Reminder[]): Pr
 }
 
 /** Returns the alerts that this device has not had before, and records that it now has. */
-async function takeUnseenAlerts(alerts: Alert[]): Promise<Alert[]> {
+async function claimUnseenAlerts(alerts: Alert[]): Promise<Alert[]> {
   const seenIds: string[] = JSON.parse((await AsyncStorage.getItem(SEEN_ALERT_IDS_KEY)) ?? "[]");
   const unseenAlerts = alerts.filter(({ id }) => !seenIds.includes(id));
   const allIds = [...seenIds, ...unseenAlerts.map(({ id }) => id)];
@@ -70,14 +70,14 @@ async function takeUnseenAlerts(alerts: Alert[]): Promise<Alert[]> {
 /** An alert that reached the open app shows on the bell, and gets no notification later. */
 export function markAlertsSeen(alerts: Alert[]): Promise<void> {
   return enqueueOperation(async () => {
-    await takeUnseenAlerts(alerts);
+    await claimUnseenAlerts(alerts);
   });
 }
 
-function announceAlerts(notifier: Notifier, alerts: Alert[]): Promise<void> {
+function notifyAlerts(notifier: Notifier, alerts: Alert[]): Promise<void> {
   return enqueueOperation(async () => {
     if ((await notifier.getPermission()) !== "granted") return;
-    const unseenAlerts = await takeUnseenAlerts(alerts);
+    const unseenAlerts = await claimUnseenAlerts(alerts);
     // The server lists a due reminder as an alert, but its notification was scheduled ahead.
     const newAlerts = unseenAlerts.filter(({ kind, isRead }) => !isRead && kind !== "reminder");
     for (const alert of newAlerts.reverse()) {
@@ -88,7 +88,7 @@ function announceAlerts(notifier: Notifier, alerts: Alert[]): Promise<void> {
 
 /** The background task. It bypasses the query cache, which only a rendered app restores. */
 export async function syncNotifications(notifier: Notifier): Promise<void> {
-  await announceAlerts(notifier, (await listAlerts()).data.alerts);
+  await notifyAlerts(notifier, (await listAlerts()).data.alerts);
   await scheduleReminders(notifier, await fetchRemindersInDeviceZone());
 }
 

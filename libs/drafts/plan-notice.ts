@@ -5,7 +5,7 @@ import {
   countRemainingPdfs,
   findExceededLimit,
   isPolicyQuotaUsed,
-  type AccountHoldings,
+  type AccountState,
   type UploadLimit,
 } from "./upload-target";
 
@@ -16,7 +16,7 @@ interface PlanNotice {
   isBlocking: boolean;
 }
 
-function describePdfQuota({ usage }: AccountHoldings): string {
+function describePdfQuota({ usage }: AccountState): string {
   const remainingCount = countRemainingPdfs(usage);
   if (remainingCount > 0) return `${LIMIT_MESSAGES.pdfs} You have room for ${remainingCount}.`;
   return usage.pdfs.used === usage.pdfs.limit
@@ -27,14 +27,18 @@ function describePdfQuota({ usage }: AccountHoldings): string {
 /** What a free user should know about their plan before they add files. */
 export function getPlanNotice(
   draft: Pick<Draft, "target" | "files">,
-  holdings: AccountHoldings,
+  accountState: AccountState,
 ): PlanNotice | null {
-  const limit = findExceededLimit(draft, holdings);
+  const limit = findExceededLimit(draft, accountState);
   if (limit === "policies") return { limit, message: LIMIT_MESSAGES.policies, isBlocking: true };
-  if (limit === "pdfs" || countRemainingPdfs(holdings.usage) === 0) {
-    return { limit: "pdfs", message: describePdfQuota(holdings), isBlocking: limit !== null };
+  if (limit === "pdfs" || countRemainingPdfs(accountState.usage) === 0) {
+    return { limit: "pdfs", message: describePdfQuota(accountState), isBlocking: limit !== null };
   }
-  if (draft.target.kind === "renewal" && draft.files.length === 0 && isPolicyQuotaUsed(holdings)) {
+  if (
+    draft.target.kind === "renewal" &&
+    draft.files.length === 0 &&
+    isPolicyQuotaUsed(accountState)
+  ) {
     const message = "Renewals are free. A second policy needs Premium.";
     return { limit: "policies", message, isBlocking: false };
   }

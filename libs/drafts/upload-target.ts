@@ -8,7 +8,7 @@ const DEFAULT_DRAFT_ID = "default";
 /** The search parameters of `/add-policy`. */
 export type AddPolicyParams = { renewalOf?: string; addTo?: string; replaceDocumentId?: string };
 
-export interface AccountHoldings {
+export interface AccountState {
   policies: PolicyOverview[];
   usage: Usage;
 }
@@ -61,7 +61,7 @@ export function createRenewalTarget(policies: PolicyOverview[]): PolicyTarget {
   };
 }
 
-export function isPolicyQuotaUsed({ policies, usage }: AccountHoldings): boolean {
+export function isPolicyQuotaUsed({ policies, usage }: AccountState): boolean {
   return listRenewablePolicies(policies).length >= (usage.policies.limit ?? Infinity);
 }
 
@@ -71,12 +71,12 @@ export function countRemainingPdfs({ pdfs }: Usage): number {
 
 export function getInitialTarget(
   { renewalOf, addTo, replaceDocumentId }: AddPolicyParams,
-  holdings: AccountHoldings,
+  accountState: AccountState,
 ): UploadTarget {
   if (addTo) return { kind: "documents", policyId: addTo, replaceDocumentId };
   if (renewalOf) return { kind: "renewal", previousVersionId: renewalOf };
-  return isPolicyQuotaUsed(holdings)
-    ? createRenewalTarget(holdings.policies)
+  return isPolicyQuotaUsed(accountState)
+    ? createRenewalTarget(accountState.policies)
     : { kind: "newPolicy" };
 }
 
@@ -97,7 +97,7 @@ export function resolveTarget(target: UploadTarget, policies: PolicyOverview[]):
 /** Predicts the server's `limit_reached`. After a downgrade, an exceeded quota blocks every upload. */
 export function findExceededLimit(
   { target, files }: Pick<Draft, "target" | "files">,
-  { policies, usage }: AccountHoldings,
+  { policies, usage }: AccountState,
 ): UploadLimit | null {
   const policyCount =
     listRenewablePolicies(policies).length + (target.kind === "newPolicy" ? 1 : 0);

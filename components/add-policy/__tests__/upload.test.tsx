@@ -16,18 +16,18 @@ beforeEach(async () => {
   await renderApp({ url: "/add-policy" });
 });
 
-function answerNextUpload(resolver) {
+function stubNextUpload(resolver) {
   fakeApi.use(http.post("*/policies", resolver, { once: true }));
 }
 
 async function failUpload() {
-  answerNextUpload(() => HttpResponse.error());
+  stubNextUpload(() => HttpResponse.error());
   await addFiles([createPdf()]);
   await pressAndSettle("Read my policy");
 }
 
 async function stallUpload() {
-  answerNextUpload(() => new Promise(() => undefined));
+  stubNextUpload(() => new Promise(() => undefined));
   await addFiles([createPdf()]);
   await pressAndSettle("Read my policy");
 }
@@ -131,7 +131,7 @@ describe("a failed upload", () => {
   });
 
   it("shows the server's refusal below the PDF that it names", async () => {
-    answerNextUpload(() => createErrorResponse(422, "file_empty", { fileName: "blank.pdf" }));
+    stubNextUpload(() => createErrorResponse(422, "file_empty", { fileName: "blank.pdf" }));
     await addFiles([createPdf("blank.pdf"), createPdf()]);
 
     await pressAndSettle("Read my policy");
@@ -141,7 +141,7 @@ describe("a failed upload", () => {
   });
 
   it("marks the page that the server's refusal names", async () => {
-    answerNextUpload(() => createErrorResponse(422, "file_corrupt", { fileName: "Page 2.jpg" }));
+    stubNextUpload(() => createErrorResponse(422, "file_corrupt", { fileName: "Page 2.jpg" }));
     await addFiles(createJpegs(3));
 
     await pressAndSettle("Read my policy");
@@ -150,7 +150,7 @@ describe("a failed upload", () => {
   });
 
   it("can be sent again once the refused file is removed", async () => {
-    answerNextUpload(() => createErrorResponse(422, "file_protected", { fileName: "locked.pdf" }));
+    stubNextUpload(() => createErrorResponse(422, "file_protected", { fileName: "locked.pdf" }));
     await addFiles([createPdf(), createPdf("locked.pdf")]);
     await pressAndSettle("Read my policy");
 

@@ -1,15 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { delay, http, HttpResponse } from "msw";
 
 import { VALID_CODE, VALID_LINK_TOKEN } from "@/test/fake-api/auth-handlers";
 import { fakeApi, recordRequests } from "@/test/fake-api/fake-api";
 import { advanceTime, renderApp } from "@/test/render-app";
+import { pressButton } from "@/test/user-actions";
 
 const CODE_SCREEN_URL = "/enter-code?email=sam@example.com";
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
 
 async function submitEmail(email: string) {
   fireEvent.changeText(screen.getByLabelText("Email address"), email);
@@ -52,7 +49,7 @@ describe("Welcome", () => {
     expect(screen.getByLabelText("Email address")).toHaveDisplayValue("sam@example.com");
   });
 
-  it("gives up on a server that takes over 10 seconds", async () => {
+  it("times out after 10 seconds", async () => {
     fakeApi.use(http.post("*/auth/email/start", () => delay("infinite")));
     await renderApp({ isSignedIn: false });
     await submitEmail("sam@example.com");
@@ -159,7 +156,7 @@ describe("sign-in link", () => {
   it("leads from an expired link to Welcome", async () => {
     await renderApp({ url: "/sign-in?token=expired", isSignedIn: false });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Get a new link" }));
+    await pressButton("Get a new link");
 
     expect(screen).toHavePathname("/welcome");
   });
@@ -168,7 +165,7 @@ describe("sign-in link", () => {
     fakeApi.use(http.post("*/auth/email/verify", () => HttpResponse.error(), { once: true }));
     await renderApp({ url: `/sign-in?token=${VALID_LINK_TOKEN}`, isSignedIn: false });
 
-    await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     await waitFor(() => expect(screen).toHavePathname("/"));
   });

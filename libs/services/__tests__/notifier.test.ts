@@ -14,7 +14,7 @@ const NOTIFICATION = {
 const FIRE_AT = "2099-05-20T08:00:00.000Z";
 
 /** Returns the targets that a new subscriber is given at once. */
-function takeLaunchTargets() {
+function collectLaunchTargets() {
   const targets = [];
   const unsubscribe = systemNotifier.subscribeToPresses((target) => targets.push(target));
   unsubscribe();
@@ -63,17 +63,17 @@ it("clears scheduled and delivered notifications, and an unhandled press", async
 it("reports the press that launched the app to the first subscriber only", () => {
   pressNotification({ content: { data: NOTIFICATION.target } });
 
-  expect([takeLaunchTargets(), takeLaunchTargets()]).toEqual([[NOTIFICATION.target], []]);
+  expect([collectLaunchTargets(), collectLaunchTargets()]).toEqual([[NOTIFICATION.target], []]);
 });
 
 it("ignores a press on a notification without a path", () => {
   pressNotification({ content: { data: null } });
 
-  expect(takeLaunchTargets()).toEqual([]);
+  expect(collectLaunchTargets()).toEqual([]);
 });
 
 it("shows a notification that arrives while the app is open", async () => {
-  takeLaunchTargets();
+  collectLaunchTargets();
 
   const [{ handleNotification }] = jest.mocked(setNotificationHandler).mock.lastCall;
   expect(await handleNotification()).toMatchObject({
