@@ -29,9 +29,11 @@ function RootStack(): ReactElement {
     sheetAllowedDetents: [1],
     sheetGrabberVisible: true,
   };
-  // Android can't stop a swipe from closing a sheet, which would lose typed text without asking.
+  // Android can't stop a swipe from closing a sheet, which would lose typed text or stop an upload.
   const formOptions =
-    Platform.OS === "android" ? ({ presentation: "modal" } as const) : sheetOptions;
+    Platform.OS === "android"
+      ? ({ presentation: "modal", animation: "slide_from_bottom" } as const)
+      : sheetOptions;
 
   return (
     <>
@@ -49,7 +51,7 @@ function RootStack(): ReactElement {
           <Stack.Screen name="household" />
           <Stack.Screen name="join" />
           <Stack.Screen name="paywall" options={{ presentation: "modal" }} />
-          <Stack.Screen name="(sheets)/add-policy" options={sheetOptions} />
+          <Stack.Screen name="(sheets)/add-policy" options={formOptions} />
           <Stack.Screen name="camera" options={{ presentation: "fullScreenModal" }} />
           <Stack.Screen name="draft-page" options={{ presentation: "modal" }} />
           <Stack.Screen name="(sheets)/edit-policy" options={formOptions} />

@@ -43,7 +43,8 @@ export interface PolicyResult {
 export function usePolicy(id: string): PolicyResult {
   const query = useQuery({
     ...getPolicyOptions({ path: { id } }),
-    refetchInterval: ({ state }) => state.data?.status === "processing" && POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { data, error } }) =>
+      data?.status === "processing" && getErrorCode(error) !== "not_found" && POLL_INTERVAL_MS,
   });
   const isGone = getErrorCode(query.error) === "not_found";
   return { policy: isGone ? undefined : query.data, isGone, query };

@@ -25,8 +25,6 @@ export function DraftContent({
   return (
     <Animated.ScrollView
       ref={scrollRef}
-      // Without this, Android's sheet takes a downward drag and closes instead of scrolling.
-      nestedScrollEnabled
       contentContainerStyle={[styles.fill, padding]}
       onContentSizeChange={() => isScrolledToEnd && scrollRef.current?.scrollToEnd()}
     >

@@ -11,7 +11,7 @@ import { navigateBack } from "@/libs/navigation";
 
 export function DefinitionSheet({ term }: { term: DefinedTerm }): ReactElement {
   return (
-    <SheetScreen title="Definition" cancelLabel="Close">
+    <SheetScreen title="Definition" cancelLabel="Close" isReadOnly>
       <ScrollContent>
         <Card style={styles.card}>
           <AppText role="heading" variant="section">

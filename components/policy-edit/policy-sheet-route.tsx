@@ -1,7 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Policy } from "@/api/generated";
 import { PolicyFallback } from "@/components/policy-detail/policy-fallback";
@@ -22,23 +20,11 @@ interface PolicySheetRouteProps {
 export function PolicySheetRoute({ title, Sheet }: PolicySheetRouteProps): ReactElement {
   const { policyId } = useLocalSearchParams<{ policyId: string }>();
   const result = usePolicy(policyId);
-  const insets = useSafeAreaInsets();
-  // On Android these forms fill the screen, so they start under the status bar.
-  const paddingTop = Platform.OS === "android" ? insets.top : 0;
 
+  if (result.policy) return <Sheet title={title} policy={result.policy} />;
   return (
-    <View style={[styles.frame, { paddingTop }]}>
-      {result.policy ? (
-        <Sheet title={title} policy={result.policy} />
-      ) : (
-        <SheetScreen title={title}>
-          <PolicyFallback result={result} />
-        </SheetScreen>
-      )}
-    </View>
+    <SheetScreen title={title}>
+      <PolicyFallback result={result} />
+    </SheetScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-});

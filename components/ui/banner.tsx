@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIosAnnouncement } from "@/hooks/use-ios-announcement";
 import { useTheme } from "@/hooks/use-theme";
 import { RADII, SPACING, TONES, type Tone } from "@/libs/theme";
 
@@ -36,6 +37,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useIosAnnouncement(tone === "error" ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />

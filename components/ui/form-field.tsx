@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIosAnnouncement } from "@/hooks/use-ios-announcement";
+
 import { AppText } from "./app-text";
 
 export interface FormFieldProps {
@@ -13,6 +15,7 @@ export interface FormFieldProps {
 /** A label above any input, with its error or hint below. */
 export function FormField({ label, error, hint, children }: FormFieldProps): ReactElement {
   const message = error ?? hint;
+  useIosAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textMuted" style={styles.text}>

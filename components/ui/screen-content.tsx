@@ -40,6 +40,8 @@ export function ScrollContent({ children, refresh, onScroll }: ScrollContentProp
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // Without this, Android's sheet takes a downward drag and closes instead of scrolling.
+      nestedScrollEnabled
       onScroll={onScroll}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       refreshControl={refresh && <RefreshControl {...refresh} />}

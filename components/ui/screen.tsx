@@ -100,16 +100,23 @@ export function StackScreen({
   );
 }
 
+interface SheetScreenProps extends SheetHeaderProps, ScreenBodyProps {
+  /** A sheet with no input. Any other fills the screen on Android. */
+  isReadOnly?: boolean;
+}
+
 export function SheetScreen({
   children,
   footer,
+  isReadOnly = false,
   ...headerProps
-}: SheetHeaderProps & ScreenBodyProps): ReactElement {
+}: SheetScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFullScreen = Platform.OS === "android" && !isReadOnly;
   return (
     <ScreenFrame
       header={<SheetHeader {...headerProps} />}
-      topInset={SHEET_TOP_INSET_PT}
+      topInset={isFullScreen ? insets.top : SHEET_TOP_INSET_PT}
       bottomInset={insets.bottom}
       footer={footer}
     >

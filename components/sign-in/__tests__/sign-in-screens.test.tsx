@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { delay, http, HttpResponse } from "msw";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { VALID_CODE, VALID_LINK_TOKEN } from "@/test/fake-api/auth-handlers";
 import { fakeApi, recordRequests } from "@/test/fake-api/fake-api";
@@ -37,6 +38,17 @@ describe("Welcome", () => {
     await submitEmail(email);
 
     expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage);
+  });
+
+  it("announces a field's error on iOS, which has no live regions", async () => {
+    await renderApp({ isSignedIn: false });
+
+    await submitEmail("");
+
+    await screen.findByRole("alert");
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(
+      Platform.select({ ios: [["Enter your email address."]], android: [] }),
+    );
   });
 
   it("keeps the typed address when the server is unreachable", async () => {
