@@ -14,6 +14,7 @@ import { deleteUnreachableDrafts, readDraft } from "@/libs/drafts/draft-storage"
 import { importFiles } from "@/libs/drafts/import-files";
 import type { SourceFile } from "@/libs/drafts/pick-files";
 import { playHaptic } from "@/libs/haptics";
+import { listVersions } from "@/libs/policies/policy-versions";
 import { useServices } from "@/libs/services/services-context";
 
 import { usePolicies } from "./use-policies";
@@ -54,7 +55,7 @@ export function useDraftCleanup(): void {
   const { data: policies } = usePolicies();
 
   useEffect(() => {
-    const policyIds = policies?.flatMap(({ versions }) => versions.map(({ id }) => id));
+    const policyIds = policies && listVersions(policies).map(({ id }) => id);
     if (policyIds) deleteUnreachableDrafts(draftFileStore, policyIds).catch(reportError);
   }, [policies, draftFileStore]);
 }

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 
 import type { PolicyVersion } from "@/api/generated";
 import { getPolicyOptions, listInsightsOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { listVersions } from "@/libs/policies/policy-versions";
 
 import { usePolicies } from "./use-policies";
 import { useQuestionHistory } from "./use-questions";
@@ -20,7 +21,7 @@ export function useOfflinePrefetch(): void {
 
   useEffect(() => {
     if (!policies) return;
-    const versions = policies.flatMap((policy) => policy.versions);
+    const versions = listVersions(policies);
     const currentIds = new Set(versions.map(({ id }) => id));
     const removedIds = [...seenIdsRef.current].filter((id) => !currentIds.has(id));
     currentIds.forEach((id) => seenIdsRef.current.add(id));

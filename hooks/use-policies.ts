@@ -17,6 +17,7 @@ import {
 } from "@/api/generated";
 import { getPolicyOptions, listPoliciesOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { getErrorCode } from "@/libs/errors";
+import { listVersions } from "@/libs/policies/policy-versions";
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -26,7 +27,7 @@ export function usePolicies(): UseQueryResult<PolicyOverview[]> {
     ...listPoliciesOptions(),
     select: ({ policies }) => policies,
     refetchInterval: ({ state }) => {
-      const versions = state.data?.policies.flatMap((policy) => policy.versions) ?? [];
+      const versions = listVersions(state.data?.policies ?? []);
       return versions.some(({ status }) => status === "processing") && POLL_INTERVAL_MS;
     },
   });

@@ -4,6 +4,7 @@ import { useEffect, useRef } from "react";
 import type { PolicyVersion } from "@/api/generated";
 import { reportError } from "@/libs/crash-reports";
 import { playHaptic } from "@/libs/haptics";
+import { listVersions } from "@/libs/policies/policy-versions";
 import { useServices } from "@/libs/services/services-context";
 
 import { usePolicies } from "./use-policies";
@@ -17,7 +18,7 @@ export function usePolicyListEffects(): void {
 
   useEffect(() => {
     if (!policies) return;
-    const versions = policies.flatMap((policy) => policy.versions);
+    const versions = listVersions(policies);
     const statusById = new Map(versions.map(({ id, status }) => [id, status]));
     const changedVersions = previousVersionsRef.current.filter(
       ({ id, status }) => statusById.get(id) !== status,

@@ -1,11 +1,8 @@
-import { focusManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
 import { formatIsoDate } from "@/libs/calendar-dates";
 
-function subscribeToAppFocus(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
-}
+import { subscribeToAppFocus } from "./use-is-foreground";
 
 /** Today as `YYYY-MM-DD`, read again when the app returns to the foreground. */
 export function useToday(): string {

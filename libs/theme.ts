@@ -22,7 +22,7 @@ const LIGHT_COLORS = {
   statusWarning: "#B25000",
   statusWarningTint: "#FFF1E0",
   quoteHighlight: "#FFF0A8",
-  highlightInk: "#F5BE0B",
+  highlightStrong: "#F5BE0B",
   illustrationPaper: "#FFFFFF",
   illustrationLine: "#D4D4DB",
   /** The camera is dark in both themes. */

@@ -13,7 +13,7 @@ import { ScrollContent } from "@/components/ui/screen-content";
 import { useAccount } from "@/hooks/use-account";
 import { usePolicies } from "@/hooks/use-policies";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
-import { getQuestionAllowance, listQuestionScopes } from "@/libs/ask/question-scopes";
+import { getQuestionAccess, listQuestionScopes } from "@/libs/ask/question-scopes";
 
 export default function AskScreen(): ReactElement {
   const { policyId } = useLocalSearchParams<{ policyId?: string }>();
@@ -23,11 +23,11 @@ export default function AskScreen(): ReactElement {
 
   const scopes = listQuestionScopes(policiesQuery.data ?? [], policyId);
   const selectedScope = scopes.find((scope) => scope.policyId === policyId);
-  const allowance =
-    account && getQuestionAllowance(account, selectedScope ? [selectedScope] : scopes);
-  const counter = allowance?.kind === "limited" && (
+  const questionAccess =
+    account && getQuestionAccess(account, selectedScope ? [selectedScope] : scopes);
+  const counter = questionAccess?.kind === "limited" && (
     <AppText variant="caption" color="textMuted" align="right" maxFontSizeMultiplier={1.5}>
-      {allowance.remainingCount} of {allowance.limit} left this month
+      {questionAccess.remainingCount} of {questionAccess.limit} left this month
     </AppText>
   );
 
@@ -46,7 +46,10 @@ export default function AskScreen(): ReactElement {
               selectedPolicyId={selectedScope?.policyId}
               onSelect={(selectedPolicyId) => router.setParams({ policyId: selectedPolicyId })}
             />
-            <ConversationView scopePolicyId={selectedScope?.policyId} allowance={allowance} />
+            <ConversationView
+              scopePolicyId={selectedScope?.policyId}
+              questionAccess={questionAccess}
+            />
           </>
         ) : (
           <ScrollContent>

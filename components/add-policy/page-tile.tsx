@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { AppText } from "@/components/ui/app-text";
+import { RemoveButton } from "@/components/ui/remove-button";
 import { Touchable } from "@/components/ui/touchable";
 import { useDraftEditor } from "@/hooks/use-draft";
 import type { DraftFile } from "@/libs/drafts/draft";
@@ -11,7 +12,6 @@ import { useServices } from "@/libs/services/services-context";
 import { MIN_TARGET_SIZE_PT } from "@/libs/theme";
 
 import { PageThumbnail } from "./page-thumbnail";
-import { RemoveButton } from "./remove-button";
 
 /** The margin around the thumbnail, which keeps the remove button inside the tile's touch area. */
 export const TILE_INSET_PT = 6;

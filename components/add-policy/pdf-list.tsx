@@ -5,13 +5,12 @@ import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { RemoveButton } from "@/components/ui/remove-button";
 import type { DraftFile } from "@/libs/drafts/draft";
 import { listPdfs, listUploadFiles } from "@/libs/drafts/draft-files";
 import type { FileRefusal } from "@/libs/drafts/file-refusal";
 import { formatFileSize } from "@/libs/format";
 import { SPACING } from "@/libs/theme";
-
-import { RemoveButton } from "./remove-button";
 
 interface PdfListProps {
   files: DraftFile[];

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { isAllowanceSpent, type QuestionAllowance } from "@/libs/ask/question-scopes";
+import { isQuestionQuotaUsed, type QuestionAccess } from "@/libs/ask/question-scopes";
 import { LIMIT_MESSAGES } from "@/libs/error-messages";
 import { getCodeMessage } from "@/libs/errors";
 import { openPaywall } from "@/libs/navigation";
@@ -15,15 +15,15 @@ const SEE_PREMIUM_ACTION = {
 
 /** Says why the user can't ask. Renders nothing when they can. */
 export function AskNotice({
-  allowance,
+  questionAccess,
 }: {
-  allowance: QuestionAllowance | undefined;
+  questionAccess: QuestionAccess | undefined;
 }): ReactElement | null {
   const isOnline = useIsOnline();
   if (!isOnline) return <OfflineBanner message="You're offline. Connect to ask a question." />;
-  if (allowance?.kind === "readOnly")
+  if (questionAccess?.kind === "readOnly")
     return <Banner tone="warning" message={getCodeMessage("household_read_only")} />;
-  if (isAllowanceSpent(allowance)) {
+  if (isQuestionQuotaUsed(questionAccess)) {
     return <Banner tone="warning" message={LIMIT_MESSAGES.questions} action={SEE_PREMIUM_ACTION} />;
   }
   return null;

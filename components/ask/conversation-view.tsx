@@ -8,7 +8,7 @@ import { useConversation, type ThreadEntry } from "@/hooks/use-conversation";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useSuggestedQuestions } from "@/hooks/use-questions";
 import { useTabBarInset } from "@/hooks/use-tab-bar-inset";
-import { isAllowanceSpent, type QuestionAllowance } from "@/libs/ask/question-scopes";
+import { isQuestionQuotaUsed, type QuestionAccess } from "@/libs/ask/question-scopes";
 import { SPACING } from "@/libs/theme";
 
 import { AskNotice } from "./ask-notice";
@@ -32,24 +32,24 @@ function listNextQuestions(entries: ThreadEntry[], suggestions: string[]): strin
 
 interface ConversationViewProps {
   scopePolicyId: string | undefined;
-  allowance: QuestionAllowance | undefined;
+  questionAccess: QuestionAccess | undefined;
 }
 
 export function ConversationView({
   scopePolicyId,
-  allowance,
+  questionAccess,
 }: ConversationViewProps): ReactElement {
   const { history, entries, isPending, draft, setDraft, askQuestion } =
     useConversation(scopePolicyId);
   const { data: suggestions = [] } = useSuggestedQuestions(scopePolicyId);
   const tabBarInset = useTabBarInset();
-  const canAsk = useIsOnline() && allowance?.kind !== "readOnly";
+  const canAsk = useIsOnline() && questionAccess?.kind !== "readOnly";
   const nextQuestions =
-    canAsk && !isAllowanceSpent(allowance) && draft === ""
+    canAsk && !isQuestionQuotaUsed(questionAccess) && draft === ""
       ? listNextQuestions(entries, suggestions)
       : [];
   // A question over the limit returns to the composer, so it must not flash in the thread first.
-  const visibleEntries = isAllowanceSpent(allowance)
+  const visibleEntries = isQuestionQuotaUsed(questionAccess)
     ? entries.filter(({ status }) => status !== "pending")
     : entries;
 
@@ -79,7 +79,7 @@ export function ConversationView({
             ))}
           </ChipRow>
         )}
-        <AskNotice allowance={allowance} />
+        <AskNotice questionAccess={questionAccess} />
         <Composer
           value={draft}
           onChangeText={setDraft}

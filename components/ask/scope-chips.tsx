@@ -17,7 +17,7 @@ interface ScopeChipsProps {
 export function ScopeChips({ scopes, selectedPolicyId, onSelect }: ScopeChipsProps): ReactElement {
   const rowRef = useRef<ScrollView>(null);
 
-  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     rowRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET_PT) });
   }
 
@@ -33,7 +33,7 @@ export function ScopeChips({ scopes, selectedPolicyId, onSelect }: ScopeChipsPro
               label={label}
               isSelected={isSelected}
               onPress={() => onSelect(policyId)}
-              onLayout={isSelected ? revealChip : undefined}
+              onLayout={isSelected ? scrollToChip : undefined}
             />
           );
         })}

@@ -19,7 +19,7 @@ export function Thread({
   const lastIndex = entries.length - 1;
   const { key: lastKey, status: lastStatus } = entries[lastIndex];
 
-  const revealLastEntry = useEffectEvent(() => {
+  const scrollToLastEntry = useEffectEvent(() => {
     if (lastStatus === "pending") {
       // `scrollToIndex` throws if its entry is removed meanwhile, as a question over the limit is.
       requestAnimationFrame(() =>
@@ -31,7 +31,7 @@ export function Thread({
     }
   });
   useEffect(() => {
-    if (isLoaded) revealLastEntry();
+    if (isLoaded) scrollToLastEntry();
   }, [isLoaded, lastKey, lastStatus]);
 
   return (

@@ -44,7 +44,7 @@ export function CameraHeader({ title, isTorchOn, onTorchChange }: CameraHeaderPr
         onPress={toggleTorch}
         style={[
           styles.button,
-          { backgroundColor: isTorchOn ? colors.highlightInk : colors.cameraControl },
+          { backgroundColor: isTorchOn ? colors.highlightStrong : colors.cameraControl },
         ]}
       >
         <Icon

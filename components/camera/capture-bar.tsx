@@ -58,7 +58,7 @@ export function CaptureBar({
         onPress={() => onCapture()}
         style={[styles.shutter, { borderColor: colors.cameraText }, !canCapture && styles.dimmed]}
       >
-        <View style={[styles.shutterFace, { backgroundColor: colors.cameraText }]}>
+        <View style={[styles.shutterFill, { backgroundColor: colors.cameraText }]}>
           {isSaving && <ActivityIndicator aria-hidden color={colors.cameraBackground} />}
         </View>
       </Touchable>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   lastPage: { minWidth: 68, alignItems: "center", gap: 4 },
   thumbnail: { width: 50 },
   shutter: { width: 76, height: 76, padding: 3, borderWidth: 4, borderRadius: RADII.pill },
-  shutterFace: {
+  shutterFill: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",

@@ -31,7 +31,7 @@ export function Viewfinder({ children }: PropsWithChildren): ReactElement {
           <Path
             d={CORNER_GUIDES_PATH}
             fill="none"
-            stroke={colors.highlightInk}
+            stroke={colors.highlightStrong}
             strokeWidth={2.5}
             strokeLinecap="round"
           />

@@ -28,7 +28,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
     resolver: zodResolver(joinFormSchema),
     defaultValues: { code: formatInviteCode(initialCode) },
   });
-  const mustLeaveFirst = !canAcceptInvite(household) && !join.isPending && !join.isSuccess;
+  const isInOtherHousehold = !canAcceptInvite(household) && !join.isPending && !join.isSuccess;
 
   const submitForm = handleSubmit(({ code }) => {
     if (join.isPending) return;
@@ -44,7 +44,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
   return (
     <>
       <OfflineBanner message="You're offline. Connect to join." />
-      {mustLeaveFirst && (
+      {isInOtherHousehold && (
         <Banner
           tone="warning"
           message={getCodeMessage("already_in_household")}
@@ -69,7 +69,7 @@ export function JoinForm({ initialCode }: { initialCode: string }): ReactElement
         label="Join"
         onPress={submitForm}
         isBusy={join.isPending}
-        isDisabled={!isOnline || mustLeaveFirst}
+        isDisabled={!isOnline || isInOtherHousehold}
       />
     </>
   );

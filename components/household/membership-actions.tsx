@@ -31,11 +31,11 @@ interface MembershipActionsProps {
 
 export function MembershipActions({ household, ownUserId }: MembershipActionsProps): ReactElement {
   const { confirmAction } = useServices();
-  const departure = useLeaveHousehold(ownUserId);
+  const ownRemoval = useLeaveHousehold(ownUserId);
   const confirmation = LEAVE_CONFIRMATIONS[household.role];
 
-  async function confirmDeparture(): Promise<void> {
-    if (await confirmAction({ ...confirmation, isDestructive: true })) departure.mutate();
+  async function confirmOwnRemoval(): Promise<void> {
+    if (await confirmAction({ ...confirmation, isDestructive: true })) ownRemoval.mutate();
   }
 
   return (
@@ -47,8 +47,8 @@ export function MembershipActions({ household, ownUserId }: MembershipActionsPro
         title={confirmation.confirmLabel}
         titleColor="statusError"
         hasChevron={false}
-        onPress={confirmDeparture}
-        isBusy={departure.isPending}
+        onPress={confirmOwnRemoval}
+        isBusy={ownRemoval.isPending}
       />
     </ListGroup>
   );

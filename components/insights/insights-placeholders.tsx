@@ -12,6 +12,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { usePolicies } from "@/hooks/use-policies";
+import { findNewestReadyVersion } from "@/libs/policies/policy-versions";
 import { RADII } from "@/libs/theme";
 
 const MIN_COMPARABLE_POLICY_COUNT = 2;
@@ -37,9 +38,7 @@ const EMPTY_FILTERS: Record<InsightState, { icon: IconName; title: string; messa
 /** An account with no insights either has too few policies to compare, or has had them compared. */
 export function InsightsEmptyState(): ReactElement {
   const { data: policies = [] } = usePolicies();
-  const readyPolicyCount = policies.filter(({ versions }) =>
-    versions.some(({ status }) => status === "ready"),
-  ).length;
+  const readyPolicyCount = policies.filter(findNewestReadyVersion).length;
 
   if (readyPolicyCount < MIN_COMPARABLE_POLICY_COUNT) {
     return (

@@ -6,6 +6,7 @@ import type { Policy, PolicyDocument } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { RemoveButton } from "@/components/ui/remove-button";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Touchable } from "@/components/ui/touchable";
 import { useDeleteDocument } from "@/hooks/use-documents";
@@ -14,7 +15,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { formatCount } from "@/libs/format";
 import { getDocumentTitle } from "@/libs/policies/document-pages";
 import { useServices } from "@/libs/services/services-context";
-import { MIN_TARGET_SIZE_PT, RADII, SPACING } from "@/libs/theme";
+import { SPACING } from "@/libs/theme";
 
 import { DocumentThumbnail, PAGE_ASPECT_RATIO } from "./document-thumbnail";
 
@@ -73,13 +74,19 @@ function DocumentTile({
         )}
       </Touchable>
       {policy.isOwner && policy.documents.length > 1 && (
-        <RemoveButton documentId={document.id} title={title} />
+        <RemoveDocumentButton documentId={document.id} title={title} />
       )}
     </View>
   );
 }
 
-function RemoveButton({ documentId, title }: { documentId: string; title: string }): ReactElement {
+function RemoveDocumentButton({
+  documentId,
+  title,
+}: {
+  documentId: string;
+  title: string;
+}): ReactElement {
   const { colors } = useTheme();
   const { confirmAction } = useServices();
   const deletion = useDeleteDocument();
@@ -95,16 +102,12 @@ function RemoveButton({ documentId, title }: { documentId: string; title: string
   }
 
   return (
-    <Touchable
-      aria-label={`Remove ${title}`}
-      disabled={deletion.isPending}
+    <RemoveButton
+      label={`Remove ${title}`}
+      isDisabled={deletion.isPending}
       onPress={confirmRemoval}
-      style={styles.removeTarget}
-    >
-      <View style={[styles.removeCircle, { backgroundColor: colors.textMuted }]}>
-        <Icon name="close" size={15} color="cardBackground" />
-      </View>
-    </Touchable>
+      style={styles.removeButton}
+    />
   );
 }
 
@@ -135,20 +138,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: 8,
   },
-  removeTarget: {
-    position: "absolute",
-    top: -16,
-    right: -16,
-    width: MIN_TARGET_SIZE_PT,
-    height: MIN_TARGET_SIZE_PT,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  removeCircle: {
-    width: 22,
-    height: 22,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-  },
+  removeButton: { position: "absolute", top: -16, right: -16, alignItems: "center" },
 });

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { Policy } from "@/api/generated";
-import { IconButtonFace } from "@/components/ui/icon-button";
+import { IconButtonContent } from "@/components/ui/icon-button";
 import { usePolicyCommands } from "@/hooks/use-policy-commands";
 import type { MenuAction } from "@/libs/services/controls";
 import { useServices } from "@/libs/services/services-context";
@@ -75,7 +75,7 @@ export function PolicyMenu({ policy }: { policy: Policy }): ReactElement {
         .filter((action) => action !== false)
         .map((action) => ({ ...action, id: action.title }))}
     >
-      <IconButtonFace icon="ellipsis-horizontal" isBusy={commands.isPending} />
+      <IconButtonContent icon="ellipsis-horizontal" isBusy={commands.isPending} />
     </Menu>
   );
 }

@@ -8,7 +8,7 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
-type ButtonVariant = "primary" | "tinted" | "neutral" | "outline" | "destructive" | "plain";
+type ButtonVariant = "primary" | "tinted" | "neutral" | "outline" | "plain";
 
 interface ButtonColors {
   foreground: ColorToken;
@@ -20,7 +20,6 @@ const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   tinted: TONES.accent,
   neutral: { foreground: "textPrimary", background: "controlFill" },
   outline: { foreground: "textPrimary" },
-  destructive: TONES.error,
   plain: { foreground: "accent" },
 };
 

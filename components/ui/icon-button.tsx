@@ -7,7 +7,7 @@ import { MIN_TARGET_SIZE_PT, RADII } from "@/libs/theme";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
-interface IconButtonFaceProps {
+interface IconButtonContentProps {
   icon: IconName;
   hasDot?: boolean;
   isBusy?: boolean;
@@ -15,17 +15,21 @@ interface IconButtonFaceProps {
 }
 
 /** The round button without its behaviour, for a native menu that handles the press itself. */
-export function IconButtonFace({
+export function IconButtonContent({
   icon,
   hasDot = false,
   isBusy = false,
   isDisabled = false,
-}: IconButtonFaceProps): ReactElement {
+}: IconButtonContentProps): ReactElement {
   const { colors } = useTheme();
   const dotColors = { backgroundColor: colors.statusError, borderColor: colors.cardBackground };
   return (
     <View
-      style={[styles.face, { backgroundColor: colors.cardBackground }, isDisabled && styles.dimmed]}
+      style={[
+        styles.circle,
+        { backgroundColor: colors.cardBackground },
+        isDisabled && styles.dimmed,
+      ]}
     >
       {isBusy ? <ActivityIndicator color={colors.textMuted} /> : <Icon name={icon} size={22} />}
       {hasDot && <View style={[styles.dot, dotColors]} />}
@@ -33,26 +37,26 @@ export function IconButtonFace({
   );
 }
 
-interface IconButtonProps extends IconButtonFaceProps {
+interface IconButtonProps extends IconButtonContentProps {
   label: string;
   onPress: () => void;
 }
 
-export function IconButton({ label, onPress, ...faceProps }: IconButtonProps): ReactElement {
+export function IconButton({ label, onPress, ...contentProps }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      aria-busy={faceProps.isBusy}
-      disabled={faceProps.isDisabled || faceProps.isBusy}
+      aria-busy={contentProps.isBusy}
+      disabled={contentProps.isDisabled || contentProps.isBusy}
       onPress={() => onPress()}
     >
-      <IconButtonFace {...faceProps} />
+      <IconButtonContent {...contentProps} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  face: {
+  circle: {
     width: MIN_TARGET_SIZE_PT,
     height: MIN_TARGET_SIZE_PT,
     borderRadius: RADII.pill,

@@ -1,10 +1,11 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+
+import type { QueryStatus } from "@/libs/query/combine-queries";
 
 import { ErrorState } from "./error-state";
 
 interface QueryFallbackProps {
-  query: Pick<UseQueryResult, "isError" | "isPaused" | "isFetching"> & { refetch: () => unknown };
+  query: QueryStatus;
   errorTitle: string;
   skeleton: ReactElement;
 }

@@ -68,19 +68,17 @@ export function StackHeader({
 export interface SheetHeaderProps {
   title: string;
   cancelLabel?: string;
-  onCancel?: () => void;
   confirm?: { label: string; onPress: () => void; isBusy?: boolean; isDisabled?: boolean };
 }
 
 export function SheetHeader({
   title,
   cancelLabel = "Cancel",
-  onCancel = navigateBack,
   confirm,
 }: SheetHeaderProps): ReactElement {
   return (
     <View collapsable={false} style={styles.bar}>
-      <Touchable onPress={() => onCancel()} style={[styles.side, styles.sheetAction]}>
+      <Touchable onPress={navigateBack} style={[styles.side, styles.sheetAction]}>
         <AppText color="accent" {...HEADER_TEXT_PROPS}>
           {cancelLabel}
         </AppText>

@@ -1,7 +1,8 @@
 import type { LeadDays, PolicyOverview, PolicyVersion, Reminder } from "@/api/generated";
 import { countDaysBetween, formatIsoDate } from "@/libs/calendar-dates";
 import { formatDate } from "@/libs/format";
-import { describeKeyDate } from "@/libs/policies/policy-labels";
+import { describeKeyDate, getDistinctName } from "@/libs/policies/policy-labels";
+import { findNewestReadyVersion } from "@/libs/policies/policy-versions";
 
 export const LEAD_DAY_OPTIONS: readonly LeadDays[] = [7, 14, 30];
 const DEFAULT_LEAD_DAYS: LeadDays = 14;
@@ -10,20 +11,13 @@ const [MIN_LEAD_DAYS] = LEAD_DAY_OPTIONS;
 /** The newest ready version of each policy, which is the one that the server keeps a reminder on. */
 export function listRemindablePolicies(policies: PolicyOverview[]): PolicyOverview[] {
   const readyPolicies = policies.flatMap((policy) => {
-    const version = policy.versions.find(({ status }) => status === "ready");
+    const version = findNewestReadyVersion(policy);
     return version ? { ...policy, ...version } : [];
   });
   return readyPolicies.map((policy) => ({
     ...policy,
-    name: getDistinctName(policy, readyPolicies),
+    name: getDistinctName(readyPolicies, policy),
   }));
-}
-
-/** Adds the insurer to a name that two policies share, as the insights do. */
-function getDistinctName(policy: PolicyOverview, policies: PolicyOverview[]): string {
-  const { name, insurer } = policy;
-  const isAmbiguous = policies.some((other) => other.name === name && other.insurer !== insurer);
-  return isAmbiguous && insurer ? `${name} (${insurer})` : name;
 }
 
 export function isUpcoming(reminder: Reminder, now: Date): boolean {

@@ -28,20 +28,20 @@ export function listQuestionScopes(
   );
 }
 
-export type QuestionAllowance =
+export type QuestionAccess =
   | { kind: "unlimited" }
   | { kind: "readOnly" }
   | { kind: "limited"; remainingCount: number; limit: number };
 
-export function isAllowanceSpent(allowance: QuestionAllowance | undefined): boolean {
-  return allowance?.kind === "limited" && allowance.remainingCount === 0;
+export function isQuestionQuotaUsed(questionAccess: QuestionAccess | undefined): boolean {
+  return questionAccess?.kind === "limited" && questionAccess.remainingCount === 0;
 }
 
 /** A question that includes a shared policy is paid for by the household, unless that is read-only. */
-export function getQuestionAllowance(
+export function getQuestionAccess(
   account: Account,
   includedScopes: QuestionScope[],
-): QuestionAllowance {
+): QuestionAccess {
   const sharedCount = includedScopes.filter(({ isOwner }) => !isOwner).length;
   const isReadOnly = account.household?.isReadOnly ?? false;
   if (isReadOnly && sharedCount > 0 && sharedCount === includedScopes.length)

@@ -1,4 +1,5 @@
 import type { PolicyOverview, Usage } from "@/api/generated";
+import { findPolicyByVersion } from "@/libs/policies/policy-versions";
 
 import type { Draft, PolicyTarget, UploadTarget } from "./draft";
 import { listPdfs } from "./draft-files";
@@ -31,13 +32,6 @@ export function listRenewablePolicies(policies: PolicyOverview[]): PolicyOvervie
   return policies.filter(
     ({ isOwner, versions }) => isOwner && versions.some(({ status }) => status !== "failed"),
   );
-}
-
-export function findPolicyByVersion(
-  policies: PolicyOverview[],
-  versionId: string | undefined,
-): PolicyOverview | undefined {
-  return policies.find(({ versions }) => versions.some(({ id }) => id === versionId));
 }
 
 /** A new policy can replace a failed first version, and a renewal its own policy's failed renewal. */

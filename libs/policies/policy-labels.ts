@@ -3,6 +3,7 @@ import { countDaysBetween } from "@/libs/calendar-dates";
 import { formatCount, formatDate, joinList } from "@/libs/format";
 
 import { getPolicyState, getRenewalDate } from "./policy-state";
+import { findPolicyByVersion } from "./policy-versions";
 import type { OmissionReason } from "./premiums";
 
 const MAX_COUNTDOWN_DAYS = 60;
@@ -43,7 +44,7 @@ export function getDistinctName(
   policies: PolicyOverview[],
   version: Pick<PolicyVersion, "id" | "name">,
 ): string {
-  const policy = policies.find(({ versions }) => versions.some(({ id }) => id === version.id));
+  const policy = findPolicyByVersion(policies, version.id);
   const isAmbiguous = policies.some((other) => other !== policy && other.name === version.name);
   return isAmbiguous && policy?.insurer ? `${version.name} (${policy.insurer})` : version.name;
 }

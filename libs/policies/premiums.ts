@@ -1,6 +1,7 @@
 import type { PolicyOverview, PolicyVersion } from "@/api/generated";
 
 import { getPolicyState, getRenewalDate } from "./policy-state";
+import { findNewestReadyVersion } from "./policy-versions";
 
 export const MONTH_COUNT_BY_PERIOD = { month: 1, half_year: 6, year: 12 };
 
@@ -58,8 +59,8 @@ export function findNextRenewal(
   policies: PolicyOverview[],
   today: string,
 ): NextRenewal | undefined {
-  const renewals = policies.flatMap(({ versions }) => {
-    const version = versions.find(({ status }) => status === "ready");
+  const renewals = policies.flatMap((policy) => {
+    const version = findNewestReadyVersion(policy);
     const date = version && getRenewalDate(version);
     return date && date >= today ? [{ policyName: version.name, date }] : [];
   });

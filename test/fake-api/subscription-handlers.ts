@@ -1,6 +1,6 @@
 import { http, HttpResponse } from "msw";
 
-import type { Account } from "@/api/generated";
+import type { Account, Usage } from "@/api/generated";
 
 import { createFakeAccount } from "./account-handlers";
 import { fakeApi } from "./fake-api";
@@ -17,4 +17,9 @@ export function serveSubscription(overrides: Partial<Account> = {}) {
       return HttpResponse.json(account);
     }),
   );
+}
+
+/** Serves a free account that has these quotas, and has used none of the others. */
+export function serveUsage(quotas: Partial<Usage>) {
+  serveSubscription({ usage: { ...createFakeAccount().usage, ...quotas } });
 }

@@ -4,10 +4,10 @@ import { http } from "msw";
 
 import { addFiles, createJpegs, createPdf, pressAndSettle, recordUploads } from "@/test/add-policy";
 import { selectSegment, toggleSwitch } from "@/test/device";
-import { createFakeAccount } from "@/test/fake-api/account-handlers";
-import { fakeApi, stubResponse } from "@/test/fake-api/fake-api";
+import { fakeApi } from "@/test/fake-api/fake-api";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { createErrorResponse } from "@/test/fake-api/responses";
+import { serveUsage } from "@/test/fake-api/subscription-handlers";
 import { resetMedia } from "@/test/media";
 import { renderApp, restartApp } from "@/test/render-app";
 
@@ -20,11 +20,6 @@ beforeEach(() => {
   uploads = recordUploads();
 });
 
-function stubUsage(usage) {
-  const account = createFakeAccount();
-  stubResponse("get", "/account", { ...account, usage: { ...account.usage, ...usage } });
-}
-
 async function openSheet(search = "") {
   await renderApp({ url: `/add-policy${search}` });
   await screen.findByText("Upload PDF");
@@ -32,7 +27,7 @@ async function openSheet(search = "") {
 
 describe("a renewal", () => {
   it("is sent as the next version of the chosen policy", async () => {
-    stubUsage(UNLIMITED_POLICIES);
+    serveUsage(UNLIMITED_POLICIES);
     fakePolicies.addPolicy();
     const { id } = fakePolicies.addPolicy({ name: "Car" });
     await openSheet();
@@ -46,7 +41,7 @@ describe("a renewal", () => {
   });
 
   it("can't be sent until its policy is chosen", async () => {
-    stubUsage(UNLIMITED_POLICIES);
+    serveUsage(UNLIMITED_POLICIES);
     fakePolicies.addPolicy();
     fakePolicies.addPolicy();
     await openSheet();
@@ -58,7 +53,7 @@ describe("a renewal", () => {
   });
 
   it("starts with the policy that opened the sheet", async () => {
-    stubUsage(UNLIMITED_POLICIES);
+    serveUsage(UNLIMITED_POLICIES);
     fakePolicies.addPolicy();
     const { id } = fakePolicies.addPolicy();
     await openSheet(`?renewalOf=${id}`);
@@ -70,7 +65,7 @@ describe("a renewal", () => {
   });
 
   it("is still a renewal after a restart", async () => {
-    stubUsage(UNLIMITED_POLICIES);
+    serveUsage(UNLIMITED_POLICIES);
     fakePolicies.addPolicy();
     await openSheet();
     await addFiles([createPdf()]);
@@ -144,7 +139,7 @@ describe("a free user with one policy", () => {
   });
 
   it("can send a renewal in photos after using all five PDFs", async () => {
-    stubUsage({ pdfs: { used: 5, limit: 5 } });
+    serveUsage({ pdfs: { used: 5, limit: 5 } });
     await openSheet();
     await addFiles(createJpegs(1));
 
@@ -154,7 +149,7 @@ describe("a free user with one policy", () => {
   });
 
   it("gets the Paywall before a sixth PDF is uploaded", async () => {
-    stubUsage({ pdfs: { used: 5, limit: 5 } });
+    serveUsage({ pdfs: { used: 5, limit: 5 } });
     await openSheet();
     await addFiles([createPdf()]);
 

@@ -8,6 +8,7 @@ import { failAllRequests, fakeApi, recordRequests, stubResponse } from "@/test/f
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { createFakeCitation, createFakeQuestion } from "@/test/fake-api/question-data";
 import { createErrorResponse } from "@/test/fake-api/responses";
+import { serveUsage } from "@/test/fake-api/subscription-handlers";
 import { openPolicy, POLICY_ID } from "@/test/open-policy";
 import { renderApp, restartApp } from "@/test/render-app";
 import { pressButton } from "@/test/user-actions";
@@ -26,12 +27,15 @@ async function askQuestion(text = "What's my excess?") {
   await pressButton("Send");
 }
 
-function stubUsedQuestionCount(used: number) {
-  const account = createFakeAccount();
-  stubResponse("get", "/account", {
-    ...account,
-    usage: { ...account.usage, questions: { used, limit: 10 } },
-  });
+/** Asks a question that the server refuses, and closes the Paywall that this opens. */
+async function askOverLimit(text: string) {
+  const refuseQuestion = () => createErrorResponse(403, "limit_reached", { limit: "questions" });
+  fakeApi.use(http.post("*/questions", refuseQuestion));
+  await openAsk();
+  serveUsage({ questions: { used: 10, limit: 10 } });
+  await askQuestion(text);
+  await waitFor(() => expect(screen).toHavePathname("/paywall"));
+  act(() => router.back());
 }
 
 describe("Ask", () => {
@@ -194,30 +198,25 @@ describe("the question limit", () => {
   it("is counted down after an answer", async () => {
     stubResponse("post", "/questions", createFakeQuestion());
     await openAsk();
-    stubUsedQuestionCount(3);
+    serveUsage({ questions: { used: 3, limit: 10 } });
 
     await askQuestion();
 
     expect(await screen.findByText("7 of 10 left this month")).toBeOnTheScreen();
   });
 
-  it("is explained, and keeps the question that met it", async () => {
-    fakeApi.use(
-      http.post("*/questions", () =>
-        createErrorResponse(403, "limit_reached", { limit: "questions" }),
-      ),
-    );
-    await openAsk();
-    stubUsedQuestionCount(10);
-
-    await askQuestion("Is skiing covered?");
-    await waitFor(() => expect(screen).toHavePathname("/paywall"));
-    act(() => router.back());
+  it("is explained after a refused question", async () => {
+    await askOverLimit("Is skiing covered?");
 
     expect(
       await screen.findByText("You've used this month's 10 free questions."),
     ).toBeOnTheScreen();
-    expect(screen.getByLabelText("Your question")).toHaveDisplayValue("Is skiing covered?");
+  });
+
+  it("returns a refused question to the input", async () => {
+    await askOverLimit("Is skiing covered?");
+
+    expect(await screen.findByLabelText("Your question")).toHaveDisplayValue("Is skiing covered?");
   });
 
   it("disables questions about the policies of a read-only household", async () => {

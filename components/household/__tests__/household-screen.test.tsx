@@ -24,11 +24,9 @@ import {
 } from "@/test/fake-api/household-handlers";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { createFakeCitation, createFakeQuestion } from "@/test/fake-api/question-data";
-import { advanceTime, renderApp } from "@/test/render-app";
+import { advanceTime, renderApp, SYNC_DURATION_MS } from "@/test/render-app";
 import { pressButton } from "@/test/user-actions";
 
-/** Long enough for a request, its retry and the write to storage. */
-const SYNC_DURATION_MS = 2000;
 const SHARING_SWITCH = "Share Annual travel";
 
 async function openHousehold(household: Household | null, plan?: Plan) {

@@ -9,7 +9,7 @@ import { createFakeAccount } from "@/test/fake-api/account-handlers";
 import { fakeApi, recordRequests } from "@/test/fake-api/fake-api";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { createErrorResponse } from "@/test/fake-api/responses";
-import { serveSubscription } from "@/test/fake-api/subscription-handlers";
+import { serveSubscription, serveUsage } from "@/test/fake-api/subscription-handlers";
 import { renderApp, restartApp } from "@/test/render-app";
 import { pressButton } from "@/test/user-actions";
 
@@ -49,9 +49,7 @@ describe("the offer", () => {
 
   it("acceptance check 4: opens on the eleventh question, which is not counted", async () => {
     fakePolicies.addPolicy();
-    serveSubscription({
-      usage: { ...createFakeAccount().usage, questions: { used: 10, limit: 10 } },
-    });
+    serveUsage({ questions: { used: 10, limit: 10 } });
     fakeApi.use(
       http.post("*/questions", () =>
         createErrorResponse(403, "limit_reached", { limit: "questions" }),

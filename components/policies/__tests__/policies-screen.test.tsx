@@ -161,15 +161,18 @@ describe("a policy that is being read", () => {
     expect(screen.getByText("Still working, we'll notify you")).toBeOnTheScreen();
   });
 
-  it("is not polled in the background", async () => {
+  it.each([
+    ["active", 3],
+    ["background", 0],
+  ])("in the %s state, is polled %d times in 10 seconds", async (appState, expectedCount) => {
     addProcessingPolicy();
     await renderApp();
     await screen.findByText("Reading your policy…");
-    setAppState("background");
+    setAppState(appState);
     const requests = recordRequests("get", "/policies");
 
     await advanceTime(10_000);
 
-    expect(requests).toEqual([]);
+    expect(requests).toHaveLength(expectedCount);
   });
 });

@@ -44,13 +44,20 @@ it("acceptance check 7: lists a higher excess as changed, with the old and new v
   expect(screen.getByLabelText("This year: £100")).toBeOnTheScreen();
 });
 
-it("opens with what matters and the number of each kind of change", async () => {
-  stubComparison({ changes: [REMOVAL, createFakeChange(), createFakeChange()] });
+it("opens with the summary", async () => {
+  stubComparison();
 
   await openChanges();
 
   expect(await screen.findByRole("heading", { name: SUMMARY })).toBeOnTheScreen();
-  expect(screen.getByText("2 changed · 1 removed")).toBeOnTheScreen();
+});
+
+it("counts each kind of change", async () => {
+  stubComparison({ changes: [REMOVAL, createFakeChange(), createFakeChange()] });
+
+  await openChanges();
+
+  expect(await screen.findByText("2 changed · 1 removed")).toBeOnTheScreen();
 });
 
 it("highlights the changed words of a quote", async () => {

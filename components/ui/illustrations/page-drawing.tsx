@@ -53,7 +53,7 @@ export function PageDrawing({
               width={width}
               height={3}
               rx={1.5}
-              fill={isHighlighted ? colors.highlightInk : colors.illustrationLine}
+              fill={isHighlighted ? colors.highlightStrong : colors.illustrationLine}
             />
           </G>
         );

@@ -1,5 +1,5 @@
 import { createFakePolicy } from "@/dev/policy-data.fake";
-import { getQuestionAllowance, listQuestionScopes } from "@/libs/ask/question-scopes";
+import { getQuestionAccess, listQuestionScopes } from "@/libs/ask/question-scopes";
 import { createFakeAccount } from "@/test/fake-api/account-handlers";
 
 describe("listQuestionScopes", () => {
@@ -18,7 +18,7 @@ describe("listQuestionScopes", () => {
   });
 });
 
-describe("getQuestionAllowance for a free member", () => {
+describe("getQuestionAccess for a free member", () => {
   it.each([
     { ownership: [true], isReadOnly: false, expectedKind: "limited" },
     { ownership: [true, false], isReadOnly: false, expectedKind: "unlimited" },
@@ -30,7 +30,7 @@ describe("getQuestionAllowance for a free member", () => {
       const account = createFakeAccount({ household: { id: "", role: "member", isReadOnly } });
       const scopes = ownership.map((isOwner) => ({ policyId: "", label: "", isOwner }));
 
-      expect(getQuestionAllowance(account, scopes).kind).toBe(expectedKind);
+      expect(getQuestionAccess(account, scopes).kind).toBe(expectedKind);
     },
   );
 });

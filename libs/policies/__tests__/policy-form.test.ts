@@ -5,7 +5,7 @@ import {
   policyFormSchema,
 } from "@/libs/policies/policy-form";
 
-const UNPRICED = { premiumAmount: null, premiumPeriod: null, excessAmount: null, currency: null };
+const NO_AMOUNTS = { premiumAmount: null, premiumPeriod: null, excessAmount: null, currency: null };
 
 function submitForm(policyOverrides, typedValues = {}) {
   const policy = createFakePolicy(policyOverrides);
@@ -16,7 +16,7 @@ function submitForm(policyOverrides, typedValues = {}) {
 }
 
 describe("the policy form", () => {
-  it.each([{}, UNPRICED, { premiumPeriod: null }])(
+  it.each([{}, NO_AMOUNTS, { premiumPeriod: null }])(
     "corrects nothing when saved untouched, for %j",
     (policyOverrides) => {
       expect(submitForm(policyOverrides)).toEqual({});
@@ -24,7 +24,7 @@ describe("the policy form", () => {
   );
 
   it("saves the default period and currency with a first premium", () => {
-    expect(submitForm(UNPRICED, { premiumAmount: "£75" })).toEqual({
+    expect(submitForm(NO_AMOUNTS, { premiumAmount: "£75" })).toEqual({
       premiumAmount: 75,
       premiumPeriod: "year",
       currency: "GBP",

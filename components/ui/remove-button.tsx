@@ -1,23 +1,35 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
-import { Touchable } from "@/components/ui/touchable";
 import { useTheme } from "@/hooks/use-theme";
 import { MIN_TARGET_SIZE_PT, RADII } from "@/libs/theme";
+
+import { Icon } from "./icon";
+import { Touchable } from "./touchable";
 
 interface RemoveButtonProps {
   label: string;
   onPress: () => void;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function RemoveButton({ label, onPress, style }: RemoveButtonProps): ReactElement {
+export function RemoveButton({
+  label,
+  onPress,
+  isDisabled,
+  style,
+}: RemoveButtonProps): ReactElement {
   const { colors } = useTheme();
-  const faceColors = { backgroundColor: colors.textMuted, borderColor: colors.cardBackground };
+  const circleColors = { backgroundColor: colors.textMuted, borderColor: colors.cardBackground };
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.target, style]}>
-      <View style={[styles.face, faceColors]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.target, style]}
+    >
+      <View style={[styles.circle, circleColors]}>
         <Icon name="close" size={14} color="cardBackground" />
       </View>
     </Touchable>
@@ -31,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     justifyContent: "center",
   },
-  face: {
+  circle: {
     width: 24,
     height: 24,
     alignItems: "center",
