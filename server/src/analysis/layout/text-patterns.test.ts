@@ -6,6 +6,7 @@ import {
   isValueText,
   startsInLowercase,
   startsWithLabel,
+  startsWithLimit,
 } from "./text-patterns.ts";
 
 describe.each([
@@ -18,6 +19,11 @@ describe.each([
     predicate: startsWithLabel,
     accepted: ["Policy no.: 12", "Insurer:"],
     rejected: ["at 10:30", "Fire and theft"],
+  },
+  {
+    predicate: startsWithLimit,
+    accepted: ["up to $40 a day", "Max. £500", "maximum 30 days"],
+    rejected: ["up to the sum insured", "£20 up to £200"],
   },
   {
     predicate: endsSentence,

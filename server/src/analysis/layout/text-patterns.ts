@@ -1,5 +1,6 @@
 const LOWERCASE_START = /^["“‘'(]?\p{Ll}/u;
 const LEADING_LABEL = /^\p{Lu}[\p{L}/()'. ]{1,30}:/u;
+const LEADING_LIMIT = /^(?:up to|max(?:imum|\.)?) \D{0,4}\d/i;
 const SENTENCE_END = /[.!?:;]["”’')\]*]*$/;
 const LIST_ITEM_END = /[;,] (?:and|or|and\/or)$/;
 const OPEN_ENDING =
@@ -20,6 +21,11 @@ export function startsInLowercase(text: string): boolean {
 /** True for "Policy number: 1234". */
 export function startsWithLabel(text: string): boolean {
   return LEADING_LABEL.test(text);
+}
+
+/** True for "up to $40 a day". */
+export function startsWithLimit(text: string): boolean {
+  return LEADING_LIMIT.test(text);
 }
 
 /** True after closing punctuation, including the "; or" that ends a list item. */

@@ -27,6 +27,17 @@ describe("paragraphs", () => {
     expect(buildColumnTexts(paragraphs.join(separator))).toEqual(paragraphs);
   });
 
+  it("splits at a slightly wider gap where wrapped lines are evenly spaced", () => {
+    const lines = ["Damage caused by fire", ...Array(4).fill("or damage by the wind")];
+
+    const blocks = buildPageBlocks([
+      ...lines.map((text, index) => ({ text, x: 40, y: 200 + 12 * index })),
+      { text: "Theft from the garage", x: 40, y: 261.2 },
+    ]);
+
+    expect(getContentTexts(blocks)).toEqual([lines.join(" "), "Theft from the garage"]);
+  });
+
   it("splits a bold heading from the text directly below it", () => {
     expect(buildColumnTexts(`**Baggage**\n${BODY.text}`)).toEqual(["Baggage", BODY.text]);
   });

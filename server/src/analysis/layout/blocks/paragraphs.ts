@@ -14,6 +14,7 @@ import {
 import {
   endsMidPhrase,
   endsSentence,
+  isUppercase,
   startsInLowercase,
   startsWithLabel,
 } from "../text-patterns.ts";
@@ -24,6 +25,10 @@ const MAX_LINE_GAP_EM = 1.3;
 const PARAGRAPH_SPACING_EM = 0.28;
 /** After the end of a sentence, less is enough. */
 const SENTENCE_SPACING_EM = 0.14;
+/** Where all wrapped lines are evenly spaced, still less is. */
+const REGULAR_SPACING_EM = 0.09;
+const REGULAR_GAP_TOLERANCE_EM = 0.03;
+const MIN_REGULAR_GAP_COUNT = 4;
 /** An unfinished sentence bridges this much, such as a line in another language. */
 const MAX_SENTENCE_GAP_EM = 2;
 const MIN_INDENT_EM = 0.6;
@@ -36,20 +41,25 @@ const MAX_TITLE_REST_WORD_COUNT = 2;
 const MIN_ENTRY_COUNT = 6;
 const MAX_ENTRY_WORD_COUNT = 3;
 
-interface ColumnMetrics {
-  right: number;
+interface LineSpacing {
   lineGapEm: number;
+  /** No wrapped line has a wider gap above it. Infinity when the gaps are few or uneven, as after OCR. */
+  maxWrapGapEm: number;
+}
+
+interface ColumnMetrics extends LineSpacing {
+  right: number;
 }
 
 /** Groups the lines of one column into paragraphs, list items and headings, from the top. */
 export function groupIntoParagraphs(fragments: TextLine[]): TextLine[][] {
   const lines = joinFragments(fragments);
   const box = getBoundingBox(lines);
-  const lineGapEm = measureLineGapEm(lines);
+  const spacing = measureLineSpacing(lines);
   const isList = isUnmarkedList(lines);
   const paragraphs: TextLine[][] = [];
   for (const [index, line] of lines.entries()) {
-    const column = { right: isList ? Infinity : findRightEdge(lines, index, box), lineGapEm };
+    const column = { right: isList ? Infinity : findRightEdge(lines, index, box), ...spacing };
     const paragraph = paragraphs.at(-1);
     const previous = paragraph?.at(-1);
     if (!paragraph || !previous) paragraphs.push([line]);
@@ -82,8 +92,8 @@ function removeMarker(line: TextLine): TextLine {
   return createTextLine(getPrintedWords(line));
 }
 
-/** Returns the median gap above the lines that plainly continue a sentence. */
-function measureLineGapEm(lines: TextLine[]): number {
+/** Measures the gaps above the lines that plainly continue a sentence. */
+function measureLineSpacing(lines: TextLine[]): LineSpacing {
   const gaps = lines
     .flatMap((line, index) => {
       const previous = lines[index - 1];
@@ -92,7 +102,14 @@ function measureLineGapEm(lines: TextLine[]): number {
         : [];
     })
     .sort((first, second) => first - second);
-  return Math.min(gaps[(gaps.length - 1) >> 1] ?? DEFAULT_LINE_GAP_EM, MAX_LINE_GAP_EM);
+  const medianGapEm = gaps[Math.floor((gaps.length - 1) / 2)] ?? DEFAULT_LINE_GAP_EM;
+  const isRegular =
+    gaps.length >= MIN_REGULAR_GAP_COUNT &&
+    gaps.every((gapEm) => Math.abs(gapEm - medianGapEm) <= REGULAR_GAP_TOLERANCE_EM);
+  return {
+    lineGapEm: Math.min(medianGapEm, MAX_LINE_GAP_EM),
+    maxWrapGapEm: isRegular ? medianGapEm + REGULAR_SPACING_EM : Infinity,
+  };
 }
 
 /** True when a sentence wraps just before a number or dash, as in "see section / 4.2 below". */
@@ -135,6 +152,7 @@ function startsParagraph(
   if (isLowercase) return isFinished && hasRoom;
   if (!isSameFontSize(previous.fontHeight, line.fontHeight)) return true;
   if (endsMidPhrase(previous.text)) return false;
+  if (gapEm > column.maxWrapGapEm && !paragraph[0]?.marker && !isUppercase(line.text)) return true;
   if (line.isBold && line.words.length > MAX_TITLE_REST_WORD_COUNT && findGenericRole(line.text))
     return true;
   if (changesEmphasis(paragraph, previous, line)) return true;

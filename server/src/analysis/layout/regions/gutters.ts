@@ -1,4 +1,11 @@
-import { getBottom, getCenterY, getRight, type Interval } from "../geometry.ts";
+import {
+  getBottom,
+  getBoundingBox,
+  getCenterY,
+  getRight,
+  getVerticalOverlap,
+  type Interval,
+} from "../geometry.ts";
 import { findGenericRole } from "../heading-text.ts";
 import {
   areSeparated,
@@ -159,11 +166,7 @@ function isJustifiedText({ startIndex, endIndex }: Gutter, strips: Strip[]): boo
 
 /** Gives back the short lines at either end that belong to the full-width text beyond them. */
 function trimGutter(gutter: Gutter, strips: Strip[], separators: Separators): Gutter {
-  const gutterStrips = strips.slice(gutter.startIndex, gutter.endIndex);
-  const hasBothSides = (strip: Strip): boolean =>
-    strip.x < gutter.start && getRight(strip) > gutter.end;
-  const firstIndex = gutter.startIndex + gutterStrips.findIndex(hasBothSides);
-  const lastIndex = gutter.startIndex + gutterStrips.findLastIndex(hasBothSides);
+  const { firstIndex, lastIndex } = findTwoSidedRange(gutter, strips, separators);
 
   /** Walks outwards to the first rule across the gutter, or else picks the widest gap. */
   const findCutIndex = (innerIndex: number, outerIndex: number, step: number): number => {
@@ -188,4 +191,26 @@ function trimGutter(gutter: Gutter, strips: Strip[], separators: Separators): Gu
     startIndex: findCutIndex(firstIndex, gutter.startIndex, -1),
     endIndex: findCutIndex(lastIndex + 1, gutter.endIndex, 1),
   };
+}
+
+/** Returns the indexes of the first and last strips with text on both sides of `gutter`. */
+function findTwoSidedRange(
+  gutter: Gutter,
+  strips: Strip[],
+  separators: Separators,
+): { firstIndex: number; lastIndex: number } {
+  const gutterStrips = strips.slice(gutter.startIndex, gutter.endIndex);
+  const area = getBoundingBox(gutterStrips);
+  const isRuled = sliceSeparators(separators.horizontal, area.y, getBottom(area)).some((rule) =>
+    crossesGutter(rule, gutter),
+  );
+  // In a table, a cell that is centred beside one of two lines is a strip of its own between them.
+  const hasBothSides = (strip: Strip, index: number): boolean => {
+    const neighbors = isRuled ? gutterStrips.slice(Math.max(index - 1, 0), index + 2) : [strip];
+    const box = getBoundingBox(neighbors.filter((other) => getVerticalOverlap(other, strip) > 0));
+    return box.x < gutter.start && getRight(box) > gutter.end;
+  };
+  const firstIndex = gutter.startIndex + gutterStrips.findIndex(hasBothSides);
+  const lastIndex = gutter.startIndex + gutterStrips.findLastIndex(hasBothSides);
+  return { firstIndex, lastIndex };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from "../../group-by.ts";
 import type { Box } from "../../quote.types.ts";
 import { getBottom, getBoundingBox, getCenterX, getCenterY, getRight } from "../geometry.ts";
 import { isTitleLine, measureBodyStyle } from "../lines/body-style.ts";
@@ -18,6 +19,7 @@ import {
 import { startsInLowercase } from "../text-patterns.ts";
 
 const MAX_CELL_PADDING_PT = 16;
+const MIN_INTERRUPTED_RULE_RATIO = 0.6;
 const MIN_RULED_BAND_COUNT = 3;
 const MIN_GROUPED_ROW_COUNT = 3;
 
@@ -61,27 +63,34 @@ export function splitAtTitles(lines: TextLine[]): TextLine[][] {
   return parts;
 }
 
-/** A row rule runs under several columns, whole or in pieces. Others underline words. */
 function findRowRules(columns: Box[], separators: Separators): Separator[] {
   const table = getBoundingBox(columns);
-
   const rules = sliceSeparators(
     separators.horizontal,
     table.y - MAX_CELL_PADDING_PT,
     getBottom(table) + MAX_CELL_PADDING_PT,
   );
-  const coveredCountByPosition = new Map<number, number>();
-  const rowPositions = new Set<number>();
-  for (const rule of rules) {
-    const coveredCount =
-      (coveredCountByPosition.get(rule.position) ?? 0) +
-      columns.filter((column) => coversWidth(rule, column)).length;
-    coveredCountByPosition.set(rule.position, coveredCount);
-    const spansColumns =
-      columns.filter((column) => rule.start < getRight(column) && rule.end > column.x).length > 1;
-    if (spansColumns || coveredCount > 1) rowPositions.add(rule.position);
-  }
-  return rules.filter((rule) => rowPositions.has(rule.position));
+  return [...groupBy(rules, (rule) => rule.position).values()]
+    .filter((pieces) => isRowRule(pieces, columns, table))
+    .flat();
+}
+
+/**
+ * A row rule runs under several columns, whole or interrupted by merged cells. Other rules
+ * underline words, or are what a scan leaves of a faint line and run under no whole column.
+ */
+function isRowRule(pieces: Separator[], columns: Box[], table: Box): boolean {
+  const coveredCount = columns.filter((column) =>
+    pieces.some((piece) => coversWidth(piece, column)),
+  ).length;
+  if (coveredCount !== 1) return coveredCount > 1;
+  const getOverlap = ({ start, end }: Separator, box: Box): number =>
+    Math.max(Math.min(end, getRight(box)) - Math.max(start, box.x), 0);
+  const ruledWidth = pieces.reduce((sum, piece) => sum + getOverlap(piece, table), 0);
+  return (
+    pieces.some((piece) => columns.filter((column) => getOverlap(piece, column) > 0).length > 1) ||
+    (pieces.length > 1 && ruledWidth >= MIN_INTERRUPTED_RULE_RATIO * table.width)
+  );
 }
 
 /** Where most rows have rules, only a column of values shows that a band holds several. */

@@ -22,6 +22,7 @@ import {
   endsMidPhrase,
   startsInLowercase,
   startsWithLabel,
+  startsWithLimit,
 } from "../text-patterns.ts";
 import type { Band } from "./table-bands.ts";
 
@@ -53,7 +54,9 @@ export function splitIntoRows({ lines, isRow }: Band): TextLine[][] {
 function startsRow(strip: Strip, row: TextLine[], columns: Box[], isRuled: boolean): boolean {
   const cells = findCellLines(strip, row, columns);
   const [label] = cells;
-  if (!label || cells.some(continuesPhrase)) return false;
+  if (!label) return false;
+  if (isNextEntry(label, cells.slice(1)) && !isRuled) return true;
+  if (cells.some(continuesPhrase)) return false;
   if (followsBoldHeader(strip, row) || followsTitle(label.line, row)) return true;
 
   const gapEm = (strip.y - getBottom(getBoundingBox(row))) / label.line.fontHeight;
@@ -87,6 +90,24 @@ function findCellLines(strip: Strip, row: TextLine[], columns: Box[]): CellLine[
       isInFirstColumn: columnIndex === 0,
     };
   });
+}
+
+/**
+ * True for an entry that can't be the rest of the one above, even with a cell in lowercase: it has
+ * its own colon, or a limit such as "up to $40" beside an amount that stands under another.
+ */
+function isNextEntry(label: CellLine, values: CellLine[]): boolean {
+  if (!label.isInFirstColumn || values.length === 0 || followsOpenPhrase(label)) return false;
+  if (label.line.text.endsWith(":") && label.above?.text.endsWith(":"))
+    return !values.some(continuesPhrase);
+  if (continuesPhrase(label)) return false;
+  if (values.some((cell) => cell.line.text.startsWith(":") && isNextValue(cell))) return true;
+  const lowercaseValues = values.filter(continuesPhrase);
+  return (
+    lowercaseValues.length > 0 &&
+    lowercaseValues.every(({ line }) => startsWithLimit(line.text)) &&
+    values.some((cell) => !continuesPhrase(cell) && isNextValue(cell))
+  );
 }
 
 /** Bold labels that end in a colon keep the values below them. */
