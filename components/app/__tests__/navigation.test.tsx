@@ -84,7 +84,8 @@ it("leads from a screen that crashed back to Policies", async () => {
   // React logs every error that a boundary catches.
   const consoleError = jest.spyOn(console, "error").mockImplementation();
   const { id } = fakePolicies.addPolicy();
-  function CrashingMenu() {
+  function CrashingMenu({ accessibilityLabel }) {
+    if (accessibilityLabel !== "Policy actions") return null;
     throw new TypeError("Cannot read properties of undefined");
   }
   await renderApp({ url: `/policies/${id}`, services: { Menu: CrashingMenu } });
