@@ -26,6 +26,14 @@ function checkDocuments(...markups: string[]) {
 describe("findRejectionReason", () => {
   it.each([
     ["a short schedule", SCHEDULE],
+    [
+      "a renewal letter",
+      "# Time to renew your home insurance\nYour current policy ends on 2 June, and the price is £120.",
+    ],
+    [
+      "a table of benefits",
+      "## What you can claim\n**Treatment** | **Level 1**\nOptical | £60\nPhysiotherapy | £150",
+    ],
     ["a bilingual schedule", `${SCHEDULE}\n${GERMAN_TEXT}`],
     [
       "one page of a booklet",

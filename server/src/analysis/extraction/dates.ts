@@ -26,6 +26,7 @@ const RANGE_CONNECTOR = String.raw`\s?(?:[-–—]|to|until|through)\s?`;
 /** Earlier patterns win where matches overlap. */
 const DATE_PATTERNS = [
   String.raw`(?<year>${FULL_YEAR})(?<separator>[./-])(?<month>\d\d?)\k<separator>(?<day>\d\d?)(?!\d)`,
+  String.raw`(?<year>20\d\d) (?<month>[01]\d) (?<day>[0-3]\d)(?![\d:])`,
   String.raw`${DAY_MONTH}[\s.,/-]{0,3}(?<year>${FULL_YEAR})`,
   String.raw`${MONTH_DAY}[\s.,/-]{1,3}(?<year>${FULL_YEAR})`,
   String.raw`${DAY_MONTH}[ ./-]?['’]?(?<year>${YEAR})`,
@@ -34,7 +35,7 @@ const DATE_PATTERNS = [
   String.raw`(?<first>\d\d?) ?(?<separator>[./-])(?<!\d-\d\d?-) ?(?<second>\d\d?) ?\k<separator> ?(?<year>${YEAR})(?!\k<separator>\d)`,
 ].map((source) => new RegExp(String.raw`\b(?<![£$€]|\d[:./])${source}`, "gi"));
 const DATE_HINT_PATTERN = new RegExp(
-  String.raw`\d ?[./-] ?\d\d? ?[./-] ?\d|${MONTH}[\s.,/'’-]{0,3}\d`,
+  String.raw`\d ?[./-] ?\d\d? ?[./-] ?\d|20\d\d [01]\d \d|${MONTH}[\s.,/'’-]{0,3}\d`,
   "i",
 );
 /** The start of "3 June to 17 June 2025" or "3–17 June 2025", which leaves out what the end repeats. */

@@ -4,7 +4,7 @@ import { splitPhrases } from "./phrase-list.ts";
 export const DOCUMENT_TITLE_CUES = {
   amendment:
     splitPhrases(`amended, amendment, mid term adjustment, mid term change, policy change, change confirmation,
-    confirmation of change, change to your policy, changes to your insurance, changes to your cover, endorsement schedule,
+    confirmation of change, your change, change of vehicle, change of car, change of address, change to your policy, changes to your insurance, changes to your cover, endorsement schedule,
     revised schedule, revised declarations, revised policy schedule, updated schedule, updated policy schedule, updated certificate,
     policy alteration, policy endorsement, we have changed your, we have updated your, we changed your, we updated your`),
   renewal_notice: splitPhrases("renewal, renew"),
@@ -36,7 +36,7 @@ export const POLICY_CUES =
   we will cover, we insure, exclusions, endorsement, limit of liability, bodily injury, property damage, accidental damage,
   loss or damage, personal liability, legal liability, no claims, pre existing, waiting period, policy wording, policy document,
   cover starts, cover level, level of cover, renewal date, your schedule, the schedule, this cover, this coverage, this benefit,
-  cover for, covered under, insured event, out of pocket, pds`);
+  cover for, covered under, insured event, out of pocket, pds, current policy, you can claim, ready to renew, time to renew`);
 
 export const INSURANCE_WORDS =
   splitPhrases(`insurance, assurance, policy, policyholder, premium, cover, coverage, claim, excess, deductible,
@@ -64,5 +64,6 @@ export const COMMON_ENGLISH_WORDS = new Set(
   splitPhrases(`the, and, you, your, our, this, that, with, from, are, not, any, which, have, what, when, if, or, be, it, they, their,
     please, about, each, other, than, only, must, number, address, policy, policyholder, insurance, insured, insurer, cover, covered,
     coverage, claim, claims, excess, deductible, period, amount, payment, paid, year, month, monthly, annual, days, vehicle, damage,
-    loss, liability, schedule, effective, renewal, expiry, property, account, balance`),
+    loss, liability, schedule, effective, renewal, expiry, property, account, balance, can, benefit, treatment, level, costs, expenses, fees, price,
+    travel, contents, emergency, theft`),
 );

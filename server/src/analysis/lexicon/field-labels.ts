@@ -17,7 +17,7 @@ const EXAMPLE_PHRASES = splitPhrases(
 
 export const PRICE_LABELS = {
   premium: splitPhrases(
-    `premium, price, cost, contribution, subscription, renewal quote, renewal amount,
+    `premium, prem, price, cost, contribution, subscription, renewal quote, renewal amount,
     insurance charge, amount charged, your quote, offer you cover, renew for, renew your policy for, renew your cover for`,
   ),
   payable: splitPhrases(
@@ -36,9 +36,8 @@ export const PRICE_LABELS = {
     ),
   ],
   gross: ["gross"],
-  net: splitPhrases(
-    "net, nett, base, basic, subtotal, sub total, excluding, excl, ex, before, without",
-  ),
+  net: splitPhrases("net, nett"),
+  subtotal: splitPhrases("base, basic, subtotal, sub total, excluding, excl, ex, before, without"),
   year: splitPhrases(
     `annual, annualised, yearly, per year, a year, year, per annum, p a, pa, yr, 12 month, twelve month`,
   ),
@@ -65,7 +64,7 @@ export const PRICE_LABELS = {
   unrelated: [
     ...EXAMPLE_PHRASES,
     ...splitPhrases(`discount, saving, save, rebate, refund, bonus, credit, cost of credit, reduction, difference, loading,
-      additional, extra, return premium, adjustment, premium change, change in, pro rata, prorated, increase of, increase by,
+      additional, extra, return premium, adjustment, premium change, change in, this change, pro rata, prorated, increase of, increase by,
       decrease of, decrease by, premium increase, premium decrease, up by, down by, minimum, maximum, up to, more than, less than,
       limit, sum insured, sum assured, amount of cover, cover amount, benefit, value, idv, excess, deductible, ded, copay,
       co payment, claim, we pay, we will pay, purchase price, trip cost, cost of trip, cost of your trip, rebuild, rebuilding cost,
@@ -83,25 +82,25 @@ export const PRICE_LABELS = {
 
 export const EXCESS_LABELS = {
   excess: splitPhrases(
-    `excess, deductible, ded, first amount payable, retained limit, self insured retention,
-    you pay the first, you will pay the first, must pay the first, have to pay the first, not pay the first`,
+    `excess, excess fee, xs, deductible, ded, first amount payable, retained limit, self insured retention,
+    you pay the first, you will pay the first, must pay the first, to pay the first, not pay the first`,
   ),
-  compulsory: splitPhrases("compulsory, mandatory"),
-  voluntary: splitPhrases("voluntary, additional voluntary"),
+  compulsory: splitPhrases("compulsory, mandatory, comp xs, comp excess"),
+  voluntary: splitPhrases("voluntary, additional voluntary, vol"),
   total: splitPhrases("total, combined"),
   general:
     splitPhrases(`standard, basic, base, general, overall, all perils, all other perils, other perils, aop, all claims,
     all other claims, other claims, all other losses, other losses, all losses, other covered losses, all sections, most claims,
-    section i, property coverage`),
+    section i, property coverage, non hurricane, non wind, other than hurricane, other than wind`),
   /** The cover whose excess people call "my excess" when a policy has no general one. */
   mainCover:
     splitPhrases(`collision, collision or upset, accidental damage, own damage, buildings, contents, home, house,
-    dwelling, personal property, vet fees, veterinary fees, hospital`),
+    dwelling, property, personal property, vet fees, veterinary fees, hospital`),
   section:
     splitPhrases(`windscreen, windshield, glass, window, subsidence, escape of water, water, flood, earthquake, hurricane,
     wind, windstorm, hail, storm, sewer, fire, theft, comprehensive, young, inexperienced, age, under 25, unlisted, undeclared,
     unnamed, learner, additional, extra, special, imposed, unoccupied, liability, baggage, cancellation, medical, dental, drug,
-    pharmacy, key, out of network, non network, family, section, other than collision`),
+    pharmacy, key, out of network, non network, family, section, other than collision, property damage`),
   unrelated: [
     ...PREVIOUS_TERM_PHRASES,
     ...EXAMPLE_PHRASES,
@@ -114,17 +113,18 @@ export const EXCESS_LABELS = {
     ...splitPhrases(`per, each, every, any, one, all, claim, loss, event, incident, occurrence, condition, person, individual, single,
       adult, member, admission, year, annual, calendar, period, term, payable, pay, must, need, apply, applicable, subject, there,
       what, which, make, chosen, choose, selected, fixed, new, revised, renewal, offer, current, successful, approved, accepted, valid, made up, towards, first, in network, network,
-      providers, driver, named driver, policyholder, waiver, actual cash value, acv, less, plus, type, rs, inr`),
+      providers, driver, named driver, policyholder, waiver, actual cash value, acv, less, plus, type, rs, inr,
+      eligible, covered, treatment, costs, expenses`),
   ],
 };
 
 export const DATE_LABELS = {
   start:
     splitPhrases(`start, begin, commence, commencement, inception, from, valid from, departure, depart, policy date,
-    date of risk`),
-  effective: splitPhrases("effective, eff, in force"),
+    date of risk, first day, leaving on, outbound, outward`),
+  effective: splitPhrases("effective, eff, in force, operative"),
   end: splitPhrases(
-    "end, expiry, expire, expiration, exp, until, till, valid to, valid up to, upto, return, finish, cease, terminate, maturity",
+    "end, expiry, expire, expiration, exp, until, till, valid to, valid up to, upto, return, finish, cease, terminate, maturity, last day, final day, coming back, inbound",
   ),
   renewal:
     splitPhrases(`renewal date, date of renewal, renew on, renew at, will renew, renew automatically, automatically renew,

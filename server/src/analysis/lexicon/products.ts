@@ -40,7 +40,7 @@ export const PRODUCTS: Product[] = [
     type: "car",
     subtype: null,
     titleCues: splitPhrases(
-      "car, motor, auto, automobile, vehicle, motor vehicle, private car, motorcar",
+      "car, motor, auto, automobile, vehicle, motor vehicle, private car, motorcar, multicar",
     ),
     documentTitles: splitPhrases(
       "liability insurance card, insurance identification card, evidence of liability insurance",
@@ -48,7 +48,8 @@ export const PRODUCTS: Product[] = [
     bodyCues:
       splitPhrases(`your car, your vehicle, covered auto, insured vehicle, named driver, driver, windscreen, collision,
       uninsured motorist, vin, registration mark, vehicle registration, courtesy car, road traffic act, annual mileage,
-      third party fire and theft, limitations as to use, chassis, own damage, class of use, automobile, motorist`),
+      third party fire and theft, limitations as to use, chassis, own damage, class of use, automobile, motorist,
+      per vehicle, bodily injury liability, rental reimbursement, lienholder`),
   },
   {
     name: "Motorbike",
@@ -76,7 +77,7 @@ export const PRODUCTS: Product[] = [
       house and contents, flood`),
     bodyCues:
       splitPhrases(`buildings, dwelling, other structures, subsidence, rebuild, residence premises, your home, mortgagee,
-      escape of water, storm, year built, roof, contents, risk address`),
+      escape of water, storm, year built, roof, contents, risk address, homeowners, personal property, hurricane, loss assessment`),
   },
   {
     name: "Contents",
@@ -109,7 +110,8 @@ export const PRODUCTS: Product[] = [
       summary of benefits and, family floater, vision`),
     bodyCues:
       splitPhrases(`inpatient, in patient, outpatient, out patient, hospital, maternity, copay, copayment, out of pocket,
-      in network, prescription drugs, specialist, optical, physiotherapy, room rent, day care, medicare, mental health`),
+      in network, prescription drugs, specialist, optical, physiotherapy, room rent, day care, medicare, mental health,
+      health plan, hmo, ppo`),
   },
   {
     name: "Dental",
@@ -127,7 +129,7 @@ export const PRODUCTS: Product[] = [
     ),
     bodyCues:
       splitPhrases(`life assured, life insured, sum assured, death benefit, beneficiary, nominee, terminal illness,
-      critical illness, surrender value, face amount, smoker, suicide, maturity, death certificate, your death`),
+      critical illness, surrender value, face amount, smoker, suicide, maturity, death certificate, your death, life cover, if you die`),
   },
   {
     name: "Liability",

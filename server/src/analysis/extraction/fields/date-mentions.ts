@@ -121,7 +121,7 @@ function findRole(text: string): DateRole | null {
   if (label.has("start")) return "start";
   if (END_LABEL_PATTERN.test(plainText)) return "end";
   if (ISSUE_LABEL_PATTERN.test(plainText)) return "issue";
-  const role = (["effective", "issue", "period", "renewal"] as const).find((candidate) =>
+  const role = (["effective", "issue", "renewal", "period"] as const).find((candidate) =>
     label.has(candidate),
   );
   return role ?? (label.has("renewalWord") && label.unknownWordCount === 0 ? "renewal" : null);

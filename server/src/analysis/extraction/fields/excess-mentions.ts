@@ -7,8 +7,10 @@ import { findChangeSubject, findLabelledMoney, type Money } from "./page-amounts
 import type { SourceDocument } from "./source-document.types.ts";
 
 const EXCESS_WORD_PATTERN =
-  /\b(?:excess(?:es)?|deductibles?|ded|first amount payable|retained limit|retention|pay the first)\b/i;
-const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|unless|except) /;
+  /\b(?:excess(?:es)?|xs|deductibles?|ded|first amount payable|retained limit|retention|pay the first)\b/i;
+const SUFFIX_END_PATTERN = /[,;](?![^()]{0,60}\))| (?:and|which|but|unless|except) /;
+const STATED_EXCESS_PATTERN =
+  /\d0 (?:deductible|excess)\b|\b(?:deductible|excess)(?: of|:)? [$£€]\d/i;
 
 const readLabel = createLabelReader(EXCESS_LABELS);
 type ExcessLabel = LabelMeanings<keyof typeof EXCESS_LABELS>;
@@ -35,9 +37,17 @@ export function findExcessMentions({
       const isPersonal = personalPages.includes(page);
       const isForm = isPersonal || kinds[0] === "summary";
       return findLabelledMoney(page, { includesBareFigures: isPersonal })
+        .filter(canBeExcess)
         .flatMap((money) => readMention(money, isForm) ?? [])
         .map((mention) => ({ ...mention, isPersonal }));
     });
+}
+
+/** A figure with cents, or beside a label that holds the excess itself, is that row's premium. */
+function canBeExcess({ value, prefix, row }: LabelledValue<Money>): boolean {
+  const rowText = row.label?.span.text ?? "";
+  const followsExcess = prefix === "" && STATED_EXCESS_PATTERN.test(rowText);
+  return Number.isInteger(value.value) && !followsExcess;
 }
 
 /** `isForm` is true for a schedule or summary, where the figures under an "Excess" heading are excesses. */

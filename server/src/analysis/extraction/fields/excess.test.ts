@@ -16,6 +16,14 @@ function getExcess({ fields }) {
 describe("excess on a schedule", () => {
   it.each([
     "Your deductible is $250.",
+    "100 Deductible Comprehensive | $88\n250 Deductible Collision | $221",
+    "PERSONAL PROPERTY | $15,000 LESS DEDUCTIBLE OF $250",
+    "A $250 All Other Perils (Non-Hurricane, Non-Sinkhole) Deductible applies.",
+    "## Deductibles\n$4,000 Wind and Hail; $250 All other perils",
+    "You have chosen to pay the first £250 of eligible treatment costs.",
+    "Vol. XS | £100\nComp. XS | £150",
+    "Excess fee per claim | £250",
+    "**Year** | **Paid**\n2024 | £300\n2023 | £280\nAn excess of £250 applies.",
     "You must pay the first £250 of each claim.",
     "Subsidence excess | £1,000\nPolicy excess | £250",
     "## Deductibles\nHurricane | $5,000\nAll other perils | $250",
@@ -64,6 +72,7 @@ describe("excess on a schedule", () => {
 
   it.each([
     "Windscreen excess | £95",
+    "Collision, actual cash value less deductible | $221.05",
     "## Excesses\n**Accidental damage** | **Compulsory** | **Voluntary**\nAged 17 to 20 | £450 | £100",
     "Excess | 10% of the claim (minimum £50)",
     "Rental vehicle excess | $5,000",

@@ -43,9 +43,11 @@ export function findInstalmentPlan(
   const totalAmount = planTotals[0]?.amount.value ?? computedTotal;
   // Without interest the instalments add up to the premium itself.
   const chargesInterest = pages.some((page) => INTEREST_PATTERN.test(page.span.text));
-  const creditTotals = planTotals.filter(
-    (total) => isPlanTotal(total, price) || (chargesInterest && !total.label.has("year")),
-  );
+  const creditTotals = planTotals.filter((total) => {
+    const isInPlanSentence = total.quote.text === price.quote.text && !total.label.has("premium");
+    const isCreditPrice = chargesInterest || isInPlanSentence;
+    return isPlanTotal(total, price) || (isCreditPrice && !total.label.has("year"));
+  });
   return {
     price,
     creditTotals,

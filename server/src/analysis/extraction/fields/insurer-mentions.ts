@@ -5,16 +5,20 @@ import { readLeadingName, readTrailingName } from "./company-names.ts";
 import { findTitles } from "./document-kinds.ts";
 import { findNeighbor } from "./fragments.ts";
 import { findLabelledTexts } from "./labelled-text.ts";
+import { countValues } from "./ranking.ts";
 import type { SourceDocument } from "./source-document.types.ts";
 import type { SourcePage } from "./source-pages.ts";
 
 const MAX_NAME_LENGTH = 100;
 const MAX_QUALIFIER_LENGTH = 45;
+const MIN_LETTERHEAD_SIZE_RATIO = 1.4;
 
 const INSURER_LABEL_PATTERN =
   /^(?:(?:your |the |name of (?:the )?)?(?:insurer|underwriter|(?:insurance|insuring|issuing|underwriting) company|(?:insurance )?(?:provider|carrier))(?: name|\(s\))?|company(?: \(insurer\))?|(?:underwritten|insured|issued) by)(?= ?:|$)/i;
+/** Follows a brand that is also a street or a town, as in "Churchill Road" and "Erie, PA". */
+const ADDRESS_SUFFIX = String.raw` (?:Road|ROAD|Street|STREET|Avenue|AVENUE|Lane|Close|Drive|Court|Place|Square|Way|R[Dd]|S[Tt]|Ave|AVE)\b|,? [A-Z]{2},? ?[A-Z]?\d`;
 const BRAND_PATTERN = new RegExp(
-  `\\b${buildAlternation(INSURER_BRANDS.flatMap((brand) => [brand, brand.toUpperCase()]))}(?![A-Za-z])`,
+  `\\b${buildAlternation(INSURER_BRANDS.flatMap((brand) => [brand, brand.toUpperCase()]))}(?![A-Za-z]|${ADDRESS_SUFFIX})`,
   "g",
 );
 const COMPANY_PATTERN =
@@ -24,14 +28,24 @@ const LEAD_IN_PATTERNS = {
   underwriter:
     /\b(?:underwritten|insured|(?:insurance|policy|product|cover(?:age)?|plan) (?:is )?(?:issued|provided|offered)) by:? |\binsurer (?:of [a-z ]{1,40} )?is |\b(?:we|us|our|insurer)["”’']?(?: means?| refers? to|:| [-–]) /gi,
   greeting: /\b(?:welcome to|for (?:choosing|(?:insuring|staying|being) with)) /gi,
+  tradingName: /\b(?:trading as|t\/a|doing business as|d\/?b\/?a) /gi,
 };
-const TRADING_NAME_PATTERN = / is a (?:registered )?(?:trading|business|brand) (?:name|style)\b/gi;
+const TRADING_NAME_PATTERN =
+  / is (?:a (?:registered )?(?:trading|business|brand) (?:name|style)|an appointed representative)\b/gi;
 const OTHER_PARTY_PATTERN =
-  /\b(?:previous|prior|underlying|mortgagee|lienholder|loss payee|interested party|financ(?:e|ed|ier)|lender|hypothecat\w+|bank(?: name)?|employer|broker|agen(?:t|cy)|intermediary|producer)\b[^.]*$/i;
+  /\b(?:previous|prior|underlying|mortgagee|lienholder|loss payee|interested party|financ(?:e|ed|ier)|lender|hypothecat\w+|bank(?: name)?|employer|broker|agent|(?<!insurance )agency|intermediary|producer)\b[^.]*$/i;
 const INSURANCE_NAME_PATTERN = / (?:insurance|assurance|insure|mutual|life|health)$/i;
 
 export type InsurerSignal =
-  "label" | "underwriter" | "greeting" | "tradingName" | "company" | "brand" | "title" | "masthead";
+  | "label"
+  | "underwriter"
+  | "greeting"
+  | "tradingName"
+  | "company"
+  | "brand"
+  | "title"
+  | "masthead"
+  | "letterhead";
 
 export interface InsurerMention {
   name: string;
@@ -54,6 +68,7 @@ export function findInsurerMentions({
       span: quote,
     })),
     ...pages.slice(0, 1).flatMap(findTitles).flatMap(findTitleMentions),
+    ...personalPages.slice(0, 1).flatMap(findLetterheadMentions),
     ...samplePages
       .flatMap((page) => page.getFragments())
       .flatMap(({ span }) => findTextMentions(span)),
@@ -100,6 +115,19 @@ function findTitleMentions(span: Span): InsurerMention[] {
   }));
 }
 
+/** Returns the names that are set in large type on `page`. */
+function findLetterheadMentions(page: SourcePage): InsurerMention[] {
+  const fragments = page.getFragments();
+  const [bodyHeight] = countValues(fragments.map(({ lineHeight }) => Math.round(lineHeight)));
+  const minLineHeight = MIN_LETTERHEAD_SIZE_RATIO * (bodyHeight?.value ?? 0);
+  return fragments
+    .filter(
+      ({ lineHeight, span }) => lineHeight >= minLineHeight && span.text.length <= MAX_NAME_LENGTH,
+    )
+    .flatMap(({ span }) => findTitleMentions(span))
+    .map((mention) => ({ ...mention, signal: "letterhead" }));
+}
+
 function findTextMentions(span: Span): InsurerMention[] {
   const { text } = span;
   const mentions: InsurerMention[] = [];
@@ -121,6 +149,7 @@ function findTextMentions(span: Span): InsurerMention[] {
 
   collect("underwriter", LEAD_IN_PATTERNS.underwriter, readNameAfter);
   collect("greeting", LEAD_IN_PATTERNS.greeting, readNameAfter);
+  collect("tradingName", LEAD_IN_PATTERNS.tradingName, readNameAfter);
   collect("tradingName", TRADING_NAME_PATTERN, (match) => readNameBefore(match.index));
   collect("company", COMPANY_PATTERN, (match) =>
     readNameBefore(match.index + match[0].lastIndexOf(" ")),

@@ -1,3 +1,4 @@
+import { groupBy } from "../../group-by.ts";
 import { INSURER_BRANDS } from "../../lexicon/insurer-brands.ts";
 import { splitSentences } from "../clauses/sentences.ts";
 import { getNameKey } from "./company-names.ts";
@@ -19,13 +20,16 @@ const SIGNAL_SCORES: Record<InsurerSignal, number> = {
   masthead: 3,
   title: 2,
   brand: 2,
+  letterhead: 0,
 };
+const NAME_PRIORITIES = { letterhead: 2, named: 1, fallback: 0 };
 const DOMAIN_SCORE = 3;
 const MIN_INSURER_SCORE = 3;
 /** A shorter key is inside too many unrelated domains. */
 const MIN_PARTIAL_KEY_LENGTH = 5;
 /** A short first word in capitals is taken to be an abbreviation. */
 const CAPITALISED_WORD_PATTERN = /^[A-Z]{5,}\b|(?<= )[A-Z]{3,}\b/g;
+const BROKER_NAME_PATTERN = /\b(?:brok(?:ers?|ing|erage)|agency|agencies)\b/i;
 const DOMAIN_PATTERN =
   /(?<![a-z\d-])[a-z\d-]{2,40}(?=\.(?:com?|net|ie|ca|in|sg|hk|my|eu|insure)\b)/g;
 
@@ -33,15 +37,11 @@ const BRANDS_BY_KEY = new Map(
   INSURER_BRANDS.toReversed().map((brand) => [getNameKey(brand), brand]),
 );
 
-/** Returns the name that most kinds of signal agree on, which is the brand or else the underwriter. */
+/** Returns the brand at the top of the customer's own pages, else the name that most kinds of signal agree on. */
 export function extractInsurer(documents: SourceDocument[]): ExtractedValue<string> | null {
-  const mentionsByKey = new Map<string, InsurerMention[]>();
-  for (const mention of documents.flatMap(findInsurerMentions)) {
-    const key = getNameKey(mention.name);
-    const mentions = mentionsByKey.get(key) ?? [];
-    mentions.push(mention);
-    mentionsByKey.set(key, mentions);
-  }
+  const mentionsByKey = groupBy(documents.flatMap(findInsurerMentions), ({ name }) =>
+    getNameKey(name),
+  );
   const domains = documents
     .flatMap((document) => document.samplePages)
     .flatMap((page) => page.span.text.toLowerCase().match(DOMAIN_PATTERN) ?? []);
@@ -50,15 +50,34 @@ export function extractInsurer(documents: SourceDocument[]): ExtractedValue<stri
     mentions,
     score: scoreName(key, mentions, domains),
   }));
-  const [best] = filterHighest(candidates, (candidate) => candidate.score);
+  const convincing = candidates.filter(({ score }) => score >= MIN_INSURER_SCORE);
+  const preferred = filterHighest(convincing, ({ key, mentions }) =>
+    getPriority(key, mentions, domains),
+  );
+  const [best] = filterHighest(preferred, ({ score }) => score);
   const [mention] = filterHighest(best?.mentions ?? [], ({ signal }) => SIGNAL_SCORES[signal]);
-  if (!best || !mention || best.score < MIN_INSURER_SCORE) return null;
+  if (!best || !mention) return null;
 
   const sentences = splitSentences(mention.span).filter(({ span }) =>
     span.text.includes(mention.name),
   );
   const quotes = sentences.slice(0, 1).map(({ span }) => ({ ...span, context: [] }));
-  return { value: getDisplayName(best.key, best.mentions), quotes, needsCheck: false };
+  return { value: getDisplayName(mention.name, best.mentions), quotes, needsCheck: false };
+}
+
+/** A broker's name, and a title that may be the product's name, count only where no insurer is named. */
+function getPriority(key: string, mentions: InsurerMention[], domains: string[]): number {
+  const hasSignal = (...signals: InsurerSignal[]): boolean =>
+    mentions.some(({ signal }) => signals.includes(signal));
+  const isInsurer = hasSignal("label", "underwriter", "brand");
+  // Many insurers sell through an agency of their own name.
+  if (!isInsurer && mentions.some(({ name }) => BROKER_NAME_PATTERN.test(name)))
+    return NAME_PRIORITIES.fallback;
+  const isBrand = domains.includes(key) || hasSignal("greeting", "tradingName", "brand");
+  if (isBrand && hasSignal("letterhead")) return NAME_PRIORITIES.letterhead;
+  return isInsurer || isBrand || hasSignal("company")
+    ? NAME_PRIORITIES.named
+    : NAME_PRIORITIES.fallback;
 }
 
 function scoreName(key: string, mentions: InsurerMention[], domains: string[]): number {
@@ -72,13 +91,15 @@ function scoreName(key: string, mentions: InsurerMention[], domains: string[]): 
   return signalScore + Number(hasDomain) * DOMAIN_SCORE + Math.log(mentions.length);
 }
 
-/** Returns the listed spelling of a brand, else the shortest printed form of the name. */
-function getDisplayName(key: string, mentions: InsurerMention[]): string {
+/** Returns the listed spelling of a brand, else the shortest printed form of `fullName`. */
+function getDisplayName(fullName: string, mentions: InsurerMention[]): string {
   const brand = mentions.some((mention) => mention.signal === "brand")
-    ? BRANDS_BY_KEY.get(key)
+    ? BRANDS_BY_KEY.get(getNameKey(fullName))
     : undefined;
   const [name = ""] = filterHighest(
-    mentions.map((mention) => mention.name),
+    mentions
+      .map((mention) => mention.name)
+      .filter((candidate) => fullName.toLowerCase().startsWith(candidate.toLowerCase())),
     (candidate) => -candidate.length,
   );
   return (

@@ -17,9 +17,11 @@ const MAX_LABEL_GAP_LINES = 3;
 /** A label further from its value in reading order is quoted as context. */
 const MAX_QUOTE_GAP_LENGTH = { row: 80, column: 2 };
 
+/** Separates the entries of a list, whose own words can include "and". */
+const LIST_SEPARATOR_PATTERN = /[;|•]/;
 /** Where the words about one value end and the words about the next begin. */
 const PHRASE_BOUNDARY_PATTERN =
-  /[,;|•]|\((?![^()]*\))|\b(?:and|or|plus|but|then|which|followed|including|includes|incl?|compared|totall?ing|making|giving|with|after|(?:up|down) from)\b/;
+  /,|\((?![^()]*\))|\b(?:and|or|plus|less|subject to|but|then|which|followed|including|includes|incl?|compared|totall?ing|making|giving|with|after|(?:up|down) from)\b/i;
 const LABEL_START_PATTERN = /(?<=\s)[A-Z][a-z]/;
 const UNIT_PATTERN = /^\s?(?:\([^()]*\)|(?:\/ ?|per |an? |each |every |last |this )[a-z]+)/i;
 const EMPTY_CELL_PATTERN =
@@ -119,7 +121,8 @@ function splitValuePhrases<Value extends TextRange>(
 
 /** Returns how much of the text between two values belongs to the first. */
 function findSuffixLength(text: string, isLabelFirst: boolean): number {
-  const boundaryOffset = PHRASE_BOUNDARY_PATTERN.exec(text)?.index;
+  const boundaryOffset = (LIST_SEPARATOR_PATTERN.exec(text) ?? PHRASE_BOUNDARY_PATTERN.exec(text))
+    ?.index;
   if (!isLabelFirst) return boundaryOffset ?? text.length;
   const unitLength = UNIT_PATTERN.exec(text)?.[0].length ?? 0;
   if (boundaryOffset === undefined) return unitLength;

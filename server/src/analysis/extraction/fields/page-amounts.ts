@@ -8,6 +8,10 @@ import type { SourcePage } from "./source-pages.ts";
 const BARE_FIGURE_PATTERN =
   /(?<=^|: )(?!20(?!00)\d\d$)(?:\d{1,3}(?:,\d\d\d?){1,3}(?:\.\d\d)?|\d{1,7}\.\d\d|[1-9]\d{2,4}|0|None)(?=(?: ?\/-)?$)/;
 
+/** A deductible without a currency sign, as in "500 Deductible Collision" or "DED 500". */
+const BARE_DEDUCTIBLE_PATTERN =
+  /(?<![\d,.])[1-9][\d,]{0,3}[05]0(?= ded)|(?<=^ded )[1-9][\d,]{0,3}[05]0$/i;
+
 const CHANGE_PATTERN =
   /\b(?:(?:in|de)creas|reduc|chang|ris|rose|go|went|mov|fall)\w*(?: up| down)?(?: by \S+)?(?:(?: on| from)? [\w ,]{0,20}\d{4})? from $/i;
 
@@ -53,7 +57,9 @@ function isOldValue({ prefix, column, page }: LabelledValue<Money>): boolean {
 }
 
 /** Returns the year of a row or column that is labelled like "2025/26" or "2025 premium". */
-function findTermYear({ row, column }: LabelledValue<Money>): number | null {
+function findTermYear({ row, column, sentence }: LabelledValue<Money>): number | null {
+  // A sentence under a table of past years is no cell of that table.
+  if (sentence.text.endsWith(".")) return null;
   const match =
     TERM_YEAR_PATTERN.exec(column.label?.span.text ?? "") ??
     TERM_YEAR_PATTERN.exec(row.label?.span.text ?? "");
@@ -62,8 +68,8 @@ function findTermYear({ row, column }: LabelledValue<Money>): number | null {
 
 function findBareFigures(page: SourcePage, amounts: Money[]): Money[] {
   return page.getFragments().flatMap(({ span, block }): Money[] => {
-    const match = block.kind === "boilerplate" ? null : BARE_FIGURE_PATTERN.exec(span.text);
-    if (!match) return [];
+    const match = BARE_FIGURE_PATTERN.exec(span.text) ?? BARE_DEDUCTIBLE_PATTERN.exec(span.text);
+    if (!match || block.kind === "boilerplate") return [];
     const [text] = match;
     const startOffset = span.startOffset + match.index;
     if (

@@ -16,6 +16,8 @@ describe("policy period", () => {
     "Period of insurance | From 00:01 on 3 June 2025 to 23:59 on 2 June 2026",
     "Period of insurance: 00:00 hrs of 03-Jun-2025 to Midnight of 02-Jun-2026",
     "Policy period: Jun 3, 2025 - Jun 2, 2026",
+    "First day of cover | 3 June 2025\nLast day of cover | 2 June 2026",
+    "Effective date | 2025 06 03\nExpiry date | 2026 06 02",
     "Start date | 3 June 2025\nExpiry date | 2 June 2026",
     "Start date | 3 June 2025\nRenewal date | 2 June 2026",
     "**Plan** | **From** | **To**\nGold | 3 June 2025 | 2 June 2026",
@@ -56,6 +58,30 @@ describe("policy period", () => {
       "2025-06-03",
       "2026-06-02",
     ]);
+  });
+
+  it("does not take the date on which cover renews as a schedule's start", () => {
+    const facts = readScheduleFacts("## Details", "Your cover renews on 2 June 2026.");
+
+    expect(getDates(facts)).toEqual([null, "2026-06-02"]);
+  });
+
+  it("ends a renewal with a yearly price a year later and asks for a check", () => {
+    const facts = readDocumentFacts(
+      "# Your renewal notice",
+      "Renewal date | 3 June 2025\nAnnual premium | £120",
+    );
+
+    expect(facts.fields.endDate).toMatchObject({ value: "2026-06-02", needsCheck: true });
+  });
+
+  it("gives a renewal of unknown length no end date", () => {
+    const facts = readDocumentFacts(
+      "# Your renewal notice",
+      "Renewal date | 3 June 2025\nPremium | $620",
+    );
+
+    expect(facts.fields.endDate).toBeNull();
   });
 
   it("does not take the date under a letter's title as the start", () => {

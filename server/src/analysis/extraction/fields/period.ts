@@ -1,12 +1,14 @@
 import { add, formatISO, parseISO } from "date-fns";
 import type { IsoDate } from "../../policy.types.ts";
+import { splitSentences } from "../clauses/sentences.ts";
 import type { PrintedDate } from "../dates.ts";
 import type { DateMention, DateRole } from "./date-mentions.ts";
 import { resolveDate } from "./date-order.ts";
 import type { ExtractedValue } from "./fields.types.ts";
-import { findLabelledTexts } from "./labelled-text.ts";
+import { findLabelledTexts, type LabelledText } from "./labelled-text.ts";
+import { buildFieldQuote } from "./labelled-values.ts";
 import type { SourceDocument } from "./source-document.types.ts";
-import { countDays, findTermPeriod, MONTHS_PER_PERIOD } from "./terms.ts";
+import { countDays, findTermPeriod, MONTHS_PER_PERIOD, YEARLY_TERM_PATTERN } from "./terms.ts";
 
 /** A renewal notice is sent at most this long before the new term starts. */
 const MAX_NOTICE_DAYS = 90;
@@ -37,7 +39,9 @@ export function extractPeriod(documents: SourceDocument[]): Period {
     periods.find((other) => isOrdered(other.startDate, period.endDate))?.startDate ??
     null;
   const endDate =
-    period.endDate ?? periods.find((other) => isOrdered(startDate, other.endDate))?.endDate ?? null;
+    period.endDate ??
+    periods.find((other) => isOrdered(startDate, other.endDate))?.endDate ??
+    (startDate && inferRenewalEnd(documents, startDate));
   return { startDate, endDate };
 }
 
@@ -113,6 +117,36 @@ function findAnniversary(document: SourceDocument, startDate: DateValue): DateVa
 function addTerm(document: SourceDocument, startDate: DateValue): DateValue | null {
   const [term] = findLabelledTexts(document.personalPages, TERM_LABEL_PATTERN, parseMonthCount);
   if (!term) return null;
+  return createEndDate(document, startDate, term);
+}
+
+/** A notice that prints only the new term's start and speaks of years is taken to renew for one. */
+function inferRenewalEnd(documents: SourceDocument[], startDate: DateValue): DateValue | null {
+  const notice = documents.find(
+    (document) =>
+      document.kinds.includes("renewal_notice") &&
+      readPeriod(document).startDate?.value === startDate.value,
+  );
+  if (!notice) return null;
+  const [quote] = notice.personalPages.flatMap((page) =>
+    page.blocks
+      .flatMap((block) => splitSentences(block.span))
+      .filter(({ span }) => YEARLY_TERM_PATTERN.test(span.text))
+      .map(({ span }) => buildFieldQuote(page, span)),
+  );
+  if (!quote) return null;
+  return {
+    ...createEndDate(notice, startDate, { value: MONTHS_PER_PERIOD.year, quote }),
+    needsCheck: true,
+  };
+}
+
+/** `term` is the length of the policy in months. */
+function createEndDate(
+  document: SourceDocument,
+  startDate: DateValue,
+  term: LabelledText<number>,
+): DateValue {
   const days = ANNIVERSARY_END_REGIONS.includes(document.market?.region ?? "") ? 0 : -1;
   const endDate = add(parseISO(startDate.value), { months: term.value, days });
   return {

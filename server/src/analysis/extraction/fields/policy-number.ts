@@ -13,9 +13,10 @@ const PROSE_QUALIFIER = String.raw`(?<!\b(?:under|this|the) )`;
 
 /** The most specific label comes first. */
 const LABEL_PATTERNS = [
-  String.raw`policy(?: ?/ ?certificate| or certificate| schedule)?[ .]?${NUMBER_WORD}`,
+  String.raw`pol(?:icy)?(?: ?/ ?certificate| or certificate| schedule)?[ ._]?${NUMBER_WORD}`,
   String.raw`${PROSE_QUALIFIER}(?:certificate|cover note|plan|contract|schedule|insurance|cover)[ .]?${NUMBER_WORD}`,
-  String.raw`(?:member(?:ship)?|confirmation|subscriber)[ .]?${NUMBER_WORD}|^policy(?=:|$| [A-Z]{0,5}[/-]?\d{6})`,
+  String.raw`(?:member(?:ship)?|confirmation|subscriber)[ .]?${NUMBER_WORD}|^policy(?=:|$)|(?:^|your )policy(?= [A-Z/-]{0,8}\d{6})`,
+  String.raw`^(?:your ref(?:erence)?(?: number| no)?\b|agreement ${NUMBER_WORD})`,
 ].map((source) => new RegExp(String.raw`\b${OTHER_POLICY_QUALIFIER}(?:${source})`, "im"));
 
 /** Up to five groups: "HM-204417", "PC 4410 2291" or "482 1937-C14-22". Every group after the first has a digit. */
@@ -29,7 +30,8 @@ const DIGIT_PATTERN = /\d/g;
 export function findPolicyNumbers(pages: SourcePage[]): LabelledText<string>[] {
   return LABEL_PATTERNS.flatMap((pattern) =>
     findLabelledTexts(
-      pages.filter((page) => pattern.test(page.span.text)),
+      // The page's text hides a label that is a whole cell, so the first page is always searched.
+      pages.filter((page, index) => index === 0 || pattern.test(page.span.text)),
       pattern,
       parsePolicyNumber,
     ),

@@ -25,6 +25,22 @@ describe("premium", () => {
     ["a net premium above a bare total", "Net premium | £300.00\nTaxes | £36.00\nTotal | £336.00"],
     ["fees", "Total premium | £311.00\nBroker fee | £25.00\nTotal payable | £336.00"],
     [
+      "a base premium above the amount paid",
+      "Base premium | £300.00\nStamp duty | £36.00\nAmount paid | £336.00",
+    ],
+    [
+      "a base premium when the net one has no tax",
+      "Base premium | $400\nDiscounts | $64\nNet premium | $336",
+    ],
+    [
+      "the price before tax relief",
+      "Gross premium | €420.00\nTax relief | €84.00\nNet premium | €336.00",
+    ],
+    [
+      "the total in a sentence on instalments",
+      "Total amount payable | $336.00\nOr pay 12 instalments of $31.00 (total $372.00).",
+    ],
+    [
       "a discount",
       "Premium before discount | £400.00\nDiscount | £64.00\nTotal amount due | £336.00",
     ],
@@ -95,6 +111,7 @@ describe("premium", () => {
   it.each([
     ["# Auto insurance declarations", "March 14, 2025 to September 14, 2025", "half_year"],
     ["# Travel insurance certificate", "3 June 2025 to 17 June 2025", "once"],
+    ["# Car insurance schedule", "3 June 2025 to 6 June 2025", "once"],
     ["# Home insurance schedule", "3 June 2025 to 2 June 2028", null],
   ])("takes the period of %s from its term", (title, term, expected) => {
     expect(
@@ -117,6 +134,21 @@ describe("premium", () => {
     "Buildings premium | £236.00\nContents premium | £100.00",
   ])("finds no premium in %j", (markup) => {
     expect(getPremium(readYearlySchedule(markup))).toEqual([null, null]);
+  });
+
+  it("does not take the balance on a later bill as the premium", () => {
+    const facts = readYearlySchedule("Statement date | 9 October 2025\nPay in full | £210.00");
+
+    expect(facts.fields.premiumAmount).toBeNull();
+  });
+
+  it("does not take the cost of a change as the premium", () => {
+    const facts = readDocumentFacts(
+      "# Your change of vehicle",
+      "Premium for this change | £42.70\nTotal to pay | £67.70",
+    );
+
+    expect(facts.fields.premiumAmount).toBeNull();
   });
 
   it("quotes the label with the figure", () => {

@@ -12,9 +12,11 @@ import type { Period } from "./period.ts";
 import { choosePrice } from "./price-choice.ts";
 import { findFrequency, findPrices, type Price, type PriceFrequency } from "./prices.ts";
 import type { SourceDocument } from "./source-document.types.ts";
-import { countDays, findTermPeriod } from "./terms.ts";
+import { countDays, findTermPeriod, YEARLY_TERM_PATTERN } from "./terms.ts";
 
 const MAX_SINGLE_TRIP_DAYS = 360;
+const MAX_TEMPORARY_COVER_DAYS = 26;
+const MAX_ISSUE_DELAY_DAYS = 28;
 const MAX_FREQUENCY_TEXT_LENGTH = 40;
 const MIN_INSTALMENTS_PER_TERM = 4;
 /** A deposit lifts a year above twelve instalments. Beyond this, a total is for several years. */
@@ -23,7 +25,6 @@ const MAX_CREDIT_COST_RATIO = 1.4;
 /** These are priced by the term, so "Paid monthly" beside a premium doesn't make it a monthly figure. */
 const TERM_PRICED_TYPES: PolicyType[] = ["car", "home", "contents", "travel", "liability"];
 
-const YEARLY_TERM_PATTERN = /\b(?:last|this|next|another) year\b/i;
 const FREQUENCY_LABEL_PATTERN =
   /\b(?:(?:payment|premium|billing|instal?lment) (?:frequency|mode|method|plan|interval|basis|type)|(?:frequency|mode|method) of (?:premium )?payments?|^frequency|^payable|premiums? (?:is |are )?(?:payable|paid|due)|how you pay)\b/i;
 
@@ -48,7 +49,7 @@ export function extractPremium(
 
 /** The price of the whole term comes first, and the monthly price when that is all that is printed. */
 function readPremium(document: SourceDocument, context: PremiumContext): Premium | null {
-  const prices = findPrices(document.personalPages);
+  const prices = findPolicyPrices(document, context.period);
   const plan = findInstalmentPlan(document.personalPages, prices, getTermPeriod(context));
   const termPrice = chooseTermPrice(prices, plan);
   const monthlyOptions = plan ? [plan.option] : [];
@@ -84,6 +85,18 @@ function readPremium(document: SourceDocument, context: PremiumContext): Premium
       ]
     : [];
   return { amount, period, quote, paymentOptions: [...termOptions, ...monthlyOptions] };
+}
+
+/** During the term, an amount to pay that is not called the premium is a balance or the cost of a change. */
+function findPolicyPrices(
+  { personalPages, kinds, issueDate }: SourceDocument,
+  { startDate }: Period,
+): Price[] {
+  const elapsedDays = startDate && issueDate ? countDays(startDate.value, issueDate) : 0;
+  const isMidTerm = kinds[0] === "amendment" || elapsedDays > MAX_ISSUE_DELAY_DAYS;
+  return findPrices(personalPages).filter(
+    ({ label, frequency }) => !isMidTerm || label.has("premium") || frequency !== null,
+  );
 }
 
 /** Prefers the price of paying at once to the total of the instalments, which includes interest. */
@@ -139,7 +152,8 @@ function getTermPeriod({
   type,
 }: PremiumContext): PremiumPeriod | null {
   if (!startDate || !endDate) return null;
-  const isSingleTrip =
-    type === "travel" && countDays(startDate.value, endDate.value) <= MAX_SINGLE_TRIP_DAYS;
-  return isSingleTrip ? "once" : findTermPeriod(startDate.value, endDate.value);
+  const maxOneOffDays = type === "travel" ? MAX_SINGLE_TRIP_DAYS : MAX_TEMPORARY_COVER_DAYS;
+  return countDays(startDate.value, endDate.value) <= maxOneOffDays
+    ? "once"
+    : findTermPeriod(startDate.value, endDate.value);
 }

@@ -9,7 +9,7 @@ const LABEL_SCORES = {
   includesTax: 2,
   frequency: 2,
   priceHeading: 2,
-  net: -4,
+  subtotal: -4,
   unknownWord: -1,
 };
 const MAX_UNKNOWN_WORD_COUNT = 3;
@@ -22,17 +22,22 @@ export function choosePrice(prices: Price[]): Price | null {
   const bestPrices = filterHighest(prices, scorePrice);
   const [first] = bestPrices;
   if (!first || scorePrice(first) < MIN_PRICE_SCORE) {
-    const netPremiums = prices.filter(({ label }) => label.has("net") && label.has("premium"));
-    return prices.findLast((price) => isGrandTotal(price, netPremiums)) ?? null;
+    const parts = prices.filter(({ label }) => label.has("premium"));
+    return (
+      prices.findLast(
+        (price) => price.label.has("total", "payable") && isGrandTotal(price, parts),
+      ) ?? null
+    );
   }
   const grandTotal = prices
     .slice(prices.indexOf(first))
-    .findLast((price) => isGrandTotal(price, bestPrices));
+    .findLast((price) => price.label.has("total") && isGrandTotal(price, bestPrices));
   if (grandTotal) return grandTotal;
   return bestPrices.every((price) => price.amount.value === first.amount.value) ? first : null;
 }
 
-function scorePrice({ label, heading, includesTax, frequency, instalmentCount }: Price): number {
+function scorePrice(price: Price): number {
+  const { label, heading, includesTax, isSubtotal, frequency, instalmentCount } = price;
   const isBareFrequency = frequency !== null && label.unknownWordCount === 0;
   const isPayable =
     label.has("payable", "instalment", "inFull") || instalmentCount !== null || isBareFrequency;
@@ -44,7 +49,7 @@ function scorePrice({ label, heading, includesTax, frequency, instalmentCount }:
     Number(nounScore === 0 && heading.has("premium", "payable")) * LABEL_SCORES.priceHeading +
     Number(label.has("total")) * LABEL_SCORES.total +
     Number(label.has("current")) * LABEL_SCORES.current +
-    Number(label.has("net")) * LABEL_SCORES.net +
+    Number(isSubtotal) * LABEL_SCORES.subtotal +
     Number(includesTax || label.has("gross")) * LABEL_SCORES.includesTax +
     Number((frequency ?? instalmentCount) !== null || label.has("inFull")) *
       LABEL_SCORES.frequency +
@@ -52,9 +57,9 @@ function scorePrice({ label, heading, includesTax, frequency, instalmentCount }:
   );
 }
 
-/** True for a later total on the same page that adds taxes, fees or other sections to `parts`. */
-function isGrandTotal({ label, amount, quote }: Price, parts: Price[]): boolean {
-  if (!label.has("total") || label.has("net") || label.unknownWordCount > 0) return false;
+/** True for a price on the same page that adds taxes, fees or other sections to `parts`. */
+function isGrandTotal({ label, amount, isSubtotal, quote }: Price, parts: Price[]): boolean {
+  if (isSubtotal || label.unknownWordCount > 0) return false;
   const values = new Set(
     parts
       .filter((part) => part.quote.page === quote.page && part.amount.value < amount.value)

@@ -15,6 +15,8 @@ const INCLUSION_PATTERN =
 /** The words before the £36 of "£336 including tax of £36". */
 const COMPONENT_PATTERN =
   /\b(?:incl?|includ(?:ing|es)|inclusive|of which|(?:and|with|plus) (?:fees|tax(?:es)?|charges|gst|vat|surcharges))\b(?:(?! or )[^),])*$/i;
+const TAX_PATTERN = /\b(?:tax(?:es)?|i\.?p\.?t|[cis]?gst|vat|levy|duty)\b/i;
+const TAX_RELIEF_PATTERN = /\btax (?:relief|credit)\b/i;
 const SUFFIX_END_PATTERN = /[,;]| (?:and|which|but|so|because|compared|including) /;
 const INSTALMENT_COUNT_PATTERN =
   /\b(\d\d?) ?(?:[x×](?![a-z])|(?:(?:further|equal|monthly|subsequent|remaining) )*(?:instal?lments|(?:re)?payments|direct debits))/i;
@@ -32,6 +34,8 @@ export interface Price {
   heading: PriceLabel;
   frequency: PriceFrequency | null;
   includesTax: boolean;
+  /** True when tax is still to be added, or tax relief taken off. */
+  isSubtotal: boolean;
   /** The 11 of "11 monthly payments of £40". */
   instalmentCount: number | null;
   quote: Quote;
@@ -77,8 +81,16 @@ function readPrice(money: LabelledValue<Money>): Price | null {
     frequency,
     instalmentCount,
     includesTax: texts.some((text, index) => text !== printedTexts[index]),
+    isSubtotal: isSubtotal(label, money.page),
     quote: buildFieldQuote(money.page, money.sentence, labels),
   };
+}
+
+/** A net premium is what the customer pays, unless the page adds tax to it. */
+function isSubtotal(label: PriceLabel, { span: { text } }: SourcePage): boolean {
+  if (label.has("subtotal")) return true;
+  if (label.has("gross")) return TAX_RELIEF_PATTERN.test(text);
+  return label.has("net") && TAX_PATTERN.test(text) && !TAX_RELIEF_PATTERN.test(text);
 }
 
 /** Returns the texts that describe a figure, nearest first. */

@@ -65,7 +65,10 @@ function scoreCues({ pages, sampleTokens }: SourceDocument): { product: Product;
     ),
   ];
   const titleProducts = new Set(
-    titles.flatMap((title) => findProductNames(titleMatcher, tokenizeText(title))),
+    // Without its "&", "Home & Contents" would read as "home contents".
+    titles.flatMap((title) =>
+      findProductNames(titleMatcher, tokenizeText(title.replaceAll("&", " and "))),
+    ),
   );
   const namedProducts = findProductNames(nameMatcher, sampleTokens);
   const vocabulary = countValues(
