@@ -3,15 +3,25 @@ import type { PolicyVersion, RenewalChange, RenewalComparison } from "./comparis
 import { formatCount, formatList } from "./phrasing.ts";
 import { alignProvisions } from "./renewal/align-provisions.ts";
 import { CHANGE_TYPES, type DetectedChange } from "./renewal/detected-change.ts";
-import { composeScopeNote } from "./renewal/document-scope.ts";
+import { listMissingDocumentNotes } from "./renewal/document-scope.ts";
 import { findFieldChanges } from "./renewal/field-changes.ts";
+import { findLikeForLikeChanges } from "./renewal/like-for-like.ts";
 import { findPairedChanges } from "./renewal/paired-changes.ts";
 import { findUnpairedChanges } from "./renewal/unpaired-changes.ts";
-import { indexVersion, isRewritten } from "./renewal/version-index.ts";
+import { classifyRevision, type RevisionKind } from "./renewal/revision-kind.ts";
+import { indexVersion, type VersionIndex } from "./renewal/version-index.ts";
 
 const MAX_SUMMARY_PHRASE_COUNT = 2;
-const REWRITE_NOTE =
-  "Most of the wording is new, so a term shown as removed or added may be there in other words.";
+const REVISION_NOTES: Record<RevisionKind, string[]> = {
+  edited: [],
+  rewritten: [
+    "Most of the wording is new, so a term shown as removed or added may be there in other words.",
+  ],
+  unrelated: [
+    "The two policies are worded too differently to compare line by line, so this shows only what both state in the same way.",
+    "Other cover and exclusions may differ too.",
+  ],
+};
 
 /** Lists what changed between two versions of a policy, most important first. */
 export function compareRenewal(
@@ -20,20 +30,31 @@ export function compareRenewal(
 ): RenewalComparison {
   const previous = indexVersion(inheritUnknowns(previousVersion, currentVersion), currentVersion);
   const current = indexVersion(inheritUnknowns(currentVersion, previousVersion), previousVersion);
-  const { pairs, removed, added } = alignProvisions(previous, current);
+  const revisionKind = classifyRevision(previous, current);
   const changes = removeDuplicates([
     ...findFieldChanges(previous, current),
+    ...(revisionKind === "unrelated"
+      ? findLikeForLikeChanges(previous, current)
+      : findEdits(previous, current)),
+  ]).sort(compareImportance);
+  // A booklet and a summary differ in wording without having been rewritten.
+  const revisionNotes = current.comparableDocumentIds.size > 0 ? REVISION_NOTES[revisionKind] : [];
+  const notes = [...listMissingDocumentNotes(previous, current), ...revisionNotes];
+  return {
+    summary: composeSummary(changes, notes.length > 0),
+    scopeNote: notes.length > 0 ? notes.join(" ") : null,
+    changes: changes.map(toRenewalChange),
+  };
+}
+
+/** Compares two editions of one wording, provision by provision. */
+function findEdits(previous: VersionIndex, current: VersionIndex): DetectedChange[] {
+  const { pairs, removed, added } = alignProvisions(previous, current);
+  return [
     ...pairs.flatMap((pair) => findPairedChanges(pair, { previous, current })),
     ...findUnpairedChanges("removed", removed, previous, current),
     ...findUnpairedChanges("added", added, current, previous),
-  ]).sort(compareImportance);
-  const missingDocumentsNote = composeScopeNote(previous, current);
-  const rewriteNote = isRewritten(previous, current) ? REWRITE_NOTE : null;
-  return {
-    summary: composeSummary(changes, missingDocumentsNote !== null),
-    scopeNote: missingDocumentsNote ?? rewriteNote,
-    changes: changes.map(toRenewalChange),
-  };
+  ];
 }
 
 /** A tier or currency that only one version states is taken to hold for both. */

@@ -216,10 +216,21 @@ describe("an overlap card", () => {
     expect(overlap.sides[1].headline).toBe("Covered");
   });
 
+  it("doesn't show a figure in a life booklet as the sum insured", () => {
+    const items = ["covered", "limit"].map((kind) =>
+      createItem(kind, "life_death", "Death benefit up to £5,000,000"),
+    );
+    const policies = ["Life", "Mortgage"].map((name) =>
+      createPolicy(name, { type: "life", items }),
+    );
+
+    expect(findOverlaps(...policies)[0].sides[0].headline).toBe("Covered");
+  });
+
   it("says what only one of the policies covers", () => {
     const [overlap] = findOverlaps(createPhonePolicy(), createContentsPolicy());
 
-    expect(overlap.body).toContain("Only Phone covers phone breakdown.");
+    expect(overlap.body).toContain("Only Phone lists phone breakdown.");
   });
 
   it("shares only the perils that the wider cover names", () => {

@@ -2,8 +2,11 @@ import type { CoverageItem } from "../extraction/items/items.types.ts";
 import { COVERAGE_CATEGORIES, findCategory } from "../lexicon/categories/categories.ts";
 import type { CoverageCategory } from "../lexicon/categories/categories.types.ts";
 import { createPhraseMatcher, type PhraseMatch } from "../lexicon/phrase-matcher.ts";
-import type { Token } from "../lexicon/tokens.ts";
+import { type Token, tokenizeText } from "../lexicon/tokens.ts";
+import type { Span } from "../quote.types.ts";
 
+/** A longer quote is a sentence, and not a row of a schedule or table of benefits. */
+const MAX_ROW_CHARACTER_COUNT = 80;
 const CATEGORY_MATCHER = createPhraseMatcher(
   COVERAGE_CATEGORIES.map((category) => ({ phrases: category.phrases, value: category })),
 );
@@ -25,4 +28,13 @@ export function findMentions(
   tokens: Token[],
 ): PhraseMatch<CoverageCategory>[] {
   return CATEGORY_MATCHER.findMatches(tokens).filter(({ value }) => value === category);
+}
+
+export function namesCategory({ text }: Span, category: CoverageCategory): boolean {
+  return findMentions(category, tokenizeText(text)).length > 0;
+}
+
+/** True when `quote` names `category` and is as short as a row of a table. */
+export function isCategoryRow(quote: Span, category: CoverageCategory): boolean {
+  return quote.text.length <= MAX_ROW_CHARACTER_COUNT && namesCategory(quote, category);
 }

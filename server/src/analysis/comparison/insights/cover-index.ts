@@ -6,10 +6,8 @@ import { tokenizeText } from "../../lexicon/tokens.ts";
 import { appliesToTier, getAnnualPremium } from "../../policy-rules.ts";
 import type { ComparablePolicy } from "../comparison.types.ts";
 import { groupBy } from "../../group-by.ts";
-import { findMentions, getItemCategories } from "../item-categories.ts";
+import { getItemCategories, isCategoryRow, namesCategory } from "../item-categories.ts";
 
-/** A longer quote is a sentence, and not a row of a schedule or table of benefits. */
-const MAX_ROW_CHARACTER_COUNT = 80;
 const PERIL_MATCHER = createPhraseMatcher(PERIL_PHRASES);
 
 /** A category that a policy's owner certainly has. */
@@ -72,12 +70,24 @@ function getPossibleTiers({ selectedTier, items }: ComparablePolicy): string[] {
 
 function groupItemsByCategory(policy: ComparablePolicy): [CoverageCategory, CoverageItem[]][] {
   const entries = policy.items
-    .filter((item) => appliesToTier(item.tiers, policy.selectedTier))
+    .filter(
+      (item) => appliesToTier(item.tiers, policy.selectedTier) && !isProductMaximum(item, policy),
+    )
     .flatMap((item) => getItemCategories(item).map((category) => ({ category, item })));
   return [...groupBy(entries, ({ category }) => category)]
     .filter(([category]) => category.subject !== "general")
     .sort(([first], [second]) => second.weight - first.weight)
     .map(([category, group]) => [category, group.map(({ item }) => item)]);
+}
+
+/** A life policy pays the sum in its schedule. The figures in its booklet are what can be bought. */
+function isProductMaximum(
+  { kind, quote }: CoverageItem,
+  { type, facts }: ComparablePolicy,
+): boolean {
+  if (type !== "life" || kind !== "limit") return false;
+  const document = facts.documents.find(({ documentId }) => documentId === quote.documentId);
+  return !document?.kinds.includes("schedule");
 }
 
 function findCover(
@@ -89,7 +99,7 @@ function findCover(
   const coveredItems = items.filter((item) => item.kind === "covered");
   const ownItems = coveredItems.filter((item) => item.category === category.id);
   const item =
-    ownItems.find((item) => namesCategory(item, category)) ?? ownItems[0] ?? coveredItems[0];
+    ownItems.find(({ quote }) => namesCategory(quote, category)) ?? ownItems[0] ?? coveredItems[0];
   // The main statement decides: other clauses mention optional cover without calling it optional.
   if (!item || item.isOptional) return undefined;
   if (!possibleTiers.every((tier) => isOfferedInTier(boughtItems, tier))) return undefined;
@@ -125,10 +135,6 @@ function isFullExclusion(item: CoverageItem): boolean {
   return item.kind === "excluded" && !item.isPartial;
 }
 
-function namesCategory({ quote }: CoverageItem, category: CoverageCategory): boolean {
-  return findMentions(category, tokenizeText(quote.text)).length > 0;
-}
-
 /**
  * Returns the largest limit in the clause that gives the cover or in a row that names it. Limits
  * elsewhere in the section are sub-limits, such as for one item.
@@ -139,8 +145,7 @@ function findMainLimit(
   category: CoverageCategory,
 ): CoverageItem | undefined {
   const isMainLimit = (limit: CoverageItem): boolean =>
-    limit.quote.text === coveredItem.quote.text ||
-    (limit.quote.text.length <= MAX_ROW_CHARACTER_COUNT && namesCategory(limit, category));
+    limit.quote.text === coveredItem.quote.text || isCategoryRow(limit.quote, category);
   return figures
     .filter((figure) => figure.kind === "limit" && figure.category === category.id)
     .sort((first, second) => (second.amount ?? 0) - (first.amount ?? 0))

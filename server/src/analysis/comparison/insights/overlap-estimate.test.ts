@@ -26,12 +26,13 @@ describe("overlap estimates", () => {
   });
 
   it("counts cover as half when the other policy gives only a part of it", () => {
-    const items = createCoveredItems("possessions_away");
-    const contents = createContentsPolicy({ items, premiumAmount: 40 });
+    const items = createCoveredItems("contents", "possessions_away");
+    const contents = createContentsPolicy({ items, premiumAmount: 34 });
 
     const [overlap] = findInsights([createPhonePolicy(), contents], TODAY);
 
-    expect(overlap.estimate.amount).toBe(20);
+    // Half of the weight 7, out of the weights 10 and 7.
+    expect(overlap.estimate.amount).toBe(7);
   });
 
   it("gives no saving for two life policies", () => {
@@ -49,10 +50,16 @@ describe("overlap estimates", () => {
   });
 
   it("leaves a shared fixed benefit out of the share", () => {
-    const items = createCoveredItems("travel_delay", "personal_accident");
+    const items = createCoveredItems("trip_cancellation", "personal_accident");
     const policies = ["Annual", "Bank"].map((name) => createTravelPolicy(name, { items }));
 
-    expect(findInsights(policies, TODAY)[0].estimate.amount).toBe(50);
+    expect(findInsights(policies, TODAY)[0].estimate.amount).toBe(60);
+  });
+
+  it("gives no estimate for a policy whose main cover wasn't read", () => {
+    const travel = createTravelPolicy("Annual", { items: createCoveredItems("baggage") });
+
+    expect(findInsights([travel, createContentsPolicy()], TODAY)[0].estimate).toBeNull();
   });
 
   it("never combines two currencies", () => {

@@ -1,9 +1,12 @@
 import { formatMoney } from "../../format.ts";
+import { COVERAGE_CATEGORIES } from "../../lexicon/categories/categories.ts";
 import { PAYMENTS_PER_YEAR } from "../../policy-rules.ts";
 import type { Finding } from "../comparison.types.ts";
 import { formatList } from "../phrasing.ts";
 import type { IndexedPolicy } from "./cover-index.ts";
 import { getDuplicateFactors, getWeightedShare, type PolicyPair } from "./match-cover.ts";
+
+const MIN_MAIN_COVER_WEIGHT = 9;
 
 interface OverlapEstimate {
   estimate: NonNullable<Finding["estimate"]>;
@@ -48,6 +51,11 @@ function calculateEstimate(
   countedAmounts: CountedAmounts,
 ): OverlapEstimate | { reason: string } {
   const { annualPremium, currency, name } = smaller;
+  if (lacksMainCover(smaller)) {
+    return {
+      reason: `There is no estimate because the main cover of ${name} wasn't found in its documents.`,
+    };
+  }
   const factors = getDuplicateFactors(smaller, shared);
   // Rounded first, so that the calculation shown gives the amount shown.
   const percentage = Math.round(
@@ -73,6 +81,15 @@ function calculateEstimate(
     );
   }
   return { estimate: { amount, currency, calculation }, smallerPolicyId: smaller.id };
+}
+
+/** Without the cover that most of the premium pays for, a shared extra would count as most of the policy. */
+function lacksMainCover({ product, covers }: IndexedPolicy): boolean {
+  const mainCategories = COVERAGE_CATEGORIES.filter(
+    ({ weight, products, isCircumstance }) =>
+      weight >= MIN_MAIN_COVER_WEIGHT && products.includes(product) && !isCircumstance,
+  );
+  return mainCategories.length > 0 && !mainCategories.some(({ id }) => covers.has(id));
 }
 
 function describePremium({ annualPremium, premiumPeriod, currency }: PricedPolicy): string {

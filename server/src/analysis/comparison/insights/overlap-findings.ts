@@ -90,7 +90,8 @@ function composeBody(pair: PolicyPair): string {
     getSharedPart(first, pair.shared) >= getSharedPart(second, pair.shared) ? first : second;
   const uniqueTitles = getUniqueTitles(pair, narrower).map(lowerFirst);
   if (uniqueTitles.length === 0) return sharedSentence;
-  return `${sharedSentence} Only ${narrower.name} covers ${formatList(uniqueTitles, MAX_UNIQUE_TITLE_COUNT)}.`;
+  // "Lists", because the other policy's silence doesn't show that it lacks the cover.
+  return `${sharedSentence} Only ${narrower.name} lists ${formatList(uniqueTitles, MAX_UNIQUE_TITLE_COUNT)}.`;
 }
 
 function getUniqueTitles({ policies, shared }: PolicyPair, policy: IndexedPolicy): string[] {

@@ -42,7 +42,13 @@ export function getFieldName({ status, title }: Provision): string {
 }
 
 export function createSide(provision: Provision, value: string, ranges: TextRange[]): ChangeSide {
-  const highlights = ranges.map(({ startOffset, endOffset }) => ({ startOffset, endOffset }));
+  const highlights = ranges.map(({ startOffset, endOffset }) => {
+    // A run of tokens that opens with an amount starts after its currency sign.
+    const figure = provision.figures.find(
+      (candidate) => candidate.startOffset < startOffset && startOffset < candidate.endOffset,
+    );
+    return { startOffset: figure?.startOffset ?? startOffset, endOffset };
+  });
   return { value, quote: provision.clause.quote, highlights };
 }
 
@@ -58,5 +64,6 @@ export function composeCoverPhrase(
   { category, title }: Provision,
   change: "added" | "removed",
 ): string {
-  return `cover for ${lowerFirst(category?.title ?? title)} was ${change}`;
+  const subject = lowerFirst(category?.title ?? title);
+  return `${subject.startsWith("cover ") ? subject : `cover for ${subject}`} was ${change}`;
 }

@@ -25,8 +25,11 @@ export function findComparableDocumentIds(
   return new Set(documents.map(([documentId]) => documentId));
 }
 
-export function composeScopeNote(previous: PolicyVersion, current: PolicyVersion): string | null {
-  const sentences = [
+export function listMissingDocumentNotes(
+  previous: PolicyVersion,
+  current: PolicyVersion,
+): string[] {
+  return [
     ...findUnmatchedKinds(previous, current).map(
       (name) => `Last year's ${name} wasn't compared in full, because this year's isn't here.`,
     ),
@@ -34,7 +37,6 @@ export function composeScopeNote(previous: PolicyVersion, current: PolicyVersion
       (name) => `This year's ${name} wasn't compared in full, because last year's isn't here.`,
     ),
   ];
-  return sentences.length > 0 ? sentences.join(" ") : null;
 }
 
 function findUnmatchedKinds(version: PolicyVersion, other: PolicyVersion): string[] {

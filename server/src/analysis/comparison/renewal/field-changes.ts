@@ -68,9 +68,13 @@ function compareExcesses(previous: PolicyVersion, current: PolicyVersion): Detec
 }
 
 /** One insurer's name is printed in longer and shorter forms, so only its first word is compared. */
+export function hasInsurerChanged(previous: PolicyVersion, current: PolicyVersion): boolean {
+  if (previous.insurer === null || current.insurer === null) return false;
+  return getFirstWord(previous.insurer) !== getFirstWord(current.insurer);
+}
+
 function compareInsurers(previous: PolicyVersion, current: PolicyVersion): DetectedChange | null {
-  if (previous.insurer === null || current.insurer === null) return null;
-  if (getFirstWord(previous.insurer) === getFirstWord(current.insurer)) return null;
+  if (!previous.insurer || !current.insurer || !hasInsurerChanged(previous, current)) return null;
   return {
     ...FIELD_CHANGE,
     field: "Insurer",

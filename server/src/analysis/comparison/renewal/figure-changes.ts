@@ -42,6 +42,19 @@ export function findOneSidedLimit({ previous, current }: ProvisionPair): FigureP
   return (pair.previous ?? pair.current) && pair;
 }
 
+/** Returns a percentage excess that only one provision has, such as the 20% of "£100 plus 20%". */
+export function findOneSidedCopayments({ previous, current }: ProvisionPair): FigurePair[] {
+  const pair = {
+    previous: previous.figures.find(isCopayment),
+    current: current.figures.find(isCopayment),
+  };
+  return Boolean(pair.previous) === Boolean(pair.current) ? [] : [pair];
+}
+
+function isCopayment({ unit, meaning }: Figure): boolean {
+  return unit === "percentage" && meaning === "excess";
+}
+
 export function describeFigureChange(
   provisions: ProvisionPair,
   figures: FigurePair,

@@ -12,6 +12,7 @@ import {
 import {
   describeFigureChange,
   type FigurePair,
+  findOneSidedCopayments,
   findOneSidedLimit,
   findReplacedFigures,
 } from "./figure-changes.ts";
@@ -39,9 +40,9 @@ export function findPairedChanges(pair: ProvisionPair, versions: VersionPair): D
   if (hasStatusChanged(pair, versions)) return [describeStatusChange(pair)];
   if (!hasTierChanged(pair, versions) && isOnlyReflowed(pair, versions)) return [];
 
-  const replacedFigures = findReplacedFigures(pair);
-  if (replacedFigures.length > 0) {
-    return replacedFigures
+  const changedFigures = [...findReplacedFigures(pair), ...findOneSidedCopayments(pair)];
+  if (changedFigures.length > 0) {
+    return changedFigures
       .filter((figures) => isPolicyTerm(pair, figures) && !isGeneralExcess(pair, figures, versions))
       .map((figures) => describeFigureChange(pair, figures));
   }
@@ -95,6 +96,7 @@ function isOnlyReflowed({ previous, current }: ProvisionPair, versions: VersionP
 /** False for prices, taxes and the other figures of a schedule that don't govern a claim. */
 function isPolicyTerm({ current }: ProvisionPair, figures: FigurePair): boolean {
   if (figures.current?.meaning !== "other") return true;
+  if (figures.current.unit === "money" && current.clause.form === "table_row") return false;
   return current.clause.role !== "other" && !current.isSummaryField;
 }
 
@@ -102,7 +104,8 @@ function isPolicyTerm({ current }: ProvisionPair, figures: FigurePair): boolean 
 function isGeneralExcess(pair: ProvisionPair, figures: FigurePair, versions: VersionPair): boolean {
   const previousExcess = versions.previous.excessAmount;
   const currentExcess = versions.current.excessAmount;
-  if (figures.current?.meaning !== "excess" || previousExcess === currentExcess) return false;
+  if (figures.current?.unit !== "money") return false;
+  if (figures.current.meaning !== "excess" || previousExcess === currentExcess) return false;
   return (
     (pair.previous.isSummaryField && pair.current.isSummaryField) ||
     (figures.previous?.value === previousExcess && figures.current.value === currentExcess)

@@ -8,7 +8,8 @@ import {
   classifyProvision,
 } from "./detected-change.ts";
 import type { Provision } from "./provisions.ts";
-import { findMissingWords, isComparable, isRewritten, type VersionIndex } from "./version-index.ts";
+import { classifyRevision } from "./revision-kind.ts";
+import { findMissingWords, isComparable, type VersionIndex } from "./version-index.ts";
 import { isContentWord, toWording } from "./wording.ts";
 
 /** With a smaller part of its content words missing from the other version, a provision only moved. */
@@ -27,7 +28,7 @@ export function findUnpairedChanges(
       isComparable(version, provision) &&
       isMissingFrom(otherVersion, provision),
   );
-  const isRewrite = isRewritten(version, otherVersion);
+  const isRewrite = classifyRevision(version, otherVersion) === "rewritten";
   const benefits: Provision[] = [];
   const isReported = (provision: Provision): boolean =>
     benefits.some((benefit) => belongsTo(provision, benefit));

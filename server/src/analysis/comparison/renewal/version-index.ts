@@ -7,10 +7,6 @@ import { isContentWord, joinStems, toWording } from "./wording.ts";
 
 /** A run of this many tokens that occurs in both versions counts as moved text. */
 const SHINGLE_TOKEN_COUNT = 4;
-/** Two versions that share a smaller part of their runs were written independently. */
-const MIN_SHARED_SHINGLE_SHARE = 0.5;
-/** Below this many runs, a text is too short to tell a rewrite from an edit. */
-const MIN_REWRITE_SHINGLE_COUNT = 200;
 
 /** One version's provisions, with its whole text for checking whether wording only moved. */
 export interface VersionIndex extends PolicyVersion {
@@ -50,16 +46,6 @@ function findCoveredCategoryIds(provisions: Provision[]): Set<string> {
     if (category && status === "excluded" && isTierRow) ids.delete(category.id);
   }
   return ids;
-}
-
-/** True when most of the shorter version's text is not in the other, as after a change of insurer. */
-export function isRewritten(first: VersionIndex, second: VersionIndex): boolean {
-  const shingleCount = Math.min(first.shingles.size, second.shingles.size);
-  const sharedCount = [...first.shingles].filter((shingle) => second.shingles.has(shingle)).length;
-  return (
-    shingleCount >= MIN_REWRITE_SHINGLE_COUNT &&
-    sharedCount / shingleCount < MIN_SHARED_SHINGLE_SHARE
-  );
 }
 
 /** True when the other version has the kind of document that `provision` of `version` is in. */
