@@ -40,6 +40,15 @@ describe("a question about cover", () => {
     expect(askQuestion("Is my windscreen covered?", car).text).toContain("You pay the first £25.");
   });
 
+  it("names a benefit that a table marks as not covered", () => {
+    const policy = createAnswerablePolicy(
+      "home",
+      "# Summary\n**Event** | **Covered?**\nFire | Yes\nStorm | Yes\nFlood | No",
+    );
+
+    expect(askQuestion("Is flooding covered?", policy).text).toContain("doesn't cover flood.");
+  });
+
   it("says that optional cover applies only if it was added", () => {
     expect(askQuestion("Is ski equipment covered?", travel).text).toContain("only if you added");
   });
@@ -56,6 +65,11 @@ describe("the evidence test", () => {
     ["another product's subject", "Are vet bills covered?", travel],
     ["a shared event with another object", "My bike was stolen, am I covered?", home],
     ["a shared common word", "Is there a public car park?", travel],
+    [
+      "a story that matches beside a focus that doesn't",
+      "Do I get lounge access if my flight is delayed?",
+      travel,
+    ],
     ["no words", "???", travel],
   ])("gives the fixed reply for %s", (_, question, policy) => {
     expect(askQuestion(question, policy)).toEqual(NOT_FOUND_ANSWER);
@@ -78,6 +92,7 @@ describe("a question about a fact", () => {
     ["what's the most I get for my suitcase", "£1,200"],
     ["can I cancel and get my money back", "within 14 days"],
     ["what does unattended mean", "“unattended” means out of your sight or beyond your reach."],
+    ["what is an excess?", "usually means the part of a claim that you pay yourself"],
     ["what am I covered for", "baggage"],
     ["what isn't covered", "war or terrorism"],
   ])("answers %j without a verdict", (question, expectedText) => {
@@ -118,6 +133,14 @@ Baggage | £750 | £2,500`;
 
     expect(askQuestion("baggage limit?", policy).text).toContain(
       "£750 on Silver and £2,500 on Gold",
+    );
+  });
+
+  it("gives only the amount of a level that the question names", () => {
+    const policy = createAnswerablePolicy("travel", markup);
+
+    expect(askQuestion("what's the baggage limit on Silver?", policy).text).toContain(
+      "pays up to £750 on Silver for baggage",
     );
   });
 

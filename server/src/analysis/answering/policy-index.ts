@@ -1,5 +1,6 @@
 import type { Clause } from "../extraction/clauses/clauses.types.ts";
 import type { PolicyExtraction } from "../extraction/extraction.types.ts";
+import { CONCEPTS } from "../lexicon/concepts/concepts.ts";
 import { findConcepts } from "../lexicon/find-concepts.ts";
 import type { PhraseMatcher } from "../lexicon/phrase-matcher.ts";
 import { STOP_WORDS } from "../lexicon/stop-words.ts";
@@ -32,22 +33,29 @@ export interface PolicyIndex {
   previousDocumentIds: ReadonlySet<string>;
 }
 
-const CONCEPT_KEY_PREFIX = "#";
+const CONCEPT_KEYS = new Map([...CONCEPTS.keys()].map((conceptId) => [conceptId, `#${conceptId}`]));
+const CONCEPT_IDS = new Map([...CONCEPT_KEYS].map(([conceptId, key]) => [key, conceptId]));
 
+/** Returns the same string object on every call, so that an index holds each key once. */
 export function getConceptKey(conceptId: string): string {
-  return CONCEPT_KEY_PREFIX + conceptId;
+  return CONCEPT_KEYS.get(conceptId) ?? conceptId;
 }
 
 export function getConceptIds(keys: string[]): string[] {
-  return keys.filter((key) => key.startsWith(CONCEPT_KEY_PREFIX)).map((key) => key.slice(1));
+  return keys.map((key) => CONCEPT_IDS.get(key)).filter((conceptId) => conceptId !== undefined);
 }
 
-function getFieldTexts({ quote, headingPath, subject }: Clause): Record<ClauseField, string> {
+function getFieldTexts({
+  quote,
+  headingPath,
+  subject,
+  label,
+}: Clause): Record<ClauseField, string> {
   const contextSpans = quote.context.filter((span) => span.role !== "heading");
   return {
     body: quote.text,
     context: contextSpans.map((span) => span.text).join("\n"),
-    heading: [...headingPath, subject ?? ""].join("\n"),
+    heading: [...headingPath, subject ?? "", label ?? ""].join("\n"),
   };
 }
 

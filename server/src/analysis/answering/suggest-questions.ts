@@ -58,7 +58,7 @@ export function suggestFollowUps(
   citations: AnswerCitation[],
   scope: AnswerScope,
 ): string[] {
-  const policies = scope.policies.filter(({ profile }) => profile === search.profile);
+  const policies = scope.policies.filter(({ profile }) => profile.id === search.profile.id);
   const generalQuestions =
     verdict === "excluded"
       ? ["What am I covered for?", "What else isn't covered?"]

@@ -1,9 +1,12 @@
+import { buildAlternation } from "../regular-expressions.ts";
+
 /** Formal phrases and everyday ones that can replace them in any sentence with the same meaning. */
 export const PLAIN_EQUIVALENTS: Record<string, string> = {
   "and/or": "or",
   "arising directly or indirectly from": "linked to",
   "caused directly or indirectly by": "linked to",
   "directly or indirectly caused by": "linked to",
+  "directly or indirectly caused by or contributed to by": "linked to",
   "arising from": "caused by",
   "arising out of": "caused by",
   "as a consequence of": "because of",
@@ -35,6 +38,12 @@ export const PLAIN_EQUIVALENTS: Record<string, string> = {
   whilst: "while",
 };
 
+const FORMAL_PHRASE = new RegExp(`\\b${buildAlternation(Object.keys(PLAIN_EQUIVALENTS))}\\b`, "g");
+
+export function replaceFormalPhrases(text: string): string {
+  return text.replace(FORMAL_PHRASE, (phrase) => PLAIN_EQUIVALENTS[phrase] ?? phrase);
+}
+
 /** What insurance jargon usually means. Each explanation completes "The term means …". */
 export const JARGON_EXPLANATIONS: Record<string, string> = {
   "actual cash value": "what it was worth just before the loss",
@@ -60,7 +69,7 @@ export const JARGON_EXPLANATIONS: Record<string, string> = {
   heave: "the ground rising under a building",
   "in-patient": "staying in hospital overnight",
   inpatient: "staying in hospital overnight",
-  lapse: "to end because it wasn't paid for",
+  lapse: "to end through non-payment",
   "market value": "what it was worth just before the loss",
   nominee: "the person you name to receive the money",
   peril: "a cause of loss, such as fire",

@@ -40,29 +40,37 @@ export function draftFromClauses(search: Search): Draft | null {
     : { verdict: null, primary: best };
   const { clause, matches } = assessment.primary;
   const mainSentences = describeAssessment(assessment, search);
-  const [firstSentence, ...otherSentences] = mainSentences ?? [];
-  const details = findDetails(assessment, evidence, search);
-  const knownTerms = [
-    search.index.excessTerm,
-    ...search.question.tokens.map((token) => token.word),
-  ].join(" ");
+  const details = mainSentences ? findDetails(assessment, evidence, search) : [];
   const runnersUp = evidence
     .filter(({ score }) => best.score - score <= MAX_RUNNER_UP_SCORE_GAP)
     .map((candidate) => candidate.clause);
   const citedClauses = [clause, ...details.map((detail) => detail.clause), ...runnersUp];
-
-  return {
-    verdict: assessment.verdict,
-    sentences: [
-      firstSentence
-        ? explainJargon(firstSentence, knownTerms)
-        : `${search.policyLabel} deals with this ${describeLocation(clause, search)}`,
-      ...otherSentences,
-      ...details.map((detail) => detail.sentence),
-    ].map(toSentence),
+  const support = {
     sources: createSources(citedClauses, runnersUp, search.index).slice(0, MAX_SOURCE_COUNT),
     matchedShare: getMatchedShare(search.facets, matches),
-    isDirect: mainSentences !== null,
+  };
+
+  const [firstSentence, ...otherSentences] = mainSentences ?? [];
+  if (!firstSentence) {
+    const pointer = toSentence(
+      `${search.policyLabel} deals with this ${describeLocation(clause, search)}`,
+    );
+    return { ...support, verdict: null, sentences: [pointer], isDirect: false, cover: "none" };
+  }
+  const knownTerms = [
+    search.index.excessTerm,
+    ...search.question.tokens.map((token) => token.word),
+  ].join(" ");
+  const sentences = [
+    explainJargon(firstSentence, knownTerms),
+    ...otherSentences,
+    ...details.map((detail) => detail.sentence),
+  ];
+  return {
+    ...support,
+    verdict: assessment.verdict,
+    sentences: sentences.map(toSentence),
+    isDirect: true,
     cover: classifyCover(assessment, search),
   };
 }

@@ -42,6 +42,23 @@ function isGeneralOrMatching(
   return namesSubject || !namesOtherObject(clause, search);
 }
 
+/** True for a table row that bears the cover's name, or names what was asked and nothing else. */
+function isRowOfCover({ clause, matches }: Candidate, cover: Candidate, search: Search): boolean {
+  if (clause.form !== "table_row" || clause.label === null) return false;
+  const coverName = cover.clause.label ?? cover.clause.subject;
+  const rowShare = getMatchedShare(
+    search.facets,
+    matches.filter((match) => match.field === "body"),
+  );
+  return (
+    clause.label.toLowerCase() === coverName?.toLowerCase() ||
+    (rowShare >= getMatchedShare(search.facets, cover.matches) &&
+      findUnaskedKinds(clause.keys.title, search).every(
+        (kind) => kind === "setting" || kind === "administration",
+      ))
+  );
+}
+
 /** Finds the one clause of the cover's section, or the table row on its subject, with such an amount. */
 function findAmountClause(
   meaning: AmountMeaning,
@@ -54,19 +71,14 @@ function findAmountClause(
     isGeneralOrMatching(clause, evidence, search);
   if (selectAmounts(cover.clause, meaning, search).length > 0) return undefined;
 
-  const coverShare = getMatchedShare(search.facets, cover.matches);
   const row = evidence.find(
-    ({ clause, matches }) =>
-      clause.form === "table_row" &&
-      hasAmount(clause) &&
-      (clause.label?.toLowerCase() === cover.clause.subject?.toLowerCase() ||
-        getMatchedShare(
-          search.facets,
-          matches.filter((match) => match.field === "body"),
-        ) >= coverShare),
+    (candidate) => hasAmount(candidate.clause) && isRowOfCover(candidate, cover, search),
   );
   const sectionClauses = findSectionClauses(cover.clause, search.index).filter(
-    (clause) => (meaning === "excess" || clause.role === meaning) && hasAmount(clause),
+    (clause) =>
+      clause.form !== "table_row" &&
+      (meaning === "excess" || clause.role === meaning) &&
+      hasAmount(clause),
   );
   const isSectionFigure = cover.clause.subject !== null && sectionClauses.length === 1;
   return row?.clause ?? (isSectionFigure ? sectionClauses[0] : undefined);
@@ -91,18 +103,24 @@ function describeExcess(cover: Candidate, evidence: Candidate[], search: Search)
 }
 
 /** True when the exclusion names what the cover clause was chosen for, and belongs to no other benefit. */
-function bearsOnCover(exclusion: Candidate, cover: Candidate): boolean {
+function bearsOnCover(exclusion: Candidate, cover: Candidate, search: Search): boolean {
   const [mainMatch] = cover.matches
     .filter(isDirect)
     .sort(
       (left, right) => right.facet.importance * right.rarity - left.facet.importance * left.rarity,
     );
-  const { subject, sectionIndex } = exclusion.clause;
+  const { subject, sectionIndex, keys } = exclusion.clause;
   const facets = exclusion.matches
     .filter((match) => isDirect(match) && match.field === "body")
     .map((match) => match.facet);
   if (sectionIndex === cover.clause.sectionIndex) return facets.some(isSubjectFacet);
+  const isAboutSomethingElse =
+    mainMatch?.facet.kind !== "event" &&
+    findUnaskedKinds([...keys.context, ...keys.body], search).some(
+      (kind) => kind === "event" || kind === "object",
+    );
   return (
+    !isAboutSomethingElse &&
     (subject === null || subject === cover.clause.subject) &&
     facets.some((facet) => facet === mainMatch?.facet)
   );
@@ -113,7 +131,7 @@ function describeExclusion(cover: Candidate, evidence: Candidate[], search: Sear
   const exclusions = evidence.filter(
     (candidate) =>
       candidate.clause.role === "exclusion" &&
-      bearsOnCover(candidate, cover) &&
+      bearsOnCover(candidate, cover, search) &&
       isGeneralOrMatching(candidate.clause, evidence, search),
   );
   const exclusion =

@@ -70,7 +70,7 @@ function draftCover(search: Search): Draft | null {
 /** Returns what one policy says in answer to the question, or null when it says nothing. */
 export function draftAnswer(search: Search): Draft | null {
   const { intent } = search.question;
-  if (intent === "definition") return draftDefinition(search) ?? draftFromClauses(search);
+  if (intent === "definition") return draftDefinition(search);
   if (intent === "coverage") return draftCover(search);
   const draftWholePolicy = WHOLE_POLICY_DRAFTERS[intent];
   const ownFacets = findOwnFacets(search);

@@ -14,12 +14,17 @@ const MAX_FIGURE_COUNT = 4;
 const AMOUNT_BASIS =
   /^(?:,? (?:in total|a (?:day|night|week|month|year)|(?:per|for (?:each|every|any one)|each|in any one) (?:(?:insured|policy|calendar|single|full|complete|\d+) )*(?:period of insurance|[a-z]+)))+/i;
 
+const ADDITIONAL_AMOUNT = /\b(?:additional|extra|further) (?:excess|deductible|\S*\d)/i;
+
+/** The unit of "a 14-day period", which is plural when the period stands alone. */
+const ATTRIBUTIVE_PERIOD = /(?<=\d\d|[2-9])[ -](hour|day|week|month|year)$/;
+
 type NamedFigureKind = Exclude<FigureKind, "count">;
 
 const FIGURE_NAMES: Record<NamedFigureKind, string> = {
   money: "amount",
   duration: "period",
-  age: "age",
+  age: "age given",
   phone: "number to call",
 };
 const PERIOD_NAMES: Record<string, string> = {
@@ -43,7 +48,8 @@ export function findAskedFigures(clause: Clause, search: Search): Figure[] {
 function nameFigure(kind: NamedFigureKind, { clause }: Candidate, search: Search): string {
   const meaning = kind === "money" ? selectAskedAmounts(clause, search)[0]?.meaning : undefined;
   if (meaning === "limit") return "limit";
-  if (meaning === "excess") return search.index.excessTerm;
+  if (meaning === "excess")
+    return `${ADDITIONAL_AMOUNT.test(clause.quote.text) ? "additional " : ""}${search.index.excessTerm}`;
   const periodNames = search.facets
     .flatMap((facet) => facet.conceptIds)
     .flatMap((conceptId) => PERIOD_NAMES[conceptId] ?? []);
@@ -56,7 +62,10 @@ export function describeFigures(candidate: Candidate, search: Search): string[] 
   const { expectedFigure } = search.question;
   const values = new Set(
     findAskedFigures(clause, search).map(({ text, endOffset }) =>
-      toPlainLanguage(text + (AMOUNT_BASIS.exec(clause.quote.text.slice(endOffset))?.[0] ?? "")),
+      toPlainLanguage(
+        text.replace(ATTRIBUTIVE_PERIOD, " $1s") +
+          (AMOUNT_BASIS.exec(clause.quote.text.slice(endOffset))?.[0] ?? ""),
+      ),
     ),
   );
   // A count means nothing without its sentence, which says what is counted.

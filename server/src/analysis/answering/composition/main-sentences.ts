@@ -1,12 +1,16 @@
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { toSentenceCase } from "../../extraction/items/plain-text.ts";
 import { QUALIFIER } from "../../lexicon/item-wording.ts";
+import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
+import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";
 import { findCoverScope } from "../verdict/clause-scope.ts";
 import { describeFigures } from "./figure-sentences.ts";
+import { toPlainLanguage } from "./plain-language.ts";
 import { rewordClause } from "./reword-clause.ts";
 import { describeRow } from "./table-rows.ts";
-import { describeLocation, findBenefitName, findSharedTopic } from "./topics.ts";
+import { findBenefitName, findSharedTopic } from "./topics.ts";
 
 /** Says what a clause states, to follow "Your policy" or "It". */
 export function describeClause(clause: Clause, search: Search): string | null {
@@ -15,23 +19,32 @@ export function describeClause(clause: Clause, search: Search): string | null {
     : rewordClause(clause, search);
 }
 
-function describeGrant(cover: Candidate, search: Search): string[] {
+function describeGrant(cover: Candidate, search: Search): string[] | null {
   const { clause } = cover;
+  const title = clause.label ?? clause.subject;
   const statedSearch = { ...search, facets: search.facets.filter((facet) => facet.text !== "") };
-  const topic =
-    findCoverScope(cover, search) === "full" ? findSharedTopic(cover, statedSearch) : null;
+  // What follows "If" is a condition of the cover, and not what is covered.
+  const grantsTopic =
+    findCoverScope(cover, search) === "full" && !clause.quote.text.startsWith("If ");
   const name =
-    findBenefitName(clause, search) ?? topic ?? `this ${describeLocation(clause, search)}`;
-  const predicate =
-    describeClause(clause, search) ??
-    (name.includes("cover") ? `includes ${name}` : `includes cover for ${name}`);
+    findBenefitName(clause, search) ?? (grantsTopic ? findSharedTopic(cover, statedSearch) : null);
+  const summary = name
+    ? `includes ${name.includes("cover") ? name : `cover for ${name}`}`
+    : title && `has cover for this under “${toSentenceCase(title)}”`;
+  const predicate = describeClause(clause, search) ?? summary;
+  if (!predicate) return null;
+
   const isTierUnknown = search.profile.selectedTier === null && clause.excludedTiers.length > 0;
   const tierCondition = isTierUnknown ? `, but not on ${clause.excludedTiers.join(" or ")}` : "";
   const optionalCondition = clause.isOptional ? ", only if you added this optional cover" : "";
   return [`${search.policyLabel} ${predicate}${optionalCondition}${tierCondition}`];
 }
 
-function describeDenial(exclusion: Candidate, hasException: boolean, search: Search): string[] {
+function describeDenial(
+  exclusion: Candidate,
+  hasException: boolean,
+  search: Search,
+): string[] | null {
   const { clause } = exclusion;
   const { policyLabel, profile } = search;
   const topic = findSharedTopic(exclusion, search);
@@ -39,15 +52,36 @@ function describeDenial(exclusion: Candidate, hasException: boolean, search: Sea
   if (clause.isDeclined) return [`${policyLabel} shows cover for ${name} as not bought`];
   if (clause.role !== "exclusion")
     return [`${policyLabel} doesn't cover ${name} on ${profile.selectedTier}`];
-  if (clause.form === "table_row") return [`${policyLabel} doesn't cover ${name}`];
+  if (clause.form === "table_row" && clause.label && isNounPhrase(clause.label))
+    return [`${policyLabel} doesn't cover ${toPlainLanguage(clause.label)}`];
 
-  const predicate =
-    rewordClause(clause, search) ??
-    `has an exclusion ${topic ? `for ${topic}` : `for this ${describeLocation(clause, search)}`}`;
+  const [mention] = findSubjectMentions(clause.quote.text, search);
+  const words =
+    mention && toPlainLanguage(clause.quote.text.slice(mention.startOffset, mention.endOffset));
+  const summary = topic
+    ? `has an exclusion for ${topic}`
+    : words && `has an exclusion that mentions “${words}”`;
+  const predicate = rewordClause(clause, search) ?? summary;
+  if (!predicate) return null;
+
   const isExceptionUnstated = hasException && !QUALIFIER.test(predicate) && !/\d/.test(predicate);
   return [
     `${policyLabel} ${predicate}${isExceptionUnstated ? ", with exceptions that the quote sets out" : ""}`,
   ];
+}
+
+/** Reports a clause without a verdict. Its figure is stated alone where its wording would bury it. */
+function describeFact(candidate: Candidate, search: Search): string[] | null {
+  const { clause } = candidate;
+  const predicate = describeClause(clause, search);
+  if (!predicate) return describeFigures(candidate, search);
+
+  const isRowWithOtherFigure =
+    clause.form === "table_row" && search.question.expectedFigure !== "money";
+  const isExcessAsExclusion = clause.role === "excess" && predicate.startsWith("doesn't");
+  const figureSentences =
+    isRowWithOtherFigure || isExcessAsExclusion ? describeFigures(candidate, search) : null;
+  return figureSentences ?? [`${search.policyLabel} ${predicate}`];
 }
 
 /** Returns the sentences that state the verdict or figure, or null when none can be composed safely. */
@@ -55,23 +89,17 @@ export function describeAssessment(
   { verdict, primary }: CoverAssessment,
   search: Search,
 ): string[] | null {
-  const isWithheld = primary.clause.role !== "exclusion" && deniesCover(primary, search);
-  if (isWithheld || (verdict !== null && deniesCover(primary, search))) {
+  const { role, isOptional } = primary.clause;
+  if (deniesCover(primary, search) && (verdict !== null || role !== "exclusion")) {
     return describeDenial(primary, verdict === "conditional", search);
   }
   if (verdict !== null) return describeGrant(primary, search);
 
-  const predicate = describeClause(primary.clause, search);
-  const { expectedFigure } = search.question;
-  const isRowWithOtherFigure = primary.clause.form === "table_row" && expectedFigure !== "money";
-  const prefersFigure =
-    !predicate ||
-    isRowWithOtherFigure ||
-    (primary.clause.role === "excess" && predicate.startsWith("doesn't"));
-  const sentences =
-    (prefersFigure ? describeFigures(primary, search) : null) ??
-    (predicate ? [`${search.policyLabel} ${predicate}`] : null);
-  return sentences && primary.clause.isOptional
-    ? [...sentences, "this applies only if you added this optional cover"]
+  const sentences = describeFact(primary, search);
+  if (sentences && isOptional)
+    return [...sentences, "this applies only if you added this optional cover"];
+  const soundsLikeVerdict = search.asksForVerdict && (role === "cover" || role === "exclusion");
+  return sentences && soundsLikeVerdict
+    ? [...sentences, "that may not settle your case, so check the quotes"]
     : sentences;
 }

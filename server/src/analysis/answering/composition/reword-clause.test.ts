@@ -35,6 +35,10 @@ describe("rewordClause", () => {
       "doesn't cover frost damage if: you are away; or the heating is off",
     ],
     ["## What is insured?\n✓ Frost damage cover", "includes frost damage cover"],
+    [
+      "## General exclusions\n- Your claim arises from frost.",
+      "doesn't pay if your claim arises from frost",
+    ],
     ["Cold weather - We will pay for frost damage to pipes.", "covers frost damage to pipes"],
     [
       "You must tell us about frost damage.",
@@ -53,6 +57,14 @@ describe("rewordClause", () => {
       "Frost damage is assessed on site. However, pipes are assessed by photo.",
     ],
     ["a sentence that depends on the one before", "This includes frost."],
+    [
+      "one of several conditions of cover",
+      "We will pay for damage if:\n- there was frost; and\n- the heating was on.",
+    ],
+    [
+      "one side of a comparison",
+      "We will pay the lower of:\n- the cost of the frost damage; or\n- £400.",
+    ],
     ["a lead-in without its list", "We will pay for frost damage to:"],
     [
       "a very long sentence",

@@ -4,7 +4,7 @@ import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import { toPlainLanguage } from "./plain-language.ts";
-import { readStatement } from "./statement.ts";
+import { CONDITION_CLAUSE, readStatement } from "./statement.ts";
 
 const MAX_WORD_COUNT = 44;
 
@@ -36,19 +36,27 @@ function rewordObject(object: string, role: ClauseRole | null, hasPromise: boole
   return `${NAMES_COVER.test(phrase) ? "includes" : "covers"} ${phrase}`;
 }
 
-function rewordStatement(statement: string, role: ClauseRole): string | null {
+function rewordStatement(statement: string, { role, form }: Clause): string | null {
   const maximum = MAXIMUM_STATEMENT.exec(statement);
   if (maximum)
     return `pays up to ${toPlainLanguage(maximum[2] ?? "")} ${toPlainLanguage(maximum[1] ?? "")}`.trim();
 
   const object = removePromise(statement);
   const hasPromise = object !== statement;
+  // A list item under "We won't pay if" is a condition, and reporting it would state it as a fact.
+  const isBareItem =
+    form === "list_item" &&
+    (role === "cover" || role === "exclusion") &&
+    findSentenceRole(statement) === null;
+  if (isBareItem && CONDITION_CLAUSE.test(statement))
+    return role === "exclusion" ? `doesn't pay if ${toPlainLanguage(statement)}` : null;
+
   const predicate = rewordObject(
     object,
     hasPromise ? findSentenceRole(statement) : role,
     hasPromise,
   );
-  const canReport = isFullSentence(statement) && !IMPERATIVE.test(statement);
+  const canReport = !isBareItem && isFullSentence(statement) && !IMPERATIVE.test(statement);
   return predicate ?? (canReport ? `says that ${toPlainLanguage(statement)}` : null);
 }
 
@@ -59,6 +67,6 @@ function rewordStatement(statement: string, role: ClauseRole): string | null {
 export function rewordClause(clause: Clause, search: Search): string | null {
   const statement = readStatement(clause, search);
   if (statement === null || RECOMMENDATION.test(statement)) return null;
-  const predicate = rewordStatement(statement, clause.role);
+  const predicate = rewordStatement(statement, clause);
   return predicate !== null && predicate.split(" ").length <= MAX_WORD_COUNT ? predicate : null;
 }

@@ -2,6 +2,7 @@ import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 import { findChildren } from "../clause-relations.ts";
 import type { PolicyIndex } from "../policy-index.ts";
+import { NEARBY_CLAUSE_COUNT } from "../retrieval/ranking-signals.ts";
 import type { Source } from "./composition.types.ts";
 
 export function overlaps(left: Span, right: Span): boolean {
@@ -29,16 +30,18 @@ function findCompanionIndexes(
   relevantClauses: Clause[],
   index: PolicyIndex,
 ): number[] {
-  const sameRoleClauses = relevantClauses.filter(
-    (other) =>
-      other.index === clause.parentIndex ||
-      ((other.role === "exclusion") === (clause.role === "exclusion") &&
-        Math.abs(other.index - clause.index) <= 2),
+  const isNearby = (other: Clause): boolean =>
+    Math.abs(other.index - clause.index) <= NEARBY_CLAUSE_COUNT;
+  // A quote is labelled as cover or as an exclusion, so it must not hold both.
+  const hasSamePolarity = (other: Clause): boolean =>
+    (other.role === "exclusion") === (clause.role === "exclusion");
+  const neighbours = relevantClauses.filter(
+    (other) => other.index === clause.parentIndex || (isNearby(other) && hasSamePolarity(other)),
   );
   const followsLeadIn = clause.parentIndex === clause.index - 1;
   return [
     ...(followsLeadIn ? [clause.index - 1] : []),
-    ...[...findChildren(clause, index), ...sameRoleClauses].map((other) => other.index),
+    ...[...findChildren(clause, index), ...neighbours].map((other) => other.index),
   ];
 }
 

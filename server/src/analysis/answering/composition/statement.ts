@@ -2,6 +2,7 @@ import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../../extraction/clauses/sentences.ts";
 import { isFormulaic, trimListEnding } from "../../extraction/items/plain-text.ts";
 import { DANGLING_ENDING } from "../../lexicon/item-wording.ts";
+import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { findChildren } from "../clause-relations.ts";
 import { findFigures } from "../figures.ts";
@@ -10,7 +11,7 @@ import type { Search } from "../retrieval/retrieval.types.ts";
 
 const MAX_LISTED_CHILD_COUNT = 4;
 /** A figure that the question asks for counts as much as this many matched facets. */
-const FIGURE_WEIGHT = 3;
+const FIGURE_WEIGHT = 5;
 
 /** A sentence that takes back part of the one before it. */
 const QUALIFYING_SENTENCE =
@@ -19,8 +20,15 @@ const QUALIFYING_SENTENCE =
 const DEPENDENT_SENTENCE =
   /^(?:however|but|otherwise|instead|if (?:so|not|it|they|you do(?:n['’]t)?,|this|that)|this (?:is|includes|means|will|may|can|does|exclusion|provision)|these|that|it|they|and|or)\b/i;
 /** A lead-in whose items are clauses of their own: "We won't pay if:". */
-const CONJUNCTION_ENDING =
-  /\b(?:if|when|where|while|unless|that|as long as|provided|providing|because)$/i;
+const CONJUNCTION_ENDING = /\b(?:if|when|where|while|that|because)$/i;
+/** A lead-in that is true only of its items together: "the lower of:". */
+const WHOLE_LIST_ENDING =
+  /\b(?:(?:lower|lesser|greater|higher|earlier|later|\w+est|sum|total) of|either|unless|except|as long as|provid(?:ed|ing)(?: that)?|only if|subject to)$/i;
+const COMPLETE_LEAD_IN = /\.$|\b(?:following|follows|below|these|means)\b/;
+const RESTATED_LEAD_IN = /^any (?:claim|loss)/i;
+/** An item with a verb of its own, which states when an exclusion applies: "your claim arises from…". */
+export const CONDITION_CLAUSE =
+  /^(?:you (?!\w+ing\b|or |and |no[t ])|(?:(?!that |which |who |if |when |where )[\w'’]+ ){2,6}(?:arises|involves|relates|decides|suffers|fails|occurs|happens)\b)/i;
 const LEAD_IN_ENDING = /(?:,? (?:(?:any|one|all|either) of )?the following(?: \w+)?)?\s*[:;–-]*$/;
 const TRANSITIVE_ENDING =
   /\b(?:covers?|pay|insure|reimburse|includes?|including|excludes?|against|involving|towards)$/i;
@@ -33,11 +41,12 @@ export function selectSentence(text: string, clause: Clause, search: Search): st
   const { expectedFigure } = search.question;
   const figures = expectedFigure ? findFigures(clause, expectedFigure) : [];
   const sentences = splitSentenceTexts(text);
-  const scores = sentences.map(
-    (sentence) =>
-      countFacets(findSubjectMentions(sentence, search)) +
-      (figures.some((figure) => sentence.includes(figure.text)) ? FIGURE_WEIGHT : 0),
-  );
+  const scores = sentences.map((sentence) => {
+    const mentions = findSubjectMentions(sentence, search);
+    const literalMentions = mentions.filter((mention) => mention.conceptId === null);
+    const hasFigure = figures.some((figure) => sentence.includes(figure.text));
+    return countFacets(mentions) + countFacets(literalMentions) + (hasFigure ? FIGURE_WEIGHT : 0);
+  });
   return sentences[scores.indexOf(Math.max(...scores))] ?? text;
 }
 
@@ -51,11 +60,16 @@ function removeLabel({ quote: { text }, label }: Clause): string {
 function prependLeadIn(item: string | null, leadInText: string): string | null {
   const lastSentence = splitSentenceTexts(leadInText).at(-1) ?? "";
   const leadIn = lastSentence.replace(LEAD_IN_ENDING, "");
-  if (item === null) return null;
-  if (CONJUNCTION_ENDING.test(leadIn)) return `${leadIn} ${item}`;
+  if (item === null || WHOLE_LIST_ENDING.test(leadIn)) return null;
+  // One condition is enough to exclude, but cover may need all of them.
+  if (CONJUNCTION_ENDING.test(leadIn))
+    return findSentenceRole(leadIn) === "cover" ? null : `${leadIn} ${item}`;
 
   const isSelfContained =
-    /\.$|\b(?:following|follows|below|these|means)\b/.test(leadIn) || isFullSentence(item);
+    COMPLETE_LEAD_IN.test(leadIn) ||
+    isFullSentence(item) ||
+    CONDITION_CLAUSE.test(item) ||
+    RESTATED_LEAD_IN.test(item);
   const expectsItem =
     DANGLING_ENDING.test(leadIn) || TRANSITIVE_ENDING.test(leadIn) || isFormulaic(leadIn);
   if (!isSelfContained) return expectsItem ? `${leadIn} ${item}` : null;

@@ -4,6 +4,7 @@ import type {
   Clause,
   ClauseAmount,
 } from "../../extraction/clauses/clauses.types.ts";
+import { formatMoney } from "../../format.ts";
 import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { appliesToTier } from "../../policy-rules.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
@@ -13,6 +14,9 @@ import { describeLocation, findBenefitName } from "./topics.ts";
 const MAX_CELL_COUNT = 4;
 const MAX_CELL_LENGTH = 160;
 const MAX_HEADER_LENGTH = 40;
+const BARE_NUMBER = /^[\d,.]+$/;
+/** Marks a figure that the user pays, which "pays up to" would turn around. */
+const COST_SHARE_WORD = /\b(?:ded\w*|excess|co-?pay\w*|pocket)\b/;
 const PARENTHESIS = / ?\([^()]*\)/g;
 
 /** Returns the clause's amounts with this meaning that apply to the user's cover level. */
@@ -42,15 +46,19 @@ export function selectAskedAmounts(clause: Clause, search: Search): ClauseAmount
   );
 }
 
-function describeCell(
-  { cell, text, tiers }: ClauseAmount,
-  needsHeader: boolean,
-  search: Search,
-): string {
-  const value =
-    cell && cell.text.length <= MAX_CELL_LENGTH
-      ? toPlainLanguage(cell.text).replaceAll(". ", "; ")
-      : text;
+/** A table often names its currency once, in a header, and prints bare numbers. */
+function addCurrency({ kind, value, currency, text }: ClauseAmount, { profile }: Search): string {
+  return kind === "money" && value !== null && BARE_NUMBER.test(text)
+    ? formatMoney(value, currency ?? profile.currency)
+    : text;
+}
+
+function describeCell(amount: ClauseAmount, needsHeader: boolean, search: Search): string {
+  const { cell, text, tiers } = amount;
+  const cellText = cell && cell.text.length <= MAX_CELL_LENGTH ? cell.text : text;
+  const value = toPlainLanguage(
+    cellText.replace(text, () => addCurrency(amount, search)),
+  ).replaceAll(". ", "; ");
   if (tiers.length > 0) return `${value} on ${search.profile.selectedTier ?? tiers.join(" or ")}`;
   const header = cell?.header.replace(PARENTHESIS, "") ?? "";
   const showsHeader = needsHeader && header !== "" && header.length <= MAX_HEADER_LENGTH;
@@ -72,12 +80,13 @@ export function describeRow(clause: Clause, search: Search): string | null {
 
   const isBareFigure =
     first.kind === "money" &&
-    values.startsWith(first.text) &&
-    !/\b(?:ded\w*|excess|co-?pay\w*|pocket)\b/.test(`${values} ${name}`);
+    values.startsWith(addCurrency(first, search)) &&
+    !COST_SHARE_WORD.test(`${values} ${name}`);
   const verbs = {
     limit: "pays up to",
     excess: `has ${search.index.excessTerm === "excess" ? "an excess" : "a deductible"} of`,
     other: "lists",
   };
+  if (first.meaning === "limit" && values.startsWith("up to ")) return `pays ${values} for ${name}`;
   return `${isBareFigure ? verbs[first.meaning] : "lists"} ${values} for ${name}`;
 }

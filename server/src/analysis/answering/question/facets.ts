@@ -34,6 +34,8 @@ const PARTIAL_STRENGTH = 0.35;
 const RARE_WORD_RANK = 8000;
 const MIN_WORD_RARITY = 0.3;
 
+const MONEY_CONCEPTS = ["payout", "paying", "money", "claim"];
+
 const NUMBER_OR_LETTER = /^(?:[\d.]+|\w)$/;
 
 type Product = Pick<PolicyProfile, "type" | "subtype">;
@@ -140,7 +142,13 @@ function findImpliedFacets(facets: Facet[], product: Product): Facet[] {
 /** Returns the concept that the intent stands for. A limit is the overall one unless a subject is named. */
 function findIntentFacets({ intent }: ParsedQuestion, facets: Facet[], product: Product): Facet[] {
   const conceptId = INTENT_CONCEPTS[intent];
-  const isReplaced = (intent === "limit" || intent === "price") && facets.some(isSubjectFacet);
+  const isReplaced =
+    (intent === "limit" || intent === "price") &&
+    facets.some(
+      (facet) =>
+        isSubjectFacet(facet) ||
+        (facet.kind === "setting" && facet.conceptIds.some((id) => !MONEY_CONCEPTS.includes(id))),
+    );
   return conceptId && !isReplaced ? [createConceptFacet([conceptId], [], product)] : [];
 }
 

@@ -24,7 +24,8 @@ export function parseQuestion({
     correctSpelling(token, wordVectors, isPolicyStem),
   );
   const cueText = tokens.map((token) => token.word).join(" ");
-  const intent = findCue(INTENT_CUES, cueText) ?? "coverage";
+  const figure = findCue(FIGURE_CUES, cueText);
+  const intent = findCue(INTENT_CUES, cueText) ?? (figure ? "general" : "coverage");
 
   const subjectWordCount = tokens.filter((token) => isSubjectWord(token.word)).length;
   const isFollowUp =
@@ -35,7 +36,7 @@ export function parseQuestion({
     tokens,
     inheritedTokens: isFollowUp ? tokenizeText(previousSubject ?? "") : [],
     intent,
-    expectedFigure: MONEY_INTENTS.includes(intent) ? "money" : findCue(FIGURE_CUES, cueText),
+    expectedFigure: MONEY_INTENTS.includes(intent) ? "money" : figure,
     asksForAdvice: ADVICE_CUE.test(cueText),
   };
 }

@@ -1,5 +1,7 @@
 import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
+import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
 import type { AnswerablePolicy } from "../answering.types.ts";
+import type { PolicyIndex } from "../policy-index.ts";
 import { getSearchableIndex } from "../previous-booklet.ts";
 import { buildFacets } from "../question/facets.ts";
 import type { Facet, ParsedQuestion } from "../question/question.types.ts";
@@ -18,14 +20,29 @@ function isAdministrative(facets: Facet[]): boolean {
   );
 }
 
+/** Returns the cover level of "the limit on Gold". The preposition tells it from "my gold ring". */
+function findNamedTier(
+  { tokens }: ParsedQuestion,
+  { extraction }: PolicyIndex,
+): string | undefined {
+  const entries = extraction.tiers.map((tier) => ({
+    phrases: [`on ${tier}`, `on the ${tier}`, `under the ${tier}`],
+    value: tier,
+  }));
+  return createPhraseMatcher(entries).findLongestMatches(tokens)[0]?.value;
+}
+
 export function createSearch(
   question: ParsedQuestion,
   policy: AnswerablePolicy,
   policyLabel: string,
   wordVectors: WordVectors,
 ): Search {
-  const { profile } = policy;
   const index = getSearchableIndex(policy);
+  const profile = {
+    ...policy.profile,
+    selectedTier: findNamedTier(question, index) ?? policy.profile.selectedTier,
+  };
   const product = { type: index.policyType, subtype: profile.subtype };
   const facets = buildFacets(question, product, wordVectors).map((facet) =>
     addNeighbourTerms(addDefinitionTerms(facet, index), index, wordVectors),

@@ -3,19 +3,18 @@ import type { Facet } from "../question/question.types.ts";
 import { findUnaskedKinds, isDirect, isEvidence, sumBestMatches } from "./match-clauses.ts";
 import { getEvidenceStrength, getMatchedShare, getSubjectFacets } from "./matched-share.ts";
 import { sumWeightedSignals } from "./rank-clauses.ts";
+import { NEARBY_CLAUSE_COUNT } from "./ranking-signals.ts";
 import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** Fitted by logistic regression on answerable and unanswerable questions. */
 const EVIDENCE_WEIGHTS = {
-  rankingScore: 0.37,
-  matchedRarity: 2.8,
-  missingFocus: -4,
+  rankingScore: 0.39,
+  matchedRarity: 2.9,
+  missingFocus: -3.9,
   missingConcept: -2.8,
-  unexpectedRole: -2.4,
+  unexpectedRole: -2.2,
 };
-const MIN_EVIDENCE_SCORE = 3.7;
-/** A clause's neighbours up to this distance can supply part of the focus, as a lead-in or list does. */
-const MAX_NEARBY_CLAUSE_DISTANCE = 2;
+const MIN_EVIDENCE_SCORE = 4;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
 const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
@@ -47,11 +46,21 @@ function getLargestGap(facets: Facet[], matches: TermMatch[]): number {
   );
 }
 
+/** However well its story matches, "do I get lounge access if…?" needs the policy to mention lounges. */
+function asksForAbsentBenefit(candidates: Candidate[], { facets }: Search): boolean {
+  const askedBenefits = facets.filter(({ isFocus, kind }) => isFocus && kind === "benefit");
+  const matches = candidates.flatMap((candidate) => candidate.matches);
+  return (
+    askedBenefits.length > 0 &&
+    askedBenefits.every((facet) => getEvidenceStrength(facet, matches) === 0)
+  );
+}
+
 function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search): number {
   const { clause, matches } = best;
   const statedFacets = getSubjectFacets(search.facets).filter((facet) => facet.text !== "");
   const nearbyMatches = candidates
-    .filter((other) => Math.abs(other.clause.index - clause.index) <= MAX_NEARBY_CLAUSE_DISTANCE)
+    .filter((other) => Math.abs(other.clause.index - clause.index) <= NEARBY_CLAUSE_COUNT)
     .flatMap((other) => other.matches);
   return sumWeightedSignals(EVIDENCE_WEIGHTS, {
     rankingScore: best.score,
@@ -84,7 +93,12 @@ export function selectEvidence(rankedCandidates: Candidate[], search: Search): C
       !isAboutAnotherObject(candidate, search),
   );
   const [best] = candidates;
-  if (!best || scoreEvidence(best, candidates, search) < MIN_EVIDENCE_SCORE) return [];
+  if (
+    !best ||
+    asksForAbsentBenefit(candidates, search) ||
+    scoreEvidence(best, candidates, search) < MIN_EVIDENCE_SCORE
+  )
+    return [];
 
   const excessCandidates = candidates.filter(({ clause }) =>
     clause.keys.body.includes(getConceptKey("excess")),

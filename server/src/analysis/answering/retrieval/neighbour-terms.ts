@@ -7,21 +7,39 @@ const MIN_SIMILARITY = 0.5;
 const MAX_NEIGHBOUR_COUNT = 5;
 const NEIGHBOUR_WEIGHT = 0.5;
 
-/** Adds to a one-word facet the policy's words whose vectors are nearest to it. */
+interface VocabularyEntry {
+  stem: string;
+  rank: number;
+}
+
+const vocabularyCache = new WeakMap<PolicyIndex, VocabularyEntry[]>();
+
+/** Returns the policy's subject words that have a vector. */
+function getVocabulary(index: PolicyIndex, wordVectors: WordVectors): VocabularyEntry[] {
+  const vocabulary =
+    vocabularyCache.get(index) ??
+    [...index.wordsByStem].flatMap(([stem, word]) => {
+      const rank = wordVectors.findRank(word);
+      return rank !== null && isSubjectWord(word) ? [{ stem, rank }] : [];
+    });
+  vocabularyCache.set(index, vocabulary);
+  return vocabulary;
+}
+
+/** Adds to a word that the lexicon lacks the policy's words whose vectors are nearest to it. */
 export function addNeighbourTerms(
   facet: Facet,
   index: PolicyIndex,
   wordVectors: WordVectors,
 ): Facet {
   const facetRank = wordVectors.findRank(facet.text);
-  if (facetRank === null || facet.kind === "implicit") return facet;
+  if (facetRank === null || facet.kind !== "word") return facet;
 
-  const ownKeys = new Set(facet.terms.flatMap((term) => term.keys));
+  const ownKeys = facet.terms.flatMap((term) => term.keys);
   const neighbours: SearchTerm[] = [];
-  for (const [stem, word] of index.wordsByStem) {
-    const rank = wordVectors.findRank(word);
-    const similarity = rank === null ? 0 : wordVectors.getSimilarity(facetRank, rank);
-    if (similarity > MIN_SIMILARITY && !ownKeys.has(stem) && isSubjectWord(word)) {
+  for (const { stem, rank } of getVocabulary(index, wordVectors)) {
+    const similarity = wordVectors.getSimilarity(facetRank, rank);
+    if (similarity > MIN_SIMILARITY && !ownKeys.includes(stem)) {
       neighbours.push({
         keys: [stem],
         relation: "neighbour",

@@ -14,9 +14,10 @@ import {
 } from "./match-clauses.ts";
 import type { Search, TermMatch } from "./retrieval.types.ts";
 
-const MAX_CANDIDATE_COUNT = 60;
+const MAX_CANDIDATE_COUNT = 50;
 const FIELD_WEIGHTS: Record<ClauseField, number> = { body: 1, context: 0.7, heading: 0.8 };
-const NEARBY_OFFSETS = [-2, -1, 0, 1, 2];
+/** This many clauses on each side read as one passage with a clause, as a lead-in and its list do. */
+export const NEARBY_CLAUSE_COUNT = 2;
 /** A first match at this word of a clause gets half of the `earlyMatch` signal. */
 const EARLY_MATCH_WORD_COUNT = 5;
 
@@ -163,13 +164,18 @@ export function findCandidateSignals(search: Search): (MatchedClause & { signals
   const bestRelevance = matchedClauses[0]?.relevance ?? 1;
 
   return matchedClauses.map(({ clause, matches }) => {
-    const nearbyMatches = NEARBY_OFFSETS.flatMap(
-      (offset) => search.index.clauses[clause.index + offset] ?? [],
-    ).flatMap((nearbyClause) => matchesByClause.get(nearbyClause) ?? []);
-    const signals = {
-      ...computeMatchSignals(matches, nearbyMatches, bestRelevance),
-      ...computeClauseSignals({ clause, matches }, search),
-    };
+    const nearbyMatches: TermMatch[] = [];
+    for (const nearbyClause of search.index.clauses.slice(
+      Math.max(0, clause.index - NEARBY_CLAUSE_COUNT),
+      clause.index + NEARBY_CLAUSE_COUNT + 1,
+    )) {
+      nearbyMatches.push(...(matchesByClause.get(nearbyClause) ?? []));
+    }
+    // Object.assign is several times faster here than spreading both objects into a third.
+    const signals = Object.assign(
+      computeClauseSignals({ clause, matches }, search),
+      computeMatchSignals(matches, nearbyMatches, bestRelevance),
+    );
     return { clause, matches, signals };
   });
 }

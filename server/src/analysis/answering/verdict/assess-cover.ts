@@ -1,3 +1,4 @@
+import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { appliesToTier } from "../../policy-rules.ts";
 import type { Verdict } from "../answering.types.ts";
 import { findSectionClauses, getLeadInText } from "../clause-relations.ts";
@@ -34,18 +35,22 @@ export function deniesCover({ clause }: Candidate, { profile: { selectedTier } }
   return clause.role === "exclusion" || clause.isDeclined || isOutsideTier;
 }
 
-function grantsCover(candidate: Candidate, search: Search): boolean {
-  const { role, amounts, tiers } = candidate.clause;
-  const statesLimit =
-    role === "limit" &&
-    (amounts.some((amount) => amount.meaning === "limit") ||
-      (hasSubjectInTitle(candidate.clause, search) &&
-        !NEGATIVE_WORDING.test(
-          `${getLeadInText(candidate.clause)} ${candidate.clause.quote.text}`,
-        )));
+/** A limit implies cover, and so does a schedule's row that gives only the benefit's excess. */
+function statesCover(clause: Clause, search: Search): boolean {
+  const { role, form, amounts, quote } = clause;
+  if (role === "excess") return form === "table_row" && hasSubjectInTitle(clause, search);
+  if (role !== "limit") return role === "cover";
   return (
-    (role === "cover" || statesLimit) &&
-    appliesToTier(tiers, search.profile.selectedTier) &&
+    amounts.some((amount) => amount.meaning === "limit") ||
+    (hasSubjectInTitle(clause, search) &&
+      !NEGATIVE_WORDING.test(`${getLeadInText(clause)} ${quote.text}`))
+  );
+}
+
+function grantsCover(candidate: Candidate, search: Search): boolean {
+  return (
+    statesCover(candidate.clause, search) &&
+    appliesToTier(candidate.clause.tiers, search.profile.selectedTier) &&
     !deniesCover(candidate, search) &&
     findCoverScope(candidate, search) !== "negated"
   );

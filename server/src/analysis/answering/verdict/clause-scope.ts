@@ -7,12 +7,7 @@ import type { TextRange } from "../../quote.types.ts";
 import { findChildren, getLeadInText } from "../clause-relations.ts";
 import { getConceptKey } from "../policy-index.ts";
 import { findUnaskedKinds } from "../retrieval/match-clauses.ts";
-import {
-  countFacets,
-  findMentions,
-  findSubjectMentions,
-  type Mention,
-} from "../retrieval/mentions.ts";
+import { findMentions, findSubjectMentions, type Mention } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 
 /**
@@ -41,6 +36,8 @@ const TIME_LIMIT =
 const NEGATION =
   /\b(?:except(?: for)?|excluding|but not(?! limited)|other than|do(?:es)? not (?:include|apply))\b[^().;]*$|\(not [^()]*$/i;
 const RESTRICTION = /^[^.;]*\b(?:if|when|whenever|while|whilst|where|without)\b/i;
+/** A lead-in whose list says when it applies, as opposed to one that lists examples. */
+const RESTRICTING_LEAD_IN = /(?<!\b(?:means|includes?|including|limited to|such as)):$/;
 const ENTRY_SEPARATOR = /[,;:.()]\s|\sor\s|\sand\s/g;
 
 /** Returns the concepts among `mentions` that the question lacks. */
@@ -78,7 +75,7 @@ function isNarrowerThanQuestion(text: string, subjectMentions: Mention[], search
   )
     return false;
   if (
-    countFacets(subjectMentions) > 1 &&
+    new Set(subjectMentions.flatMap(({ facets }) => facets.map((facet) => facet.kind))).size > 1 &&
     !RESTRICTION.test(text.slice(subjectMentions.at(-1)?.endOffset))
   )
     return false;
@@ -111,8 +108,10 @@ function hasRelevantException(text: string, subjectMentions: Mention[]): boolean
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
   const { text } = clause.quote;
   const subjectMentions = findSubjectMentions(text, search);
-  if (clause.role !== "exclusion" || clause.form === "table_row") return "full";
-  if (text.endsWith(":") || isNarrowerThanQuestion(text, subjectMentions, search)) return "narrow";
+  if (clause.role !== "exclusion") return "full";
+  const isNarrow =
+    RESTRICTING_LEAD_IN.test(text) || isNarrowerThanQuestion(text, subjectMentions, search);
+  if (isNarrow && clause.form !== "table_row") return "narrow";
 
   const hasException =
     hasRelevantException(text, subjectMentions) ||

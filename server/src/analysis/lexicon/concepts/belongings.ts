@@ -389,7 +389,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   perishables: {
     kind: "object",
     label: "perishable goods",
-    terms: "perishable, consumables, tobacco, spirits, cosmetics, perfume, =wines",
+    terms: "perishable, consumables, tobacco, spirits, =cosmetics, perfume, =wines",
     triggers: "cigarettes, makeup, duty free, whisky, vape",
   },
   books: {

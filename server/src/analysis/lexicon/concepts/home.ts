@@ -249,7 +249,7 @@ export const HOME_CONCEPTS: ConceptTable = {
       ["staying", "damage"],
       ["staying", "earthquake"],
     ],
-    policyTypes: ["home", "contents"],
+    policyTypes: ["home", "contents", "other"],
   },
   loss_of_rent: {
     kind: "benefit",

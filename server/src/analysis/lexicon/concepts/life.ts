@@ -51,6 +51,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     terms: `personal accident, accidental death, death or disablement, accidental bodily injury,
       dismemberment, owner driver`,
     triggers: "seriously injured, seriously hurt, badly hurt, badly injured",
+    impliedBy: [["injury", "death"]],
     policyTypes: ["home", "contents", "car", "travel", "life", "liability", "other"],
   },
   loss_of_limb: {

@@ -423,7 +423,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   not_at_fault: {
     kind: "circumstance",
     label: "accidents that aren't your fault",
-    terms: "not your fault, not at fault, no fault, non fault, at fault, fault, not to blame",
+    terms: "not your fault, not at fault, no fault, non fault, at fault, not to blame",
     triggers: `not my fault, their fault, to blame, someone hit me, someone hits me, rear ended me,
       hit me from behind, ran into me, crashed into me, drove into me, went into the back of me,
       reversed into me, other driver caused`,

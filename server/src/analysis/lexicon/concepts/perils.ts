@@ -332,11 +332,15 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "falling objects",
     terms: `falling object, falling tree, falling branch, fallen tree, falling aerial, dropped from,
-      missile`,
+      missile, falling trees or branches, trees or branches`,
     triggers: `tree fell, tree falls, branch fell, branch falls, tree came down, tree comes down,
       fell on, falls on, lands on, branch came down, came down on, landed on`,
     broader: ["impact"],
-    impliedBy: [["plants", "vehicle"]],
+    impliedBy: [
+      ["plants", "vehicle"],
+      ["plants", "roof"],
+      ["plants", "outbuilding"],
+    ],
   },
   wear_and_tear: {
     kind: "circumstance",
@@ -438,14 +442,15 @@ export const PERIL_CONCEPTS: ConceptTable = {
       latent defect, inherent defect, workmanship, manufacturing fault, recall, inherent vice,
       defective design`,
     triggers: `botched, bodged, cowboy, shoddy, badly built, badly fitted, badly installed,
-      dodgy work, bad job`,
+      dodgy work, bad job, faulty work`,
   },
   maintenance: {
     kind: "circumstance",
     label: "maintenance",
     terms: `maintenance, maintain, =servicing, upkeep, good condition, good repair, state of repair,
       neglect`,
-    triggers: "service, serviced, tune up, oil change, run down, disrepair, looked after",
+    triggers: `tune up, oil change, run down, disrepair, looked after, a service, annual service,
+      boiler service, =serviced`,
   },
   power_failure: {
     kind: "event",
@@ -572,10 +577,10 @@ export const PERIL_CONCEPTS: ConceptTable = {
   unsecured: {
     kind: "circumstance",
     label: "things left unlocked",
-    terms: `unlocked, unsecured, not locked, left open, =locked, securely locked, =secured,
-      security devices`,
+    terms: "unlocked, unsecured, not locked, left open",
     triggers: `forgot to lock, forget to lock, did not lock, do not lock, without locking,
       door open, window open, wide open, on the latch, ajar, not chained`,
+    broader: ["secured"],
   },
   public_place: {
     kind: "setting",
@@ -607,5 +612,10 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "rooms",
     terms: "kitchen, bathroom, bedroom, basement",
     triggers: "living room, loft, attic, cellar, downstairs",
+  },
+  secured: {
+    kind: "setting",
+    label: "being locked up",
+    terms: "=locked, securely locked, =secured, security devices",
   },
 };

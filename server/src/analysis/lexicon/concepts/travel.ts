@@ -90,7 +90,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     label: "cancelling a trip",
     terms: `cancellation, cancel your trip, trip cancellation, cancelling your trip,
       cancel your journey, cancel your holiday, loss of deposit, unused travel, cancellation fees,
-      lost deposits`,
+      lost deposits, cancellation cover`,
     triggers: `can not go, can not travel, unable to go, unable to travel, could not go,
       could not travel, call off, called off, pull out, back out, not going, no longer go,
       no longer travel, too ill to travel, too sick to travel, too ill to go, too sick to go,
