@@ -3,6 +3,8 @@ import { sumBy } from "../statistics.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
 const MIN_WORD_CONFIDENCE = 70;
+/** Narrower patches are single characters, but as often specks in a picture. */
+const MIN_WORD_ASPECT_RATIO = 1.5;
 const MIN_READ_SHARE = 0.6;
 /** About three lines of text. Logos and pictures leave less word-like ink than this. */
 const MAX_DECORATION_WIDTH_PX = 4000;
@@ -12,7 +14,9 @@ export type Legibility = "legible" | "sparse" | "illegible";
 
 /** Compares the words that were read with confidence with the ink that is shaped like words. */
 export function assessLegibility(words: RecognizedWord[], textPatches: Box[]): Legibility {
-  const textWidth = sumBy(textPatches, ({ width }) => width);
+  const textWidth = sumBy(textPatches, ({ width, height }) =>
+    width >= height * MIN_WORD_ASPECT_RATIO ? width : 0,
+  );
   const readWidth = sumBy(words.filter(isConfident), ({ width }) => width);
   if (readWidth > textWidth * MIN_READ_SHARE) return "legible";
   return textWidth - readWidth <= MAX_DECORATION_WIDTH_PX ? "sparse" : "illegible";

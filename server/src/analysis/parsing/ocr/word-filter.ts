@@ -4,6 +4,7 @@ import { getMeanConfidence } from "./legibility.ts";
 import { hasAlphanumeric } from "./line-segments.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
+const MIN_INK_HEIGHT_PX = 6;
 const MIN_GROUP_CONFIDENCE = 35;
 const MAX_FRAGMENT_LENGTH = 3;
 const MIN_FRAGMENT_CONFIDENCE = 60;
@@ -45,7 +46,7 @@ function isDoubtfulFigure({ text, confidence }: RecognizedWord): boolean {
 function isNoise(words: RecognizedWord[]): boolean {
   const isFragment = sumBy(words, ({ text }) => text.length) <= MAX_FRAGMENT_LENGTH;
   return (
-    !words.some(hasAlphanumeric) ||
+    !words.some((word) => hasAlphanumeric(word) && word.height >= MIN_INK_HEIGHT_PX) ||
     getMeanConfidence(words) < (isFragment ? MIN_FRAGMENT_CONFIDENCE : MIN_GROUP_CONFIDENCE)
   );
 }

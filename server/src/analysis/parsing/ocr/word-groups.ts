@@ -10,8 +10,11 @@ import { recognizeLines, type RecognizedWord } from "./tesseract.ts";
 /** A gap of this many median word heights separates columns or cells. */
 const MIN_GROUP_GAP_RATIO = 1.5;
 const MAX_SPACE_RATIO = 0.6;
+const MAX_UNCOVERED_RATIO = 0.6;
 const MAX_RETRY_COUNT_PER_PAGE = 30;
-const INK_MARGIN_PX = 2;
+/** Most of the ink that Tesseract skips is not text, so a reading of it must be nearly certain. */
+const MIN_SKIPPED_CONFIDENCE = 90;
+const INK_MARGIN_PX = 1;
 const BLANK_MARGIN_PX = 10;
 
 /** The adjacent words of one line within one column or cell. */
@@ -40,7 +43,7 @@ export async function readWordGroups(
     const isDoubtful = parts.length > 1 || !group.every(isConfident);
     const needsRetry = isDoubtful && retryCount < MAX_RETRY_COUNT_PER_PAGE;
     if (needsRetry) retryCount += 1;
-    const result = needsRetry ? await retryGroup(group, page) : group;
+    const result = needsRetry ? await retryGroup(group, page, textPatches) : group;
     results.push(result.filter(({ text }) => text !== ""));
   }
   return results;
@@ -50,7 +53,7 @@ function isCovered(patch: Box, words: RecognizedWord[]): boolean {
   const coveredWidth = sumBy(words, (word) =>
     overlapsOnLine(word, patch) ? getHorizontalOverlap(word, patch) : 0,
   );
-  return patch.width - coveredWidth < patch.height;
+  return patch.width - coveredWidth < Math.min(patch.width, patch.height) * MAX_UNCOVERED_RATIO;
 }
 
 /** Collects, from left to right, the groups that are no more than a space apart. */
@@ -89,14 +92,22 @@ function splitLine(line: RecognizedWord[]): WordGroup[] {
   return groups;
 }
 
-async function retryGroup(group: WordGroup, page: Raster): Promise<WordGroup> {
-  const inkBox = padBox(getBoundingBox(group), INK_MARGIN_PX);
+async function retryGroup(group: WordGroup, page: Raster, textPatches: Box[]): Promise<WordGroup> {
+  const patches = textPatches.filter((patch) =>
+    group.some((word) => areTouching(word, patch) && overlapsOnLine(word, patch)),
+  );
+  const inkBox = padBox(getBoundingBox([...group, ...patches]), INK_MARGIN_PX);
   const frame = padBox(inkBox, BLANK_MARGIN_PX);
   const lines = await recognizeLines(isolateBox(page, inkBox, frame), "line");
   const words = lines
     .flat()
     .map((word) => trimToInk({ ...word, x: word.x + frame.x, y: word.y + frame.y }, page));
   const confidence = getMeanConfidence(words);
+  const wasSkipped = group.every(({ text }) => text === "");
+  if (wasSkipped) {
+    const isWord = words.some(({ text }) => text.length > 1);
+    return isWord && confidence >= MIN_SKIPPED_CONFIDENCE ? words : group;
+  }
   const isBetter = words.every(isConfident) || confidence > getMeanConfidence(group);
   return isConfident({ confidence }) && isBetter ? words : group;
 }

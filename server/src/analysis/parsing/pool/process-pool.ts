@@ -8,7 +8,11 @@ import { DocumentRejectedError } from "../document-rejected-error.ts";
 import type { TaskRequest, TaskResponse, TaskTable } from "./pool.types.ts";
 
 /** Makes glibc return freed image buffers to the system, which saves about 100 MB a process. */
-const ALLOCATOR_ENVIRONMENT = { MALLOC_ARENA_MAX: "2", MALLOC_MMAP_THRESHOLD_: "1048576" };
+const ALLOCATOR_ENVIRONMENT = {
+  MALLOC_ARENA_MAX: "2",
+  MALLOC_MMAP_THRESHOLD_: "1048576",
+  MALLOC_TRIM_THRESHOLD_: "8388608",
+};
 
 interface ProcessPoolOptions {
   maxProcessCount: number;

@@ -11,10 +11,10 @@ import {
 
 /** Joins the letters of a word, and the dot of an "i" or "!" to its stem. */
 const JOIN_KERNEL_PX = 5;
-const MIN_WORD_HEIGHT_PX = 12;
-const MAX_WORD_HEIGHT_PX = 90;
-const MIN_WORD_ASPECT_RATIO = 1.5;
-const MIN_WORD_FILL_SHARE = 0.55;
+const MIN_TEXT_HEIGHT_PX = 12;
+const MAX_TEXT_HEIGHT_PX = 90;
+const MIN_TEXT_ASPECT_RATIO = 0.4;
+const MIN_TEXT_FILL_SHARE = 0.55;
 
 /** Returns the connected patches of ink on a flattened page, with a margin of two pixels. */
 export function findInkPatches(page: Raster): Component[] {
@@ -26,11 +26,11 @@ export function findInkPatches(page: Raster): Component[] {
 }
 
 /** The patches that a picture leaves are irregular, and fill less of their boxes than words do. */
-export function isWordLike({ width, height, pixelCount }: Component): boolean {
+export function isTextLike({ width, height, pixelCount }: Component): boolean {
   return (
-    height >= MIN_WORD_HEIGHT_PX &&
-    height <= MAX_WORD_HEIGHT_PX &&
-    width >= height * MIN_WORD_ASPECT_RATIO &&
-    pixelCount >= width * height * MIN_WORD_FILL_SHARE
+    height >= MIN_TEXT_HEIGHT_PX &&
+    height <= MAX_TEXT_HEIGHT_PX &&
+    width >= height * MIN_TEXT_ASPECT_RATIO &&
+    pixelCount >= width * height * MIN_TEXT_FILL_SHARE
   );
 }

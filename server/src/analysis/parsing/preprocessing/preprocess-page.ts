@@ -8,7 +8,7 @@ import { invertBanners } from "./banners.ts";
 import { createInkColorSampler } from "./color-sampler.ts";
 import { findCorners } from "./find-corners.ts";
 import { flattenBackground } from "./flatten-background.ts";
-import { findInkPatches, isWordLike } from "./ink-patches.ts";
+import { findInkPatches, isTextLike } from "./ink-patches.ts";
 import { extractMarks } from "./marks.ts";
 import { extractRules } from "./rules.ts";
 
@@ -69,6 +69,6 @@ function separateGraphics(
   return {
     raster,
     shapes: [...panels, ...rules, ...marks],
-    textPatches: inkPatches.filter(isWordLike),
+    textPatches: inkPatches.filter(isTextLike),
   };
 }
