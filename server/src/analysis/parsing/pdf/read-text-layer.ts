@@ -3,7 +3,7 @@ import { FULL_FRAME, rotateQuad, roundCoordinate } from "../geometry.ts";
 import type { ParsedPage } from "../parsing.types.ts";
 import { findDominantKey } from "../statistics.ts";
 import { readAnnotationWords } from "./annotation-words.ts";
-import { attachPunctuation } from "./attach-punctuation.ts";
+import { rejoinWords } from "./rejoin-words.ts";
 import { parsePdf } from "./pdfium.ts";
 import { assessTextLayer, type TextLayerQuality } from "./text-layer-quality.ts";
 import { readTextRuns, type TextRun } from "./text-runs.ts";
@@ -78,7 +78,7 @@ function getQuarterTurns({ textItems }: PdfPage): number {
 
 function buildPage(pdfPage: PdfPage, quarterTurns: number, runs: TextRun[]): ParsedPage {
   const { width, height } = pdfPage;
-  const words = attachPunctuation(runs.flat().map(({ word }) => word));
+  const words = rejoinWords(runs.flat().map(({ word }) => word));
   const correction = { corners: rotateQuad(FULL_FRAME, quarterTurns), aspectRatio: width / height };
   return {
     page: pdfPage.pageNum,

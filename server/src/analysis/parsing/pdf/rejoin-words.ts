@@ -5,15 +5,18 @@ import { joinFragments } from "../word-text.ts";
 const MAX_LETTER_GAP_EM = 0.07;
 /** Punctuation that stands alone belongs to the word before it even across a narrow space. */
 const MAX_PUNCTUATION_GAP_EM = 0.2;
+/** A single letter joins only when it touches, since "a" and "I" are words too. */
+const MAX_TOUCHING_GAP_EM = 0.02;
 const MAX_KERNING_OVERLAP_EM = 0.25;
 const MAX_BASELINE_SHIFT_EM = 0.2;
 
 const CLOSING_PUNCTUATION_PATTERN = /^[.,;:!?)\]"']{1,2}$/;
+const LETTER_PATTERN = /^[a-z\d]$/i;
 const DOTTED_SUFFIX_PATTERN = /^\.[^.]/;
 const OPENING_PUNCTUATION_PATTERN = /^[(["'£$€]$/;
 
-/** Rejoins words that liteparse split at a font change or before a dot, as in "$2" and ".48". */
-export function attachPunctuation(fragments: Word[]): Word[] {
+/** Rejoins words that liteparse split into letters or at punctuation, as in "$2" and ".48". */
+export function rejoinWords(fragments: Word[]): Word[] {
   return joinFragments(fragments, continuesWord);
 }
 
@@ -23,6 +26,11 @@ function continuesWord(word: Word, fragment: Word): boolean {
   if (!isSameLine || gapEm < -MAX_KERNING_OVERLAP_EM || gapEm > MAX_PUNCTUATION_GAP_EM)
     return false;
   if (CLOSING_PUNCTUATION_PATTERN.test(fragment.text)) return true;
+  const isLetter =
+    LETTER_PATTERN.test(fragment.text) &&
+    fragment.fontName === word.fontName &&
+    fragment.fontHeight === word.fontHeight;
+  if (isLetter && gapEm < MAX_TOUCHING_GAP_EM) return true;
   return (
     gapEm < MAX_LETTER_GAP_EM &&
     (DOTTED_SUFFIX_PATTERN.test(fragment.text) || OPENING_PUNCTUATION_PATTERN.test(word.text))
