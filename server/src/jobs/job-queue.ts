@@ -8,8 +8,8 @@ declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace GraphileWorker {
     interface Tasks {
-      process_pdf_policy: { policyId: string };
-      process_photo_policy: { policyId: string };
+      process_text_policy: { policyId: string };
+      process_scanned_policy: { policyId: string };
       send_processing_mail: { policyId: string };
       refresh_insights: { userId: string };
     }

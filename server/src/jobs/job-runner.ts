@@ -4,7 +4,7 @@ import type { Dependencies } from "../dependencies.ts";
 import { createTasks, CRONTAB } from "./tasks.ts";
 
 const GENERAL_JOB_CONCURRENCY = 8;
-const PHOTO_JOB_CONCURRENCY = 4;
+const OCR_JOB_CONCURRENCY = 4;
 
 export interface JobRunner {
   /** Hands running policies back to the queue and waits for the other running jobs. */
@@ -26,7 +26,7 @@ export async function startJobRunner(dependencies: Dependencies): Promise<JobRun
   process.on("unhandledRejection", logRejection);
 
   const shutdownController = new AbortController();
-  const { process_photo_policy, ...generalTasks } = createTasks(
+  const { process_scanned_policy, ...generalTasks } = createTasks(
     dependencies,
     shutdownController.signal,
   );
@@ -35,7 +35,7 @@ export async function startJobRunner(dependencies: Dependencies): Promise<JobRun
     logger: createQueueLogger(dependencies.logger),
     noHandleSignals: true,
   };
-  // Photos have their own job slots, so a backlog of OCR never delays a text PDF.
+  // Photos and scans have their own job slots, so a backlog of OCR never delays a text PDF.
   const runners = [
     await run({
       ...options,
@@ -45,8 +45,8 @@ export async function startJobRunner(dependencies: Dependencies): Promise<JobRun
     }),
     await run({
       ...options,
-      taskList: { process_photo_policy },
-      concurrency: PHOTO_JOB_CONCURRENCY,
+      taskList: { process_scanned_policy },
+      concurrency: OCR_JOB_CONCURRENCY,
       parsedCronItems: [],
     }),
   ];

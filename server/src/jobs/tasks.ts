@@ -42,8 +42,8 @@ function redactErrors(tasks: TaskList): TaskList {
 export function createTasks(dependencies: Dependencies, shutdownSignal: AbortSignal): TaskList {
   const { db } = dependencies;
   return redactErrors({
-    process_pdf_policy: ({ policyId }) => processPolicy(dependencies, policyId, shutdownSignal),
-    process_photo_policy: ({ policyId }) => processPolicy(dependencies, policyId, shutdownSignal),
+    process_text_policy: ({ policyId }) => processPolicy(dependencies, policyId, shutdownSignal),
+    process_scanned_policy: ({ policyId }) => processPolicy(dependencies, policyId, shutdownSignal),
     send_processing_mail: ({ policyId }) => sendProcessingMail(dependencies, policyId),
     refresh_insights: ({ userId }) => refreshInsights(db, userId),
     renew_subscriptions: () => renewDueSubscriptions(dependencies),

@@ -1,6 +1,7 @@
 import pMap from "p-map";
 import { DocumentRejectedError } from "./document-rejected-error.ts";
 import { mergeReadings } from "./merge-readings.ts";
+import { OcrRequiredError } from "./ocr-required-error.ts";
 import { selectOcrPages } from "./ocr-selection.ts";
 import type { DocumentFile, ParsedDocument, ParsedPage, ParseOptions } from "./parsing.types.ts";
 import type { PageRange, TextLayerPage } from "./pdf/read-text-layer.ts";
@@ -24,7 +25,7 @@ interface PagePlan {
 export async function parseDocuments(
   pools: ParserPools,
   files: (DocumentFile & { documentId: string })[],
-  { onProgress, signal }: ParseOptions = {},
+  { onProgress, signal, isOcrAllowed = true }: ParseOptions = {},
 ): Promise<ParsedDocument[]> {
   const plansByFile = await pMap(files, (file) => planPages(pools.textLayer, file, signal), {
     concurrency: 1,
@@ -36,6 +37,9 @@ export async function parseDocuments(
       "too_many_scanned_pages",
       `${ocrPlans.length} pages need OCR, and the limit is ${MAX_OCR_PAGE_COUNT}`,
     );
+  }
+  if (ocrPlans.length > 0 && !isOcrAllowed) {
+    throw new OcrRequiredError(`${ocrPlans.length} pages need OCR, and isOcrAllowed is false`);
   }
 
   const recognizedPages = new Map<PagePlan, ParsedPage>();

@@ -76,6 +76,8 @@ export interface ParseOptions {
   /** Receives the number of pages parsed so far, over all documents of the call. */
   onProgress?: (parsedPageCount: number) => void;
   signal?: AbortSignal;
+  /** When false, the call throws `OcrRequiredError` instead of starting OCR. Defaults to true. */
+  isOcrAllowed?: boolean;
 }
 
 export interface PageRenderRequest extends DocumentFile {

@@ -88,6 +88,8 @@ export const policies = pgTable(
     failureReason: failureReasonEnum(),
     unreadablePages: jsonb().$type<PageReference[]>().notNull().default([]),
     skipUnreadablePages: boolean().notNull().default(false),
+    /** Selects the job slots that OCR may use. A scanned PDF gets it during its first attempt. */
+    needsOcr: boolean().notNull().default(false),
     pageCount: integer().notNull().default(0),
     processedPageCount: integer().notNull().default(0),
     queuedAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),

@@ -52,11 +52,3 @@ export async function renewLease(
     .where(matchLease(lease));
   return rowCount === 1;
 }
-
-/** Gives the policy back without counting the attempt. */
-export async function releaseLease(db: Database, lease: Lease): Promise<void> {
-  await db
-    .update(policies)
-    .set({ leaseId: null, attemptCount: lease.policy.attemptCount - 1 })
-    .where(matchLease(lease));
-}

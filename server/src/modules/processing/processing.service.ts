@@ -1,9 +1,10 @@
 import { DocumentRejectedError } from "../../analysis/parsing/document-rejected-error.ts";
+import { OcrRequiredError } from "../../analysis/parsing/ocr-required-error.ts";
 import type { DocumentRow } from "../../db/schema/documents.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { listDocumentRows } from "../policies/policy-documents.ts";
-import { acquireLease, releaseLease, renewLease, type Lease } from "./processing-lease.ts";
-import { enqueueProcessingJob } from "./processing-queue.ts";
+import { acquireLease, renewLease, type Lease } from "./processing-lease.ts";
+import { requeuePolicy } from "./processing-queue.ts";
 import { readPolicy, type ProcessingOutcome } from "./read-policy.ts";
 import { saveOutcome } from "./save-outcome.ts";
 
@@ -11,14 +12,19 @@ import { saveOutcome } from "./save-outcome.ts";
 export const MAX_PROCESSING_ATTEMPT_COUNT = 3;
 const HEARTBEAT_INTERVAL_MS = 1000;
 
-/** Returns null when the lease was withdrawn or the worker is stopping. */
+/** The lease was withdrawn, the worker is stopping, or the policy must move to the job slots for OCR. */
+interface Interruption {
+  status: "interrupted";
+  needsOcr: boolean;
+}
+
 async function computeOutcome(
   { db, logger, parser, storage }: Dependencies,
   lease: Lease,
   documentRows: DocumentRow[],
   shutdownSignal: AbortSignal,
-): Promise<ProcessingOutcome | null> {
-  const policyId = lease.policy.id;
+): Promise<ProcessingOutcome | Interruption> {
+  const { id: policyId, needsOcr } = lease.policy;
   const leaseController = new AbortController();
   const signal = AbortSignal.any([leaseController.signal, shutdownSignal]);
   let processedPageCount = 0;
@@ -38,13 +44,15 @@ async function computeOutcome(
     }));
     const documents = await parser.parseDocuments(files, {
       signal,
+      isOcrAllowed: needsOcr,
       onProgress(parsedPageCount) {
         processedPageCount = parsedPageCount;
       },
     });
     return readPolicy(lease.policy, documents);
   } catch (error) {
-    if (signal.aborted) return null;
+    if (signal.aborted) return { status: "interrupted", needsOcr };
+    if (error instanceof OcrRequiredError) return { status: "interrupted", needsOcr: true };
     if (error instanceof DocumentRejectedError && error.code === "too_many_scanned_pages") {
       return { status: "failed", reason: error.code };
     }
@@ -75,10 +83,6 @@ export async function processPolicy(
     await listDocumentRows(db, policyId),
     shutdownSignal,
   );
-  if (outcome) {
-    await saveOutcome(db, lease, outcome);
-  } else if (shutdownSignal.aborted) {
-    await releaseLease(db, lease);
-    await enqueueProcessingJob(db, policyId);
-  }
+  if (outcome.status === "interrupted") await requeuePolicy(db, lease, outcome.needsOcr);
+  else await saveOutcome(db, lease, outcome);
 }

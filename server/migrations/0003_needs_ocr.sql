@@ -1,0 +1,1 @@
+ALTER TABLE "policies" ADD COLUMN "needs_ocr" boolean DEFAULT false NOT NULL;
