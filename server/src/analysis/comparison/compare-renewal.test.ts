@@ -141,6 +141,17 @@ describe("changed terms", () => {
     );
   });
 
+  it("reports a figure that the renewal prints beside the old one", () => {
+    const changes = compareTexts(
+      "excess",
+      "golf",
+      "Golf excess £50",
+      "Your golf excess has increased from £50 to £75.",
+    );
+
+    expect(changes).toMatchObject([{ difference: "up £25" }]);
+  });
+
   it("reports a limit on cover that had none", () => {
     const changes = compareTexts("covered", "golf", "Hired clubs.", "Hired clubs up to £500.");
 

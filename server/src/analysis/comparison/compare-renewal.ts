@@ -3,25 +3,15 @@ import type { PolicyVersion, RenewalChange, RenewalComparison } from "./comparis
 import { formatCount, formatList } from "./phrasing.ts";
 import { alignProvisions } from "./renewal/align-provisions.ts";
 import { CHANGE_TYPES, type DetectedChange } from "./renewal/detected-change.ts";
-import { listMissingDocumentNotes } from "./renewal/document-scope.ts";
 import { findFieldChanges } from "./renewal/field-changes.ts";
 import { findLikeForLikeChanges } from "./renewal/like-for-like.ts";
 import { findPairedChanges } from "./renewal/paired-changes.ts";
 import { findUnpairedChanges } from "./renewal/unpaired-changes.ts";
-import { classifyRevision, type RevisionKind } from "./renewal/revision-kind.ts";
+import { classifyRevision } from "./renewal/revision-kind.ts";
+import { composeScopeNote } from "./renewal/scope-note.ts";
 import { indexVersion, type VersionIndex } from "./renewal/version-index.ts";
 
 const MAX_SUMMARY_PHRASE_COUNT = 2;
-const REVISION_NOTES: Record<RevisionKind, string[]> = {
-  edited: [],
-  rewritten: [
-    "Most of the wording is new, so a term shown as removed or added may be there in other words.",
-  ],
-  unrelated: [
-    "The two policies are worded too differently to compare line by line, so this shows only what both state in the same way.",
-    "Other cover and exclusions may differ too.",
-  ],
-};
 
 /** Lists what changed between two versions of a policy, most important first. */
 export function compareRenewal(
@@ -37,12 +27,10 @@ export function compareRenewal(
       ? findLikeForLikeChanges(previous, current)
       : findEdits(previous, current)),
   ]).sort(compareImportance);
-  // A booklet and a summary differ in wording without having been rewritten.
-  const revisionNotes = current.comparableDocumentIds.size > 0 ? REVISION_NOTES[revisionKind] : [];
-  const notes = [...listMissingDocumentNotes(previous, current), ...revisionNotes];
+  const scopeNote = composeScopeNote(previous, current, revisionKind);
   return {
-    summary: composeSummary(changes, notes.length > 0),
-    scopeNote: notes.length > 0 ? notes.join(" ") : null,
+    summary: composeSummary(changes, scopeNote !== null),
+    scopeNote,
     changes: changes.map(toRenewalChange),
   };
 }

@@ -4,6 +4,7 @@ import type {
   Clause,
   ClauseAmount,
 } from "../../extraction/clauses/clauses.types.ts";
+import { CHANGE_PATTERN } from "../../extraction/fields/page-amounts.ts";
 import { capitalize } from "../../extraction/items/plain-text.ts";
 import { formatMoney } from "../../format.ts";
 import { appliesToTier } from "../../policy-rules.ts";
@@ -27,10 +28,11 @@ export interface Figure extends TextRange {
   tierLabel: string;
 }
 
-/** Returns the amounts of `clause` that apply to the selected tier, then its durations. */
+/** Returns the current amounts of `clause` for the selected tier, then its durations. */
 export function findFigures(clause: Clause, version: PolicyVersion): Figure[] {
   const amounts = clause.amounts
     .filter(({ tiers }) => appliesToTier(tiers, version.selectedTier))
+    .filter(({ startOffset }) => !CHANGE_PATTERN.test(clause.quote.text.slice(0, startOffset)))
     .map((amount) => convertAmount(amount, version));
   return [...amounts, ...findDurations(clause.quote.text)];
 }

@@ -7,6 +7,7 @@ import {
   getFieldName,
   classifyProvision,
 } from "./detected-change.ts";
+import { findMissingPageProvisions } from "./missing-pages.ts";
 import type { Provision } from "./provisions.ts";
 import { classifyRevision } from "./revision-kind.ts";
 import { findMissingWords, isComparable, type VersionIndex } from "./version-index.ts";
@@ -22,10 +23,12 @@ export function findUnpairedChanges(
   version: VersionIndex,
   otherVersion: VersionIndex,
 ): DetectedChange[] {
+  const missingPageProvisions = findMissingPageProvisions(version, otherVersion);
   const confirmed = [...provisions].filter(
     (provision) =>
       isReportable(provision) &&
       isComparable(version, provision) &&
+      !missingPageProvisions.has(provision) &&
       isMissingFrom(otherVersion, provision),
   );
   const isRewrite = classifyRevision(version, otherVersion) === "rewritten";
