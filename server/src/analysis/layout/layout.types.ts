@@ -40,17 +40,17 @@ interface BlockBase {
   rowHeaderIndex: number | null;
 }
 
-export interface HeadingBlock extends BlockBase {
+interface HeadingBlock extends BlockBase {
   kind: "heading";
 }
 
-export interface ParagraphBlock extends BlockBase {
+interface ParagraphBlock extends BlockBase {
   kind: "paragraph";
 }
 
 export type ListMarker = "bullet" | "number" | "tick" | "cross" | "warning";
 
-export interface ListItemBlock extends BlockBase {
+interface ListItemBlock extends BlockBase {
   kind: "list_item";
   marker: ListMarker;
   /** Index of the paragraph or outer list item that introduces this item. */
@@ -77,7 +77,7 @@ export interface TableRowBlock extends BlockBase {
 }
 
 /** A running header or footer, a page number, a contents entry or a translation. It is in no clause. */
-export interface BoilerplateBlock extends BlockBase {
+interface BoilerplateBlock extends BlockBase {
   kind: "boilerplate";
 }
 

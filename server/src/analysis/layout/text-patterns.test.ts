@@ -52,7 +52,7 @@ describe.each([
       ": Ann Reed",
       "See schedule",
     ],
-    rejected: ["Baggage", "No claims discount", "We will pay you up to £50 for each day of delay"],
+    rejected: ["Baggage", "No claims discount", "Each full day of delay earns a benefit of £50"],
   },
 ])("$predicate.name", ({ predicate, accepted, rejected }) => {
   it.each(accepted)("accepts %j", (text) => {

@@ -1,5 +1,6 @@
+import { containsMoney } from "../../layout/text-patterns.ts";
 import { EXCESS_LABELS } from "../../lexicon/field-labels.ts";
-import type { Quote } from "../../quote.types.ts";
+import type { Quote, Span } from "../../quote.types.ts";
 import { type Fragment, listLeftNeighbors } from "./fragments.ts";
 import { createLabelReader, type LabelMeanings } from "./label-meanings.ts";
 import { buildFieldQuote, type LabelledValue, type QuoteLabels } from "./labelled-values.ts";
@@ -57,7 +58,7 @@ function readMention(
 ): Omit<ExcessMention, "isPersonal"> | null {
   const { texts, labels } = selectLabels(money);
   const label = readLabel(...texts);
-  const headingSpan = money.page.getHeading(money.fragment.block);
+  const headingSpan = findExcessCorner(money) ?? money.page.getHeading(money.fragment.block);
   const heading = readLabel(headingSpan?.text);
   const part = findPart(label);
   const headerTexts = labels.column ? listHeaderTexts(money, labels.column) : [];
@@ -112,6 +113,14 @@ function selectLabels(money: LabelledValue<Money>): { texts: string[]; labels: Q
     isHeader && !ownLabel.has("excess") && (row.hasSiblings || !rowLabel.has("excess"));
   const labels = { row: usesRow ? rowFragment : null, column: usesColumn ? column.label : null };
   return { texts: [...texts, labels.row?.span.text ?? "", labels.column?.span.text ?? ""], labels };
+}
+
+/** Returns the header of the row labels when it says that they are excesses, as in "Excess | Amount". */
+function findExcessCorner({ fragment: { block } }: LabelledValue<Money>): Span | undefined {
+  const labelCell =
+    block.kind === "table_row" && block.cells.length === 2 ? block.cells[0] : undefined;
+  if (!labelCell || containsMoney(labelCell.span.text)) return undefined;
+  return labelCell.columnHeaders.find(({ text }) => EXCESS_WORD_PATTERN.test(text));
 }
 
 /** "Total (compulsory + voluntary)" is the total, and "Total voluntary excess" is a part. */

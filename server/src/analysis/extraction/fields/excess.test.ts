@@ -40,6 +40,7 @@ describe("excess on a schedule", () => {
   it.each([
     "Compulsory excess | £150\nVoluntary excess | £200",
     "Basic excess | $150\nVoluntary excess | $200",
+    "## Details\n**Excess** | **Amount**\nBasic | $150\nVoluntary | $200",
     "Your total excess is £350 (£150 compulsory and £200 voluntary).",
     "## Excesses\n**Driver** | **Compulsory** | **Voluntary** | **Total**\nAnita Rao | £150 | £200 | £350",
     "## Excesses\n**Claim** | **Compulsory** | **Voluntary**\nWindscreen | £95 | £0\nAccidental damage | £150 | £200",

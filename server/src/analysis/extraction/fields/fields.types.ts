@@ -25,7 +25,7 @@ export interface ExtractedValue<Value> {
   needsCheck: boolean;
 }
 
-export type ExtractedFields = {
+type ExtractedFields = {
   [Name in keyof PolicySummary]: ExtractedValue<NonNullable<PolicySummary[Name]>> | null;
 };
 

@@ -131,7 +131,7 @@ function findLetterheadMentions(page: SourcePage): InsurerMention[] {
 function findTextMentions(span: Span): InsurerMention[] {
   const { text } = span;
   const mentions: InsurerMention[] = [];
-  const collect = (
+  const collectMentions = (
     signal: InsurerSignal,
     pattern: RegExp,
     readName: (match: RegExpExecArray) => string | null,
@@ -147,13 +147,13 @@ function findTextMentions(span: Span): InsurerMention[] {
   const readNameAfter = ({ 0: leadIn, index }: RegExpExecArray): string | null =>
     readLeadingName(text.slice(index + leadIn.length));
 
-  collect("underwriter", LEAD_IN_PATTERNS.underwriter, readNameAfter);
-  collect("greeting", LEAD_IN_PATTERNS.greeting, readNameAfter);
-  collect("tradingName", LEAD_IN_PATTERNS.tradingName, readNameAfter);
-  collect("tradingName", TRADING_NAME_PATTERN, (match) => readNameBefore(match.index));
-  collect("company", COMPANY_PATTERN, (match) =>
+  collectMentions("underwriter", LEAD_IN_PATTERNS.underwriter, readNameAfter);
+  collectMentions("greeting", LEAD_IN_PATTERNS.greeting, readNameAfter);
+  collectMentions("tradingName", LEAD_IN_PATTERNS.tradingName, readNameAfter);
+  collectMentions("tradingName", TRADING_NAME_PATTERN, (match) => readNameBefore(match.index));
+  collectMentions("company", COMPANY_PATTERN, (match) =>
     readNameBefore(match.index + match[0].lastIndexOf(" ")),
   );
-  collect("brand", BRAND_PATTERN, (match) => match[0]);
+  collectMentions("brand", BRAND_PATTERN, (match) => match[0]);
   return mentions;
 }

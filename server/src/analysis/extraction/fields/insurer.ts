@@ -75,7 +75,7 @@ function getPriority(key: string, mentions: InsurerMention[], domains: string[])
     return NAME_PRIORITIES.fallback;
   const isBrand = domains.includes(key) || hasSignal("greeting", "tradingName", "brand");
   if (isBrand && hasSignal("letterhead")) return NAME_PRIORITIES.letterhead;
-  return isInsurer || isBrand || hasSignal("company")
+  return isInsurer || isBrand || hasSignal("company", "letterhead")
     ? NAME_PRIORITIES.named
     : NAME_PRIORITIES.fallback;
 }

@@ -12,6 +12,8 @@ import type { SourcePage } from "./source-pages.ts";
 
 /** A value after more text than this is in a sentence, which neighbouring fragments don't label. */
 const MAX_CELL_PREFIX_LENGTH = 40;
+/** Finding a label takes time in proportion to the page, and only a table of rates has more values. */
+const MAX_VALUES_PER_PAGE = 300;
 const MAX_LABEL_LENGTH = 140;
 const MAX_LABEL_GAP_LINES = 3;
 /** A label further from its value in reading order is quoted as context. */
@@ -59,11 +61,12 @@ export interface QuoteLabels {
 
 const NO_LABEL: LabelSearch = { label: null, isAdjacent: false, hasSiblings: false };
 
-/** `values` are ranges of the page's text, in order. A value outside every block is dropped. */
+/** `pageValues` are ranges of the page's text, in order. A value outside every block is dropped. */
 export function labelValues<Value extends TextRange>(
   page: SourcePage,
-  values: Value[],
+  pageValues: Value[],
 ): LabelledValue<Value>[] {
+  const values = pageValues.slice(0, MAX_VALUES_PER_PAGE);
   if (values.length === 0) return [];
   const fragments = page.getFragments();
   const valueFragments = new Set(

@@ -12,7 +12,8 @@ const BARE_FIGURE_PATTERN =
 const BARE_DEDUCTIBLE_PATTERN =
   /(?<![\d,.])[1-9][\d,]{0,3}[05]0(?= ded)|(?<=^ded )[1-9][\d,]{0,3}[05]0$/i;
 
-const CHANGE_PATTERN =
+/** The words before a superseded figure, as in "has increased from £100 to £250". */
+export const CHANGE_PATTERN =
   /\b(?:(?:in|de)creas|reduc|chang|ris|rose|go|went|mov|fall)\w*(?: up| down)?(?: by \S+)?(?:(?: on| from)? [\w ,]{0,20}\d{4})? from $/i;
 
 const OLD_COLUMN_PATTERN = /^(?:your )?(?:current|existing|expiring|before|from)\b/i;

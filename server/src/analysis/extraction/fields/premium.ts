@@ -26,7 +26,7 @@ const MAX_CREDIT_COST_RATIO = 1.4;
 const TERM_PRICED_TYPES: PolicyType[] = ["car", "home", "contents", "travel", "liability"];
 
 const FREQUENCY_LABEL_PATTERN =
-  /\b(?:(?:payment|premium|billing|instal?lment) (?:frequency|mode|method|plan|interval|basis|type)|(?:frequency|mode|method) of (?:premium )?payments?|^frequency|^payable|premiums? (?:is |are )?(?:payable|paid|due)|how you pay)\b/i;
+  /\b(?:(?:payment|premium|billing|instal?lment) (?:frequency|mode|method|plan|interval|basis|type)|(?:frequency|mode|method) of (?:premium )?payments?|^frequency|^payable|premiums? (?:is |are )?(?:payable|paid|due)|how (?:often )?you pay)\b/i;
 
 export interface Premium {
   amount: Money;

@@ -10,7 +10,7 @@ const COLUMN_TOLERANCE_PT = 30;
 const MAX_TABLE_NOTE_LINE_COUNT = 4;
 
 /** A column whose cells hold running text. */
-export interface ProseColumn extends Interval {
+interface ProseColumn extends Interval {
   /** Set in a paired table, such as "We cover" beside "We don't cover". */
   heading: DraftBlock | null;
   /** The scope of the column's latest cell, whose text may run on to the next page. */

@@ -33,7 +33,7 @@ import {
 } from "./prose-rows.ts";
 import { buildCells, createRowBlock } from "./row-blocks.ts";
 
-export interface PageContext {
+interface PageContext {
   pageIndex: number;
   separators: Separators;
   body: BodyStyle;

@@ -29,6 +29,7 @@ describe("boilerplate", () => {
     ["a running footer", (page: number) => `Harbour Mutual home policy | ${page}`],
     ["a page number", (page: number) => `${page}`],
     ["a page count", (page: number) => `Page ${page} of 3`],
+    ["a page count after OCR", (page: number) => `Page ${page}0f 3`],
     ["a form code", () => "HM 04 22"],
     ["a page turn note", () => "Continued on back"],
   ])("leaves %s out of the content", (_name, createText) => {

@@ -17,8 +17,9 @@ const MIN_PAGE_NUMBER_LIMIT = 49;
 const MIN_REPEAT_COUNT = 3;
 const MIN_RUNNING_PAGE_RATIO = 0.3;
 const MIN_WATERMARK_SIZE_RATIO = 3;
+/** OCR reads "1 of 2" as "10f 2". */
 const PAGE_NUMBER =
-  /^(?:(?:page|p\.) ?)?[-–|( ]*\d{1,3}(?: ?(?:of|\/) ?\d{1,3})?[-–|) ]*$|\bpage \d{1,3} of \d{1,3}\b/i;
+  /^(?:(?:page|p\.) ?)?[-–|( ]*\d{1,3}(?: ?(?:of|\/) ?\d{1,3})?[-–|) ]*$|\bpage \d{1,3} ?[o0]f ?\d{1,3}\b/i;
 const PAGE_TURN_NOTE = /^\(?(?:continued (?:on|over)|please turn over)/i;
 const NON_LETTERS = /\P{L}+/gu;
 

@@ -3,7 +3,7 @@ import { createTextLine, type TextLine } from "./text-line.ts";
 const NON_LATIN_TEXT = /[\u0400-\u1CFF\u2E80-\uD7AF]/;
 const ENGLISH_WORD = /[a-z]{2}|[A-Z]{4}/;
 
-export interface BilingualLines {
+interface BilingualLines {
   english: TextLine[];
   translations: TextLine[];
 }

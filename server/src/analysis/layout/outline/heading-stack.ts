@@ -99,11 +99,11 @@ export function findParentHeadings(
   const openRole = parents[roleIndex];
   if (heading.genericRole) {
     if (SECTION_REFERENCE.test(heading.block.text))
-      return keepThrough(parents, (open) => open.sectionWord !== null || isLarger(open, heading));
-    if (openRole && !outranks(openRole, heading)) {
-      return keepThrough(
+      return truncateStack(parents, (open) => open.sectionWord !== null || isLarger(open, heading));
+    if (openRole && !hasHigherRank(openRole, heading)) {
+      return truncateStack(
         parents.slice(0, roleIndex),
-        (open) => !open.genericRole || outranks(open, heading),
+        (open) => !open.genericRole || hasHigherRank(open, heading),
       );
     }
     if (heading.genericRole === "cover" && namesBenefit(parents.at(-1), heading)) return parents;
@@ -134,7 +134,7 @@ function areNamedPeers(open: OpenHeading, heading: OpenHeading): boolean {
 
 /** "Baggage" stays open above "What is covered", even when both have the same style. */
 function namesBenefit(open: OpenHeading | undefined, coverHeading: OpenHeading): boolean {
-  if (!open || outranks(coverHeading, open)) return false;
+  if (!open || hasHigherRank(coverHeading, open)) return false;
   return !open.block.text.endsWith("?") && findHeadingRole(open.block.text) === null;
 }
 
@@ -143,11 +143,11 @@ function closeByStyle(stack: OpenHeading[], heading: OpenHeading): OpenHeading[]
     (open) => open.style === heading.style && !isLarger(open, heading),
   );
   if (siblingIndex !== -1) return stack.slice(0, siblingIndex);
-  return keepThrough(stack, (open) => !outranks(heading, open));
+  return truncateStack(stack, (open) => !hasHigherRank(heading, open));
 }
 
 /** Closes headings from the innermost one outwards, up to the first that `staysOpen`. */
-function keepThrough(
+function truncateStack(
   stack: OpenHeading[],
   staysOpen: (open: OpenHeading) => boolean,
 ): OpenHeading[] {
@@ -158,7 +158,7 @@ function isLarger(first: OpenHeading, second: OpenHeading): boolean {
   return first.fontHeight > second.fontHeight * MAX_SAME_LEVEL_SIZE_RATIO;
 }
 
-function outranks(first: OpenHeading, second: OpenHeading): boolean {
+function hasHigherRank(first: OpenHeading, second: OpenHeading): boolean {
   return (
     isLarger(first, second) || (!isLarger(second, first) && first.prominence > second.prominence)
   );

@@ -19,8 +19,8 @@ interface ReadingState {
 export function linkBlocks(blocksByPage: DraftBlock[][], bodyFontHeight: number): void {
   const blocks = blocksByPage.flat();
   const headings = describeHeadings(blocks, bodyFontHeight);
-  const coverTitles =
-    blocksByPage.length >= MIN_BOOKLET_PAGE_COUNT ? findCoverTitles(headings) : new Set();
+  const frontMatterTitles =
+    blocksByPage.length >= MIN_BOOKLET_PAGE_COUNT ? findFrontMatterTitles(headings) : new Set();
   const predecessors = new Map([...findResumedItems(blocks), ...findResumedColumns(blocksByPage)]);
   const stateByBlock = new Map<DraftBlock | undefined, ReadingState>();
   const stateByScope = new Map<CellScope | null, ReadingState>();
@@ -30,7 +30,7 @@ export function linkBlocks(blocksByPage: DraftBlock[][], bodyFontHeight: number)
     const { scope } = block;
     const previous = stateByBlock.get(predecessors.get(block)) ?? stateByScope.get(scope);
     let parents = (previous?.headings ?? []).filter(
-      (open) => open.block.pageIndex === block.pageIndex || !coverTitles.has(open),
+      (open) => open.block.pageIndex === block.pageIndex || !frontMatterTitles.has(open),
     );
     const heading = block.kind === "heading" ? headings[headingIndex++] : undefined;
     if (heading && !isIntroducedBy(block, previous?.block))
@@ -63,7 +63,7 @@ function isIntroducedBy(heading: DraftBlock, previous: DraftBlock | undefined): 
 }
 
 /** The display type of a booklet's first pages would otherwise stay open to the last page. */
-function findCoverTitles(headings: OpenHeading[]): Set<OpenHeading> {
+function findFrontMatterTitles(headings: OpenHeading[]): Set<OpenHeading> {
   const chapterFontHeight = headings
     .filter(({ block }) => block.pageIndex >= FRONT_MATTER_PAGE_COUNT)
     .map(({ block }) => block.fontHeight)

@@ -5,7 +5,7 @@ import type { HyphenResolver } from "./hyphenation.ts";
 
 type PageIdentity = Omit<PageText, "text" | "words">;
 
-export interface WrittenBlock {
+interface WrittenBlock {
   /** Starts after the first marker. */
   span: Span;
   /** One per cell. Each starts after the cell's symbol. */

@@ -30,7 +30,7 @@ const EQUAL_GAP_TOLERANCE_PT = 1;
 const HEADING_GAP_BONUS_PT = 6;
 
 /** A vertical band of white space through the strips from `startIndex` up to `endIndex`, exclusive. */
-export interface Gutter extends Interval {
+interface Gutter extends Interval {
   startIndex: number;
   endIndex: number;
 }

@@ -17,7 +17,7 @@ import { splitIntoRows } from "./table-rows.ts";
 const MAX_DEPTH = 40;
 
 /** Text in one column, or one table row with its cells from left to right. */
-export type Region = { kind: "flow"; lines: TextLine[] } | { kind: "row"; cells: TextLine[][] };
+type Region = { kind: "flow"; lines: TextLine[] } | { kind: "row"; cells: TextLine[][] };
 
 /**
  * Cuts lines into regions in reading order. The tallest gutter divides them into the part above
