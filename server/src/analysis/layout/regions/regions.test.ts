@@ -82,6 +82,18 @@ describe("columns", () => {
     expect(getContentTexts(blocks)).toEqual(["Golf", "Hiking", "Rowing", "Tennis"]);
   });
 
+  it("reads a list of ticks and a list of crosses with amounts one after the other", () => {
+    const rows = [
+      ["✓ Valves", "✗ Worn tyres"],
+      ["✓ Balancing", "✗ The first £10"],
+      ["✓ Fitting", "✗ Taxis"],
+    ];
+
+    const blocks = buildPageBlocks(createGrid(rows, [40, 300], 200, 14));
+
+    expect(getContentTexts(blocks).slice(0, 3)).toEqual(["Valves", "Balancing", "Fitting"]);
+  });
+
   it("keeps a justified line with wide spaces in its paragraph", () => {
     const blocks = buildPageBlocks([
       { text: "Any", x: 40, y: 200 },

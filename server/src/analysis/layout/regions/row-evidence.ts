@@ -11,6 +11,8 @@ import { sliceSorted } from "../slice-sorted.ts";
 import { endsSentence, startsInLowercase } from "../text-patterns.ts";
 
 const MAX_SINGLE_ROW_LINE_COUNT = 2;
+const MIN_LIST_ITEM_COUNT = 2;
+const MIN_LIST_ITEM_RATIO = 0.25;
 const MIN_VALUE_RATIO = 0.4;
 /** Where neither side is running text, headers and names may outnumber the values. */
 const MIN_SPARSE_VALUE_RATIO = 0.15;
@@ -31,7 +33,7 @@ const MIN_WRAPPED_RATIO = 0.2;
 
 /** True when the lines on the two sides of a gutter, each from the top, belong together row by row. */
 export function formRows(leftLines: TextLine[], rightLines: TextLine[]): boolean {
-  if ([leftLines, rightLines].every((lines) => lines[0]?.marker?.kind === "bullet")) return false;
+  if (isList(leftLines) && isList(rightLines)) return false;
   return (
     isSingleRow(leftLines, rightLines) ||
     hasAlignedParagraphs(leftLines, rightLines) ||
@@ -73,6 +75,17 @@ export function isDoubleLabelTable(columns: TextLine[][]): boolean {
       values.every(isValueLine)
     );
   });
+}
+
+/** The ticks in a table stand alone or before a value, and those of a list before words. */
+function isList(lines: TextLine[]): boolean {
+  const items = lines.filter(
+    (line) => line.marker && line.marker.kind !== "number" && !isValueLine(line),
+  );
+  return (
+    lines[0]?.marker?.kind === "bullet" ||
+    items.length >= Math.max(MIN_LIST_ITEM_COUNT, MIN_LIST_ITEM_RATIO * lines.length)
+  );
 }
 
 /** True when the right side is too short to be a column, and has a label beside it. */
