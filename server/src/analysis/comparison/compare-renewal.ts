@@ -1,6 +1,6 @@
 import { capitalize } from "../extraction/items/plain-text.ts";
 import type { PolicyVersion, RenewalChange, RenewalComparison } from "./comparison.types.ts";
-import { formatCount, formatList } from "./phrasing.ts";
+import { formatCount } from "./phrasing.ts";
 import { alignProvisions } from "./renewal/align-provisions.ts";
 import { CHANGE_TYPES, type DetectedChange } from "./renewal/detected-change.ts";
 import { findFieldChanges } from "./renewal/field-changes.ts";
@@ -11,7 +11,7 @@ import { classifyRevision } from "./renewal/revision-kind.ts";
 import { composeScopeNote } from "./renewal/scope-note.ts";
 import { indexVersion, type VersionIndex } from "./renewal/version-index.ts";
 
-const MAX_SUMMARY_PHRASE_COUNT = 2;
+const TRAILING_NAME = / \p{Lu}\S*$/u;
 
 /** Lists what changed between two versions of a policy, most important first. */
 export function compareRenewal(
@@ -82,9 +82,12 @@ function composeSummary(changes: DetectedChange[], isPartial: boolean): string {
   if (changes.length === 0) {
     return isPartial ? "Nothing changed in what could be compared." : "Nothing changed.";
   }
-  const phrases = [...new Set(changes.flatMap((change) => change.summaryPhrase ?? []))];
-  if (phrases.length === 0) return `The terms changed in ${formatCount(changes.length, "place")}.`;
-  return `${capitalize(formatList(phrases.slice(0, MAX_SUMMARY_PHRASE_COUNT)))}.`;
+  const [first, second] = new Set(changes.flatMap((change) => change.summaryPhrase ?? []));
+  if (!first) return `The terms changed in ${formatCount(changes.length, "place")}.`;
+  if (!second) return `${capitalize(first)}.`;
+  // Without a comma, "and" would read as part of an insurer's name.
+  const conjunction = TRAILING_NAME.test(first) ? ", and" : " and";
+  return `${capitalize(first)}${conjunction} ${second}.`;
 }
 
 function toRenewalChange(detected: DetectedChange): RenewalChange {

@@ -63,6 +63,17 @@ describe("policies that overlap", () => {
 });
 
 describe("policies that don't overlap", () => {
+  it("ignores the contract disputes of a motor legal policy and a home policy", () => {
+    const motorItems = createCoveredItems("uninsured_loss_recovery", "contract_disputes");
+    const motorLegal = createPolicy("Motor legal", {
+      subtype: "legal_expenses",
+      items: motorItems,
+    });
+    const contents = createContentsPolicy({ items: createCoveredItems("contract_disputes") });
+
+    expect(findOverlaps(motorLegal, contents)).toEqual([]);
+  });
+
   it("ignores two cars", () => {
     const first = createCarPolicy("A", createSubjectFacts("vehicle", "WR21ZXQ"));
     const second = createCarPolicy("B", createSubjectFacts("vehicle", "LD70QQT"));

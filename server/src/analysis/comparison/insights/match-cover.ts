@@ -2,7 +2,7 @@ import type { CoverageItem } from "../../extraction/items/items.types.ts";
 import type { CoverageCategory } from "../../lexicon/categories/categories.types.ts";
 import { CATEGORY_INCLUSIONS } from "../../lexicon/category-inclusions.ts";
 import type { Cover, IndexedPolicy } from "./cover-index.ts";
-import { canShareCategory, isNarrowerProduct } from "./pair-rules.ts";
+import { canShareCategory, isMotorLegalPolicy, isNarrowerProduct } from "./pair-rules.ts";
 
 const MAX_INCIDENTAL_WEIGHT = 3;
 const PARTIAL_COVER_FACTOR = 0.5;
@@ -63,9 +63,9 @@ function isMaterial(policies: IndexedPolicy[], shared: SharedCover[]): boolean {
   );
 }
 
-function isPersonalLegalPolicy({ product, covers }: IndexedPolicy): boolean {
-  const isForMotoring = [...covers.values()].some(({ category }) => category.subject === "vehicle");
-  return product === "liability" || (product === "legal_expenses" && !isForMotoring);
+function isPersonalLegalPolicy(policy: IndexedPolicy): boolean {
+  const { product } = policy;
+  return product === "liability" || (product === "legal_expenses" && !isMotorLegalPolicy(policy));
 }
 
 /** Returns the side of `match` that belongs to `policy`. */

@@ -19,7 +19,7 @@ describe("overlap estimates", () => {
       currency: "GBP",
       calculation: [
         "Phone has the lower price: 12 × £9 = £108 a year.",
-        "Contents also gives 82% of its cover, with main cover counting for more than extras.",
+        "82% of what Phone covers is also in Contents, with main cover counting for more than extras.",
         "82% of £108 is about £89 a year.",
       ],
     });

@@ -71,7 +71,7 @@ function calculateEstimate(
   const hasPartialCover = [...factors.values()].some((factor) => factor > 0 && factor < 1);
   const calculation = [
     `${name} has the lower price: ${describePremium(smaller)}.`,
-    `${larger.name} also gives ${percentage}% of its cover, with main cover counting for more than extras.`,
+    `${percentage}% of what ${name} covers is also in ${larger.name}, with main cover counting for more than extras.`,
     ...(hasPartialCover ? ["Cover that is only partly shared counts as half."] : []),
     `${percentage}% of ${formatMoney(annualPremium, currency)} is about ${formatMoney(fullAmount, currency)} a year.`,
   ];

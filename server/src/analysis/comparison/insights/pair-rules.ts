@@ -68,8 +68,18 @@ export function canShareCategory(
   second: IndexedPolicy,
   category: CoverageCategory,
 ): boolean {
-  const kind = TIED_SUBJECT_KINDS[category.subject];
+  const kind = [first, second].some(isMotorLegalPolicy)
+    ? "vehicle"
+    : TIED_SUBJECT_KINDS[category.subject];
   return kind === undefined || compareSubjects(first, second, kind) === "same";
+}
+
+/** All of such a policy's cover, even for a contract dispute, is about its vehicle. */
+export function isMotorLegalPolicy({ product, covers }: IndexedPolicy): boolean {
+  return (
+    product === "legal_expenses" &&
+    [...covers.values()].some(({ category }) => category.subject === "vehicle")
+  );
 }
 
 /** True when `policy` applies only during an activity to which `other` is not confined. */

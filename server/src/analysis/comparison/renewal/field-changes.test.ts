@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createItem, createQuote } from "../../../../test/comparable-policies.ts";
-import { compareVersions, SKIING } from "../../../../test/renewals.ts";
+import { BAGGAGE, compareVersions, SKIING } from "../../../../test/renewals.ts";
 
 describe("summary fields", () => {
   it("opens with one sentence on the premium and the excess", () => {
@@ -22,6 +22,23 @@ describe("summary fields", () => {
         current: { value: "£100", quote: { text: "Excess: £100" } },
       },
     ]);
+  });
+
+  it("prints both premiums with pence when one has them", () => {
+    const { changes } = compareVersions({ premiumAmount: 84 }, { premiumAmount: 94.8 });
+
+    expect(changes).toMatchObject([
+      { previous: { value: "£84.00" }, current: { value: "£94.80" } },
+    ]);
+  });
+
+  it("separates the insurer's name from the next phrase with a comma", () => {
+    const { summary } = compareVersions(
+      { items: [BAGGAGE] },
+      { insurer: "Tallowby", items: [BAGGAGE, SKIING] },
+    );
+
+    expect(summary).toBe("Your insurer is now Tallowby, and cover for winter sports was added.");
   });
 
   it("compares a monthly and a yearly premium by the year", () => {

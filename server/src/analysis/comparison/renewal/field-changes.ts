@@ -40,8 +40,8 @@ function comparePremiums(previous: PolicyVersion, current: PolicyVersion): Detec
     ...FIELD_CHANGE,
     field: isOneOff ? "Premium" : "Yearly premium",
     difference: describeMoneyDifference(previous, previousAmount, current, currentAmount),
-    previous: createPremiumSide(previous, previousAmount),
-    current: createPremiumSide(current, currentAmount),
+    previous: createPremiumSide(previous, previousAmount, currentAmount),
+    current: createPremiumSide(current, currentAmount, previousAmount),
     summaryPhrase: isSameCurrency
       ? `${phrase}${isOneOff ? "" : " a year"}`
       : "your premium is in a different currency",
@@ -108,8 +108,12 @@ function getFieldQuote(version: PolicyVersion, name: SummaryFieldName): Quote | 
   return version.facts.fields[name]?.quotes[0] ?? null;
 }
 
-function createPremiumSide(version: PolicyVersion, annualPremium: number): ChangeSide {
-  const value = formatMoney(annualPremium, version.currency);
+function createPremiumSide(
+  version: PolicyVersion,
+  annualPremium: number,
+  otherPremium: number,
+): ChangeSide {
+  const value = formatMoney(annualPremium, version.currency, otherPremium);
   return createAmountSide(value, getFieldQuote(version, "premiumAmount"), version.premiumAmount);
 }
 
