@@ -9,7 +9,7 @@ import { Badge, type BadgeProps } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { QuoteCard } from "@/components/ui/quote-card";
 import { usePolicies } from "@/hooks/use-policies";
-import { ANSWER_NOTICE, findFigures, removeNotice } from "@/libs/ask/answer-text";
+import { ANSWER_NOTICE, findFigures, removeNotice, splitParagraphs } from "@/libs/ask/answer-text";
 import { openedTermAtom } from "@/libs/ask/opened-term";
 import { joinCaption } from "@/libs/format";
 import { getDistinctName } from "@/libs/policies/policy-labels";
@@ -28,6 +28,13 @@ const ROLE_NOTES: Partial<Record<ClauseRole, string>> = {
   definition: "Definition",
 };
 
+/** An exclusion with an exception is `conditional` too, and must not read as "Covered". */
+function getVerdictBadge(verdict: Verdict, citations: Citation[]): BadgeProps {
+  const badge = VERDICT_BADGES[verdict];
+  const isException = verdict === "conditional" && citations.at(0)?.role === "exclusion";
+  return isException ? { ...badge, label: "It depends" } : badge;
+}
+
 function describeCitation({ role, isFromPreviousVersion }: Citation): string {
   return joinCaption(ROLE_NOTES[role], isFromPreviousVersion && "Last year's document");
 }
@@ -44,8 +51,10 @@ export function AnswerCard({ question }: { question: Question }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      {verdict && <Badge {...VERDICT_BADGES[verdict]} />}
-      <AnswerText text={removeNotice(question.answer)} />
+      {verdict && <Badge {...getVerdictBadge(verdict, citations)} />}
+      {splitParagraphs(removeNotice(question.answer)).map((text, index) => (
+        <AnswerText key={index} text={text} />
+      ))}
       {citations.length === 0 && (
         <AppText variant="callout" color="textMuted">
           {

@@ -43,7 +43,8 @@ export function ConversationView({
     useConversation(scopePolicyId);
   const { data: suggestions = [] } = useSuggestedQuestions(scopePolicyId);
   const tabBarInset = useTabBarInset();
-  const canAsk = useIsOnline() && questionAccess?.kind !== "readOnly";
+  const isOnline = useIsOnline();
+  const canAsk = isOnline && questionAccess?.kind !== "readOnly";
   const nextQuestions =
     canAsk && !isQuestionQuotaUsed(questionAccess) && draft === ""
       ? listNextQuestions(entries, suggestions)
@@ -57,10 +58,15 @@ export function ConversationView({
     // The composer, and not the thread, keeps clear of the tab bar.
     <BottomInsetContext value={0}>
       {visibleEntries.length > 0 ? (
-        <Thread key={scopePolicyId} entries={visibleEntries} history={history} />
+        <Thread
+          key={scopePolicyId}
+          entries={visibleEntries}
+          history={history}
+          hasScopeLabels={scopePolicyId === undefined}
+        />
       ) : (
         <ScrollContent>
-          {history.data ? (
+          {history.data || !isOnline ? (
             <FirstQuestions suggestions={canAsk ? suggestions : []} onAsk={askQuestion} />
           ) : (
             <QueryFallback

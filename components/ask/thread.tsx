@@ -9,10 +9,11 @@ import { SPACING } from "@/libs/theme";
 
 import { Exchange } from "./exchange";
 
-export function Thread({
-  entries,
-  history,
-}: Pick<Conversation, "entries" | "history">): ReactElement {
+interface ThreadProps extends Pick<Conversation, "entries" | "history"> {
+  hasScopeLabels: boolean;
+}
+
+export function Thread({ entries, history, hasScopeLabels }: ThreadProps): ReactElement {
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<ThreadEntry>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -39,7 +40,7 @@ export function Thread({
       ref={listRef}
       data={entries}
       keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <Exchange entry={item} />}
+      renderItem={({ item }) => <Exchange entry={item} hasScopeLabel={hasScopeLabels} />}
       onLoad={() => setIsLoaded(true)}
       ListHeaderComponent={
         history.hasNextPage ? (

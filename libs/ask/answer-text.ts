@@ -13,6 +13,18 @@ const FIGURE_PATTERN = new RegExp(
   "g",
 );
 
+/** The space between two sentences. A full stop after one or two letters ends an abbreviation. */
+const SENTENCE_BOUNDARY_PATTERN = /(?<=(?:[^\s.]{3}|\d)\.)\s+(?=[A-Z])/;
+/** About six lines on a phone. */
+const MAX_SINGLE_PARAGRAPH_LENGTH = 240;
+
+/** A long answer, as across several policies, gets one paragraph for each sentence. */
+export function splitParagraphs(answer: string): string[] {
+  return answer.length > MAX_SINGLE_PARAGRAPH_LENGTH
+    ? answer.split(SENTENCE_BOUNDARY_PATTERN)
+    : [answer];
+}
+
 export function removeNotice(answer: string): string {
   return answer.endsWith(ANSWER_NOTICE) ? answer.slice(0, -ANSWER_NOTICE.length).trimEnd() : answer;
 }

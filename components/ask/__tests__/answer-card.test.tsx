@@ -32,6 +32,15 @@ describe("an answer", () => {
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it("doesn't call the exception to an exclusion covered", async () => {
+    await showAnswer({
+      verdict: "conditional",
+      citations: [createFakeCitation({ role: "exclusion" })],
+    });
+
+    expect(screen.getByText("It depends")).toBeOnTheScreen();
+  });
+
   it("sets its figures in bold", async () => {
     await showAnswer({ answer: "Bags are covered up to £1,500." });
 

@@ -166,6 +166,33 @@ describe("Ask", () => {
     ]);
   });
 
+  it("keeps a failed question above the next one that is answered", async () => {
+    stubResponse("post", "/questions", createFakeQuestion({ text: "Is diving covered?" }));
+    fakeApi.use(http.post("*/questions", () => HttpResponse.error(), { once: true }));
+    await openAsk();
+    await askQuestion("Is skiing covered?");
+    await screen.findByRole("button", { name: "Retry" });
+
+    await askQuestion("Is diving covered?");
+
+    await screen.findByText(ANSWER_TEXT);
+    const [firstQuestion, secondQuestion] = screen.getAllByText(/^Is \w+ covered/);
+    expect(firstQuestion).toHaveTextContent("Is skiing covered?");
+    expect(secondQuestion).toHaveTextContent("Is diving covered?");
+  });
+
+  it("names a question's policy in the thread of all policies", async () => {
+    const { id } = fakePolicies.addPolicy({ name: "Car" });
+    stubResponse("get", "/questions", {
+      questions: [createFakeQuestion({ scopePolicyId: id })],
+      nextCursor: null,
+    });
+
+    await openAsk();
+
+    expect(await screen.findByText("About Car")).toBeOnTheScreen();
+  });
+
   it("refuses a question over 500 characters", async () => {
     await openAsk();
 

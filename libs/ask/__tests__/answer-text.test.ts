@@ -1,4 +1,4 @@
-import { findFigures } from "@/libs/ask/answer-text";
+import { findFigures, splitParagraphs } from "@/libs/ask/answer-text";
 
 describe("findFigures", () => {
   it.each([
@@ -15,5 +15,22 @@ describe("findFigures", () => {
     );
 
     expect(figures).toEqual(expectedFigures);
+  });
+});
+
+describe("splitParagraphs", () => {
+  it("keeps a short answer in one paragraph", () => {
+    expect(splitParagraphs("Bags are covered. You pay £75.")).toHaveLength(1);
+  });
+
+  it.each([
+    "Your travel policy costs £94.80.",
+    "Exclusions are listed on page 5.",
+    "It is dealt with under “Baggage”.",
+    "It covers islands, e.g. Malta and St. Lucia.",
+  ])("gives %j its own paragraph in a long answer", (sentence) => {
+    const sentences = Array(10).fill(sentence);
+
+    expect(splitParagraphs(sentences.join(" "))).toEqual(sentences);
   });
 });
