@@ -1,4 +1,5 @@
 import {
+  hashKey,
   useMutation,
   useQuery,
   useQueryClient,
@@ -14,12 +15,25 @@ import {
   type Policy,
   type PolicyOverview,
   type PolicyUpdate,
+  type ProcessingProgress,
 } from "@/api/generated";
 import { getPolicyOptions, listPoliciesOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { getErrorCode } from "@/libs/errors";
 import { listVersions } from "@/libs/policies/policy-versions";
 
 const POLL_INTERVAL_MS = 3000;
+/** A text PDF is read in about a second, so the first polls follow each other more closely. */
+const INITIAL_POLL_INTERVAL_MS = 500;
+const INITIAL_POLL_DURATION_MS = 5000;
+
+function getPollIntervalMs(policies: { progress: ProcessingProgress | null }[]): number {
+  // `startedAt` is in the future when the device's clock is slow.
+  const hasJustStarted = policies.some(
+    ({ progress }) =>
+      progress && Math.abs(Date.now() - Date.parse(progress.startedAt)) < INITIAL_POLL_DURATION_MS,
+  );
+  return hasJustStarted ? INITIAL_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+}
 
 /** The newest version of each policy. It polls while any version is being read. */
 export function usePolicies(): UseQueryResult<PolicyOverview[]> {
@@ -27,8 +41,9 @@ export function usePolicies(): UseQueryResult<PolicyOverview[]> {
     ...listPoliciesOptions(),
     select: ({ policies }) => policies,
     refetchInterval: ({ state }) => {
-      const versions = listVersions(state.data?.policies ?? []);
-      return versions.some(({ status }) => status === "processing") && POLL_INTERVAL_MS;
+      const policies = state.data?.policies ?? [];
+      const isProcessing = listVersions(policies).some(({ status }) => status === "processing");
+      return isProcessing && getPollIntervalMs(policies);
     },
   });
 }
@@ -45,16 +60,35 @@ export function usePolicy(id: string): PolicyResult {
   const query = useQuery({
     ...getPolicyOptions({ path: { id } }),
     refetchInterval: ({ state: { data, error } }) =>
-      data?.status === "processing" && getErrorCode(error) !== "not_found" && POLL_INTERVAL_MS,
+      data?.status === "processing" &&
+      getErrorCode(error) !== "not_found" &&
+      getPollIntervalMs([data]),
   });
   const isGone = getErrorCode(query.error) === "not_found";
   return { policy: isGone ? undefined : query.data, isGone, query };
 }
 
-/** Caches a changed policy. Nearly every other resource derives from policies, so all become stale. */
+/**
+ * Nearly every resource derives from policies, so a change to `policyIds` makes all stale, except
+ * the details of other chains, which are large and would all be fetched again for offline use.
+ */
+export function invalidateDependentQueries(queryClient: QueryClient, policyIds: string[]): void {
+  const policies = queryClient.getQueryData(listPoliciesOptions().queryKey)?.policies ?? [];
+  const otherChains = policies.filter(
+    ({ versions }) => !versions.some(({ id }) => policyIds.includes(id)),
+  );
+  const unaffectedHashes = listVersions(otherChains).map(({ id }) =>
+    hashKey(getPolicyOptions({ path: { id } }).queryKey),
+  );
+  void queryClient.invalidateQueries({
+    predicate: ({ queryHash }) => !unaffectedHashes.includes(queryHash),
+  });
+}
+
 export function storeChangedPolicy(queryClient: QueryClient, policy: Policy): void {
   queryClient.setQueryData(getPolicyOptions({ path: { id: policy.id } }).queryKey, policy);
-  void queryClient.invalidateQueries();
+  const versionIds = policy.versions.map(({ id }) => id);
+  invalidateDependentQueries(queryClient, versionIds);
 }
 
 export function useUpdatePolicy(

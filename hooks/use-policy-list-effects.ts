@@ -7,7 +7,7 @@ import { playHaptic } from "@/libs/haptics";
 import { listVersions } from "@/libs/policies/policy-versions";
 import { useServices } from "@/libs/services/services-context";
 
-import { usePolicies } from "./use-policies";
+import { invalidateDependentQueries, usePolicies } from "./use-policies";
 
 /** Brings the rest of the device up to date when a policy has been read, has failed or is gone. */
 export function usePolicyListEffects(): void {
@@ -26,12 +26,13 @@ export function usePolicyListEffects(): void {
     previousVersionsRef.current = versions;
 
     pageStore.retainPolicies([...statusById.keys()]).catch(reportError);
-    const removedIds = changedVersions.map(({ id }) => id).filter((id) => !statusById.has(id));
+    const changedIds = changedVersions.map(({ id }) => id);
+    const removedIds = changedIds.filter((id) => !statusById.has(id));
     if (removedIds.length > 0) {
       resetDerivedQueries(queryClient, removedIds);
       fileSharer.deleteSharedFiles();
     }
-    if (changedVersions.length > 0) void queryClient.invalidateQueries();
+    if (changedIds.length > 0) invalidateDependentQueries(queryClient, changedIds);
     if (changedVersions.some(({ id }) => statusById.get(id) === "ready")) playHaptic("success");
   }, [policies, pageStore, fileSharer, queryClient]);
 }

@@ -142,6 +142,30 @@ describe("a policy that is being read", () => {
     expect(await screen.findByText("Active")).toBeOnTheScreen();
   });
 
+  it("shows as ready within a second when it is read at once", async () => {
+    const { id } = addProcessingPolicy();
+    await renderApp();
+    await screen.findByText("Reading your policy…");
+    fakePolicies.updatePolicy(id, { status: "ready", progress: null });
+
+    await advanceTime(1000);
+
+    expect(screen.getByText("Active")).toBeOnTheScreen();
+  });
+
+  it("leaves the details of other policies cached when it becomes ready", async () => {
+    const otherPolicy = fakePolicies.addPolicy({ endDate: getRelativeDate(12) });
+    const { id } = addProcessingPolicy();
+    await renderApp();
+    await advanceTime(1000);
+    const requests = recordRequests("get", `/policies/${otherPolicy.id}`);
+
+    fakePolicies.updatePolicy(id, { status: "ready", progress: null });
+    await advanceTime(5000);
+
+    expect(requests).toHaveLength(0);
+  });
+
   it("promises no notification in its first 3 minutes", async () => {
     addProcessingPolicy(60_000);
 
@@ -165,7 +189,7 @@ describe("a policy that is being read", () => {
     ["active", 3],
     ["background", 0],
   ])("in the %s state, is polled %d times in 10 seconds", async (appState, expectedCount) => {
-    addProcessingPolicy();
+    addProcessingPolicy(60_000);
     await renderApp();
     await screen.findByText("Reading your policy…");
     setAppState(appState);
