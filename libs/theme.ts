@@ -2,6 +2,8 @@ import { Platform, type TextStyle } from "react-native";
 
 const LIGHT_COLORS = {
   screenBackground: "#F2F2F7",
+  /** In the dark theme, dimming can't set a sheet apart from the black screen behind it. */
+  sheetBackground: "#F2F2F7",
   cardBackground: "#FFFFFF",
   /** Neutral buttons, tracks and skeletons. */
   controlFill: "#E5E5EA",
@@ -44,6 +46,7 @@ type ThemeColors = Record<ColorToken, string>;
 const DARK_COLORS: ThemeColors = {
   ...LIGHT_COLORS,
   screenBackground: "#000000",
+  sheetBackground: "#0F0F11",
   cardBackground: "#1C1C1E",
   controlFill: "#2C2C2E",
   textPrimary: "#FFFFFF",

@@ -30,6 +30,7 @@ interface ScreenFrameProps extends ScreenBodyProps {
   header: ReactElement;
   topInset: number;
   bottomInset: number;
+  isSheet?: boolean;
 }
 
 /**
@@ -40,11 +41,14 @@ function ScreenFrame({
   header,
   topInset,
   bottomInset,
+  isSheet = false,
   footer,
   children,
 }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
-  const background = { backgroundColor: colors.screenBackground };
+  const background = {
+    backgroundColor: isSheet ? colors.sheetBackground : colors.screenBackground,
+  };
   return (
     <View collapsable={false} style={[styles.fill, background, { paddingTop: topInset }]}>
       {header}
@@ -91,6 +95,7 @@ export function StackScreen({
   return (
     <ScreenFrame
       header={<StackHeader {...headerProps} />}
+      isSheet={isSheet}
       topInset={isSheet ? SHEET_TOP_INSET_PT : insets.top}
       bottomInset={insets.bottom}
       footer={footer}
@@ -116,6 +121,7 @@ export function SheetScreen({
   return (
     <ScreenFrame
       header={<SheetHeader {...headerProps} />}
+      isSheet={!isFullScreen}
       topInset={isFullScreen ? insets.top : SHEET_TOP_INSET_PT}
       bottomInset={insets.bottom}
       footer={footer}

@@ -4,7 +4,12 @@ import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
 import { useTheme } from "@/hooks/use-theme";
 import type { Confirmation } from "@/libs/services/confirm-action";
 
-import { BACKDROP_COLOR, FLOATING_SHADOW, SYSTEM_FILL_COLOR } from "./system-style";
+import {
+  BACKDROP_COLOR,
+  FLOATING_SHADOW,
+  getFloatingBackground,
+  SYSTEM_FILL_COLOR,
+} from "./system-style";
 
 /** Like the system's alert, the dialog is outside the app's component tree. */
 export async function confirmWithFakeDialog(confirmation: Confirmation): Promise<boolean> {
@@ -28,7 +33,8 @@ function FakeDialog({
   isDestructive,
   onAnswer,
 }: FakeDialogProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const confirmColor = isDestructive ? colors.statusError : colors.accent;
 
   return (
@@ -37,7 +43,7 @@ function FakeDialog({
         <View
           role="alertdialog"
           aria-label={title}
-          style={[styles.dialog, { backgroundColor: colors.cardBackground }]}
+          style={[styles.dialog, { backgroundColor: getFloatingBackground(theme) }]}
         >
           <Text style={[styles.title, { color: colors.textPrimary }]}>{title}</Text>
           <Text style={[styles.message, { color: colors.textMuted }]}>{message}</Text>

@@ -14,13 +14,13 @@ import {
 import { useTheme } from "@/hooks/use-theme";
 import type { MenuAction, MenuProps } from "@/libs/services/controls";
 
-import { FLOATING_SHADOW, SYSTEM_FILL_COLOR } from "./system-style";
+import { FLOATING_SHADOW, getFloatingBackground, SYSTEM_FILL_COLOR } from "./system-style";
 
 const MENU_WIDTH_PT = 250;
 const MENU_GAP_PT = 8;
 
 export function FakeMenu({ accessibilityLabel, actions, children }: MenuProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const triggerRef = useRef<View>(null);
   const [position, setPosition] = useState<ViewStyle | null>(null);
 
@@ -44,7 +44,7 @@ export function FakeMenu({ accessibilityLabel, actions, children }: MenuProps): 
           <Pressable tabIndex={-1} onPress={closeMenu} style={StyleSheet.absoluteFill} />
           <ScrollView
             role="menu"
-            style={[styles.menu, position, { backgroundColor: colors.cardBackground }]}
+            style={[styles.menu, position, { backgroundColor: getFloatingBackground(theme) }]}
           >
             {actions.map((action) => (
               <MenuItem key={action.id} action={action} onClose={closeMenu} />
@@ -78,10 +78,11 @@ function MenuItem({ action, onClose }: { action: MenuAction; onClose: () => void
 
 /** Opens towards the half of the window that has more room. */
 function getMenuPosition(trigger: LayoutRectangle): ViewStyle {
-  const left = Math.max(MENU_GAP_PT, trigger.x + trigger.width - MENU_WIDTH_PT);
+  const triggerRight = Math.max(trigger.x + trigger.width, MENU_WIDTH_PT + MENU_GAP_PT);
+  const right = window.innerWidth - triggerRight;
   return trigger.y < window.innerHeight / 2
-    ? { left, top: trigger.y + trigger.height + MENU_GAP_PT }
-    : { left, bottom: window.innerHeight - trigger.y + MENU_GAP_PT };
+    ? { right, top: trigger.y + trigger.height + MENU_GAP_PT }
+    : { right, bottom: window.innerHeight - trigger.y + MENU_GAP_PT };
 }
 
 const styles = StyleSheet.create({

@@ -34,10 +34,7 @@ function FakeSheet({ detents, onDismiss, children }: FakeSheetProps): ReactEleme
   return (
     <View style={[styles.backdrop, { paddingTop: insets.top + TOP_GAP_PT }]}>
       <Pressable tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-      <View
-        role="dialog"
-        style={[styles.sheet, { flex, backgroundColor: colors.screenBackground }]}
-      >
+      <View role="dialog" style={[styles.sheet, { flex, backgroundColor: colors.sheetBackground }]}>
         {children}
         <View style={[styles.grabber, { backgroundColor: colors.textMuted }]} />
       </View>

@@ -8,20 +8,23 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { useTheme } from "@/hooks/use-theme";
 import type { TabDefinition, TabNavigatorProps } from "@/libs/services/controls";
 
-import { FLOATING_SHADOW } from "./system-style";
+import { FLOATING_SHADOW, getFloatingBackground } from "./system-style";
 
 const BAR_HEIGHT_PT = 62;
 const BAR_BOTTOM_OFFSET_PT = 21;
 
 export function FakeTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
 
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       tabBar={({ state, navigation }) => (
-        <View role="tablist" style={[styles.bar, { backgroundColor: colors.cardBackground }]}>
+        <View
+          role="tablist"
+          style={[styles.bar, { backgroundColor: getFloatingBackground(theme) }]}
+        >
           {tabs.map((tab) => (
             <TabButton
               key={tab.routeName}
