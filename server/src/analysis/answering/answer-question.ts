@@ -2,16 +2,18 @@ import { formatList } from "../comparison/phrasing.ts";
 import type { Answer, AnswerRequest, Verdict } from "./answering.types.ts";
 import { findCaveats } from "./composition/caveats.ts";
 import { createCitation } from "./composition/citations.ts";
-import type { PolicyDraft } from "./composition/composition.types.ts";
+import type { PolicyDraft, Source } from "./composition/composition.types.ts";
 import { toSentence } from "./composition/plain-language.ts";
 import { findDrafts } from "./find-drafts.ts";
 import { ADVICE_REFUSAL, NOT_FOUND_ANSWER, NOTICE } from "./fixed-answers.ts";
 import { describeSubject } from "./question/facets.ts";
+import type { Intent } from "./question/question.types.ts";
 import { suggestFollowUps } from "./suggest-questions.ts";
 
 const MAX_DESCRIBED_POLICY_COUNT = 6;
 /** Shared between the policies of one answer. */
 const MAX_CITATION_COUNT = 6;
+const FIELD_INTENTS: Intent[] = ["excess", "price", "dates"];
 
 /** Across policies, any cover outranks an exclusion, and "excluded" needs all of them to agree. */
 function combineVerdicts(drafts: PolicyDraft[]): Verdict | null {
@@ -28,6 +30,12 @@ function combineSentences(drafts: PolicyDraft[], otherDrafts: PolicyDraft[]): st
   if (otherDrafts.length === 0) return sentences;
   const labels = otherDrafts.map(({ search }) => search.policyLabel);
   return [...sentences, toSentence(`there is more on this in ${formatList([...new Set(labels)])}`)];
+}
+
+/** A field's sentence can rest on several quotes, such as the parts of an excess, so it keeps them all. */
+function limitSources({ sources, search }: PolicyDraft, policyCount: number): Source[] {
+  const statesField = FIELD_INTENTS.includes(search.question.intent);
+  return statesField ? sources : sources.slice(0, Math.floor(MAX_CITATION_COUNT / policyCount));
 }
 
 export function answerQuestion(request: AnswerRequest): Answer {
@@ -48,10 +56,10 @@ export function answerQuestion(request: AnswerRequest): Answer {
     ...findCaveats(describedDrafts, request.today),
     NOTICE,
   ].join(" ");
-  const citations = describedDrafts.flatMap(({ sources, search }) =>
-    sources
-      .slice(0, Math.floor(MAX_CITATION_COUNT / describedDrafts.length))
-      .map((source) => createCitation(source, text, search)),
+  const citations = describedDrafts.flatMap((draft) =>
+    limitSources(draft, describedDrafts.length).map((source) =>
+      createCitation(source, text, draft.search),
+    ),
   );
   return {
     text,

@@ -23,6 +23,10 @@ describe("a question across policies", () => {
     expect(findCitedPolicyIds("My car was stolen")).toEqual(["car"]);
   });
 
+  it("leaves out a policy that matches only part of the story", () => {
+    expect(findCitedPolicyIds("My keys and phone were stolen")).toEqual(["home"]);
+  });
+
   it("asks only the policy that the question names", () => {
     expect(findCitedPolicyIds("Does my house insurance cover my phone?")).toEqual(["home"]);
   });

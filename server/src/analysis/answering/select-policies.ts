@@ -50,6 +50,23 @@ function isOnTopic({ search: { facets, index } }: PolicyDraft): boolean {
   );
 }
 
+/** A word that any policy reads as a thing or an event counts for all: a car policy knows no shed. */
+function coversWholeQuestion(
+  { coverScope, unmatchedFacets }: PolicyDraft,
+  drafts: PolicyDraft[],
+): boolean {
+  const requiredTexts = drafts
+    .flatMap(({ search }) => search.facets)
+    .filter(
+      ({ kind, text }) =>
+        text !== "" && (kind === "object" || kind === "event" || kind === "benefit"),
+    )
+    .map((facet) => facet.text);
+  return (
+    coverScope === "full" && unmatchedFacets.every(({ text }) => !requiredTexts.includes(text))
+  );
+}
+
 /**
  * Keeps the policies that apply, best first. A home policy's exclusion of cars is no answer to
  * "my car was stolen" when there is a car policy.
@@ -63,7 +80,9 @@ export function selectApplicableDrafts(drafts: PolicyDraft[]): PolicyDraft[] {
   const isClose = (draft: PolicyDraft): boolean =>
     draft.matchedShare >= bestShare * MIN_RELATIVE_MATCHED_SHARE;
   const criteria: ((draft: PolicyDraft) => boolean)[] = [
-    (draft) => (isOnTopic(draft) && draft.isDirect) || (isClose(draft) && draft.cover === "exact"),
+    (draft) =>
+      (isOnTopic(draft) && draft.isDirect) ||
+      (isClose(draft) && coversWholeQuestion(draft, drafts)),
     isOnTopic,
     (draft) => isClose(draft) && draft.isDirect,
     isClose,

@@ -1,4 +1,3 @@
-import { JARGON_EXPLANATIONS } from "../lexicon/jargon.ts";
 import { GENERAL_QUESTIONS, STARTER_QUESTIONS } from "../lexicon/starter-questions.ts";
 import type { AnswerCitation, AnswerScope } from "./answering.types.ts";
 import type { PolicyDraft } from "./composition/composition.types.ts";
@@ -8,6 +7,8 @@ import { findDrafts } from "./find-drafts.ts";
 const PRODUCT_QUESTION_COUNT = 3;
 const SUGGESTION_COUNT = 5;
 const FOLLOW_UP_COUNT = 2;
+/** Shorter defined terms are everyday words such as "home" and "trip". */
+const MIN_TERM_LENGTH = 8;
 
 /** Returns the first `count` of `questions` that get a direct answer, by answering each in turn. */
 function selectAnswerable(
@@ -43,9 +44,7 @@ function findDefinitionQuestions(answerText: string, citations: AnswerCitation[]
   return citations
     .flatMap((citation) => citation.definedTerms)
     .filter(
-      ({ term }) =>
-        answerText.includes(toPlainLanguage(term)) &&
-        !(toPlainLanguage(term) in JARGON_EXPLANATIONS),
+      ({ term }) => term.length >= MIN_TERM_LENGTH && answerText.includes(toPlainLanguage(term)),
     )
     .sort((left, right) => right.term.length - left.term.length)
     .slice(0, 1)

@@ -54,7 +54,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "^(?!.*(?:rental|hired?) (?:car|vehicle)).*(?:excess|excesses|deductibles?)(?! baggage| luggage)",
       "(?:do|will|would) (?:i|we) (?:have to |need to )?pay anything",
       "copays?|copayments?|co pay|coinsurance",
-      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|own pocket|my share|chip in|cough up|fork out|kicks in)",
+      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|pocket|(?:i|we) owe|my share|chip in|cough up|fork out|kicks in)",
       "(?:how much|what) (?:\\w+ ){1,4}(?:i|we) (?:have to |need to )?pay .*(?:claim|claims)",
     ]),
   ],
@@ -95,6 +95,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "limit",
     compileCues([
       "how much(?! (?:time|notice|warning|longer))",
+      "^(?:the )?(?:max|maximum|limit|cap) (?:for|on|per|payout)|what .* (?:cost|charge) (?:me|us)|what (?:discount|fee|amount)",
       `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge|(?:total|annual) cover(?:age)?)(?! (?:age|trip|number|length|duration))`,
       "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
       "^(?:\\w+ ){0,3}(?<!age |time )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
@@ -132,7 +133,7 @@ export const FIGURE_CUES: [FigureKind, RegExp][] = [
   [
     "duration",
     compileCues([
-      "how (?:long|soon|quickly|fast|late|early)",
+      "how (?:long|soon|quickly|fast|late|early|far (?:ahead|in advance))|the wait",
       "how many (?:\\w+ )?(?:hours|days|nights|weeks|months|years)",
       "how much (?:time|notice|warning|longer)",
       "deadline|time limit|(?:waiting|cooling off|grace|notice|free look) period|by when|longest",

@@ -30,7 +30,7 @@ export const QUESTION_FILLER_WORDS =
 
 /** Words for time, quantity and position, which help to rank clauses but are never a question's subject. */
 export const BACKGROUND_WORDS =
-  createWordSet(`afternoon ago number upfront altogether always annual annually another
+  createWordSet(`afternoon ago ahead far number upfront altogether always annual annually another
   behind daily day days early evening extra few first full half hour hours inside late later less
   minute minutes month monthly months morning near never next night nights often old outside overall
   past quickly recently second several small soon summer three time times total towards twice two

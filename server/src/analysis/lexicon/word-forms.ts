@@ -73,6 +73,7 @@ export const STEM_OVERRIDES: ReadonlyMap<string, string> = new Map(
     goods: "goods",
     medication: "medication",
     medications: "medication",
+    one: "one",
     organ: "organs",
     organs: "organs",
     personal: "personal",

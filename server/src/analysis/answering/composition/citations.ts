@@ -32,9 +32,7 @@ function findHighlights(quote: Quote, answerText: string, search: Search): TextR
     ...amounts,
     ...findFigures({ quote, amounts }, search.question.expectedFigure ?? "duration"),
   ];
-  const statedFigures = figures.filter(({ text }) =>
-    answerText.includes(text.replace(/\.00$/, "")),
-  );
+  const statedFigures = figures.filter(({ text }) => answerText.includes(text.replace(".00", "")));
   return mergeRanges([...findSubjectMentions(quote.text, search), ...statedFigures]);
 }
 

@@ -1,5 +1,7 @@
 import type { AnswerCitation, Verdict } from "../answering.types.ts";
+import type { Facet } from "../question/question.types.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
+import type { CoverScope } from "../verdict/clause-scope.ts";
 
 /** A quote that supports an answer, before its highlights are found. */
 export type Source = Pick<AnswerCitation, "quote" | "role">;
@@ -15,8 +17,10 @@ export interface Draft {
   matchedShare: number;
   /** False when the text only says where to look. */
   isDirect: boolean;
-  /** `exact`: it grants cover for all that the question names. `partial`: for some of it, or in passing. */
-  cover: "exact" | "partial" | "none";
+  /** How the first source grants cover, or null when it grants none. */
+  coverScope: CoverScope | null;
+  /** The facets of the question that the first source says nothing about. */
+  unmatchedFacets: Facet[];
 }
 
 export interface PolicyDraft extends Draft {

@@ -3,9 +3,10 @@ import { findSectionClauses } from "../clause-relations.ts";
 import type { IndexedClause } from "../policy-index.ts";
 import { isSubjectFacet } from "../question/facets.ts";
 import { getMatchedShare } from "../retrieval/matched-share.ts";
-import { findUnaskedKinds, isDirect } from "../retrieval/match-clauses.ts";
+import { findUnaskedKinds, isDirect, namesOtherObject } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import { type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";
+import type { CoverAssessment } from "../verdict/assess-cover.ts";
+import { deniesCover } from "../verdict/clause-polarity.ts";
 import { describeClause } from "./main-sentences.ts";
 import { rewordClause } from "./reword-clause.ts";
 import { selectAmounts } from "./table-rows.ts";
@@ -19,11 +20,6 @@ const MAX_EXCLUSION_WORD_COUNT = 28;
 export interface Detail {
   sentence: string;
   clause: IndexedClause;
-}
-
-/** True for a clause about another thing, such as spectacles under Baggage or keys under Theft. */
-function namesOtherObject(clause: IndexedClause, search: Search): boolean {
-  return findUnaskedKinds(clause.keys.body, search).includes("object");
 }
 
 function isGeneralOrMatching(

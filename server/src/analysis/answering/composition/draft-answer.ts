@@ -14,6 +14,7 @@ import {
   draftPolicyNumber,
   draftPrice,
 } from "./field-drafts.ts";
+import { removeRepeatedSources } from "./sources.ts";
 import { draftClaimSteps, draftExclusions, draftOverview } from "./summary-drafts.ts";
 
 const MIN_SPECIFIC_SHARE = 0.6;
@@ -62,9 +63,35 @@ function draftCover(search: Search): Draft | null {
       ),
     );
   const overview = asksForAll ? draftOverview(search) : null;
-  if (overview) return { ...overview, verdict: "conditional", cover: "exact" };
+  if (overview) return { ...overview, verdict: "conditional", coverScope: "full" };
   const draft = draftFromClauses(search);
   return draft && appendGeneralExcess(draft, search);
+}
+
+/** Answers "the excess for X" from X's own terms, or else from the whole policy's. */
+function draftForSubject(
+  ownFacets: Facet[],
+  generalDraft: Draft | null,
+  search: Search,
+): Draft | null {
+  const draft = draftFromClauses(search);
+  if (draft?.isDirect && draft.matchedShare >= MIN_SPECIFIC_SHARE) return draft;
+
+  // Everyday words that match nothing are phrasing: "how much leaves my account each month?".
+  const isPhrasing = ownFacets.every(
+    (facet) => facet.kind === "word" && facet.importance < MAX_PHRASING_IMPORTANCE,
+  );
+  if (isPhrasing) return generalDraft ?? draft;
+  if (!draft || !generalDraft || !GENERAL_RULE_INTENTS.includes(search.question.intent))
+    return draft;
+  return {
+    ...generalDraft,
+    sentences: [
+      ...generalDraft.sentences.slice(0, 1),
+      "That is the general rule, and this kind of claim may have its own.",
+    ],
+    sources: removeRepeatedSources([...generalDraft.sources, ...draft.sources.slice(0, 1)]),
+  };
 }
 
 /** Returns what one policy says in answer to the question, or null when it says nothing. */
@@ -72,27 +99,10 @@ export function draftAnswer(search: Search): Draft | null {
   const { intent } = search.question;
   if (intent === "definition") return draftDefinition(search);
   if (intent === "coverage") return draftCover(search);
-  const draftWholePolicy = WHOLE_POLICY_DRAFTERS[intent];
-  const ownFacets = findOwnFacets(search);
-  if (ownFacets.length === 0) return draftWholePolicy?.(search) ?? draftFromClauses(search);
 
-  const draft = draftFromClauses(search);
-  if (draft?.isDirect && draft.matchedShare >= MIN_SPECIFIC_SHARE) return draft;
-  // Everyday words that match nothing are phrasing: "how much leaves my account each month?".
-  const isPhrasing = ownFacets.every(
-    (facet) => facet.kind === "word" && facet.importance < MAX_PHRASING_IMPORTANCE,
-  );
-  const generalDraft =
-    isPhrasing || (draft && GENERAL_RULE_INTENTS.includes(intent))
-      ? draftWholePolicy?.(search)
-      : null;
-  if (!generalDraft || !draft || isPhrasing) return generalDraft ?? draft;
-  return {
-    ...generalDraft,
-    sentences: [
-      ...generalDraft.sentences.slice(0, 1),
-      "That is the general rule, and this kind of claim may have its own.",
-    ],
-    sources: [...generalDraft.sources, ...draft.sources.slice(0, 1)],
-  };
+  const generalDraft = WHOLE_POLICY_DRAFTERS[intent]?.(search) ?? null;
+  const ownFacets = findOwnFacets(search);
+  return ownFacets.length > 0
+    ? draftForSubject(ownFacets, generalDraft, search)
+    : (generalDraft ?? draftFromClauses(search));
 }

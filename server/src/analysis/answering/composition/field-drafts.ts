@@ -4,7 +4,7 @@ import type { Search } from "../retrieval/retrieval.types.ts";
 import type { Draft, Source } from "./composition.types.ts";
 
 import { toSentence } from "./plain-language.ts";
-import { overlaps } from "./sources.ts";
+import { removeRepeatedSources } from "./sources.ts";
 
 const MAX_SENTENCE_COUNT = 3;
 const VISIBLE_POLICY_NUMBER_LENGTH = 4;
@@ -40,12 +40,11 @@ export function createFactDraft(sentences: string[], sources: Source[]): Draft {
   return {
     verdict: null,
     sentences: sentences.map(toSentence),
-    sources: sources.filter(
-      (source, index) => sources.findIndex(({ quote }) => overlaps(quote, source.quote)) === index,
-    ),
+    sources: removeRepeatedSources(sources),
     matchedShare: 1,
     isDirect: true,
-    cover: "none",
+    coverScope: null,
+    unmatchedFacets: [],
   };
 }
 
@@ -91,7 +90,7 @@ export function appendGeneralExcess(draft: Draft, search: Search): Draft {
     !excessAmount ||
     isStated ||
     !isLoss ||
-    draft.cover === "none" ||
+    draft.coverScope === null ||
     draft.sentences.length >= MAX_SENTENCE_COUNT
   )
     return draft;

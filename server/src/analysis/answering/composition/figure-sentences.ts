@@ -1,7 +1,9 @@
 import { formatList } from "../../comparison/phrasing.ts";
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { toSentenceCase } from "../../extraction/items/plain-text.ts";
 import { type Figure, findFigures } from "../figures.ts";
 import type { FigureKind } from "../question/question.types.ts";
+import { isSpecialBenefit, namesOtherObject } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { toPlainLanguage } from "./plain-language.ts";
 import { selectSentence } from "./statement.ts";
@@ -56,6 +58,21 @@ function nameFigure(kind: NamedFigureKind, { clause }: Candidate, search: Search
   return (kind === "duration" && periodNames[0]) || FIGURE_NAMES[kind];
 }
 
+/** Says what the figure is for, with a leading space, or returns "" when that is not certain. */
+function describeTopic(candidate: Candidate, search: Search): string {
+  const { clause } = candidate;
+  const title = clause.label ?? clause.subject;
+  if (title && isSpecialBenefit(clause, search)) return ` under “${toSentenceCase(title)}”`;
+  // A figure for spectacles is not the limit for baggage or for theft in general.
+  const topic = namesOtherObject(clause, search)
+    ? findSharedTopic(candidate, {
+        ...search,
+        facets: search.facets.filter(({ kind }) => kind !== "event"),
+      })
+    : (findBenefitName(clause, search) ?? findSharedTopic(candidate, search));
+  return topic ? ` for ${topic}` : "";
+}
+
 /** States the figure of a clause that can't be reworded, and leaves its terms to the quote. */
 export function describeFigures(candidate: Candidate, search: Search): string[] | null {
   const { clause } = candidate;
@@ -83,11 +100,9 @@ export function describeFigures(candidate: Candidate, search: Search): string[] 
     ];
   }
 
-  const topic =
-    expectedFigure === "phone"
-      ? null
-      : (findBenefitName(clause, search) ?? findSharedTopic(candidate, search));
-  const name = nameFigure(expectedFigure, candidate, search) + (topic ? ` for ${topic}` : "");
+  const name =
+    nameFigure(expectedFigure, candidate, search) +
+    (expectedFigure === "phone" ? "" : describeTopic(candidate, search));
   const sentence = `the ${name} in ${search.policyLabel} is ${formatList([...values])}`;
   return expectedFigure === "phone" ? [sentence] : [sentence, "the quote has the exact terms"];
 }

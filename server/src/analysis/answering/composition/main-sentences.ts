@@ -2,13 +2,16 @@ import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { toSentenceCase } from "../../extraction/items/plain-text.ts";
 import { QUALIFIER } from "../../lexicon/item-wording.ts";
 import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
+import { findFigures } from "../figures.ts";
 import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import { type CoverAssessment, deniesCover } from "../verdict/assess-cover.ts";
+import type { CoverAssessment } from "../verdict/assess-cover.ts";
+import { deniesCover } from "../verdict/clause-polarity.ts";
 import { findCoverScope } from "../verdict/clause-scope.ts";
 import { describeFigures } from "./figure-sentences.ts";
 import { toPlainLanguage } from "./plain-language.ts";
 import { rewordClause } from "./reword-clause.ts";
+import { createSources } from "./sources.ts";
 import { describeRow } from "./table-rows.ts";
 import { findBenefitName, findSharedTopic } from "./topics.ts";
 
@@ -64,7 +67,10 @@ function describeDenial(
   const predicate = rewordClause(clause, search) ?? summary;
   if (!predicate) return null;
 
-  const isExceptionUnstated = hasException && !QUALIFIER.test(predicate) && !/\d/.test(predicate);
+  const isExceptionUnstated =
+    hasException &&
+    !QUALIFIER.test(predicate) &&
+    findFigures(clause, "duration").every(({ text }) => !predicate.includes(toPlainLanguage(text)));
   return [
     `${policyLabel} ${predicate}${isExceptionUnstated ? ", with exceptions that the quote sets out" : ""}`,
   ];
@@ -74,7 +80,15 @@ function describeDenial(
 function describeFact(candidate: Candidate, search: Search): string[] | null {
   const { clause } = candidate;
   const predicate = describeClause(clause, search);
-  if (!predicate) return describeFigures(candidate, search);
+  if (!predicate) {
+    // A lead-in often leaves its figures to its list: "The waiting period is: 90 days for…".
+    const isListed = clause.quote.text.endsWith(":") && search.question.expectedFigure !== "money";
+    const [source] = isListed ? createSources([clause], [], search.index) : [];
+    return describeFigures(
+      { ...candidate, clause: { ...clause, quote: source?.quote ?? clause.quote } },
+      search,
+    );
+  }
 
   const isRowWithOtherFigure =
     clause.form === "table_row" && search.question.expectedFigure !== "money";

@@ -16,7 +16,8 @@ const EMPHASISED_WORD =
   /\b(?!(?:Section|Part|Coverage|Plan) [A-Z\d])[A-Z][a-z]+\b|^A\b|\b(?:[A-Z]{6,}|OR|AND|NOT|ONLY|YOU|YOUR|WE|OUR)\b/g;
 const DECORATION = /["“”*†^✓✗]|(?<!\w)['‘](?=\w)|(?<=[^s\s])['’](?!\w)/g;
 const INSURER_TITLE = /\b[Tt]he Company\b/g;
-const MIN_SHOUTED_LENGTH = 5;
+const LOWER_CASE_OR_DIGIT = /[a-z\d]/;
+const MIN_UPPER_CASE_LENGTH = 5;
 
 /**
  * Fits a policy's words into a sentence of ours. It only swaps words for equivalents and never
@@ -26,8 +27,9 @@ export function toPlainLanguage(text: string): string {
   const bareText = trimListEnding(
     text.replace(DECORATION, "").replace(INSURER_TITLE, "the insurer").replace(/\s+/g, " ").trim(),
   );
-  const isShouted = bareText.length >= MIN_SHOUTED_LENGTH && !/[a-z\d]/.test(bareText);
-  const lowerCased = isShouted
+  const isUpperCase =
+    bareText.length >= MIN_UPPER_CASE_LENGTH && !LOWER_CASE_OR_DIGIT.test(bareText);
+  const lowerCased = isUpperCase
     ? bareText.toLowerCase()
     : bareText.replace(EMPHASISED_WORD, (word) => word.toLowerCase());
   const plainText = lowerCased

@@ -17,6 +17,7 @@ const AMOUNT_OPENING =
   /^(?:up to|a maximum|more than|[A-Z]{0,3}[$£€₹]|\d|an? (?:lump sum|benefit|daily|cash|additional|advance)|the (?:first|amount|sum|benefit|value|market value))/i;
 const MAXIMUM_STATEMENT =
   /^the (?:most|maximum)(?: amount)? (?:that )?we(?:['’]ll| will| shall)? pay((?: .*)?) is (\S*\d.*)$/i;
+const UNFINISHED_MAXIMUM = /^the (?:most|maximum)\b(?!.* (?:is|be) )/i;
 const NAMES_COVER =
   /^(?:\S+ ){1,5}(?:benefit|protection|cover|coverage)$|^(?:\S+ ){0,2}cover(?:age)? /;
 const TITLE_LIKE = /^[^,]{0,40}:|\bexclusions?$/;
@@ -56,7 +57,11 @@ function rewordStatement(statement: string, { role, form }: Clause): string | nu
     hasPromise ? findSentenceRole(statement) : role,
     hasPromise,
   );
-  const canReport = !isBareItem && isFullSentence(statement) && !IMPERATIVE.test(statement);
+  const canReport =
+    !isBareItem &&
+    !UNFINISHED_MAXIMUM.test(statement) &&
+    isFullSentence(statement) &&
+    !IMPERATIVE.test(statement);
   return predicate ?? (canReport ? `says that ${toPlainLanguage(statement)}` : null);
 }
 

@@ -3,7 +3,14 @@ import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 import { findChildren } from "../clause-relations.ts";
 import type { PolicyIndex } from "../policy-index.ts";
 import { NEARBY_CLAUSE_COUNT } from "../retrieval/ranking-signals.ts";
+import type { Candidate } from "../retrieval/retrieval.types.ts";
 import type { Source } from "./composition.types.ts";
+
+const RANKED_SOURCE_COUNT = 3;
+/** More than the sources shown, because neighbouring clauses share a quote. */
+const MAX_RUNNER_UP_COUNT = 10;
+/** A clause that scores this far below the best one is not worth showing beside it. */
+const MAX_RUNNER_UP_SCORE_GAP = 6;
 
 export function overlaps(left: Span, right: Span): boolean {
   return (
@@ -11,6 +18,12 @@ export function overlaps(left: Span, right: Span): boolean {
     left.page === right.page &&
     left.startOffset < right.endOffset &&
     right.startOffset < left.endOffset
+  );
+}
+
+export function removeRepeatedSources(sources: Source[]): Source[] {
+  return sources.filter(
+    (source, index) => sources.findIndex(({ quote }) => overlaps(quote, source.quote)) === index,
   );
 }
 
@@ -81,4 +94,29 @@ export function createSources(
     if (!isShown) sources.push(createSource(clause, relevantClauses, sources, index));
   }
   return sources;
+}
+
+/** Quotes the primary clause and its closest rivals, and then whatever else the answer's text rests on. */
+export function selectSources(
+  primary: Clause,
+  supportingClauses: Clause[],
+  evidence: Candidate[],
+  index: PolicyIndex,
+): Source[] {
+  const minScore = (evidence[0]?.score ?? 0) - MAX_RUNNER_UP_SCORE_GAP;
+  const runnersUp = evidence.filter(({ score }) => score >= minScore).map(({ clause }) => clause);
+  const supportingRunnersUp = runnersUp.filter((clause) => supportingClauses.includes(clause));
+  const citedClauses = [
+    primary,
+    ...supportingRunnersUp.slice(0, 1),
+    ...runnersUp.slice(0, MAX_RUNNER_UP_COUNT),
+    ...supportingClauses,
+  ];
+  return createSources(citedClauses, runnersUp, index).filter(
+    ({ quote }, rank) =>
+      rank < RANKED_SOURCE_COUNT ||
+      supportingClauses.some(
+        (clause) => overlaps(clause.quote, quote) || clause.quote.text === quote.text,
+      ),
+  );
 }

@@ -24,6 +24,8 @@ const CONJUNCTION_ENDING = /\b(?:if|when|where|while|that|because)$/i;
 /** A lead-in that is true only of its items together: "the lower of:". */
 const WHOLE_LIST_ENDING =
   /\b(?:(?:lower|lesser|greater|higher|earlier|later|\w+est|sum|total) of|either|unless|except|as long as|provid(?:ed|ing)(?: that)?|only if|subject to)$/i;
+const LIST_CONJUNCTION_ENDING = /\b(?:and|or)$/;
+const LOWER_CASE_OPENING = /^[a-z]/;
 const COMPLETE_LEAD_IN = /\.$|\b(?:following|follows|below|these|means)\b/;
 const RESTATED_LEAD_IN = /^any (?:claim|loss)/i;
 /** An item with a verb of its own, which states when an exclusion applies: "your claim arises from…". */
@@ -88,7 +90,7 @@ function appendList(sentence: string, clause: Clause, search: Search): string | 
   if (!isFlat || children.length > MAX_LISTED_CHILD_COUNT) return null;
 
   const items = children.map(({ quote: { text } }) =>
-    /\b(?:and|or)$/.test(text) ? text : `${trimListEnding(text)};`,
+    LIST_CONJUNCTION_ENDING.test(text) ? text : `${trimListEnding(text)};`,
   );
   return trimListEnding(
     [children.length === 1 ? sentence.replace(/:$/, "") : sentence, ...items].join(" "),
@@ -113,7 +115,7 @@ function isWellFormed(statement: string): boolean {
 export function readStatement(clause: Clause, search: Search): string | null {
   const isSentenceTail =
     clause.form === "continuation" ||
-    (clause.form === "paragraph" && /^[a-z]/.test(clause.quote.text));
+    (clause.form === "paragraph" && LOWER_CASE_OPENING.test(clause.quote.text));
   if (clause.form === "table_row" || isSentenceTail) return null;
   const text = removeLabel(clause);
   const sentence = selectSentence(text, clause, search);

@@ -5,6 +5,9 @@ const THIRD_PERSON_PLURAL = /\b(?:they|them|their)\b/;
 const INVARIANT_VERB =
   /^(?:(?:will|wo|shall|may|might|ca|can|cannot|must|would|could|should|did|had)(?:n['’]t)?|paid|sent|made|gave|told|\w+[^e]ed|agreed)$/;
 
+const CONSONANT_Y_ENDING = /(?<![aeou])y$/;
+const SIBILANT_ENDING = /(?:ss|sh|ch|x)$/;
+
 const IRREGULAR_VERBS: Record<string, string> = {
   are: "is",
   "aren't": "isn't",
@@ -30,7 +33,7 @@ function conjugateVerb(verb: string): string {
   if (INVARIANT_VERB.test(verb)) return verb;
   return (
     IRREGULAR_VERBS[verb.replace("’", "'")] ??
-    `${verb.replace(/(?<![aeou])y$/, "ie").replace(/(?:ss|sh|ch|x)$/, "$&e")}s`
+    `${verb.replace(CONSONANT_Y_ENDING, "ie").replace(SIBILANT_ENDING, "$&e")}s`
   );
 }
 

@@ -3,7 +3,7 @@ import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
 import type { AnswerablePolicy } from "../answering.types.ts";
 import type { PolicyIndex } from "../policy-index.ts";
 import { getSearchableIndex } from "../previous-booklet.ts";
-import { buildFacets } from "../question/facets.ts";
+import { buildFacets, isSubjectFacet } from "../question/facets.ts";
 import type { Facet, ParsedQuestion } from "../question/question.types.ts";
 import type { WordVectors } from "../word-vectors.ts";
 import { addDefinitionTerms } from "./definition-terms.ts";
@@ -13,7 +13,17 @@ import type { Search } from "./retrieval.types.ts";
 
 /** "Can I pay monthly?" is a yes/no question too, but "covered" is no answer to it. */
 function isAdministrative(facets: Facet[]): boolean {
-  const kinds = getSubjectFacets(facets).map((facet) => facet.kind);
+  // After a story, "do I get my money back?" asks about cover.
+  const focusFacets = facets.filter(
+    (facet) =>
+      facet.isFocus &&
+      isSubjectFacet(facet) &&
+      facet.kind !== "word" &&
+      !facet.conceptIds.includes("refund"),
+  );
+  const kinds = (focusFacets.length > 0 ? focusFacets : getSubjectFacets(facets)).map(
+    (facet) => facet.kind,
+  );
   return (
     kinds.includes("administration") &&
     kinds.every((kind) => kind === "administration" || kind === "word")

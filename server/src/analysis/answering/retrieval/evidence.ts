@@ -1,6 +1,6 @@
 import { getConceptKey } from "../policy-index.ts";
 import type { Facet } from "../question/question.types.ts";
-import { findUnaskedKinds, isDirect, isEvidence, sumBestMatches } from "./match-clauses.ts";
+import { isDirect, isEvidence, namesOtherObject, sumBestMatches } from "./match-clauses.ts";
 import { getEvidenceStrength, getMatchedShare, getSubjectFacets } from "./matched-share.ts";
 import { sumWeightedSignals } from "./rank-clauses.ts";
 import { NEARBY_CLAUSE_COUNT } from "./ranking-signals.ts";
@@ -8,30 +8,32 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** Fitted by logistic regression on answerable and unanswerable questions. */
 const EVIDENCE_WEIGHTS = {
-  rankingScore: 0.39,
+  rankingScore: 0.41,
   matchedRarity: 2.9,
-  missingFocus: -3.9,
-  missingConcept: -2.8,
-  unexpectedRole: -2.2,
+  missingFocus: -3.7,
+  missingConcept: -2.9,
+  unexpectedRole: -2.1,
 };
-const MIN_EVIDENCE_SCORE = 4;
+/** The score at which the odds that the policy answers the question are about 2 to 1. */
+const MIN_EVIDENCE_SCORE = 4.5;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
-const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
+export const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
+
+export function isGenericEvent({ conceptIds }: Facet): boolean {
+  return conceptIds.some((conceptId) => GENERIC_EVENTS.includes(conceptId));
+}
 
 /** "If your pet is stolen" shares the event with "my bike was stolen", but not the object. */
 function isAboutAnotherObject({ clause, matches }: Candidate, search: Search): boolean {
   const isDistinctive = (match: TermMatch): boolean => {
-    const { kind, conceptIds } = match.facet;
+    const { kind } = match.facet;
     if (kind === "object") return isDirect(match) || match.field !== "heading";
-    return (
-      !["setting", "implicit"].includes(kind) &&
-      !conceptIds.some((id) => GENERIC_EVENTS.includes(id))
-    );
+    return !["setting", "implicit"].includes(kind) && !isGenericEvent(match.facet);
   };
   return (
     search.facets.some((facet) => facet.kind === "object") &&
-    findUnaskedKinds(clause.keys.body, search).includes("object") &&
+    namesOtherObject(clause, search) &&
     !matches.filter(isEvidence).some(isDistinctive)
   );
 }

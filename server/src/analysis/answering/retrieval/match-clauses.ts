@@ -82,3 +82,22 @@ export function findUnaskedKinds(
     )
     .map((conceptId) => getConcept(conceptId).kind);
 }
+
+/** True for a clause about another thing, such as spectacles under Baggage or keys under Theft. */
+export function namesOtherObject(clause: IndexedClause, search: Search): boolean {
+  return findUnaskedKinds(clause.keys.body, search).includes("object");
+}
+
+/**
+ * True when the clause's title is an unasked circumstance ("Golf cover"), or turns the subject into
+ * another benefit ("Delayed baggage" for a question about baggage).
+ */
+export function isSpecialBenefit({ keys: { title } }: IndexedClause, search: Search): boolean {
+  const unaskedKinds = findUnaskedKinds(title, search);
+  const namesSubject = search.facets.some(({ conceptIds }) =>
+    conceptIds.some((id) => title.includes(getConceptKey(id))),
+  );
+  return (
+    unaskedKinds.includes("circumstance") || (unaskedKinds.includes("benefit") && namesSubject)
+  );
+}

@@ -21,7 +21,7 @@ export const NEARBY_CLAUSE_COUNT = 2;
 /** A first match at this word of a clause gets half of the `earlyMatch` signal. */
 const EARLY_MATCH_WORD_COUNT = 5;
 
-const SCHEDULED_AMOUNT_SCORE = 0.5;
+const SCHEDULED_AMOUNT_SCORE = 0.6;
 const SCHEDULED_AMOUNT =
   /\b(?:amounts?|limits?|sums? insured) (?:as )?(?:shown|stated|specified|set out) (?:in|on)\b/i;
 
@@ -36,8 +36,8 @@ const EXPECTED_ROLES: Partial<Record<Intent, ClauseRole[]>> = {
 };
 
 /** How well a clause matches, as ratios of the relevance of the search's most relevant clause. */
-type MatchSignal = "relevance" | "body" | "heading" | "literal" | "indirect" | "nearby";
-/** What kind of clause it is, given the question. Each is from 0 to 1. */
+type MatchSignal = "relevance" | "heading" | "literal" | "indirect" | "nearby";
+/** What kind of clause it is, given the question. Each is from 0 to about 1. */
 type ClauseSignal =
   | "askedFigure"
   | "expectedRole"
@@ -49,7 +49,6 @@ type ClauseSignal =
   | "tableRow"
   | "optional"
   | "unaskedTitle"
-  | "unaskedCircumstance"
   | "rivalSubject"
   | "opensSection"
   | "position";
@@ -76,7 +75,6 @@ function computeMatchSignals(
   const getRatio = (subset: TermMatch[]): number => getRelevance(subset) / bestRelevance;
   return {
     relevance: getRatio(matches),
-    body: getRatio(matches.filter((match) => match.field === "body")),
     heading: getRatio(matches.filter((match) => match.field === "heading" && isEvidence(match))),
     literal: getRatio(matches.filter((match) => match.term.relation === "literal")),
     indirect: getRatio(matches.filter((match) => !isDirect(match))),
@@ -142,12 +140,9 @@ function computeClauseSignals(
         ) /
           EARLY_MATCH_WORD_COUNT),
     noRole: Number(clause.role === "other"),
-    tableRow: Number(clause.form === "table_row"),
+    tableRow: Number(clause.form === "table_row" && expectedFigure === null),
     optional: Number(clause.isOptional),
     unaskedTitle: Number(findUnaskedKinds(title, search).some((kind) => kind !== "setting")),
-    unaskedCircumstance: Number(
-      findUnaskedKinds([...heading, ...body], search).includes("circumstance"),
-    ),
     rivalSubject: Number(hasRivalSubject({ clause, matches }, search)),
     opensSection: Number(search.index.clauses[clause.index - 1]?.keys.heading !== heading),
     position: clause.index / search.index.clauses.length,

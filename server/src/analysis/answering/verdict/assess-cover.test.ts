@@ -22,6 +22,7 @@ describe("the verdict", () => {
     ["The wind blew my fence down", home, "excluded"],
     ["Is flooding covered?", home, "excluded"],
     ["someone took my rucksack while I was in the sea", travel, "excluded"],
+    ["fell over after a few beers", travel, "excluded"],
     ["Can I go scuba diving?", travel, "conditional"],
     ["Is ski equipment covered?", travel, "conditional"],
   ])("of %j follows the clause that matches most of it", (question, policy, expectedVerdict) => {

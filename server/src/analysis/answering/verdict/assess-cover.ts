@@ -1,28 +1,20 @@
-import type { Clause } from "../../extraction/clauses/clauses.types.ts";
-import { appliesToTier } from "../../policy-rules.ts";
 import type { Verdict } from "../answering.types.ts";
-import { findSectionClauses, getLeadInText } from "../clause-relations.ts";
-
+import { isDirect, isSpecialBenefit } from "../retrieval/match-clauses.ts";
 import {
   getEvidenceStrength,
   getMatchedShare,
   getSubjectFacets,
 } from "../retrieval/matched-share.ts";
-import { isDirect, isEvidence } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
+import { deniesCover, grantsCover, isUnconditional } from "./clause-polarity.ts";
 import { findCoverScope, findExclusionScope, hasSubjectInTitle } from "./clause-scope.ts";
 
 /** A clause that scores this far below the best one has no say in the verdict. */
 const MAX_SCORE_GAP = 6;
-
+/** Clauses whose scores are this close count as tied. */
 const MAX_PREFERENCE_SCORE_GAP = 1.5;
-/** In characters. A longer clause may mean the subject in another sense, such as a cause. */
-const MAX_UNCONDITIONAL_LENGTH = 100;
 const MIN_COVER_SHARE = 0.3;
-
-const NEGATIVE_WORDING = /^[^,.]*(?:\b(?:no|not)|n['’]t)\b/i;
-const CONDITION_WORDING =
-  /\b(?:if|when|where|while|unless|except|exclud\w+|provided|providing|as long as|subject to|only|must|may|but|other than|more than|within)\b|:$/i;
+const MIN_STORY_FACET_COUNT = 3;
 
 export interface CoverAssessment {
   verdict: Verdict | null;
@@ -30,60 +22,11 @@ export interface CoverAssessment {
   primary: Candidate;
 }
 
-export function deniesCover({ clause }: Candidate, { profile: { selectedTier } }: Search): boolean {
-  const isOutsideTier = selectedTier !== null && clause.excludedTiers.includes(selectedTier);
-  return clause.role === "exclusion" || clause.isDeclined || isOutsideTier;
-}
-
-/** A limit implies cover, and so does a schedule's row that gives only the benefit's excess. */
-function statesCover(clause: Clause, search: Search): boolean {
-  const { role, form, amounts, quote } = clause;
-  if (role === "excess") return form === "table_row" && hasSubjectInTitle(clause, search);
-  if (role !== "limit") return role === "cover";
-  return (
-    amounts.some((amount) => amount.meaning === "limit") ||
-    (hasSubjectInTitle(clause, search) &&
-      !NEGATIVE_WORDING.test(`${getLeadInText(clause)} ${quote.text}`))
-  );
-}
-
-function grantsCover(candidate: Candidate, search: Search): boolean {
-  return (
-    statesCover(candidate.clause, search) &&
-    appliesToTier(candidate.clause.tiers, search.profile.selectedTier) &&
-    !deniesCover(candidate, search) &&
-    findCoverScope(candidate, search) !== "negated"
-  );
-}
-
 /** True when `candidate` matches some part of the subject more closely than `other` does. */
 function matchesMore(candidate: Candidate, other: Candidate, search: Search): boolean {
   return getSubjectFacets(search.facets).some(
     (facet) =>
       getEvidenceStrength(facet, candidate.matches) > getEvidenceStrength(facet, other.matches),
-  );
-}
-
-/** A plain "covered" needs a clause that names all of the subject, and nothing that qualifies it. */
-function isUnconditional(cover: Candidate, evidence: Candidate[], search: Search): boolean {
-  const { clause, matches } = cover;
-  return (
-    getMatchedShare(
-      search.facets,
-      matches.filter((match) => match.field === "body"),
-    ) === 1 &&
-    clause.role === "cover" &&
-    clause.quote.text.length <= MAX_UNCONDITIONAL_LENGTH &&
-    !clause.isOptional &&
-    clause.excludedTiers.length === 0 &&
-    !CONDITION_WORDING.test(clause.quote.text) &&
-    !CONDITION_WORDING.test(`${getLeadInText(clause)} `) &&
-    evidence.every(
-      (other) => other.clause.role !== "exclusion" && other.clause.role !== "condition",
-    ) &&
-    findSectionClauses(clause, search.index).every(
-      ({ role }) => role !== "exclusion" && role !== "condition",
-    )
   );
 }
 
@@ -131,25 +74,6 @@ function selectPreferred(
   );
 }
 
-/** True when the question names something that no cover clause mentions and another clause does. */
-function hasOpenPoint(covers: Candidate[], contenders: Candidate[], search: Search): boolean {
-  const coverMatches = covers.flatMap((cover) => cover.matches);
-  return contenders.some((candidate) =>
-    candidate.matches.some(
-      (match) =>
-        isEvidence(match) &&
-        getEvidenceStrength(match.facet, coverMatches) < match.term.strength &&
-        (match.facet.kind === "circumstance"
-          ? getEvidenceStrength(match.facet, coverMatches) === 0
-          : isDirect(match) &&
-            match.field === "body" &&
-            ["event", "object"].includes(match.facet.kind) &&
-            deniesCover(candidate, search) &&
-            findExclusionScope(candidate, search) !== "narrow"),
-    ),
-  );
-}
-
 function assessExclusion(
   exclusion: Candidate,
   hasRivalCover: boolean,
@@ -160,8 +84,68 @@ function assessExclusion(
     return { verdict: scope === "full" ? "excluded" : "conditional", primary: exclusion };
   // "Is theft covered?" is not settled by one kind of theft. A story that only this clause fits is.
   const isSpecific =
-    !hasRivalCover && search.facets.filter((facet) => facet.kind !== "implicit").length > 2;
+    !hasRivalCover &&
+    search.facets.filter((facet) => facet.kind !== "implicit").length >= MIN_STORY_FACET_COUNT;
   return { verdict: isSpecific ? "excluded" : null, primary: exclusion };
+}
+
+function survivesExclusion(
+  cover: Candidate,
+  exclusion: Candidate,
+  isLeading: boolean,
+  search: Search,
+): boolean {
+  const isNarrow = findExclusionScope(exclusion, search) === "narrow";
+  const saysMore = matchesMore(cover, exclusion, search);
+  if (isLeading && matchesMore(exclusion, cover, search)) return saysMore && isNarrow;
+  if (saysMore || isNarrow) return true;
+
+  // Against an outright exclusion of the same subject, a passing mention is not enough.
+  const isOutscored =
+    exclusion.clause.subject === null && exclusion.score - cover.score > MAX_PREFERENCE_SCORE_GAP;
+  return isOutscored
+    ? hasSubjectInTitle(cover.clause, search)
+    : findCoverScope(cover, search) === "full";
+}
+
+/**
+ * Among covers that match as much as the best, prefers the general one to a special benefit
+ * ("Tracing a leak"), and its wording to its table row, because the exclusions follow the wording.
+ */
+function selectCover(covers: Candidate[], search: Search): Candidate | undefined {
+  const [first] = covers;
+  const generalCovers = covers.filter(
+    (cover) =>
+      first && !isSpecialBenefit(cover.clause, search) && !matchesMore(first, cover, search),
+  );
+  const isFull = (cover: Candidate): boolean => findCoverScope(cover, search) === "full";
+  const selected = selectPreferred(generalCovers.length > 0 ? generalCovers : covers, isFull);
+  const wording = generalCovers.find(
+    (cover) => cover.clause.form !== "table_row" && cover.clause.role === "cover" && isFull(cover),
+  );
+  return selected?.clause.form === "table_row" ? (wording ?? selected) : selected;
+}
+
+/** True when another clause deals with a part of the question that no cover clause does. */
+function hasUnresolvedFacet(covers: Candidate[], contenders: Candidate[], search: Search): boolean {
+  const coverMatches = covers.flatMap(({ matches }) => matches);
+  const allMatches = contenders.flatMap(({ matches }) => matches);
+  const excludedMatches = contenders
+    .filter(
+      (candidate) =>
+        deniesCover(candidate, search) && findExclusionScope(candidate, search) !== "narrow",
+    )
+    .flatMap(({ matches }) => matches.filter((match) => isDirect(match) && match.field === "body"));
+
+  return search.facets.some((facet) => {
+    const coverStrength = getEvidenceStrength(facet, coverMatches);
+    if (facet.kind === "circumstance")
+      return coverStrength === 0 && getEvidenceStrength(facet, allMatches) > 0;
+    return (
+      (facet.kind === "event" || facet.kind === "object") &&
+      getEvidenceStrength(facet, excludedMatches) > coverStrength
+    );
+  });
 }
 
 /**
@@ -178,28 +162,18 @@ export function assessCover(
   const exclusions = contenders.filter((candidate) => deniesCover(candidate, search));
   const leadingExclusion = findLeadingExclusion(exclusions, covers, search);
   const exclusion = leadingExclusion ?? exclusions[0];
-  const isOutright = exclusion !== undefined && findExclusionScope(exclusion, search) !== "narrow";
 
-  const standingCovers = covers.filter((cover) => {
-    if (!exclusion) return true;
-    const saysMore = matchesMore(cover, exclusion, search);
-    if (leadingExclusion && matchesMore(exclusion, cover, search)) return saysMore && !isOutright;
-    const isOutscored =
-      exclusion.score - cover.score > MAX_PREFERENCE_SCORE_GAP && exclusion.clause.subject === null;
-    if (isOutright && isOutscored && !saysMore) return hasSubjectInTitle(cover.clause, search);
-    // A clause that mentions the subject in passing can't overrule an outright exclusion of it.
-    return saysMore || !isOutright || findCoverScope(cover, search) === "full";
-  });
-  const cover = selectPreferred(
-    standingCovers,
-    (candidate) => findCoverScope(candidate, search) === "full",
+  const standingCovers = covers.filter(
+    (candidate) =>
+      !exclusion || survivesExclusion(candidate, exclusion, exclusion === leadingExclusion, search),
   );
+  const cover = selectCover(standingCovers, search);
   if (!cover && exclusion) return assessExclusion(exclusion, covers.length > 0, search);
 
   const isSettled =
     cover &&
     getMatchedShare(search.facets, cover.matches) >= MIN_COVER_SHARE &&
-    !hasOpenPoint(covers, contenders, search);
+    !hasUnresolvedFacet(covers, contenders, search);
   if (!isSettled) return { verdict: null, primary: best };
   return {
     verdict: isUnconditional(cover, evidence, search) ? "covered" : "conditional",

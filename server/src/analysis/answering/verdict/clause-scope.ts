@@ -6,7 +6,8 @@ import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
 import type { TextRange } from "../../quote.types.ts";
 import { findChildren, getLeadInText } from "../clause-relations.ts";
 import { getConceptKey } from "../policy-index.ts";
-import { findUnaskedKinds } from "../retrieval/match-clauses.ts";
+import { GENERIC_EVENTS, isGenericEvent } from "../retrieval/evidence.ts";
+import { isSpecialBenefit, namesOtherObject } from "../retrieval/match-clauses.ts";
 import { findMentions, findSubjectMentions, type Mention } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 
@@ -109,8 +110,14 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
   const { text } = clause.quote;
   const subjectMentions = findSubjectMentions(text, search);
   if (clause.role !== "exclusion") return "full";
+  // "Tyres, for damage or theft" excludes only tyres, whichever entry of its list names the event.
+  const isForOtherObject =
+    subjectMentions.every(({ facets }) => facets.every(isGenericEvent)) &&
+    namesOtherObject(clause, search);
   const isNarrow =
-    RESTRICTING_LEAD_IN.test(text) || isNarrowerThanQuestion(text, subjectMentions, search);
+    isForOtherObject ||
+    RESTRICTING_LEAD_IN.test(text) ||
+    isNarrowerThanQuestion(text, subjectMentions, search);
   if (isNarrow && clause.form !== "table_row") return "narrow";
 
   const hasException =
@@ -137,10 +144,9 @@ export function findCoverScope({ clause }: Candidate, search: Search): CoverScop
   const grantedNames = grantedMentions.map(getName);
   if (subjectMentions.some((mention) => !grantedNames.includes(getName(mention)))) return "negated";
 
-  const isSpecialBenefit = findUnaskedKinds(clause.keys.title, search).some(
-    (kind) => kind === "benefit" || kind === "circumstance",
-  );
-  const isTitled = !isSpecialBenefit && hasSubjectInTitle(clause, search);
+  if (isSpecialBenefit(clause, search)) return "incidental";
+  if (hasSubjectInTitle(clause, search) || subjectMentions[0]?.startOffset === 0) return "full";
+
   const isListed =
     text.split(" ").length <= MAX_SHORT_CLAUSE_WORD_COUNT ||
     subjectMentions.some((mention) => {
@@ -150,9 +156,8 @@ export function findCoverScope({ clause }: Candidate, search: Search): CoverScop
   // Other concepts of the subject's own kind are alternatives to it: "fire, storm or theft".
   const askedKinds = subjectMentions.flatMap(({ facets }) => facets.map((facet) => facet.kind));
   const unaskedCount = findUnaskedConcepts(findMentions(text, search), search).filter(
-    (conceptId) => !askedKinds.includes(getConcept(conceptId).kind),
+    (conceptId) =>
+      !askedKinds.includes(getConcept(conceptId).kind) && !GENERIC_EVENTS.includes(conceptId),
   ).length;
-  return isTitled || (isListed && !isSpecialBenefit && unaskedCount < MIN_INCIDENTAL_CONCEPT_COUNT)
-    ? "full"
-    : "incidental";
+  return isListed && unaskedCount < MIN_INCIDENTAL_CONCEPT_COUNT ? "full" : "incidental";
 }

@@ -73,7 +73,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "scuba diving",
     terms: `scuba, underwater activities, underwater diving, sub aqua, diving licence,
-      deep sea diving`,
+      deep sea diving, scuba diving`,
     triggers: "padi, freediving, the bends, diving, dive",
     broader: ["water_sports", "hazardous_activity"],
   },
@@ -170,7 +170,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   bungee_jumping: {
     kind: "circumstance",
     label: "bungee jumping",
-    terms: "bungee, bungy",
+    terms: "bungee, bungy, bungee jumping",
     triggers: "zip line, zipline, zip wire",
     broader: ["hazardous_activity"],
   },

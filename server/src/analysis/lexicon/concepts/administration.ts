@@ -9,7 +9,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     triggers: `pay myself, pay towards, pay toward, my share, own pocket, chip in, my contribution,
       cough up, fork out, stump up, before insurance kicks in, before it kicks in,
       before the plan pays, before they pay, before cover starts paying, taken off my claim,
-      knocked off my claim, deducted from my claim, I contribute, I have to contribute`,
+      knocked off my claim, deducted from my claim, I contribute, I have to contribute, my pocket,
+      out of pocket, I owe`,
   },
   voluntary_excess: {
     kind: "administration",
@@ -40,7 +41,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     terms: "out of pocket limit, out of pocket maximum, maximum out of pocket",
     triggers: `out of pocket max, most I would pay, most I will pay, most I have to pay,
       most I could pay, most I would have to pay, most I will have to pay, most I could spend,
-      most I pay, worst case, cap on what I pay`,
+      most I pay, worst case, cap on what I pay, out of pocket`,
     policyTypes: ["health"],
   },
   premium: {
@@ -246,13 +247,14 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     terms: "working days, business days, time of payment, loss payment, settle the claim within",
     triggers: `how long does a claim take, how long will it take, when will I get paid, how fast,
       how long until I get, how quickly do they pay, how quickly will, how soon will I be paid,
-      how long does it take, how long to get paid, how long before I get`,
+      how long does it take, how long to get paid, how long before I get, have to pay me,
+      take to pay, to pay me`,
   },
   new_for_old: {
     kind: "administration",
     label: "new-for-old replacement",
     terms: "new for old, replacement cost, replacement value, as new, full replacement",
-    triggers: "brand new, new one, full price, what I paid",
+    triggers: "brand new, full price, what I paid",
     broader: ["claim_settlement"],
   },
   market_value: {
@@ -280,7 +282,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "setting",
     label: "replacement",
     terms: "replace, replacement",
-    triggers: "swap",
+    triggers: "swap, new one, new ones",
   },
   claim_count: {
     kind: "administration",
@@ -511,7 +513,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "legal action against the insurer",
     terms: "legal action against us, suit against us, arbitration, appraisal, bring legal action",
-    triggers: "sue you, sue the insurer, sue the insurance company, take you to court",
+    triggers: "sue you, sue the insurer, sue the insurance company, take you to court, sue them",
     broader: ["complaint"],
   },
   salvage: {

@@ -19,7 +19,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   valuables: {
     kind: "object",
     label: "valuables",
-    terms: "=valuables, high risk item, high value item, precious",
+    terms: "=valuables, high risk item, high value item",
     triggers: "expensive items, expensive things, expensive stuff, pricey, heirloom, valuable",
     broader: ["belongings"],
   },
@@ -147,7 +147,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     terms: `unauthorised use, unauthorised calls, unauthorised usage, fraudulent use, airtime abuse,
       unauthorised transactions, unauthorised network charges, forgery, unauthorized use`,
     triggers: `ran up a bill, runs up a bill, racks up, rack up, made calls, makes calls,
-      used my card, uses my card, spending spree, =cloned, card fraud, skimmed`,
+      used my card, uses my card, spending spree, =cloned, card fraud, skimmed, forge, forged`,
   },
   cash: {
     kind: "object",
@@ -443,7 +443,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     broader: ["keys"],
   },
   away_from_home: {
-    kind: "circumstance",
+    kind: "benefit",
     label: "things away from home",
     terms: `away from home, outside the home, away from the premises, anywhere in the world,
       temporarily removed, temporary removal, off premises, portable contents, personal possessions,

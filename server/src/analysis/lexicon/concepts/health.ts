@@ -15,7 +15,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
   treatment: {
     kind: "setting",
     label: "treatment",
-    terms: "treatment, treat, therapy, procedure",
+    terms: "treatment, treat, procedure",
     triggers: "fixed up, seen to",
   },
   hospital: {
@@ -261,7 +261,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
       nervous disorder, mental disorder, emotional`,
     triggers: `therapist, counsellor, counselor, shrink, depressed, anxious, panic attack, ptsd,
       bipolar, ocd, burnout, nervous breakdown, cbt, talking therapy, eating disorder, anorexia,
-      schizophrenia`,
+      schizophrenia, therapy`,
     broader: ["illness", "therapies"],
   },
   addiction: {

@@ -160,8 +160,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       contaminated fuel, inappropriate type or grade of fuel, wrong type of fuel`,
     triggers: `petrol in a diesel, diesel in a petrol, petrol in my diesel,
       petrol instead of diesel, diesel instead of petrol, wrong pump, unleaded in,
-      petrol into diesel, diesel into petrol, wrong petrol, wrong gas, drain the tank,
-      empty the tank`,
+      petrol into diesel, diesel into petrol, wrong petrol, wrong gas`,
     overrides: ["accidental_damage"],
     policyTypes: ["car", "other"],
   },
@@ -206,7 +205,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       continue your journey, complete your journey, travel expenses, emergency transport,
       trip interruption`,
     triggers: `get home, get me home, get us home, taxi home, far from home, miles from home, hotel,
-      stuck overnight`,
+      stuck overnight, put me up, put us up, somewhere to stay`,
     policyTypes: ["car", "other"],
   },
   courtesy_car: {
@@ -592,5 +591,12 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     triggers: `policyholder dies, owner dies, owner died, husband died, father died,
       inherited the car`,
     policyTypes: ["car", "home", "contents"],
+  },
+  fuel_draining: {
+    kind: "benefit",
+    label: "draining the fuel tank",
+    terms: "drain, flush",
+    triggers: "empty the tank, pump out",
+    policyTypes: ["car", "other"],
   },
 };
