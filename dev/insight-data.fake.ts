@@ -1,5 +1,5 @@
 import type { Alert, HighlightedSource, Insight, RenewalChange } from "@/api/generated";
-import { findOccurrence } from "@/libs/text-segments";
+import { findLastOccurrence } from "@/libs/text-segments";
 
 import { createFakeSource, FAKE_USER } from "./policy-data.fake";
 
@@ -63,7 +63,7 @@ export function createFakeInsight(overrides: Partial<Insight> = {}): Insight {
 }
 
 function createHighlightedSource(quote: string, highlightedText: string): HighlightedSource {
-  return { ...createFakeSource({ quote }), highlights: findOccurrence(quote, highlightedText) };
+  return { ...createFakeSource({ quote }), highlights: findLastOccurrence(quote, highlightedText) };
 }
 
 /** An excess that rose from £75 to £100. */

@@ -4,7 +4,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import type { DraftEditor } from "@/libs/drafts/draft-editor";
 import { useServices } from "@/libs/services/services-context";
 
-const KEEP_DRAFT_MESSAGE = "Keep it, and it will be here when you come back.";
+const KEEP_DRAFT_MESSAGE = "If you keep it, it will be here when you come back.";
 
 /** Asks whether to keep or discard the draft when its sheet closes. Either answer closes it. */
 export function useDraftClosePrompt(

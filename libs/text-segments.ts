@@ -23,8 +23,8 @@ export function findEnclosingRange<Range extends TextRange>(
   );
 }
 
-/** Returns the range of the first occurrence of `searchText`, or no range. */
-export function findOccurrence(text: string, searchText: string): TextRange[] {
-  const startOffset = text.indexOf(searchText);
+/** Returns the range of the last occurrence of `searchText`, or no range. */
+export function findLastOccurrence(text: string, searchText: string): TextRange[] {
+  const startOffset = text.lastIndexOf(searchText);
   return startOffset < 0 ? [] : [{ startOffset, endOffset: startOffset + searchText.length }];
 }

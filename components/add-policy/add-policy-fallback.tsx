@@ -20,7 +20,7 @@ export function AddPolicyFallback({ title, query }: AddPolicyFallbackProps): Rea
       <ScrollContent>
         <QueryFallback
           query={query}
-          errorTitle="We couldn't get ready to upload"
+          errorTitle="We couldn't load your account"
           skeleton={<FormSkeleton />}
         />
       </ScrollContent>

@@ -16,7 +16,7 @@ export function EmptyDraft({ isCompact }: { isCompact: boolean }): ReactElement 
   return (
     <View style={styles.container}>
       {hasIllustration && <Illustration name="documents" />}
-      <AppText variant="row" align="center">
+      <AppText variant="row" align="center" style={styles.title}>
         One policy, all its documents
       </AppText>
       <AppText variant="caption" color="textMuted" align="center">
@@ -28,4 +28,5 @@ export function EmptyDraft({ isCompact }: { isCompact: boolean }): ReactElement 
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", gap: 3, paddingTop: 6 },
+  title: { marginTop: 8 },
 });

@@ -20,6 +20,17 @@ import { PolicyCardRow } from "./policy-card-row";
 import { ReadingProgress } from "./reading-progress";
 
 const MAX_INSURER_LENGTH = 40;
+const MAX_SINGLE_LINE_CAPTION_LENGTH = 28;
+
+/** A long caption breaks between its parts, so that no line ends in the separator. */
+function formatCaption(policy: PolicyOverview, today: string): string {
+  const insurer = policy.insurer && truncateText(policy.insurer, MAX_INSURER_LENGTH);
+  const keyDate = preventWrapping(describeKeyDate(policy, today));
+  const caption = joinCaption(insurer, keyDate);
+  return insurer && caption.length > MAX_SINGLE_LINE_CAPTION_LENGTH
+    ? `${insurer}\n${keyDate}`
+    : caption;
+}
 
 export function PolicyCard({ policy }: { policy: PolicyOverview }): ReactElement {
   return (
@@ -41,7 +52,6 @@ export function PolicyCard({ policy }: { policy: PolicyOverview }): ReactElement
 
 function PolicyCardContent({ policy }: { policy: PolicyOverview }): ReactElement {
   const today = useToday();
-  const insurer = policy.insurer && truncateText(policy.insurer, MAX_INSURER_LENGTH);
 
   if (policy.progress) {
     return (
@@ -62,7 +72,7 @@ function PolicyCardContent({ policy }: { policy: PolicyOverview }): ReactElement
     <PolicyCardRow
       icon={<PolicyTypeIcon type={policy.type} subtype={policy.subtype} />}
       title={policy.name}
-      caption={joinCaption(insurer, preventWrapping(describeKeyDate(policy, today)))}
+      caption={formatCaption(policy, today)}
       price={<PolicyPrice policy={policy} />}
       state={getPolicyState(policy, today)}
     />

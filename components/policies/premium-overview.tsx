@@ -10,7 +10,7 @@ import { formatPrice, preventWrapping, truncateText } from "@/libs/format";
 import { describeCountdown, describeOmissions } from "@/libs/policies/policy-labels";
 import { findNextRenewal, MONTH_COUNT_BY_PERIOD, sumPremiums } from "@/libs/policies/premiums";
 
-const MAX_POLICY_NAME_LENGTH = 18;
+const MAX_POLICY_NAME_LENGTH = 15;
 
 /** Renders nothing until a policy is ready. */
 export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): ReactElement | null {
@@ -24,6 +24,9 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
   );
   const yearlyPrices = monthlyTotals.map(({ amount, currency }) =>
     formatPrice(amount * MONTH_COUNT_BY_PERIOD.year, currency),
+  );
+  const canAddPrice = policies.some(
+    ({ isOwner, status, premiumAmount }) => isOwner && status === "ready" && premiumAmount === null,
   );
 
   return (
@@ -40,6 +43,7 @@ export function PremiumOverview({ policies }: { policies: PolicyOverview[] }): R
         {omissionReasons.length > 0 && (
           <AppText variant="caption" color="overviewTextMuted">
             {describeOmissions(omissionReasons)}
+            {!mainPrice && canAddPrice && "\nOpen a policy to add its price."}
           </AppText>
         )}
       </Statistic>

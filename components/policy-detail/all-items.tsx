@@ -51,11 +51,11 @@ export function AllItems({
         <ScrollContent>
           <EmptyState
             illustration="search"
-            title={`Nothing under ${SECTION_TITLES[kind]}`}
+            title={query ? "No match in this section" : "We found nothing for this section"}
             message={
               otherKinds.length > 0
                 ? "There's something in another section."
-                : "Your policy may use other words. Try asking in your own."
+                : "Your policy may use other words, so try asking a question."
             }
           >
             {otherKinds.map((otherKind) => (

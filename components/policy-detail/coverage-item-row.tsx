@@ -39,8 +39,14 @@ export function CoverageItemRow({
     item.kind === "covered" && item.isOptional ? OPTIONAL_COVER_ICON : KIND_ICONS[item.kind];
   const isFigure = item.kind === "limit" || item.kind === "excess";
   const amountText = isFigure ? formatItemAmount(item, policy.currency) : null;
-  const amount = amountText ? <AppText variant="amount">{amountText}</AppText> : null;
+  const amount = amountText ? (
+    <AppText variant="amount" style={styles.amount}>
+      {amountText}
+    </AppText>
+  ) : null;
   const tiers = policy.selectedTier === null ? item.tiers : [];
+  const optionalLabel =
+    item.kind === "excluded" ? "Applies to optional cover" : "Only if you added it";
 
   return (
     <Touchable
@@ -54,9 +60,15 @@ export function CoverageItemRow({
           <AppText variant="row" style={styles.title}>
             {item.title}
           </AppText>
-          {!isNarrow && amount}
-          <View style={styles.pageLabel}>
-            <PageLabel policy={policy} source={item} />
+          <View style={styles.trailing}>
+            {amount && !isNarrow ? (
+              <>
+                {amount}
+                <Icon name="chevron-forward" size={15} color="iconMuted" />
+              </>
+            ) : (
+              <PageLabel policy={policy} source={item} />
+            )}
           </View>
         </View>
         {isNarrow && amount}
@@ -67,7 +79,7 @@ export function CoverageItemRow({
         ) : null}
         {(item.isOptional || tiers.length > 0) && (
           <View style={styles.badges}>
-            {item.isOptional && <Badge label="Only if you added it" tone="warning" />}
+            {item.isOptional && <Badge label={optionalLabel} tone="warning" />}
             {tiers.map((tier) => (
               <Badge key={tier} label={tier} tone="neutral" />
             ))}
@@ -90,6 +102,6 @@ const styles = StyleSheet.create({
   badges: { flexDirection: "row", flexWrap: "wrap", gap: 4, marginTop: 4 },
   titleLine: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   title: { flex: 1 },
-  // A common width aligns the amounts to its left.
-  pageLabel: { minWidth: 46, alignItems: "flex-end", paddingTop: 2 },
+  trailing: { minHeight: 22, maxWidth: "55%", flexDirection: "row", alignItems: "center", gap: 3 },
+  amount: { flexShrink: 1 },
 });

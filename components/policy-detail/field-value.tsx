@@ -50,13 +50,13 @@ export function FieldValue({
   );
 }
 
-/** Stands for a value that the documents don't state. `noun` completes "Add …" and "No …". */
+/** Stands for a value that the documents don't state. `noun` completes "Add …" and "Unknown …". */
 export function MissingValue({ policy, field, noun }: FieldProps & { noun: string }): ReactElement {
   if (policy.isOwner)
     return <TextLink label={`Add ${noun}`} onPress={() => openEditor({ policy, field })} />;
   return (
     <AppText variant="callout" color="textMuted">
-      No {noun} given
+      Unknown {noun}
     </AppText>
   );
 }

@@ -87,7 +87,6 @@ function RemoveDocumentButton({
   documentId: string;
   title: string;
 }): ReactElement {
-  const { colors } = useTheme();
   const { confirmAction } = useServices();
   const deletion = useDeleteDocument();
 

@@ -29,6 +29,13 @@ function createOpenAction(label: string, policyId: string): BannerAction {
   return { label, onPress: () => router.push(`/policies/${policyId}`) };
 }
 
+function createRenewalAction(renewalOf: string): BannerAction {
+  return {
+    label: "Add its renewal",
+    onPress: () => router.navigate({ pathname: "/add-policy", params: { renewalOf } }),
+  };
+}
+
 function PeriodNotice({ policy }: { policy: Policy }): ReactElement | null {
   const state = getPolicyState(policy, useToday());
   const [newestVersion] = policy.versions;
@@ -42,7 +49,11 @@ function PeriodNotice({ policy }: { policy: Policy }): ReactElement | null {
   }
   if (state === "ended" && policy.endDate) {
     return (
-      <Banner tone="warning" message={`This policy ended on ${formatDate(policy.endDate)}.`} />
+      <Banner
+        tone="warning"
+        message={`This policy ended on ${formatDate(policy.endDate)}.`}
+        action={policy.isOwner ? createRenewalAction(policy.id) : undefined}
+      />
     );
   }
   if (state === "upcoming" && policy.startDate) {

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconCircle } from "@/components/ui/icon-circle";
 import { QuoteCard } from "@/components/ui/quote-card";
-import { findOccurrence } from "@/libs/text-segments";
+import { findLastOccurrence } from "@/libs/text-segments";
 
 interface QuotedFigureProps {
   icon: IconName;
@@ -42,7 +42,8 @@ export function QuotedFigure({
       <QuoteCard
         label="Your policy"
         source={source}
-        highlights={findOccurrence(source.quote, figure)}
+        // The quote of a table cell runs from the start of its row, past any equal figures.
+        highlights={findLastOccurrence(source.quote, figure)}
       />
     </Card>
   );

@@ -47,6 +47,24 @@ export function SummaryCard({ policy }: { policy: Policy }): ReactElement {
         </Figure>
       </View>
       <PolicyPeriod policy={policy} />
+      <SchedulePrompt policy={policy} />
+    </Card>
+  );
+}
+
+/** Explains the empty fields of a policy that has only a summary or a booklet. */
+function SchedulePrompt({ policy }: { policy: Policy }): ReactElement | null {
+  const hasPersonalFigures = policy.premiumAmount !== null || policy.endDate !== null;
+  if (!policy.isOwner || hasPersonalFigures || policy.documentKinds.includes("schedule"))
+    return null;
+  return (
+    <Card isInset style={styles.prompt}>
+      <Caption text="We found no price or renewal date. They're usually on your schedule." />
+      <TextLink
+        label="Add your schedule"
+        hasChevron
+        onPress={() => router.navigate({ pathname: "/add-policy", params: { addTo: policy.id } })}
+      />
     </Card>
   );
 }
@@ -103,6 +121,7 @@ function Caption({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
+  prompt: { alignItems: "flex-start", gap: 4 },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   figure: { flexGrow: 1, minWidth: "44%", maxWidth: "100%", gap: 3 },
   labelLine: {

@@ -40,6 +40,8 @@ export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
     defaultValues: getPolicyFormDefaults(policy),
   });
   const { control } = form;
+  // A date picker can't take the focus, so the period leads the form when a date was asked for.
+  const isPeriodFirst = focusedField === "startDate" || focusedField === "endDate";
   const currencyLabels = Object.fromEntries(
     listCurrencyOptions(policy.currency).map((code) => [code, code]),
   );
@@ -52,10 +54,12 @@ export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
       buildUpdate={(values) => buildPolicyUpdate(policy, values)}
     >
       <CheckBanner policy={policy} />
+      {isPeriodFirst && <PeriodFields control={control} />}
       <FormTextField
         control={control}
         name="premiumAmount"
         label="Premium"
+        placeholder="The price of your policy"
         inputMode="decimal"
         autoFocus={focusedField === "premiumAmount"}
       />
@@ -77,10 +81,11 @@ export function EditSheet({ title, policy }: PolicySheetProps): ReactElement {
         control={control}
         name="excessAmount"
         label="Excess (you pay)"
+        placeholder="Your part of each claim"
         inputMode="decimal"
         autoFocus={focusedField === "excessAmount"}
       />
-      <PeriodFields control={control} />
+      {!isPeriodFirst && <PeriodFields control={control} />}
       <ListGroup>
         <ChoiceRow
           control={control}

@@ -61,7 +61,7 @@ test("policy sub-screens", async ({ page }) => {
   await captureScreen(page, "policy-items");
 
   await page.getByLabel("Search this policy").fill("volcano");
-  await expect(page.getByText("Nothing under Not covered")).toBeVisible();
+  await expect(page.getByText("No match in this section")).toBeVisible();
   await captureScreen(page, "policy-items-no-match");
 });
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { createFakeDocument, createFakeItem } from "@/dev/policy-data.fake";
+import { createFakeDocument, createFakeItem, getRelativeDate } from "@/dev/policy-data.fake";
 import { stubResponse } from "@/test/fake-api/fake-api";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { createPolicySource, openPolicy, POLICY_ID } from "@/test/open-policy";
@@ -30,6 +30,22 @@ describe("a policy's summary", () => {
     await pressButton("Add premium");
 
     expect(await screen.findByLabelText("Premium")).toHaveProp("autoFocus", true);
+  });
+
+  it("offers to add the schedule to a booklet that has no price or dates", async () => {
+    await openPolicy({ documentKinds: ["booklet"], premiumAmount: null, endDate: null });
+
+    await pressButton("Add your schedule");
+
+    expect(screen).toHavePathnameWithParams(`/add-policy?addTo=${POLICY_ID}`);
+  });
+
+  it("offers to add the renewal of a policy that has ended", async () => {
+    await openPolicy({ endDate: getRelativeDate(-1) });
+
+    await pressButton("Add its renewal");
+
+    expect(screen).toHavePathnameWithParams(`/add-policy?renewalOf=${POLICY_ID}`);
   });
 
   it("says what to check about a date that rests on the locale", async () => {
