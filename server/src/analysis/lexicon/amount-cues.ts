@@ -26,7 +26,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "other",
     side: "before",
     pattern:
-      /\b(?:(?:example|instance|e\.g\.)[,:]? (?:if|say|suppose)\b|^(?:suppose|say|assume)\b|^if (?:we|you|your)\b(?![^,]*\bwe will\b)[^,]*$|instal?lments? of $)/,
+      /\b(?:(?:example|instance|e\.g\.)[,:]? (?:if|say|suppose)\b|based on an? \d|^(?:suppose|say|assume)\b|^if (?:we|you|your)\b(?![^,]*\bwe will\b)[^,]*$|instal?lments? of $)/,
   },
   {
     meaning: "other",
@@ -42,6 +42,12 @@ export const AMOUNT_CUES: AmountCue[] = [
   },
   {
     meaning: "excess",
+    side: "before",
+    pattern:
+      /\b(?:excess|deductible) has (?:been )?(?:increased|reduced|changed) (?:from \S+ )?to $/,
+  },
+  {
+    meaning: "excess",
     side: "after",
     pattern:
       /^ (?:(?!for|of|on|less|in|the|and|or|after|with|per)[a-z]+ )?(?:excess|deductible|ded|co-?pay(?:ment)?|co-?insurance)\b(?!:| of\b| \W?\d)/,
@@ -50,13 +56,13 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "excess",
     side: "before",
     pattern:
-      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|(?:^|\b(?:pay|for|bear|excluding|less):? )the first |\byou (?:also |must |will |have to |need to )*pay:? )$/,
+      /(?:(?<!\b(?:in|vehicle|car|hire) )\b(?:excess(?:es)?|deductibles?|co-?pay(?:ment)?|co-?insurance)(?: amount| payable| applies| per \w+| for [\w ,]{1,50}?| on [\w ]{1,30}?)?(?: of| is| are| will be| shall be|:| [–-])? \(?|(?:^|\b(?:pay|for|bear|excluding|less):? )the first |\byou (?:also |must |will |have to |need to )*pay(?::| a contribution of)? )$/,
   },
   {
     meaning: "limit",
     side: "before",
     pattern:
-      /\b(?:up ?to|maximum|max\.?|limit(?:ed)?|capped|restricted|(?:not|no|never|nor)\b[^.;]{0,40}\b(?:more than|exceed(?:ing)?))(?: (?:of|to|at|is|a|an|the|total|value|amount|sum|limit|overall|in|aggregate|benefit))*:? \(?$/,
+      /\b(?:up ?to|maximum|max\.?|limit(?:ed)?|capped|restricted|(?:not|no|never|nor)\b[^.;]{0,40}\b(?:(?:more|greater) than|exceed(?:ing)?|paid (?:above|over))|to (?:a|the) (?:total|value|sum)|benefit amount)(?: (?:of|to|at|is|a|an|the|total|value|amount|sum|limit|overall|in|all|aggregate|benefit))*:? \(?$/,
   },
   {
     meaning: "limit",
@@ -67,7 +73,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "limit",
     side: "before",
     pattern:
-      /(?:(?<!\byou (?:must |will |have to )?)\b(?:pay|pays|contribute|reimburse|cover|covered for|insured for|benefit of|payment of|lump sum of|allowance of)(?: you| your estate| the sum of)?|\bsum (?:insured|assured)(?: of| is)?:?|\bany amount (?:over|above|exceeding|in excess of|more than)) $/,
+      /(?:(?<!\byou (?:must |will |have to )?)\b(?:pay|pays|advance|contribute|contribution of|reimburse|cover|covered for|insured for|benefit of|payment of|lump sum of|allowance of)(?: you| your estate| the sum of)?|\bsum (?:insured|assured)(?: of| is)?:?|\bany amount (?:over|above|exceeding|in excess of|more than)) $/,
   },
   {
     meaning: "limit",
@@ -77,7 +83,8 @@ export const AMOUNT_CUES: AmountCue[] = [
   {
     meaning: "limit",
     side: "after",
-    pattern: /^ (?:limit|maximum|max|in total|in all|cover|sub-?limit)\b/,
+    pattern:
+      /^ (?:limit|maximum|max|in total|in all|cover|sub-?limit|(?:for each|per|a) (?:night|day)\b.{0,20}\bhospital)\b/,
   },
   {
     meaning: "other",

@@ -1,5 +1,5 @@
 const CONTRACTION =
-  /\b(?:won't|can't|cannot)|n't\b|'(?:ll|re|ve)\b|(?<=\b(?:what|there|that|it|who))'s\b/g;
+  /\b(?:won't|can't|cannot)|n't\b|'(?:ll|re|ve)\b|'s\b(?<=\b(?:what|there|that|it|who)'s)/g;
 const CURLY_APOSTROPHE = /[’‘`]/g;
 
 const EXPANSIONS: Record<string, string> = {
@@ -24,4 +24,9 @@ export function normalizeCueText(text: string): string {
 /** Compiles a table of regular expression sources into one pattern that matches whole words. */
 export function compileCues(sources: string[], flags = ""): RegExp {
   return new RegExp(`\\b(?:${sources.join("|")})(?![a-z])`, flags);
+}
+
+/** Returns a case-insensitive pattern that matches wherever one of `patterns` does. */
+export function joinPatterns(patterns: RegExp[], extraFlags = ""): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join("|"), `i${extraFlags}`);
 }

@@ -4,7 +4,7 @@ export const FORMULAIC_WORDS: ReadonlySet<string> = new Set(
   applies apply are arise arises arising as associated at attributable be because being below benefit benefits
   but by can case cases cause caused causes certain charges circumstances claim claims company
   connected connection consequence contributed cost costs cover coverage coverages covered covers
-  damage damaged definition described destruction direct directly do does due during each either
+  damage damaged definition described destruction direct directly do does due during each either endorsement
   event events exception exceptions exclude excluded excludes excluding exclusion exclusions expense
   expenses extension extensions extra fees first following follows for from happening has have however if in include
   included includes including incurred indirectly insurance insure insured insurer insurers is it items

@@ -9,6 +9,19 @@ describe("findSentenceRole", () => {
     ["This insurance will pay up to the limit of cover for a lost passport.", "cover"],
     ["Subject to the limit of liability, we will pay for towing.", "cover"],
     ["Mobile phones are covered against theft.", "cover"],
+    ["Northlark will pay for a lost ticket.", "cover"],
+    ["Your garden cover also extends to ponds.", "cover"],
+    ["You have cover for a stolen mower.", "cover"],
+    ["The proceeds will be paid to your estate.", "cover"],
+    ["Northlark will not pay for a lost ticket.", "exclusion"],
+    ["Coverage under this Part will not apply to trailers.", "exclusion"],
+    ["Cover is not available for houseboats.", "exclusion"],
+    ["In no event shall we be liable for stored fuel.", "exclusion"],
+    ["Underwriters shall have no liability for jet skis.", "exclusion"],
+    ["Sprains do not qualify.", "exclusion"],
+    ["Key cover is no longer included.", "exclusion"],
+    ["Hair loss is not something your plan covers.", "exclusion"],
+    ["Our liability will be limited to a refund of premiums.", "exclusion"],
     ["We won't pay for cracked tiles.", "exclusion"],
     ["We don't provide Towing Coverage for any trailer.", "exclusion"],
     ["There is no cover for drones.", "exclusion"],
@@ -30,6 +43,7 @@ describe("findSentenceRole", () => {
     "See the section 'What is not covered'.",
     "Frost damage (though we do cover frozen pipes)",
     "You will not receive a refund.",
+    "We will give you a copy of the report.",
   ])("finds no role of its own in %j", (sentence) => {
     expect(findSentenceRole(sentence)).toBeNull();
   });

@@ -6,6 +6,7 @@ import type { Clause, Statement } from "./clauses.types.ts";
 import { findDefinedTerm, isSectionHeading, readBareName, readSubject } from "./labels.ts";
 import type { Scope } from "./outline.ts";
 import { buildQuoteContext } from "./quote-context.ts";
+import { splitSentenceTexts } from "./sentences.ts";
 
 const INCLUDED_COLUMN = /\b(?:included|standard) (?:benefits|cover)/i;
 
@@ -38,7 +39,8 @@ function findContinuedSubject({ form, label }: Statement, previous: Clause | nul
 
 /** A peril that is too long for a subject gives its opening words. */
 function findRowSubject({ label, quote }: Clause): string | null {
-  const [mainPart = ""] = quote.text.split(CLAUSE_BOUNDARY, 1);
+  const [sentence = ""] = splitSentenceTexts(quote.text);
+  const [mainPart = ""] = sentence.split(CLAUSE_BOUNDARY, 1);
   const [head = ""] = mainPart.split(PREPOSITION_BOUNDARY, 1);
   return readSubject(label ?? quote.text) ?? readSubject(mainPart) ?? readSubject(head);
 }

@@ -23,6 +23,11 @@ describe("roles", () => {
       "exclusion",
     ],
     ["a lead-in without markers", "We will not pay for:\nKayaks or their paddles", "exclusion"],
+    [
+      "a negated lead-in",
+      "## What is covered\nThis offer isn't available for:\n- Kayaks",
+      "exclusion",
+    ],
     ["a cross", "## Highlights\n✗ Kayaks", "exclusion"],
     ["a tick", "## Highlights\n✓ Kayaks", "cover"],
     ["an exception to cover", "We cover all sports gear except:\n- Kayaks", "exclusion"],
@@ -33,6 +38,25 @@ describe("roles", () => {
     const { findClause } = readCoverage("contents", markup);
 
     expect(findClause("Kayaks")?.role).toBe(expected);
+  });
+
+  it.each([
+    ["Is my kayak covered?", "Yes. Just chain the kayak up.", "cover"],
+    ["Is my kayak covered?", "No, a kayak needs a boat policy.", "exclusion"],
+    ["Can I add a kayak later?", "Yes. Just ring us about the kayak.", "other"],
+  ])("reads %j answered with %j as %s", (question, answer, expected) => {
+    const { findClause } = readCoverage("contents", `## ${question}\n${answer}`);
+
+    expect(findClause("kayak")?.role).toBe(expected);
+  });
+
+  it("does not read a warning under a cover heading as cover", () => {
+    const { findClause } = readCoverage(
+      "car",
+      "## What is insured?\n! Cars under five years old only",
+    );
+
+    expect(findClause("five years")?.role).toBe("limit");
   });
 
   it("splits a paragraph where an exclusion follows a promise", () => {
@@ -116,6 +140,27 @@ describe("structure", () => {
     const { findClause } = readCoverage("travel", BAGGAGE_SECTION);
 
     expect(findClause("tents")?.sectionIndex).toBe(findClause("stolen baggage")?.sectionIndex);
+  });
+
+  it("keeps a run-in heading with the sentence after it", () => {
+    const { clauses } = readCoverage("life", "Cave Diving. We will not pay for a death in a cave.");
+
+    expect(clauses).toMatchObject([{ label: "Cave Diving", role: "exclusion" }]);
+  });
+
+  it("keeps a benefit's name when a heading of the same level follows it at once", () => {
+    const { findClause } = readCoverage("home", "## Flood\n## We cover:\nDamage by a river.");
+
+    expect(findClause("river")?.subject).toBe("Flood");
+  });
+
+  it("does not take the logo above the title for a benefit", () => {
+    const { findClause } = readCoverage(
+      "contents",
+      "# Tallowby\n## Contents insurance\n### What we cover\n- Stolen kayaks",
+    );
+
+    expect(findClause("kayaks")?.subject).toBeNull();
   });
 
   it("starts a new section at the next benefit", () => {

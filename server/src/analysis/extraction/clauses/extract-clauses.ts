@@ -7,17 +7,16 @@ import type { PolicyFacts } from "../fields/fields.types.ts";
 import { applySchedule, getProduct } from "./apply-schedule.ts";
 import { buildClause, type Surroundings } from "./build-clause.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
+import { restoreDisplacedHeadings } from "./displaced-headings.ts";
+import { resolveExclusionLists } from "./exclusion-lists.ts";
 import { findNamingClause, findUnindentedLeadIn } from "./implicit-parents.ts";
+import { resolveImpliedCover } from "./implied-cover.ts";
 import { getInheritedRole } from "./inherited-role.ts";
 import { findRunInLabel, readBareName } from "./labels.ts";
+import { markOptionalSections } from "./optional-sections.ts";
 import { createScopeReader, type Scope } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
 import { findSeparator, toContextSpan } from "./quote-context.ts";
-import {
-  markOptionalSections,
-  resolveExclusionLists,
-  resolveImpliedCover,
-} from "./section-rules.ts";
 import { findInlineRow, isDataRow, readTableStatements } from "./table-statements.ts";
 
 function readStatements(block: Block, surroundings: Surroundings, product: Product): Statement[] {
@@ -87,11 +86,9 @@ function endsExclusions(
     : statement?.role === "definition" && scope.isInGlossary;
 }
 
-function appendDocument(
-  clauses: Clause[],
-  { blocks, pages }: DocumentLayout,
-  product: Product,
-): void {
+function appendDocument(clauses: Clause[], layout: DocumentLayout, product: Product): void {
+  const { pages } = layout;
+  const blocks = restoreDisplacedHeadings(layout.blocks);
   const { readScope, closeRoleHeading } = createScopeReader(blocks);
   const clausesByBlock = new Map<number | null, Clause[]>();
   let sectionHeading: Scope["sectionHeading"] | undefined;
@@ -123,5 +120,5 @@ export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): C
   const clauses: Clause[] = [];
   for (const layout of layouts) appendDocument(clauses, layout, product);
   const resolvedClauses = resolveImpliedCover(resolveExclusionLists(clauses), product);
-  return applySchedule(markOptionalSections(resolvedClauses), facts);
+  return applySchedule(markOptionalSections(resolvedClauses, product), facts);
 }

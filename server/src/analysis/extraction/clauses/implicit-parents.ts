@@ -1,5 +1,6 @@
 import type { Block } from "../../layout/layout.types.ts";
 import { startsInLowercase } from "../../layout/text-patterns.ts";
+import { IMPRINT } from "../../lexicon/item-wording.ts";
 import { LEAD_IN_END } from "../../lexicon/role-cues.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
@@ -45,6 +46,7 @@ export function findNamingClause(
 ): Clause | null {
   if (form !== "paragraph" || label !== null || readBareName(quote.text) !== null) return null;
   if (previous?.parentIndex !== null || previous.role === "other") return null;
+  if (IMPRINT.test(quote.text)) return null;
   const canBeName =
     previous.form === "list_item" || (previous.form === "paragraph" && previous.label !== null);
   return canBeName && readBareName(previous.quote.text) !== null ? previous : null;

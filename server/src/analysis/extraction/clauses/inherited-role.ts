@@ -2,7 +2,7 @@ import type { Block } from "../../layout/layout.types.ts";
 import { EXCESS_WORD } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
-import { EXCESS_LEAD_IN } from "../../lexicon/role-cues.ts";
+import { EXCESS_LEAD_IN, findAnswerRole } from "../../lexicon/role-cues.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import type { Surroundings } from "./build-clause.ts";
 import type { Clause } from "./clauses.types.ts";
@@ -31,12 +31,24 @@ function findLeadInRole({ parent, scope }: Surroundings): InheritedRole | null {
   return isStated ? { role, roleSource: "lead_in", isBinding: true } : null;
 }
 
+function findQuestionRole(
+  { span }: Block,
+  { scope, previous }: Surroundings,
+): InheritedRole | null {
+  const role = previous ? null : findAnswerRole(scope.headingPath.at(-1) ?? "", span.text);
+  return role && { role, roleSource: "wording", isBinding: false };
+}
+
 function findMarkerRole(block: Block, { scope, previous }: Surroundings): InheritedRole | null {
   if (block.kind !== "list_item") return null;
   const role = scope.roleHeading?.role;
   const isDirect = role !== undefined && !scope.isRoleIndirect;
   if (block.marker === "tick" && (!isDirect || role === "cover")) {
     return { role: "cover", roleSource: "marker", isBinding: true };
+  }
+  // A warning sign marks a restriction, even when the layout has missed the heading over it.
+  if (block.marker === "warning" && role === "cover") {
+    return { role: "limit", roleSource: "marker", isBinding: false };
   }
   const isEntry = role === "exclusion" || (role === "limit" && block.marker === "warning");
   if (!isEntry || INSURER_OPENING.test(block.span.text)) return null;
@@ -101,6 +113,7 @@ export function getInheritedRole(
   return (
     findLabelRole(block, label) ??
     findLeadInRole(surroundings) ??
+    findQuestionRole(block, surroundings) ??
     findMarkerRole(block, surroundings) ??
     findDefinitionRole(block, label, surroundings) ??
     getHeadingRole(block, label, surroundings)

@@ -20,17 +20,19 @@ const LABEL_SUFFIX =
   /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?| section$| \((?:pg|page)\.? ?[\d -]+\)|[\s*^†#:.,;–—-])+$/i;
 /** A heading that names the document or a part of it, and no benefit. */
 const GENERIC_HEADING =
-  /^\(|\b(?:policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details?|table of|hotline|^items? \d|things|options|types? of|guide|benefits of|product|company|version|faqs?|^key$)\b|\?$/i;
+  /^\(|\b(?:^extensions?$|policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details?|table of|hotline|^items? \d|things|options|types? of|guide|benefits of|product|company|version|faqs?|^key$)\b|\?$/i;
 const ONE_WORD_BENEFIT = /^(?:loss|damage|liability|accident)(?: cover(?:age)?s?)?$/i;
 const LETTER_SUFFIX = / A$/;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;
+/** A run-in heading that ends in a full stop: "Grace Period. You have 31 days…". */
+const TITLE_CASE_LABEL = /^([A-Z][a-z]{3,}(?: (?:[A-Z][a-z]+|of|and|or)){0,4})\. (?=[A-Z])/;
 /** A figure, its basis or an example after a row's name. */
 const ROW_LABEL_NOTE =
   /^\S*[$£€]\S+ | \(?(?:[$£€₹]|rs\.? ?\d|up to\b|each (?:person|occurrence|accident)|state minimum|(?<!\()e\.?g\b|per (?:any|person|claim|item)\b).*$/gi;
 const LABEL_END = /[:.–—-]$/;
 const TEXT_AFTER_LABEL = /^(?:$|\s*[:–—(-]|\s+[A-Z“"])/;
 const SENTENCE_WORD =
-  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|^any|note|reminder|important|includ(?:es?|ing))\b/i;
+  /\b(?:is|are|will|must|may|shall|means|we|you|following|example|^any|note|reminder|important|includ(?:es?|ing)|apart from|except|unless)\b/i;
 const DEFINITION_OPENING =
   /^[“"‘']{0,2}([A-Z][^“”".:;]{1,50}?)[”"’']{0,2}:? (?:means|shall mean|refers? to|is defined as)\b|^[“"‘]{1,2}([A-Z][^“”"]{1,50})[”"] (?:is|are)\b/;
 
@@ -78,7 +80,8 @@ export function findRunInLabel({
     boldText.length > 2 &&
     boldText.length <= MAX_LABEL_LENGTH &&
     (LABEL_END.test(boldText) || TEXT_AFTER_LABEL.test(span.text.slice(boldText.length)));
-  const label = isBoldLabel ? boldText : RUN_IN_LABEL.exec(span.text)?.[1];
+  const plainLabel = (RUN_IN_LABEL.exec(span.text) ?? TITLE_CASE_LABEL.exec(span.text))?.[1];
+  const label = isBoldLabel ? boldText : plainLabel;
   if (
     !label ||
     SENTENCE_WORD.test(label) ||

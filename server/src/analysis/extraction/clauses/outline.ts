@@ -17,6 +17,7 @@ const MAX_HEADING_REACH_PAGES = 3;
 /** A role heading that applies to the whole policy and not to the benefit before it. */
 const POLICY_WIDE_HEADING =
   /\b(?:general|all (?:\w+ )?sections|whole|entire|policy|definitions|glossary)\b/i;
+const DOCUMENT_TITLE = /\b(?:insurance|policy|schedule|certificate|summary|plan)\b/i;
 const SECTION_WORD = /(?<!sub-?)\bsection\b/i;
 const BARE_OPTIONAL_HEADING = /^optional(?: (?:additional|extras?|covers?|benefits?))*:?$/i;
 
@@ -44,6 +45,12 @@ export interface Scope {
   isIllustration: boolean;
 }
 
+/** Returns the index of the heading that names the document, or -1. A heading before it is a logo. */
+function findTitleIndex(blocks: Block[]): number {
+  const textIndex = blocks.findIndex(({ kind }) => kind !== "heading");
+  return blocks.slice(0, textIndex).findIndex(({ span }) => DOCUMENT_TITLE.test(span.text));
+}
+
 function readHeadings(blocks: Block[]): Map<number, OutlineHeading> {
   const blockCounts = new Map<number, number>();
   for (const index of blocks.flatMap(({ headingIndexes }) => headingIndexes)) {
@@ -53,6 +60,7 @@ function readHeadings(blocks: Block[]): Map<number, OutlineHeading> {
     MIN_TITLED_BLOCK_COUNT,
     blocks.length * MIN_TITLE_BLOCK_SHARE,
   );
+  const titleIndex = findTitleIndex(blocks);
   const headings = new Map<number, OutlineHeading>();
   for (const { index, span, headingIndexes } of blocks) {
     const blockCount = blockCounts.get(index);
@@ -64,10 +72,13 @@ function readHeadings(blocks: Block[]): Map<number, OutlineHeading> {
     const role = findHeadingRole(span.text);
     // "Excess" in a glossary is a term.
     const isTerm = parent?.role === "definition" && (role === "excess" || role === "limit");
-    const isTitle = blockCount >= minTitleBlockCount && !isSectionHeading(span.text);
+    const isTitle =
+      (blockCount >= minTitleBlockCount || index < titleIndex) && !isSectionHeading(span.text);
+    // "Policy conditions" as a title stands over the cover too.
+    const isWordingTitle = role === "condition" && index === titleIndex;
     headings.set(index, {
       span,
-      role: isTerm ? null : ((keepsParentRole ? parent.role : null) ?? role),
+      role: isTerm || isWordingTitle ? null : ((keepsParentRole ? parent.role : null) ?? role),
       subject: isTitle ? null : readSubject(span.text),
     });
   }

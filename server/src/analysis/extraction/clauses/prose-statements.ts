@@ -1,5 +1,5 @@
 import { sliceSpan } from "../../layout/spans.ts";
-import type { Span } from "../../quote.types.ts";
+import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 import { readProseAmounts } from "./amount-meanings.ts";
 import type { ClauseAmount, RoleEvidence, Statement } from "./clauses.types.ts";
 import { type InheritedRole, resolveRole } from "./resolve-role.ts";
@@ -39,6 +39,20 @@ function groupSentences(span: Span, inherited: InheritedRole): SentenceGroup[] {
   return groups;
 }
 
+/** A run-in heading with a full stop is no statement, so it joins the sentence after it. */
+function mergeLabelSentence(groups: SentenceGroup[], label: string | null): SentenceGroup[] {
+  const [labelGroup, nextGroup, ...laterGroups] = groups;
+  if (!nextGroup || labelGroup?.sentences.length !== 1) return groups;
+  const { first } = labelGroup;
+  const sentences = [first, ...nextGroup.sentences];
+  const fits = sentences.every(
+    ({ span }) => span.endOffset - first.span.startOffset <= MAX_QUOTE_LENGTH,
+  );
+  return fits && first.span.text === `${label}.`
+    ? [{ ...nextGroup, first, sentences }, ...laterGroups]
+    : groups;
+}
+
 /** Moves amounts that were found in `part` to their offsets in `whole`. */
 export function shiftAmounts(amounts: ClauseAmount[], part: Span, whole: Span): ClauseAmount[] {
   const shift = part.startOffset - whole.startOffset;
@@ -55,7 +69,8 @@ export function readProseStatements(
   inherited: InheritedRole,
   opening: Pick<Statement, "form" | "label">,
 ): Statement[] {
-  return groupSentences(span, inherited).map(({ role, roleSource, first, sentences }, index) => {
+  const groups = mergeLabelSentence(groupSentences(span, inherited), opening.label);
+  return groups.map(({ role, roleSource, first, sentences }, index) => {
     const endOffset = Math.max(...sentences.map((sentence) => sentence.span.endOffset));
     const quoteSpan = sliceSpan(
       span,

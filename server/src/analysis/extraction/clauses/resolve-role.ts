@@ -1,11 +1,13 @@
 import { LIMIT_WORD } from "../../lexicon/amount-cues.ts";
-import { PROMISE_OPENING } from "../../lexicon/item-wording.ts";
+import { PROMISE_OPENING } from "../../lexicon/promise-wording.ts";
 import {
   CONDITION_LEAD_IN,
   CONDITIONAL_EXCEPTION_LEAD_IN,
   EXCEPTION_LEAD_IN,
   EXCESS_LEAD_IN,
   findSentenceRole,
+  hasNegatedGrant,
+  LEAD_IN_END,
 } from "../../lexicon/role-cues.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
@@ -13,8 +15,11 @@ import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 const ELABORATION =
   /^(?:you|your claim (?:is|arises)|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
 const FIGURE_WITH_OBJECT = /^\S{0,3}[$£€][\d,]+ (?:for|on) (?!each|every|any one)/;
+const SUBORDINATE_CLAUSE =
+  / \(| (?:if|when|where|while|that|which|who|because|but|provided|as long as|unless)\b/i;
+const POLICY_OPENING = /^(?:this|your) (?:policy|insurance) /i;
 const MONEY_OR_ONLY = /[$£€%]|\b(?:only|excess|clauses|endorsements?)\b/i;
-const EXCEPTION_OPENING = /^(?:however|but|except|nevertheless)\b|\bwe (?:do|will still) /i;
+const EXCEPTION_OPENING = /^(?:however|but|except(?:ion)?|nevertheless)\b|\bwe (?:do|will still) /i;
 
 /** The role that a statement takes from its surroundings when its own wording states none. */
 export interface InheritedRole extends RoleEvidence {
@@ -34,12 +39,21 @@ export function getListRole(role: ClauseRole, leadInText: string): ClauseRole {
   return role === "cover" && CONDITION_LEAD_IN.test(leadInText) ? "condition" : role;
 }
 
+/** The negation in "Hotel costs if your home can't be insured" belongs to a subordinate clause. */
+export function deniesCover(sentence: string): boolean {
+  const [mainClause = ""] = sentence.split(SUBORDINATE_CLAUSE, 1);
+  return hasNegatedGrant(mainClause) && isFullSentence(mainClause);
+}
+
 function resolveUnstatedRole(sentence: string, { role, roleSource }: InheritedRole): ClauseRole {
   // A summary's restrictions include bare exclusions: "Claims in the first 14 days".
   if (role === "limit" && roleSource === "marker") {
     return isNounPhrase(sentence) && !LIMIT_WORD.test(sentence) && !MONEY_OR_ONLY.test(sentence)
       ? "exclusion"
       : role;
+  }
+  if (role === "cover" && deniesCover(sentence)) {
+    return LEAD_IN_END.test(sentence) ? "exclusion" : "condition";
   }
   // "$750 for other items" is a limit even in a list of exclusions.
   if (role === "exclusion" && FIGURE_WITH_OBJECT.test(sentence)) return "limit";
@@ -66,6 +80,7 @@ function isCueIncidental(
       !PROMISE_OPENING.test(sentence)
     );
   }
+  if (statedRole === "exclusion" && POLICY_OPENING.test(sentence)) return false;
   // "We will pay by bank transfer" under "How to claim" describes a procedure, not cover.
   return role === "other" || (statedRole === "cover" && role !== "cover" && role !== "limit");
 }

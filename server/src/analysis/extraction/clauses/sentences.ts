@@ -1,9 +1,12 @@
 import { sliceSpan } from "../../layout/spans.ts";
 import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 
-/** A sentence end, or a turn to the opposite promise inside one sentence. */
-const SENTENCE_BOUNDARY =
-  /(?<=[.!?][”"’)]?)(?<!\b(?:e\.g|i\.e|eg|ie|etc|[Nn]o|Mrs?|Ms|Dr|St|Co|Inc|Ltd|Rs|approx|incl|max|vs|[ap]\.m|[A-Za-z]|^\d+)\.) (?=[A-Z“"‘])|(?<=[,;]) (?=(?:but|however),? we (?:will not|won['’]t|do not|don['’]t) )/g;
+/** The space after a sentence, but not after an abbreviation, an initial or a list number. */
+const SENTENCE_END =
+  / (?=[A-Z“"‘])(?<=[.!?][”"’)]? )(?<!\b(?:e\.g|i\.e|eg|ie|etc|[Nn]o|Mrs?|Ms|Dr|St|Co|Inc|Ltd|Rs|approx|incl|max|vs|[ap]\.m|[A-Za-z]|^\d+)\. )/;
+/** The space before a turn to the opposite promise inside one sentence. */
+const PROMISE_TURN = / (?=(?:but|however),? we (?:will not|won['’]t|do not|don['’]t) )(?<=[,;] )/;
+const SENTENCE_BOUNDARY = new RegExp(`${SENTENCE_END.source}|${PROMISE_TURN.source}`);
 
 const PHRASE_SEPARATORS = ["; ", ": ", ", ", " "];
 const MIN_PART_LENGTH = MAX_QUOTE_LENGTH / 3;

@@ -30,6 +30,7 @@ const MAX_LEADING_VALUE_OFFSET = 30;
 const LABELLED_VALUE = /^[A-Z][^:]{2,40}: \S/;
 const INLINE_ROW =
   /^([A-Z][^\d:.]{2,60}?)((?::| [–-])? )(?=(?:[A-Z]{0,3}[$£€₹]|Rs?\.?|RM|[A-Z]{3}) ?\d[^.]*(?:\.\d\d)?$|(?:Not )?(?:[Ii]ncluded|[Cc]overed|[Ss]elected)$)/;
+const FORM_NUMBER = /^[A-Z]{1,4}[ -]?\d[\d /()-]*[A-Z]{0,2}$/;
 const SITUATION = /^if you/i;
 const BARE_VALUE = /^(?:unlimited|nil)$/i;
 const LETTERS = /^(?![IVX]+\.?$).*[A-Za-z]{2}/;
@@ -86,7 +87,9 @@ function readNoteCell(cell: TableCell, opening: Statement): Statement[] {
 
 /** The cell that names a row can follow a number, a vehicle or a situation ("If you need a test"). */
 function findHeaderCell(cells: TableCell[], product: Product): TableCell | undefined {
-  const [first, ...others] = cells.filter(({ span }) => LETTERS.test(cleanLabel(span.text)));
+  const [first, ...others] = cells.filter(
+    ({ span }) => LETTERS.test(cleanLabel(span.text)) && !FORM_NUMBER.test(span.text),
+  );
   const nameCells = others.filter((cell) => !isValueCell(cell));
   if (!first || nameCells.length === 0) return first;
   if (SITUATION.test(first.span.text) && nameCells[0] === others[0]) return nameCells[0];

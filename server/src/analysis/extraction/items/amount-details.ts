@@ -1,16 +1,19 @@
+import { FIGURE_PREAMBLE } from "../../lexicon/detail-wording.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
+import { cleanLabel } from "../clauses/labels.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
 import {
   describeCellAmount,
   getCellText,
-  getDescription,
   hasUnnamedAlternative,
   TIER_DEPENDENT_DETAIL,
-} from "./details.ts";
+} from "./cell-details.ts";
+import { getDescription } from "./description.ts";
+import { formatDetail } from "./detail-line.ts";
 import type { Passage } from "./passages.ts";
-import { formatDetail, toSentenceCase } from "./plain-text.ts";
+import { capitalize, toSentenceCase } from "./plain-text.ts";
 
 /** More text before a figure is dropped from a detail line, so that the figure stays visible. */
 const MAX_PREFIX_LENGTH = 90;
@@ -19,6 +22,10 @@ const MAX_BASIS_HEADER_LENGTH = 30;
 const FIGURE_INTRODUCTION =
   /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
 const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
+const MAXIMUM_WITH_OBJECT = /^the most .{2,20}? (?:pay|claim) ((?:for|under|in|on) .+) is $/i;
+const FIGURE_NOUN = /^ (?:excess|deductible|limit)(?: (?:that )?applies(?! to))?/i;
+const FIGURE_BASIS = /^(?:$| (?:per|an?|for|of|on|in|if|when|where|towards|to|following|each)\b)/i;
+const OF_EACH = /^ of each/;
 const TOTAL_COLUMN = /^total\b/i;
 /** A header that says when its column's figure applies. */
 const BASIS_COLUMN =
@@ -85,14 +92,27 @@ function describeProseAmount(
   const sentence = findAmountSentence(ownText, amount);
   const list = !isRow && ownText.endsWith(sentence.after) ? (text.split(ownText)[1] ?? "") : "";
   const statement = shortenPrefix(sentence) + amount.text + sentence.after + list;
-  return formatDetail(getDescription(statement, clause.label ?? title));
+  return formatDetail(
+    getDescription(isRow ? cleanLabel(statement) : statement, clause.label ?? title),
+  );
 }
 
-/** Returns the detail line of a limit or an excess. It is empty when it would only repeat the figure. */
+/** The figure stands beside the title, so "Up to £500 for each person" becomes "For each person". */
+function removeFigure(detail: string, { text, kind }: ClauseAmount): string {
+  const offset = detail.toLowerCase().indexOf(text.toLowerCase());
+  if (offset < 0) return detail;
+  const before = detail.slice(0, offset);
+  const after = detail.slice(offset + text.length).replace(FIGURE_NOUN, "");
+  const object = MAXIMUM_WITH_OBJECT.exec(before)?.[1];
+  if (object && after === "") return capitalize(object);
+  if (!FIGURE_PREAMBLE.test(before) || !FIGURE_BASIS.test(after)) return detail;
+  return capitalize((kind === "money" ? after.replace(OF_EACH, " for each") : after).trimStart());
+}
+
+/** Returns the detail of a limit or an excess. It is empty when it would only repeat the figure. */
 export function describeAmount(passage: Passage, amount: ClauseAmount, title: string): string {
   const detail = amount.cell
     ? describeRowAmount(passage.clause, amount)
     : describeProseAmount(passage, amount, title);
-  const figure = amount.text.toLowerCase();
-  return [figure, `up to ${figure}`].includes(detail.toLowerCase()) ? "" : detail;
+  return removeFigure(detail, amount);
 }

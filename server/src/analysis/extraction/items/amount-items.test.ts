@@ -17,6 +17,15 @@ describe("limits", () => {
     expect(getItems("limit")).toMatchObject([{ title: "Stamp albums", amount: 300 }]);
   });
 
+  it.each([
+    ["The most we will pay is £300.", ""],
+    ["We will pay up to £300 for each traveller.", "For each traveller"],
+  ])("leaves the figure of %j out of the detail", (sentence, expected) => {
+    const { getItems } = readCoverage("travel", `## Section 4: Baggage\n${sentence}`);
+
+    expect(getItems("limit")).toMatchObject([{ amount: 300, detail: expected }]);
+  });
+
   it("reads a benefit whose name ends in 'excess' as a limit", () => {
     const { items } = readSchedule(
       "travel",
@@ -110,6 +119,15 @@ describe("excesses", () => {
     );
 
     expect(getItems("excess").map(({ amount }) => amount)).toEqual([250]);
+  });
+
+  it("takes the new figure of an excess that has changed", () => {
+    const { getItems } = readSchedule(
+      "contents",
+      "Your flood excess has increased from £300 to £450.",
+    );
+
+    expect(getItems("excess").map(({ amount }) => amount)).toEqual([450]);
   });
 
   it("uses the document's own word for an excess", () => {

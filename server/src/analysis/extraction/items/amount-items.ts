@@ -3,7 +3,7 @@ import { COST_SHARE, EXCESS_WORD } from "../../lexicon/amount-cues.ts";
 import { isStatedLimit } from "../clauses/amount-meanings.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { describeAmount, isTotalExcess } from "./amount-details.ts";
-import { findProseAmountTitle, findRowAmountTitle } from "./amount-titles.ts";
+import { findProseAmountTitle, findRowAmountTitle, SPECIAL_LIMIT_SUFFIX } from "./amount-titles.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
 import { createTitle, findNameTitle, type ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
@@ -61,7 +61,7 @@ function findTitle(
   const [, nextWord = ""] = clause.quote.text.slice(amount.endOffset).split(" ", 2);
   const term = COST_SHARE.exec(nextWord)?.[0].toLowerCase() ?? options.excessTerm;
   return title
-    ? { ...title, title: `${title.title} ${term}` }
+    ? { ...title, title: `${title.title.replace(SPECIAL_LIMIT_SUFFIX, ": special")} ${term}` }
     : createTitle(capitalize(term), "name", passage);
 }
 

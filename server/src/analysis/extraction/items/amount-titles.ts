@@ -6,19 +6,15 @@ import {
 } from "../../lexicon/amount-cues.ts";
 import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { applyRewrites } from "../../lexicon/rewrites.ts";
 import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
+import { ROW_TITLE_REWRITES } from "../../lexicon/title-wording.ts";
 import { isStatedLimit } from "../clauses/amount-meanings.ts";
 import type { ClauseAmount } from "../clauses/clauses.types.ts";
 import { type AmountSentence, findAmountSentence } from "./amount-details.ts";
 import { findHeadPhrase } from "./head-phrase.ts";
-import {
-  createCategoryTitle,
-  createTitle,
-  findNameTitle,
-  type ItemTitle,
-  markAsPartial,
-} from "./item-titles.ts";
+import { createCategoryTitle, createTitle, findNameTitle, type ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
 
 /** A sentence with more content words than "The most we will pay is…" limits one case only. */
@@ -26,11 +22,17 @@ const MAX_PLAIN_LIMIT_WORD_COUNT = 3;
 
 const MAX_MENTION_DISTANCE = 120;
 
-const QUESTION_OPENING = /^what (?:is|are) (?:the|my|your) |(?: for this plan)?\?$/gi;
 const NAMED_EXCESS = /(?<!\b(?:your|an|the|of)) (?:excess|deductible)$/i;
 const CONDITIONAL_EXCESS = /\b(?:additional|extra|further)\b/i;
 const FIGURE = /[$£€]|\d{3}/;
 const FIRST_PHRASE = /^[^,]{0,60}/;
+
+export const SPECIAL_LIMIT_SUFFIX = ": special limit";
+
+/** A figure for one case of a benefit must not read as the figure for the whole benefit. */
+function markAsSpecial({ title, titleSource, categories }: ItemTitle): ItemTitle {
+  return { title: title + SPECIAL_LIMIT_SUFFIX, titleSource, categories, isBroad: false };
+}
 
 /** Titles a figure by what its own sentence says it is for. */
 function findObjectTitle(passage: Passage, { before, after }: AmountSentence): ItemTitle | null {
@@ -46,7 +48,7 @@ function findObjectTitle(passage: Passage, { before, after }: AmountSentence): I
   const isVague =
     !phrase.isComplete && title.categories.length === 0 && countContentWords(phrase.text) < 2;
   if (isVague) return null;
-  return title.isBroad && !phrase.isComplete ? markAsPartial(title) : title;
+  return title.isBroad && !phrase.isComplete ? markAsSpecial(title) : title;
 }
 
 /** The heading over a schedule's figure is often a salutation or the insurer's name. */
@@ -82,7 +84,7 @@ function findContextTitle(
     (amount.meaning === "excess" ? findExcessHeadingTitle(passage) : null) ??
     findSubjectTitle(passage) ??
     (benefit && createCategoryTitle(benefit.category));
-  if (title) return { ...(isNarrow ? markAsPartial(title) : title), titleSource: "category" };
+  if (title) return { ...(isNarrow ? markAsSpecial(title) : title), titleSource: "category" };
   if (amount.meaning === "excess" && CONDITIONAL_EXCESS.test(before))
     return createTitle("Additional", "fallback", passage);
   const isLimit = isStatedLimit(clause.quote.text, amount) && clause.headingRole !== "other";
@@ -94,7 +96,7 @@ function findContextTitle(
 /** A row is named by its header, unless that is a driver or a date and a column names the figure. */
 export function findRowAmountTitle(passage: Passage, amount: ClauseAmount): ItemTitle | null {
   const { clause, product } = passage;
-  const label = (clause.label ?? "").replace(QUESTION_OPENING, "");
+  const label = applyRewrites(clause.label ?? "", ROW_TITLE_REWRITES);
   if (BASIS_LABEL.test(label)) return findSubjectTitle(passage);
   const namesCover = (text: string): boolean => matchCategories(text, product).length > 0;
   if (!namesCover(label) && !EXCESS_WORD.test(label)) {
@@ -126,12 +128,14 @@ export function findProseAmountTitle(
   if (name && earlierAmounts.length === 0 && (sentenceOffset === 0 || !objectTitle)) {
     // A benefit that is only mentioned, far before the figure, may not be what the figure limits.
     return name.titleSource === "category" && amount.startOffset > MAX_MENTION_DISTANCE
-      ? markAsPartial(name)
+      ? markAsSpecial(name)
       : name;
   }
   if (objectTitle) return objectTitle;
   // "£1,000 an item, up to £5,000" gives two figures for one thing.
   const firstOfSentence = earlierAmounts.find(({ startOffset }) => startOffset >= sentenceOffset);
-  if (firstOfSentence) return findProseAmountTitle(passage, firstOfSentence, benefitTitle);
-  return name ? markAsPartial(name) : findContextTitle(passage, amount, sentence);
+  return (
+    (firstOfSentence && findProseAmountTitle(passage, firstOfSentence, benefitTitle)) ??
+    (name ? markAsSpecial(name) : findContextTitle(passage, amount, sentence))
+  );
 }

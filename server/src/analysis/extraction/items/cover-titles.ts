@@ -1,6 +1,7 @@
-import { findMainBenefit } from "../../lexicon/categories/match-categories.ts";
+import { findMainBenefit, namesOnlyCategories } from "../../lexicon/categories/match-categories.ts";
 import { BENEFIT_NAME } from "../../lexicon/heading-cues.ts";
 import { PURPOSE_BOUNDARY, QUALIFIER } from "../../lexicon/item-wording.ts";
+import { INNER_PROMISE } from "../../lexicon/promise-wording.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import type { Clause, ClauseRole } from "../clauses/clauses.types.ts";
 import { isSectionHeading } from "../clauses/labels.ts";
@@ -59,11 +60,16 @@ function findCategoryTitle(passage: Passage, text: string): ItemTitle | null {
     : createCategoryTitle(benefit.category);
 }
 
+function findPromiseTitle(passage: Passage, text: string): ItemTitle | null {
+  const object = text.replace(INNER_PROMISE, "");
+  return object === text ? null : findPhraseTitle(passage, object);
+}
+
 /** Titles a statement of cover from `text`: by its own words, or else by the benefit that it names. */
 export function findStatementTitle(passage: Passage, text: string): ItemTitle | null {
   const title = findPhraseTitle(passage, text);
   if (title && (title.titleSource === "phrase" || namesBenefit(title))) return title;
-  return findCategoryTitle(passage, text) ?? title;
+  return findCategoryTitle(passage, text) ?? title ?? findPromiseTitle(passage, text);
 }
 
 /** Returns the heading or label over `passages` as a title, when it names a benefit. */
@@ -71,7 +77,7 @@ export function findBenefitTitle(passages: Passage[]): ItemTitle | null {
   const [first] = passages;
   const title = first && findNameTitle(first, first.clause.subject);
   if (!title) return null;
-  const { clause, documentKind } = first;
+  const { clause, documentKind, product } = first;
   // A section on "Pre-existing conditions" explains an exclusion, whatever it promises.
   if (
     title.categories.length > 0 &&
@@ -90,7 +96,9 @@ export function findBenefitTitle(passages: Passage[]): ItemTitle | null {
   const looksLikeBenefit =
     BENEFIT_NAME.test(title.title) ||
     title.categories.length > 0 ||
-    clause.headingPath.slice(-2).some(isSectionHeading);
+    clause.headingPath.slice(-2).some(isSectionHeading) ||
+    (clause.roleSource === "wording" &&
+      namesOnlyCategories(clause.headingPath.at(-2) ?? "", product));
   return looksLikeBenefit && !isUnderProcedureHeading(clause) ? title : null;
 }
 

@@ -57,6 +57,23 @@ The amount is based on their age.`,
     expect(getTitles("covered")).toEqual(["Piano tuning after a move", "Spare spectacles"]);
   });
 
+  it("makes an item of a summary's tick that is a whole sentence", () => {
+    const markup = "## What is insured?\n✓ You may use any garage";
+
+    const { getTitles } = readCoverage("car", [{ markup, kind: "summary" }]);
+
+    expect(getTitles("covered")).toEqual(["You may use any garage"]);
+  });
+
+  it("does not mark the policy's main section as optional", () => {
+    const { getItems } = readCoverage(
+      "contents",
+      "## Section 1: Contents\nThis section only applies when shown on your schedule.\nWe will pay for damage to your things.",
+    );
+
+    expect(getItems("covered")).toMatchObject([{ isOptional: false }]);
+  });
+
   it("does not widen a narrow cover to its category", () => {
     const markup = "## What is insured?\n✓ Accidental damage to hobs";
 

@@ -2,7 +2,8 @@ import { groupBy } from "../../group-by.ts";
 import { UNINSURABLE_CATEGORY_IDS } from "../../lexicon/categories/circumstances.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { findHeadingRole } from "../../lexicon/heading-cues.ts";
-import { CROSS_REFERENCE, PROMISE_OPENING } from "../../lexicon/item-wording.ts";
+import { CROSS_REFERENCE, IMPRINT } from "../../lexicon/item-wording.ts";
+import { PROMISE_OPENING } from "../../lexicon/promise-wording.ts";
 import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
@@ -14,11 +15,13 @@ import {
   hasLimit,
   isUnderProcedureHeading,
 } from "./cover-titles.ts";
-import { getDescription } from "./details.ts";
+import { getDescription } from "./description.ts";
+import { formatDetail } from "./detail-line.ts";
+import { getOpeningWords } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
-import { findNameTitle, type ItemTitle, namesBenefit } from "./item-titles.ts";
+import { createTitle, findNameTitle, type ItemTitle, namesBenefit } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
-import { formatDetail, toSentenceCase } from "./plain-text.ts";
+import { toSentenceCase } from "./plain-text.ts";
 import { containsQuote, extendQuote, fitsInOneQuote } from "./quote-ranges.ts";
 
 /** The statement that grants a benefit is among this many at the start of its section. */
@@ -45,7 +48,7 @@ function opensCoverHeading(clause: Clause): boolean {
 function findOpening(passages: Passage[]): Passage | undefined {
   const candidates = passages
     .slice(0, MAX_PREAMBLE_COUNT)
-    .filter(({ clause, isAbsorbed }) => !clause.label && !isAbsorbed);
+    .filter(({ clause, isAbsorbed }) => !isAbsorbed && !readSubject(clause.label ?? ""));
   const isGrant = ({ clause, text }: Passage): boolean =>
     clause.roleSource !== "heading" ||
     text.includes(":") ||
@@ -123,7 +126,13 @@ function statesCover({ clause, text, isListOpener }: Passage): boolean {
 /** Most later statements spell out their benefit. Returns true for one that adds cover. */
 function addsCover(passage: Passage, title: ItemTitle, benefit: Benefit): boolean {
   const { clause, text, documentKind } = passage;
-  if (documentKind === "summary" || hasLimit(passage) || opensCoverHeading(clause)) return true;
+  if (
+    documentKind === "summary" ||
+    isSummaryEntry(passage) ||
+    hasLimit(passage) ||
+    opensCoverHeading(clause)
+  )
+    return true;
   if (isUnderProcedureHeading(clause)) return false;
   const hasOwnCategory = title.categories.some(
     (category) => !category.isCircumstance && !benefit.title?.categories.includes(category),
@@ -133,6 +142,16 @@ function addsCover(passage: Passage, title: ItemTitle, benefit: Benefit): boolea
   if (PROMISE_OPENING.test(text))
     return title.titleSource !== "category" && countContentWords(title.title) > 1;
   return clause.form === "list_item" && (title.titleSource === "phrase" || !benefit.opening);
+}
+
+/** In a short document, each entry of a list of cover is an item. */
+function isSummaryEntry({ clause, documentKind, isListOpener }: Passage): boolean {
+  return (
+    documentKind !== "booklet" &&
+    clause.form === "list_item" &&
+    !isListOpener &&
+    countContentWords(clause.quote.text) > 0
+  );
 }
 
 function chooseTitle(
@@ -148,16 +167,16 @@ function chooseTitle(
   const situationTitle = findSituationTitle(passage, earlierPassages);
   if (situationTitle || !statesCover(passage)) return situationTitle;
   const title = findStatementTitle(passage, isListOpener ? clause.quote.text : text);
-  return title && addsCover(passage, title, benefit) ? title : null;
+  if (title) return addsCover(passage, title, benefit) ? title : null;
+  return isSummaryEntry(passage) ? createTitle(getOpeningWords(text), "fallback", passage) : null;
 }
 
 function createCoveredItem(passage: Passage, title: ItemTitle): ItemDraft {
   const { label, subject } = passage.clause;
-  const description = getDescription(passage.text, label ?? title.title);
-  const tierNote = subject && TIER_NAME.test(subject) ? `${toSentenceCase(subject)}: ` : "";
   return createItemDraft(passage, title, {
     kind: "covered",
-    detail: formatDetail(tierNote + description),
+    detail: formatDetail(getDescription(passage.text, label ?? title.title)),
+    scopes: subject && TIER_NAME.test(subject) ? [toSentenceCase(subject)] : [],
   });
 }
 
@@ -189,14 +208,21 @@ function buildBenefitItems(passages: Passage[], benefit: Benefit): ItemDraft[] {
 
 /** A schedule prints names and addresses under the same headings as its cover. */
 function isScheduleDetail({ clause, categories, documentKind }: ItemDraft): boolean {
-  return documentKind === "schedule" && clause.roleSource === "heading" && categories.length === 0;
+  return (
+    documentKind === "schedule" &&
+    clause.form === "paragraph" &&
+    clause.roleSource === "heading" &&
+    categories.length === 0
+  );
 }
 
 /** Returns the cover that running text and lists state. */
 export function buildCoveredItems(passages: Passage[]): ItemDraft[] {
   const statements = passages.filter(
-    ({ clause }) =>
-      clause.role === "cover" && (clause.form === "paragraph" || clause.form === "list_item"),
+    ({ clause: { role, roleSource, form, quote } }) =>
+      role === "cover" &&
+      (form === "paragraph" || form === "list_item") &&
+      (roleSource === "wording" || !IMPRINT.test(quote.text)),
   );
   const benefits = groupBy(statements, ({ clause }) => `${clause.sectionIndex} ${clause.subject}`);
   const usedTitles = new Set<string>();

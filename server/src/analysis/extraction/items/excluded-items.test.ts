@@ -48,7 +48,7 @@ describe("excluded items", () => {
       "We won't pay for theft when the alarm that your schedule requires had not been set before the last adult went out for the night.",
     );
 
-    expect(getTitles("excluded")).toEqual(["Theft, in some cases"]);
+    expect(getTitles("excluded")).toEqual(["Some claims for theft"]);
   });
 
   it("marks an exclusion as partial when the policy covers its subject", () => {
@@ -57,7 +57,7 @@ describe("excluded items", () => {
       "## Section 1: Theft\nWe will pay if your things are stolen.\n## General exclusions\n- Theft.",
     );
 
-    expect(getTitles("excluded")).toEqual(["Theft, in some cases"]);
+    expect(getTitles("excluded")).toEqual(["Some claims for theft"]);
   });
 
   it("lists an exclusion that stands inside a statement of cover", () => {
@@ -81,6 +81,20 @@ describe("excluded items", () => {
 
     expect(getItems("excluded")).toMatchObject([
       { title: "Lawns", detail: "Applies to: Flood; Storm" },
+    ]);
+  });
+
+  it("titles an exclusion without a noun phrase by its opening words", () => {
+    const { getItems } = readCoverage(
+      "contents",
+      "## General exclusions\n- Any claim where the piano had been moved upstairs by a neighbour after the removal firm had gone home for the day.",
+    );
+
+    expect(getItems("excluded")).toMatchObject([
+      {
+        title: "If the piano had been moved upstairs by a neighbour…",
+        detail: "…after the removal firm had gone home for the day",
+      },
     ]);
   });
 

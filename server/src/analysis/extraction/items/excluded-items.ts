@@ -1,103 +1,61 @@
 import { sliceSpan } from "../../layout/spans.ts";
-import { matchCategories, namesOnlyCategories } from "../../lexicon/categories/match-categories.ts";
+import { matchCategories } from "../../lexicon/categories/match-categories.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import {
-  CROSS_REFERENCE,
-  INLINE_EXCLUSION,
-  INNER_EXCLUSION,
-  PROMISE_OPENING,
-  QUALIFIER,
-} from "../../lexicon/item-wording.ts";
+import { CROSS_REFERENCE, INLINE_EXCLUSION, QUALIFIER } from "../../lexicon/item-wording.ts";
+import { PROMISE_OPENING } from "../../lexicon/promise-wording.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
-import { readSubject } from "../clauses/labels.ts";
 import { toContextSpan } from "../clauses/quote-context.ts";
 import { splitSentenceTexts } from "../clauses/sentences.ts";
-import { getDescription } from "./details.ts";
-import { findHeadPhrase, formatName } from "./head-phrase.ts";
+import { getDescription } from "./description.ts";
+import { formatDetail } from "./detail-line.ts";
+import { markAsPartial, nameExclusion } from "./exclusion-titles.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
-import {
-  createCategoryTitle,
-  createTitle,
-  type ItemTitle,
-  markAsPartial,
-  namesBenefit,
-} from "./item-titles.ts";
+import type { ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
-import { formatDetail } from "./plain-text.ts";
+import { removeCausation, removePromise, toSentenceCase } from "./plain-text.ts";
 import { containsQuote } from "./quote-ranges.ts";
 
 const MIN_LISTED_WEIGHT = 5;
-/** A longer phrase gives way to the title of a circumstance that it names. */
-const MAX_SHORT_TITLE_LENGTH = 56;
-/** A circumstance that a long clause mentions later than this is not what the clause is about. */
-const MAX_CIRCUMSTANCE_OFFSET = 220;
+const MAX_SCOPE_LENGTH = 32;
+/** A longer title is not repeated after its lead-in. */
+const MAX_REPEATED_LENGTH = 24;
 
-const VERB_OPENING =
-  /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b|^\w+ed$|^(?:left|suffers|participates|takes|acts|rides|travels|engages|fails|commits|uses|drives)\b/i;
-const DEFINITION_VERB = /\bmeans\b/;
+const PREPOSITION_ENDING = /\b(of|by|to|from|with): $/;
 
-function findOwnTitle(passage: Passage, statement: string): ItemTitle | null {
-  const phrase = findHeadPhrase(statement.replace(INNER_EXCLUSION, ""));
-  const wholeTitle = phrase?.isComplete ? createTitle(phrase.text, "phrase", passage) : null;
-  const readsWell =
-    wholeTitle &&
-    !VERB_OPENING.test(wholeTitle.title) &&
-    (wholeTitle.title.length <= MAX_SHORT_TITLE_LENGTH || namesBenefit(wholeTitle));
-  if (readsWell) return wholeTitle;
-  const [sentence = ""] = splitSentenceTexts(statement.slice(0, MAX_CIRCUMSTANCE_OFFSET));
-  const circumstances = matchCategories(
-    sentence.split(/\b(?:unless|except)\b/i, 1)[0] ?? "",
-    passage.product,
-  ).filter(({ isCircumstance }) => isCircumstance);
-  if (circumstances[0])
-    return { ...createCategoryTitle(circumstances[0]), categories: circumstances };
-  return wholeTitle ?? (phrase && markAsPartial(createTitle(phrase.text, "fragment", passage)));
+function describeExclusion({ clause, text, leadIn }: Passage, title: ItemTitle): string {
+  const statement = clause.label ? getDescription(text, clause.label) : text;
+  const cause =
+    title.titleSource === "category" ? removeCausation(removePromise(statement)) : statement;
+  const description = getDescription(cause, title.title);
+  if (leadIn === "") return description;
+  // The lead-in narrows the entry: "Smoke damage caused by smog".
+  const isRepeated =
+    description === "" && text.length > MAX_REPEATED_LENGTH && PREPOSITION_ENDING.test(leadIn);
+  return leadIn.replace(PREPOSITION_ENDING, "$1 ") + (isRepeated ? "this" : text);
 }
 
-/** Returns the title, and the benefit that the exclusion is confined to. */
-function nameExclusion(passage: Passage): { title: ItemTitle; scope: string | null } {
-  const { clause, text } = passage;
-  const subject = formatName(clause.subject);
-  const label = clause.label ?? "";
-  const name = formatName(namesOnlyCategories(label, passage.product) ? label : readSubject(label));
-  const statement = clause.label ? getDescription(text, clause.label) : text;
-  const nameTitle = name ? createTitle(name, "name", passage) : null;
-  // In "Theft: theft by a lodger" the label names a benefit and the text what is excluded from it.
-  const isBenefitLabel =
-    statement !== "" &&
-    !DEFINITION_VERB.test(text) &&
-    nameTitle?.categories[0]?.isCircumstance === false;
-  if (nameTitle && !isBenefitLabel) return { title: nameTitle, scope: subject };
-  const scope = name ?? subject;
-  const ownTitle = findOwnTitle(passage, statement);
-  if (ownTitle) return { title: ownTitle, scope };
-  const title = scope
-    ? markAsPartial(createTitle(scope, "fallback", passage))
-    : createTitle("Certain claims", "fallback", passage);
-  return { title, scope: null };
+/** A long section name gives way to the plain titles of the benefits that it names. */
+function shortenScope(scope: string, { product, clause }: Passage): string {
+  if (scope.length <= MAX_SCOPE_LENGTH) return scope;
+  const [first, second, third] = new Set(
+    matchCategories(scope, product, clause.headingPath).map(({ title }) => title),
+  );
+  const names = second ? `${first} and ${third ? "more" : second}` : (first ?? scope);
+  return names.length < scope.length ? toSentenceCase(names) : scope;
 }
 
 function buildProseItem(passage: Passage): ItemDraft {
-  const { clause, text, product } = passage;
+  const { text, product } = passage;
   const { title, scope } = nameExclusion(passage);
-  const description = getDescription(
-    clause.label ? getDescription(text, clause.label) : text,
-    title.title,
-  );
   const isScoped =
     scope !== null &&
     scope !== title.title &&
     (passage.documentKind === "booklet" || matchCategories(scope, product).length > 0);
-
   return createItemDraft(passage, title, {
     kind: "excluded",
-    detail: formatDetail(
-      passage.leadIn && (title.titleSource !== "category" || !VERB_OPENING.test(text))
-        ? passage.leadIn + text
-        : description,
-    ),
-    scopes: isScoped ? [scope] : [],
+    detail: formatDetail(describeExclusion(passage, title)),
+    scopes: isScoped ? [shortenScope(scope, passage)] : [],
     isPartial: isScoped || !title.isBroad || QUALIFIER.test(text),
   });
 }

@@ -13,6 +13,7 @@ import {
   toSentenceCase,
   trimListEnding,
 } from "./plain-text.ts";
+import { findCompleteOpening, truncateAtPhrase } from "./truncate-phrase.ts";
 
 const MAX_TITLE_LENGTH = 66;
 /** A phrase that can't be shortened well is kept whole up to this length. */
@@ -33,6 +34,10 @@ interface HeadPhrase {
   text: string;
   /** False when the cut dropped words that narrow the phrase, as in "Theft [from a car]". */
   isComplete: boolean;
+}
+
+function removeAsides(text: string): string {
+  return text.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim();
 }
 
 function countWords(text: string): number {
@@ -106,15 +111,24 @@ function readPhrase(text: string): HeadPhrase | null {
 
 /** Returns the words of `statement` that can serve as its title, or null when none can. */
 export function findHeadPhrase(statement: string): HeadPhrase | null {
-  const phrase = readPhrase(
-    removeFormulaicWording(statement.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim()),
-  );
+  const phrase = readPhrase(removeFormulaicWording(removeAsides(statement)));
   return phrase && { ...phrase, text: toSentenceCase(phrase.text) };
+}
+
+/** Returns the opening words of a statement that has no head phrase. */
+export function getOpeningWords(statement: string): string {
+  const [phrase = ""] = removeFormulaicWording(removeAsides(statement)).split(SOFT_BOUNDARY, 1);
+  const text = isFormulaic(phrase) ? removeAsides(statement) : phrase;
+  const words = trimListEnding(findCompleteOpening(text, MAX_TITLE_LENGTH) ?? text);
+  if (words.length > MAX_UNSHORTENED_LENGTH) {
+    return toSentenceCase(truncateAtPhrase(words, MAX_TITLE_LENGTH));
+  }
+  return toSentenceCase(words.replace(DANGLING_ENDING, (ending) => `${ending}…`));
 }
 
 /** Turns a heading or a row header into a title. */
 export function formatName(name: string | null): string | null {
-  const text = name?.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim();
+  const text = name && removeAsides(name);
   if (!name || !text) return null;
   if (name.length <= MAX_TITLE_LENGTH && EXAMPLE_SUFFIX.test(name)) return toSentenceCase(name);
   return text.length <= MAX_SHORTENED_LENGTH && isNounPhrase(text)

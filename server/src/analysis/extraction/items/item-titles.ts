@@ -4,8 +4,8 @@ import {
   matchCategories,
   namesOnlyCategories,
 } from "../../lexicon/categories/match-categories.ts";
-import { JARGON_NAME } from "../../lexicon/item-wording.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
+import { JARGON_NAME } from "../../lexicon/title-wording.ts";
 import { formatName } from "./head-phrase.ts";
 import type { Passage } from "./passages.ts";
 
@@ -56,11 +56,6 @@ export function namesTier(name: string, { clause, documentKind }: Passage): bool
 export function findNameTitle(passage: Passage, name: string | null): ItemTitle | null {
   const text = formatName(name);
   return text && !namesTier(text, passage) ? createTitle(text, "name", passage) : null;
-}
-
-/** A title that drops narrowing words says so, so that it doesn't read as the whole cover. */
-export function markAsPartial({ title, titleSource, categories }: ItemTitle): ItemTitle {
-  return { title: `${title}, in some cases`, titleSource, categories, isBroad: false };
 }
 
 export function namesBenefit({ categories }: ItemTitle): boolean {

@@ -2,7 +2,7 @@ import { groupBy } from "../../group-by.ts";
 import { isSectionHeading } from "../clauses/labels.ts";
 import type { DocumentKind, PolicyFacts } from "../fields/fields.types.ts";
 import { isUnderCoverHeading } from "./covered-items.ts";
-import { TIER_DEPENDENT_DETAIL } from "./details.ts";
+import { TIER_DEPENDENT_DETAIL } from "./cell-details.ts";
 import { isGeneralExcess, type ItemDraft } from "./item-draft.ts";
 import { containsQuote } from "./quote-ranges.ts";
 
@@ -17,6 +17,9 @@ const KIND_PRECEDENCE: DocumentKind[] = [
 
 /** A shorter statement, such as "We'll put things right", only introduces its benefit. */
 const MIN_FULL_STATEMENT_LENGTH = 120;
+
+/** Exclusions whose details agree this far would read as the same line. */
+const MAX_COMPARED_DETAIL_LENGTH = 120;
 
 const OVERVIEW_HEADING = /\b(?:summary|overview|glance|introduction|faqs?)\b/i;
 
@@ -116,7 +119,8 @@ function mergeExclusions(drafts: ItemDraft[]): ItemDraft[] {
   );
   const groups = groupBy(
     outerDrafts,
-    ({ detail, tiers }) => `${tiers.join()} ${detail.toLowerCase()}`,
+    ({ detail, tiers }) =>
+      `${tiers.join()} ${detail.slice(0, MAX_COMPARED_DETAIL_LENGTH).toLowerCase()}`,
   );
   return [...groups.values()].flatMap((repeats) => {
     const [first] = repeats;

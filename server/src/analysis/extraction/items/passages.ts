@@ -19,6 +19,7 @@ const MAX_TEXT_LENGTH = 1500;
 /** A lead-in whose list items are each a peril, a benefit or an exclusion of their own. */
 const OPEN_LEAD_IN =
   /\b(?:caused by|(?:arising|resulting)(?: \w+){0,3} (?:from|out of)|result of|due to|event of|the following|these|below|as follows|towards|plus)\b[^,;]{0,40}$/i;
+const LIST_ANNOUNCEMENT = /following|\bmeans$/;
 /** A list item that can't be read without its lead-in: "to gates, fences or hedges". */
 const DEPENDENT_OPENING =
   /^(?:to|by|from|of|in|on|at|for|while|whilst|if|when|where|that|which|who|caused|arising|resulting|due|incurred|as a|unless|after|during|because|occurring)\b/i;
@@ -57,7 +58,7 @@ function readNarrowingLeadIn(parent: Clause | undefined, product: Product): stri
   const namesBenefit = parent?.subject === null && matchCategories(leadIn, product).length > 0;
   const isTelling =
     leadIn.length <= (namesBenefit ? MAX_LEAD_IN_LENGTH : MAX_LEAD_IN_LENGTH / 2) &&
-    !leadIn.includes("following") &&
+    !LIST_ANNOUNCEMENT.test(leadIn) &&
     countContentWords(leadIn) > 0 &&
     LEAD_IN_END.test(parent?.quote.text ?? "");
   return isTelling ? `${leadIn}: ` : "";

@@ -1,17 +1,9 @@
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import {
-  CAUSATION,
-  DANGLING_ENDING,
-  DETAIL_REWRITES,
-  PROMISE_OPENING,
-  QUALIFIER,
-  type Rewrite,
-  TITLE_REWRITES,
-} from "../../lexicon/item-wording.ts";
+import { CAUSATION, PROMISE_OPENING } from "../../lexicon/promise-wording.ts";
 import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
+import { applyRewrites } from "../../lexicon/rewrites.ts";
+import { TITLE_REWRITES } from "../../lexicon/title-wording.ts";
 
-const MAX_DETAIL_LENGTH = 120;
-const MIN_QUALIFIER_LENGTH = 55;
 const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
 const HARM_WORD =
@@ -19,8 +11,6 @@ const HARM_WORD =
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
 const CONDITIONAL_OPENING = /^if\b/i;
 const BRAND_OPENING = /^[a-z][A-Z]/;
-const CEILING = /\bup to \S*[$£€₹]/;
-const OPEN_ENDING = /[ (]+$/;
 const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
@@ -50,7 +40,7 @@ export function isFormulaic(text: string): boolean {
 }
 
 /** Drops "Any loss or damage caused by" when no word before the cause says anything. */
-function removeCausation(text: string): string {
+export function removeCausation(text: string): string {
   if (CONDITIONAL_OPENING.test(text)) return text;
   const causation = [...text.slice(0, MAX_FORMULAIC_OPENING_LENGTH).matchAll(CAUSATION)].findLast(
     ({ index }) => isFormulaic(text.slice(0, index)),
@@ -58,35 +48,7 @@ function removeCausation(text: string): string {
   return causation ? text.slice(causation.index + causation[0].length) : text;
 }
 
-function applyRewrites(text: string, rewrites: Rewrite[]): string {
-  return rewrites.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
-}
-
 /** Reduces "We will not pay for any loss caused by frost" to "frost". */
 export function removeFormulaicWording(text: string): string {
   return applyRewrites(removeCausation(removePromise(text)), TITLE_REWRITES);
-}
-
-function truncateAtWord(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, text.lastIndexOf(" ", maxLength - 1)).replace(DANGLING_ENDING, "")}…`;
-}
-
-/** Shortens `text` to one line. A qualifier or a ceiling that the cut would drop is kept after an ellipsis. */
-export function formatDetail(text: string): string {
-  const detail = capitalize(applyRewrites(trimListEnding(text), DETAIL_REWRITES));
-  const ceilingOffset = detail.search(CEILING);
-  const qualifierOffset = QUALIFIER.test(detail) ? detail.search(QUALIFIER) : ceilingOffset;
-  const maxHeadLength = MAX_DETAIL_LENGTH - MIN_QUALIFIER_LENGTH;
-  if (detail.length <= MAX_DETAIL_LENGTH || qualifierOffset <= maxHeadLength) {
-    return truncateAtWord(detail, MAX_DETAIL_LENGTH);
-  }
-  const qualifier = truncateAtWord(
-    applyRewrites(detail.slice(qualifierOffset), DETAIL_REWRITES),
-    MIN_QUALIFIER_LENGTH,
-  );
-  return `${truncateAtWord(detail.slice(0, qualifierOffset).replace(OPEN_ENDING, ""), MAX_DETAIL_LENGTH - qualifier.length)} ${qualifier}`;
 }

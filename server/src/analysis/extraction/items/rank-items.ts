@@ -1,6 +1,6 @@
 import type { CoverageCategory, Product } from "../../lexicon/categories/categories.types.ts";
 import { matchCategories } from "../../lexicon/categories/match-categories.ts";
-import { addScopes } from "./details.ts";
+import { buildDetailLine } from "./detail-line.ts";
 import { isGeneralExcess, type ItemDraft } from "./item-draft.ts";
 import type { ItemTitle } from "./item-titles.ts";
 import { COVERAGE_ITEM_KINDS, type CoverageItem } from "./items.types.ts";
@@ -12,6 +12,8 @@ const UNCATEGORIZED_WEIGHT = 3.5;
 const NARROW_TITLE_FACTOR = 0.4;
 const GENERAL_EXCESS_WEIGHT = 12;
 const FALLBACK_TOPIC = "Other";
+
+const BARE_LIMIT_TITLE = /^(?:sub.?|other )?limit$/i;
 
 const TITLE_BONUSES: Record<ItemTitle["titleSource"], number> = {
   name: 1.5,
@@ -39,7 +41,6 @@ function getWeight(draft: ItemDraft): number {
     !isRow
   )
     return category.weight - 1;
-  // "Theft of keys" and "theft by a lodger" matter less than theft itself.
   if (isBroad && !isPartial && !category.isCircumstance) return category.weight;
   // "Theft of keys" and "theft by a lodger" matter less than theft itself.
   return (category.weight + UNCATEGORIZED_WEIGHT) * NARROW_TITLE_FACTOR;
@@ -60,7 +61,8 @@ const ADJUSTMENTS: [applies: (draft: ItemDraft) => boolean, points: number][] = 
       kind === "limit" && amount === null && amountText !== "Unlimited",
     -3,
   ],
-  [({ kind, scopes }) => kind !== "excluded" && scopes.length > 0, -5],
+  [({ kind, scopes }) => (kind === "limit" || kind === "excess") && scopes.length > 0, -5],
+  [({ kind, title }) => kind === "limit" && BARE_LIMIT_TITLE.test(title), -3],
   [({ isOptional }) => isOptional, -3],
 ];
 
@@ -77,8 +79,10 @@ function selectKeyDrafts(rankedDrafts: ItemDraft[]): Set<ItemDraft> {
   const getSubject = ({ categories, title }: ItemDraft): string => categories[0]?.title ?? title;
   const leaders = new Map<string, ItemDraft>();
   for (const draft of rankedDrafts) {
-    if (leaders.size < KEY_ITEM_COUNT && !leaders.has(getSubject(draft)))
-      leaders.set(getSubject(draft), draft);
+    if (leaders.size === KEY_ITEM_COUNT) break;
+    // Buildings and contents can each have a "Theft".
+    const isRepeated = [...leaders.values()].some(({ title }) => title === draft.title);
+    if (!isRepeated && !leaders.has(getSubject(draft))) leaders.set(getSubject(draft), draft);
   }
   // The same row's figures for the other cover levels are key too, since the user sees one level.
   return new Set(
@@ -106,7 +110,7 @@ function findTopic({ categories, clause }: ItemDraft, product: Product): string 
 function toItem(draft: ItemDraft, isKey: boolean, product: Product): CoverageItem {
   const { kind, title, amount, amountText, currency, isPartial, isOptional, tiers, quote } = draft;
   const [category = null, ...otherCategories] = draft.categories.map(({ id }) => id);
-  const detail = addScopes(draft.detail, draft.scopes);
+  const detail = buildDetailLine(draft.detail, draft.scopes);
   const topic = findTopic(draft, product);
   return {
     kind,

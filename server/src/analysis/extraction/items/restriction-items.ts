@@ -1,12 +1,13 @@
 import { findMainBenefit, matchCategories } from "../../lexicon/categories/match-categories.ts";
-import { CROSS_REFERENCE, RESTRICTION_TITLES } from "../../lexicon/item-wording.ts";
+import { CROSS_REFERENCE } from "../../lexicon/item-wording.ts";
+import { RESTRICTION_TITLES } from "../../lexicon/title-wording.ts";
 import { readSubject } from "../clauses/labels.ts";
-import { getDescription } from "./details.ts";
+import { getDescription } from "./description.ts";
+import { formatDetail } from "./detail-line.ts";
 import { findHeadPhrase, formatName } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
 import { createCategoryTitle, createTitle, type ItemTitle } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
-import { formatDetail } from "./plain-text.ts";
 
 /** A later ceiling would not show in the detail line. */
 const MAX_COUNT_OFFSET = 150;
@@ -15,7 +16,7 @@ const MAX_COUNT_OFFSET = 150;
 const COUNTED_LIMIT =
   /\b(?:up to|maximum(?: \w+){0,2} (?:of|is)|limited to|restricted to|no (?:more|longer) than|not exceed(?:ing)?) (?:a maximum of )?((?:\d+|one|two|three|four|five|six|ten|twelve) (?:consecutive )?(?:days?|weeks?|months?|hours|miles|km|claims?|call-?outs?|sessions|visits))\b/i;
 const OBLIGATION = /^(?:you must|if)\b/i;
-const SENTENCE_SUBJECT = /^(.{3,60}?) (?:is|are|will|only applies|applies)\b/;
+const SENTENCE_SUBJECT = /^(.{3,60}?)(?:,? we)? (?:is|are|will|only applies|applies)\b/;
 
 function findTitle(passage: Passage): ItemTitle | null {
   const { clause, text, product } = passage;

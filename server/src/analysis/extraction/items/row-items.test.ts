@@ -42,6 +42,26 @@ describe("table rows", () => {
     expect(getItems("excluded")).toEqual([]);
   });
 
+  it("does not read a booklet's comparison of options as missing cover", () => {
+    const markup = "**Benefit** | **By post** | **Online**\nIncome protection | No | No";
+
+    expect(readCoverage("life", markup).getItems("excluded")).toEqual([]);
+  });
+
+  it("names a row by its description, not by its form number", () => {
+    const markup = "**Form** | **Description** | **Limit**\nQT 12 07 | Earthquake | Not purchased";
+
+    const { getTitles } = readCoverage("home", [{ markup, kind: "schedule" }]);
+
+    expect(getTitles("excluded")).toEqual(["Earthquake"]);
+  });
+
+  it.each(["In full", "No yearly limit", "20 days a year"])("reads %j as covered", (status) => {
+    const { getTitles } = readCoverage("health", `**Benefit** | **Amount**\nSurgery | ${status}`);
+
+    expect(getTitles("covered")).toEqual(["Surgery"]);
+  });
+
   it("reads a tick in a table of exclusions as an exclusion", () => {
     const { items } = readCoverage(
       "life",
@@ -58,7 +78,7 @@ describe("table rows", () => {
     const { items } = readCoverage("health", [{ markup, kind: "summary" }]);
 
     expect(items).toMatchObject([
-      { kind: "covered", detail: "In network: 15% coinsurance. Out of network: 40% coinsurance" },
+      { kind: "covered", detail: "You pay 15% in network, 40% outside" },
     ]);
   });
 

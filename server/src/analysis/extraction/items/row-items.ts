@@ -2,29 +2,43 @@ import { COST_SHARE, LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.t
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import { BASIS_LABEL, findCellStatus } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
-import { describeCellAmount, hasUnnamedAlternative, TIER_DEPENDENT_DETAIL } from "./details.ts";
+import { cleanLabel } from "../clauses/labels.ts";
+import {
+  describeCellAmount,
+  hasUnnamedAlternative,
+  TIER_DEPENDENT_DETAIL,
+} from "./cell-details.ts";
+import { getDescription } from "./description.ts";
+import { formatDetail } from "./detail-line.ts";
 import { formatName } from "./head-phrase.ts";
 import { createItemDraft, type ItemDraft } from "./item-draft.ts";
 import { createTitle, namesTier } from "./item-titles.ts";
 import type { Passage } from "./passages.ts";
-import { formatDetail } from "./plain-text.ts";
 
-const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)\.?$/i;
+const BARE_STATUS = /^(?:yes|on|included|covered|insured|selected|optional)?\.?$/i;
+const NO_DEDUCTIBLE = /^non.ded$/i;
+const AMBIGUOUS_STATUS = /^(?:not available|no$)/i;
 const WORD = /[a-z]{3}/;
+const BARE_SHARE = /^(\d+%) co-?insurance$/i;
 const NETWORK = /network/i;
+const OVERALL_LIMIT = /^(?:total|overall) (?:annual|cover|benefit)/i;
 const LIMIT_SUFFIX = / (?:sum insured|limit)$/i;
 
 /** Describes a row without a limit: "Market value", or what the member pays under a health plan. */
-function describeStatus({ cells }: Clause): string {
+function describeStatus({ cells, label }: Clause): string {
   const [status = "", secondStatus] = cells
     .slice(1)
     .map(({ text }) => text)
     .filter((text) => findCellStatus(text) === "included");
-  if (!COST_SHARE.test(status)) return BARE_STATUS.test(status) ? "" : status;
+  if (BARE_STATUS.test(status))
+    return getDescription(cleanLabel(cells[0]?.text ?? ""), label ?? "");
+  if (!COST_SHARE.test(status)) return status.replace(NO_DEDUCTIBLE, "No deductible");
   const hasNetworks = secondStatus && cells.some(({ header, text }) => NETWORK.test(header + text));
-  return hasNetworks
-    ? `In network: ${status}. Out of network: ${secondStatus}`
-    : `You pay ${status}`;
+  if (!hasNetworks) return `You pay ${status}`;
+  const [share, secondShare] = [status, secondStatus].map((text) => BARE_SHARE.exec(text)?.[1]);
+  return share && secondShare
+    ? `You pay ${share} in network, ${secondShare} outside`
+    : `In network: ${status}. Out of network: ${secondStatus}`;
 }
 
 function describeRow(clause: Clause, scheduledTier: string | null): string {
@@ -52,17 +66,35 @@ function buildCoveredRow(passage: Passage, scheduledTier: string | null): ItemDr
   const title = createTitle(fullName.replace(LIMIT_SUFFIX, ""), "name", passage);
   const needsCategory =
     isDeclared || LIMIT_WORD.test(fullName) || countContentWords(fullName) === 0;
-  if ((needsCategory && !title.isBroad) || LIMIT_WORD.test(title.title)) return null;
+  if (
+    (needsCategory && !title.isBroad) ||
+    LIMIT_WORD.test(title.title) ||
+    OVERALL_LIMIT.test(fullName)
+  )
+    return null;
   return createItemDraft(passage, title, {
     kind: "covered",
     detail: describeRow(passage.clause, scheduledTier),
   });
 }
 
+/** A booklet's row that says "Not available" beside other values compares options, and excludes nothing. */
+function isUnexplainedAbsence({ clause, documentKind }: Passage): boolean {
+  const values = clause.cells.slice(1).filter(({ text }) => text !== "");
+  return (
+    documentKind === "booklet" &&
+    clause.excludedTiers.length === 0 &&
+    values.length > 1 &&
+    values.some(
+      ({ text }) => findCellStatus(text) !== "not_included" || AMBIGUOUS_STATUS.test(text),
+    )
+  );
+}
+
 function buildExcludedRow(passage: Passage): ItemDraft | null {
   const { role, label, excludedTiers } = passage.clause;
   const name = role === "exclusion" || excludedTiers.length > 0 ? formatName(label) : null;
-  if (!name || !WORD.test(name)) return null;
+  if (!name || !WORD.test(name) || isUnexplainedAbsence(passage)) return null;
   return createItemDraft(passage, createTitle(name, "name", passage), {
     kind: "excluded",
     detail:

@@ -1,7 +1,8 @@
 import type { CategoryGroup } from "./categories.types.ts";
 
 const THEFT = "theft, stolen, robbery, pickpocket";
-const DAMAGE = "accidental damage, accidentally damaged, damage, cracked screen, screen damage";
+const DAMAGE =
+  "accidental damage, accidentally damaged, damage, cracked screen, crack the screen, screen damage";
 const LOSS = "accidental loss, lost, lose, loss";
 const BREAKDOWN = "breakdown, breaks down, malfunction, mechanical failure, fault";
 

@@ -10,7 +10,7 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "travel_medical",
         "Emergency medical care",
         10,
-        "overseas emergency medical, emergency medical, medical expenses, medical treatment, overseas medical, medical emergency, medical costs, medical and other expenses, medical and evacuation, hospital expenses, medical and dental",
+        "overseas emergency medical, emergency medical, medical expenses, medical treatment, overseas medical, medical emergency, medical costs, medical and other expenses, medical and evacuation, hospital expenses, hospital bills, medical bills, medical and dental, medical and repatriation",
       ],
       ["repatriation", "Getting you home", 8, "repatriation, evacuation, air ambulance"],
       ["travel_dental", "Emergency dental care", 5, "dental, emergency dental, dental treatment"],
@@ -26,7 +26,7 @@ export const TRAVEL_CATEGORY_GROUPS: CategoryGroup[] = [
         "trip_cancellation",
         "Cancelling your trip",
         9,
-        "cancellation, cancel, lost deposits, changes to your journey",
+        "cancellation, cancel, call off, lost deposits, changes to your journey",
       ],
       [
         "trip_curtailment",

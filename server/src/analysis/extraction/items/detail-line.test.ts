@@ -1,0 +1,57 @@
+import { describe, expect, it } from "vitest";
+import { buildDetailLine, formatDetail } from "./detail-line.ts";
+
+const TOOLS =
+  "Theft of ladders, mowers, hedge trimmers, wheelbarrows, spades, rakes, hoses or paint";
+
+describe("formatDetail", () => {
+  it.each([
+    ["up to the sum insured shown in Your Schedule in respect of lost keys.", "Lost keys"],
+    ["costs: • towing • storage; or", "Costs: towing; storage"],
+    ["up to £2 million)", "Up to £2 million"],
+    ["up to a maximum of £90 (see page 4)", "Up to £90"],
+    ["fleas caught by Your Pet during the Period of Insurance", "Fleas caught by your pet"],
+    ["trips of over thirty (30) days", "Trips of over 30 days"],
+    ["rust found prior to delivery", "Rust found before delivery"],
+    ["£400 £800", "£400 / £800"],
+  ])("turns %j into %j", (text, expected) => {
+    expect(formatDetail(text)).toBe(expected);
+  });
+});
+
+describe("buildDetailLine", () => {
+  it.each([
+    ["a qualifier", "unless the shed was locked"],
+    ["a ceiling", "up to £300 for each break-in"],
+    ["a period", "for more than 30 days in a row"],
+    ["a negation", "that you had not marked"],
+  ])("keeps %s that comes after the cut", (_name, phrase) => {
+    expect(buildDetailLine(`${TOOLS} ${phrase}`, []).split("… ")[1]).toBe(phrase);
+  });
+
+  it("cuts a long list between two entries", () => {
+    expect(buildDetailLine(`${TOOLS}, seeds, compost or flower pots`, [])).toBe(
+      "Theft of ladders, mowers, hedge trimmers, wheelbarrows, spades, rakes…",
+    );
+  });
+
+  it("keeps only the condition of a long promise", () => {
+    const detail =
+      "If a stone chips your windscreen, we will send a fitter to your home or workplace to mend it";
+
+    expect(buildDetailLine(detail, [])).toBe("If a stone chips your windscreen");
+  });
+
+  it("drops the examples of a long statement", () => {
+    const detail =
+      "Damage done by garden wildlife, such as moles, badgers, foxes, herons, squirrels or deer";
+
+    expect(buildDetailLine(detail, [])).toBe("Damage done by garden wildlife");
+  });
+
+  it("puts the section before the statement", () => {
+    expect(buildDetailLine("Unless it was locked", ["Baggage"])).toBe(
+      "Baggage · Unless it was locked",
+    );
+  });
+});
