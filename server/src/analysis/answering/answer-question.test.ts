@@ -112,6 +112,19 @@ describe("a question about a fact", () => {
     );
   });
 
+  it("doesn't pass off a section's excess as the general one", () => {
+    expect(askQuestion("What's my excess?", car).text).toContain("I found no general excess");
+  });
+
+  it("states no price when the documents have none", () => {
+    const policy = createAnswerablePolicy(
+      "home",
+      "# Refunds\nWe refund your premium only if it is over £10.",
+    );
+
+    expect(askQuestion("How much do I pay?", policy)).toEqual(NOT_FOUND_ANSWER);
+  });
+
   it("marks a corrected value and cites no quote for it", () => {
     const policy = createTravelPolicy({ excessAmount: 120, correctedFields: ["excessAmount"] });
 

@@ -6,7 +6,6 @@ import type { AnswerablePolicy } from "./answering.types.ts";
 import type { PolicyDraft } from "./composition/composition.types.ts";
 import type { ParsedQuestion } from "./question/question.types.ts";
 
-const POLICY_NOUNS = ["policy", "insurance", "plan"];
 /** A policy is left out when it matches less than this ratio of what the best policy matches. */
 const MIN_RELATIVE_MATCHED_SHARE = 0.75;
 
@@ -23,18 +22,28 @@ export function selectNamedPolicies(
       const { name, type, subtype } = policy.profile;
       const names = [name, ...splitPhrases(PRODUCT_WORDS[subtype ?? type])];
       return {
-        phrases: names.flatMap((word) => POLICY_NOUNS.map((noun) => `${word} ${noun}`)),
+        phrases: names.flatMap((word) => [
+          `${word} policy`,
+          `${word} insurance`,
+          `${word} plan`,
+          `my ${word} cover`,
+        ]),
         value: policy,
       };
     }),
   );
   const matches = matcher
     .findLongestMatches(question.tokens)
-    .filter((match) => match.endIndex - match.startIndex > 1);
+
+    // "Is my phone covered?" and "is my car insured?" have the same stems as a policy's name.
+    .filter(
+      ({ startIndex, endIndex }) =>
+        endIndex - startIndex > 1 && !question.tokens[endIndex - 1]?.word.endsWith("ed"),
+    );
   if (matches.length === 0) return { question, policies };
 
   const tokens = question.tokens.filter((_, index) =>
-    matches.every((match) => index < match.startIndex || index >= match.endIndex),
+    matches.every((match) => index < match.startIndex || index >= match.endIndex - 1),
   );
   return {
     question: { ...question, tokens },

@@ -2,7 +2,7 @@ import { getEvidenceStrength, getMatchedShare } from "../retrieval/matched-share
 import { selectEvidence } from "../retrieval/evidence.ts";
 import { rankClauses } from "../retrieval/rank-clauses.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
-import { assessCover, type CoverAssessment } from "../verdict/assess-cover.ts";
+import { assessCover } from "../verdict/assess-cover.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
 import { findCoverScope } from "../verdict/clause-scope.ts";
 import type { Draft } from "./composition.types.ts";

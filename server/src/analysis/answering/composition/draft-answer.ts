@@ -6,14 +6,8 @@ import type { Search } from "../retrieval/retrieval.types.ts";
 import { draftFromClauses } from "./clause-draft.ts";
 import type { Draft } from "./composition.types.ts";
 import { draftDefinition } from "./definition-draft.ts";
-import {
-  appendGeneralExcess,
-  draftDates,
-  draftExcess,
-  draftInsurer,
-  draftPolicyNumber,
-  draftPrice,
-} from "./field-drafts.ts";
+import { appendGeneralExcess, draftExcess } from "./excess-drafts.ts";
+import { draftDates, draftInsurer, draftPolicyNumber, draftPrice } from "./field-drafts.ts";
 import { removeRepeatedSources } from "./sources.ts";
 import { draftClaimSteps, draftExclusions, draftOverview } from "./summary-drafts.ts";
 
@@ -51,6 +45,11 @@ function findOwnFacets({ question, facets }: Search): Facet[] {
   );
 }
 
+/** The user's premium and excess come only from the fields: another amount near those words is not theirs. */
+function asksForOwnFigure({ question }: Search): boolean {
+  return question.intent === "price" || question.intent === "excess";
+}
+
 function draftCover(search: Search): Draft | null {
   const { facets, asksForVerdict } = search;
   // "Is my phone covered?" asks a phone policy for all that it does.
@@ -81,7 +80,7 @@ function draftForSubject(
   const isPhrasing = ownFacets.every(
     (facet) => facet.kind === "word" && facet.importance < MAX_PHRASING_IMPORTANCE,
   );
-  if (isPhrasing) return generalDraft ?? draft;
+  if (isPhrasing) return generalDraft ?? (asksForOwnFigure(search) ? null : draft);
   if (!draft || !generalDraft || !GENERAL_RULE_INTENTS.includes(search.question.intent))
     return draft;
   return {
@@ -102,7 +101,6 @@ export function draftAnswer(search: Search): Draft | null {
 
   const generalDraft = WHOLE_POLICY_DRAFTERS[intent]?.(search) ?? null;
   const ownFacets = findOwnFacets(search);
-  return ownFacets.length > 0
-    ? draftForSubject(ownFacets, generalDraft, search)
-    : (generalDraft ?? draftFromClauses(search));
+  if (ownFacets.length > 0) return draftForSubject(ownFacets, generalDraft, search);
+  return generalDraft ?? (asksForOwnFigure(search) ? null : draftFromClauses(search));
 }

@@ -6,7 +6,6 @@ import type { Draft, Source } from "./composition.types.ts";
 import { toSentence } from "./plain-language.ts";
 import { removeRepeatedSources } from "./sources.ts";
 
-const MAX_SENTENCE_COUNT = 3;
 const VISIBLE_POLICY_NUMBER_LENGTH = 4;
 
 const PERIOD_PHRASES: Record<PremiumPeriod, string> = {
@@ -16,16 +15,16 @@ const PERIOD_PHRASES: Record<PremiumPeriod, string> = {
   once: "as a single payment",
 };
 
-function isCorrected(fieldName: SummaryFieldName, { profile }: Search): boolean {
+export function isCorrected(fieldName: SummaryFieldName, { profile }: Search): boolean {
   return profile.correctedFields.includes(fieldName);
 }
 
 /** Marks a value that the user typed, because no quote supports it. */
-function markCorrection(value: string, fieldName: SummaryFieldName, search: Search): string {
+export function markCorrection(value: string, fieldName: SummaryFieldName, search: Search): string {
   return isCorrected(fieldName, search) ? `${value} (as you entered it)` : value;
 }
 
-function getFieldSources(fieldName: SummaryFieldName, search: Search): Source[] {
+export function getFieldSources(fieldName: SummaryFieldName, search: Search): Source[] {
   const quotes = isCorrected(fieldName, search)
     ? []
     : search.index.extraction.fields[fieldName]?.quotes;
@@ -45,61 +44,6 @@ export function createFactDraft(sentences: string[], sources: Source[]): Draft {
     isDirect: true,
     coverScope: null,
     unmatchedFacets: [],
-  };
-}
-
-export function draftExcess(search: Search): Draft | null {
-  const { excessAmount, currency } = search.profile;
-  if (excessAmount === null) return null;
-  const { excessParts, items } = search.index.extraction;
-  const term = search.index.excessTerm;
-  const amount = markCorrection(formatMoney(excessAmount, currency), "excessAmount", search);
-  const parts = isCorrected("excessAmount", search) ? [] : excessParts;
-  const sum = parts
-    .map((part) => `${formatMoney(part.amount, currency)} ${part.kind}`)
-    .join(" plus ");
-  const hasOtherExcesses = items.some(
-    (item) =>
-      item.kind === "excess" &&
-      item.amount !== excessAmount &&
-      parts.every((part) => part.amount !== item.amount),
-  );
-  return createFactDraft(
-    [
-      `the ${term} on ${search.policyLabel} is ${amount}${sum && `: ${sum}`}`,
-      "that's the part of a claim you pay yourself",
-      ...(hasOtherExcesses ? [`some kinds of claim have a different ${term}`] : []),
-    ],
-    [
-      ...getFieldSources("excessAmount", search),
-      ...parts.map(({ quote }): Source => ({ quote, role: "excess" })),
-    ],
-  );
-}
-
-/** Adds the general excess to a cover answer that has room for it and states none of its own. */
-export function appendGeneralExcess(draft: Draft, search: Search): Draft {
-  const { excessAmount, currency } = search.profile;
-  const { excessTerm } = search.index;
-  const isStated = draft.sources.some(
-    ({ role, quote }) => role === "excess" || quote.text.toLowerCase().includes(excessTerm),
-  );
-  // Services and liability often have no excess, so it is only mentioned for a loss.
-  const isLoss = search.facets.some(({ kind }) => kind === "event" || kind === "object");
-  if (
-    !excessAmount ||
-    isStated ||
-    !isLoss ||
-    draft.coverScope === null ||
-    draft.sentences.length >= MAX_SENTENCE_COUNT
-  )
-    return draft;
-
-  const amount = markCorrection(formatMoney(excessAmount, currency), "excessAmount", search);
-  return {
-    ...draft,
-    sentences: draft.sentences.toSpliced(1, 0, toSentence(`you usually pay the first ${amount}`)),
-    sources: [...draft.sources, ...getFieldSources("excessAmount", search)],
   };
 }
 

@@ -36,7 +36,7 @@ const PERIOD_NAMES: Record<string, string> = {
 };
 
 /** Returns the figures that the question asks for, from the sentence that bears most on it. */
-export function findAskedFigures(clause: Clause, search: Search): Figure[] {
+function findAskedFigures(clause: Clause, search: Search): Figure[] {
   const { expectedFigure } = search.question;
   if (!expectedFigure) return [];
   const figures =

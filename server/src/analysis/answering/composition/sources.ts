@@ -21,9 +21,13 @@ export function overlaps(left: Span, right: Span): boolean {
   );
 }
 
+/** Of quotes that overlap, keeps the longest. */
 export function removeRepeatedSources(sources: Source[]): Source[] {
+  const longestFirst = sources.toSorted(
+    (left, right) => right.quote.text.length - left.quote.text.length,
+  );
   return sources.filter(
-    (source, index) => sources.findIndex(({ quote }) => overlaps(quote, source.quote)) === index,
+    (source) => longestFirst.find(({ quote }) => overlaps(quote, source.quote)) === source,
   );
 }
 

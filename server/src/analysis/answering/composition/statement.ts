@@ -103,6 +103,7 @@ function isWellFormed(statement: string): boolean {
     text.split("(").length === text.split(")").length &&
     (statement.endsWith(".") || !DANGLING_ENDING.test(text)) &&
     !text.endsWith("?") &&
+    !text.includes(". (") &&
     !REFERENCE.test(statement) &&
     !DEPENDENT_SENTENCE.test(text)
   );

@@ -38,7 +38,7 @@ export function selectAskedAmounts(clause: Clause, search: Search): ClauseAmount
     clause.form === "table_row" && ["cover", "limit", "excess"].includes(clause.role);
   const meanings: AmountMeaning[] =
     intent === "excess" || intent === "price" ? ["excess"] : ["limit", "excess"];
-  if (!isCoverRow) meanings.push("other");
+  if (!isCoverRow && (intent !== "excess" || clause.role === "excess")) meanings.push("other");
   return (
     meanings
       .map((meaning) => selectAmounts(clause, meaning, search))
@@ -73,7 +73,13 @@ export function describeRow(clause: Clause, search: Search): string | null {
   const [first] = amounts;
   if (!first || cells.length > MAX_CELL_COUNT) return null;
 
-  const values = formatList(cells);
+  const isLevelUnknown =
+    cells.length > 1 &&
+    amounts.every(({ tiers, cell }) => tiers.length === 0 && !cell?.header) &&
+    first.meaning === "limit";
+  const values = isLevelUnknown
+    ? `${cells.join(" or ")}, depending on your cover level,`
+    : formatList(cells);
   const label = clause.label && isNounPhrase(clause.label) ? toPlainLanguage(clause.label) : null;
   const name = findBenefitName(clause, search) ?? label;
   if (!name) return `lists ${values} ${describeLocation(clause, search)}`;
