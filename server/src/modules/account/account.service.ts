@@ -12,7 +12,7 @@ import { getUser, type User } from "../users/users.service.ts";
 import type { Account } from "./account.schemas.ts";
 
 export async function getAccount(db: Database, userId: string): Promise<Account> {
-  const user = await getUser(db, eq(users.id, userId));
+  const user = await getUser(db, userId);
   return {
     id: user.id,
     email: user.email,

@@ -2,10 +2,9 @@ import { addDays, addMinutes, addSeconds } from "date-fns";
 import { and, eq, gt, inArray, isNull } from "drizzle-orm";
 import { getFirstRow, type Database } from "../../db/database.ts";
 import { refreshTokens, sessions } from "../../db/schema/auth.ts";
-import { users } from "../../db/schema/users.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/api-error.ts";
-import { getUser, upsertUser, type User } from "../users/users.service.ts";
+import { getSessionUser, upsertUser, type User } from "../users/users.service.ts";
 import type { SessionTokens } from "./auth.schemas.ts";
 import { computeKeyedHash, generateRandomToken, signToken, verifyToken } from "./tokens.ts";
 
@@ -106,9 +105,5 @@ export async function authenticateUser(
   if (!sessionId)
     throw new ApiError("unauthorized", "the access token is missing, invalid or expired");
 
-  const userIds = db
-    .select({ id: sessions.userId })
-    .from(sessions)
-    .where(eq(sessions.id, sessionId));
-  return getUser(db, inArray(users.id, userIds));
+  return getSessionUser(db, sessionId);
 }

@@ -96,7 +96,7 @@ export function joinHousehold(
     if (user.household) await deleteEmptyHousehold(transaction, user.household.id);
     await transaction.insert(householdMembers).values({ householdId: invite.householdId, userId });
 
-    const { household } = await getUser(transaction, eq(users.id, userId));
+    const { household } = await getUser(transaction, userId);
     if (!household || household.isReadOnly)
       throw new ApiError("household_read_only", "the household's owner is on the free plan");
     return household;

@@ -2,10 +2,8 @@ import { eq, inArray, ne } from "drizzle-orm";
 import { formatUtcDate } from "../../dates.ts";
 import type { Database } from "../../db/database.ts";
 import { insights, type InsightRow } from "../../db/schema/insights.ts";
-import { users } from "../../db/schema/users.ts";
 import { raiseAlerts, type NewAlert } from "../alerts/alerts.service.ts";
-import { matchVisibleChains } from "../policies/policy-access.ts";
-import { listChains } from "../policies/policy-chains.ts";
+import { listVisibleChains } from "../policies/policy-access.ts";
 import { getUser } from "../users/users.service.ts";
 import { computeInsights } from "./compute-insights.ts";
 import { scheduleNextAnalysis, takeAnalysisRequest } from "./pending-analyses.ts";
@@ -34,8 +32,8 @@ function buildAlerts({
 export function refreshInsights(db: Database, userId: string): Promise<void> {
   return db.transaction(async (transaction) => {
     if (!(await takeAnalysisRequest(transaction, userId))) return;
-    const user = await getUser(transaction, eq(users.id, userId));
-    const chains = await listChains(transaction, matchVisibleChains(user));
+    const user = await getUser(transaction, userId);
+    const chains = await listVisibleChains(transaction, user);
     const today = formatUtcDate(new Date());
     const computedInsights = await computeInsights(transaction, chains, today);
     await scheduleNextAnalysis(transaction, userId, chains, today);

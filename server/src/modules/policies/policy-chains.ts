@@ -2,6 +2,7 @@ import { desc, eq, type SQL } from "drizzle-orm";
 import { selectCurrentVersion } from "../../analysis/policy-rules.ts";
 import type { IsoDate } from "../../analysis/policy.types.ts";
 import { getFirstRow, type Database } from "../../db/database.ts";
+import type { SelectQuery } from "../../db/prepared-query.ts";
 import { policies, policyChains, type PolicyRow } from "../../db/schema/policies.ts";
 import { users } from "../../db/schema/users.ts";
 
@@ -19,16 +20,24 @@ export interface ChainedPolicy {
   policy: PolicyRow;
 }
 
-/** Loads the chains that match `condition` with all their versions, in one query. */
-export async function listChains(db: Database, condition: SQL | undefined): Promise<PolicyChain[]> {
-  const rows = await db
+interface VersionRow {
+  chain: typeof policyChains.$inferSelect;
+  ownerEmail: string;
+  policy: PolicyRow;
+}
+
+export function selectVersions(db: Database, condition: SQL | undefined): SelectQuery<VersionRow> {
+  return db
     .select({ chain: policyChains, ownerEmail: users.email, policy: policies })
     .from(policyChains)
     .innerJoin(users, eq(users.id, policyChains.ownerId))
     .innerJoin(policies, eq(policies.chainId, policyChains.id))
     .where(condition)
     .orderBy(policyChains.id, desc(policies.versionNumber));
+}
 
+/** Returns the chains with the most recently added first. */
+export function groupVersionsByChain(rows: VersionRow[]): PolicyChain[] {
   const chainsById = new Map<string, PolicyChain>();
   for (const { chain, ownerEmail, policy } of rows) {
     const knownChain = chainsById.get(chain.id);
@@ -38,6 +47,11 @@ export async function listChains(db: Database, condition: SQL | undefined): Prom
   return [...chainsById.values()].sort(
     (left, right) => right.versions[0].createdAt.getTime() - left.versions[0].createdAt.getTime(),
   );
+}
+
+/** Loads the chains that match `condition` with all their versions, in one query. */
+export async function listChains(db: Database, condition: SQL | undefined): Promise<PolicyChain[]> {
+  return groupVersionsByChain(await selectVersions(db, condition));
 }
 
 export async function createChain(

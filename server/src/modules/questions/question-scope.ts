@@ -4,11 +4,10 @@ import type { Database } from "../../db/database.ts";
 import type { PolicyRow } from "../../db/schema/policies.ts";
 import type { Dependencies } from "../../dependencies.ts";
 import { ApiError } from "../../http/api-error.ts";
-import { getVisiblePolicy, matchVisibleChains } from "../policies/policy-access.ts";
+import { getVisiblePolicy, listVisibleChains } from "../policies/policy-access.ts";
 import {
   findCurrentVersion,
   isReady,
-  listChains,
   listEarlierVersions,
   type ChainedPolicy,
 } from "../policies/policy-chains.ts";
@@ -26,7 +25,7 @@ async function listCurrentPolicies(
   user: User,
   today: IsoDate,
 ): Promise<ChainedPolicy[]> {
-  const chains = await listChains(db, matchVisibleChains(user));
+  const chains = await listVisibleChains(db, user);
   return chains.flatMap((chain) => {
     const policy = findCurrentVersion(chain, today);
     return policy ? [{ chain, policy }] : [];

@@ -3,8 +3,8 @@ import { getFirstRow, type Database } from "../../db/database.ts";
 import { reminders, type ReminderRow } from "../../db/schema/alerts.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { assertWithinQuotas } from "../limits/limits.service.ts";
-import { getVisiblePolicy, matchVisibleChains } from "../policies/policy-access.ts";
-import { getRenewingVersion, listChains, type PolicyChain } from "../policies/policy-chains.ts";
+import { getVisiblePolicy, listVisibleChains } from "../policies/policy-access.ts";
+import { getRenewingVersion, type PolicyChain } from "../policies/policy-chains.ts";
 import { runWithUserLock, type User } from "../users/users.service.ts";
 import { computeFireAt } from "./reminder-time.ts";
 import type { Reminder, ReminderInput } from "./reminders.schemas.ts";
@@ -24,7 +24,7 @@ function serializeReminder(row: ReminderRow, chain: PolicyChain): Reminder {
 }
 
 export async function listReminders(db: Database, user: User): Promise<Reminder[]> {
-  const chains = await listChains(db, matchVisibleChains(user));
+  const chains = await listVisibleChains(db, user);
   const rows = await db.select().from(reminders).where(eq(reminders.userId, user.id));
   return chains.flatMap((chain) =>
     rows.filter((row) => row.chainId === chain.id).map((row) => serializeReminder(row, chain)),

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
 import { pipeline } from "node:stream/promises";
+import { detectMimeType } from "../../analysis/parsing/detect-mime-type.ts";
 import { DocumentRejectedError } from "../../analysis/parsing/document-rejected-error.ts";
 import type { DocumentParser } from "../../analysis/parsing/parsing.types.ts";
 import type { DocumentRow } from "../../db/schema/documents.ts";
@@ -21,39 +22,47 @@ async function hashFile(filePath: string): Promise<string> {
   return hash.digest("hex");
 }
 
-async function inspectFile(parser: DocumentParser, file: StoredFile): Promise<InspectedFile> {
-  const fileName = normalizeFileName(file.originalname);
-  try {
-    const { mimeType, pageCount } = await parser.inspectDocument(file.path);
-    return {
-      id: file.filename,
-      fileName,
-      mimeType,
-      pageCount,
-      sizeBytes: file.size,
-      contentHash: await hashFile(file.path),
-    };
-  } catch (error) {
-    if (error instanceof DocumentRejectedError)
-      throw new ApiError(error.code, error.message, { fileName });
-    throw error;
-  }
+/** Turns the parser's refusal of `file` into an API error that names the file. */
+function rejectFile(file: StoredFile, error: unknown): never {
+  if (!(error instanceof DocumentRejectedError)) throw error;
+  throw new ApiError(error.code, error.message, { fileName: normalizeFileName(file.originalname) });
 }
 
-/** Refuses the whole upload with the reason of the first file that cannot be read. */
-export async function inspectFiles(
-  parser: DocumentParser,
-  files: StoredFile[],
-): Promise<InspectedFile[]> {
-  const inspectedFiles: InspectedFile[] = [];
-  for (const file of files) inspectedFiles.push(await inspectFile(parser, file));
-
-  const pdfCount = inspectedFiles.filter(isPdf).length;
+async function checkFileCounts(files: StoredFile[]): Promise<void> {
+  let pdfCount = 0;
+  for (const file of files) {
+    const mimeType = await detectMimeType(file.path).catch((error) => rejectFile(file, error));
+    if (isPdf({ mimeType })) pdfCount += 1;
+  }
   if (pdfCount > MAX_PDF_COUNT || files.length - pdfCount > MAX_PHOTO_COUNT) {
     throw new ApiError(
       "too_many_files",
       `an upload takes at most ${MAX_PHOTO_COUNT} photos and ${MAX_PDF_COUNT} PDFs`,
     );
   }
+}
+
+async function inspectFile(parser: DocumentParser, file: StoredFile): Promise<InspectedFile> {
+  const [inspection, contentHash] = await Promise.all([
+    parser.inspectDocument(file.path).catch((error) => rejectFile(file, error)),
+    hashFile(file.path),
+  ]);
+  return {
+    ...inspection,
+    id: file.filename,
+    fileName: normalizeFileName(file.originalname),
+    sizeBytes: file.size,
+    contentHash,
+  };
+}
+
+/** Refuses the whole upload when a file cannot be read. Counts are checked before any is decoded. */
+export async function inspectFiles(
+  parser: DocumentParser,
+  files: StoredFile[],
+): Promise<InspectedFile[]> {
+  await checkFileCounts(files);
+  const inspectedFiles: InspectedFile[] = [];
+  for (const file of files) inspectedFiles.push(await inspectFile(parser, file));
   return inspectedFiles;
 }

@@ -1,6 +1,8 @@
-import { eq, type SQL } from "drizzle-orm";
+import { eq, inArray, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { getFirstRow, type Database } from "../../db/database.ts";
+import { definePreparedQuery, type SelectQuery } from "../../db/prepared-query.ts";
+import { sessions } from "../../db/schema/auth.ts";
 import { householdMembers, households } from "../../db/schema/households.ts";
 import { users, type UserRow } from "../../db/schema/users.ts";
 import { ApiError } from "../../http/api-error.ts";
@@ -21,9 +23,14 @@ function getActivePlan({
   return planRenewsAt !== null && planRenewsAt > new Date() ? plan : "free";
 }
 
-/** Throws `unauthorized` when no user matches, because the session or the account is gone. */
-export async function getUser(db: Database, condition: SQL): Promise<User> {
-  const [row] = await db
+interface UserWithHouseholdRow {
+  user: UserRow;
+  householdId: string | null;
+  owner: Pick<UserRow, "id" | "plan" | "planRenewsAt"> | null;
+}
+
+function selectUsers(db: Database, condition: SQL): SelectQuery<UserWithHouseholdRow> {
+  return db
     .select({
       user: users,
       householdId: households.id,
@@ -38,6 +45,18 @@ export async function getUser(db: Database, condition: SQL): Promise<User> {
     .leftJoin(households, eq(households.id, householdMembers.householdId))
     .leftJoin(householdOwners, eq(householdOwners.id, households.ownerId))
     .where(condition);
+}
+
+const queryUserBySession = definePreparedQuery("user_by_session", (db) => {
+  const userIds = db
+    .select({ id: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder("sessionId")));
+  return selectUsers(db, inArray(users.id, userIds));
+});
+
+/** Throws `unauthorized` without a row, because the session or the account is gone. */
+function convertToUser([row]: UserWithHouseholdRow[]): User {
   if (!row) throw new ApiError("unauthorized", "the session has ended");
 
   const { user, householdId, owner } = row;
@@ -50,6 +69,14 @@ export async function getUser(db: Database, condition: SQL): Promise<User> {
         }
       : null;
   return { ...user, plan: getActivePlan(user), household };
+}
+
+export async function getUser(db: Database, userId: string): Promise<User> {
+  return convertToUser(await selectUsers(db, eq(users.id, userId)));
+}
+
+export async function getSessionUser(db: Database, sessionId: string): Promise<User> {
+  return convertToUser(await queryUserBySession(db, { sessionId }));
 }
 
 /**
@@ -68,7 +95,7 @@ export function runWithUserLock<Result>(
       .from(users)
       .where(eq(users.id, userId))
       .for("no key update");
-    return operation(transaction, await getUser(transaction, eq(users.id, userId)));
+    return operation(transaction, await getUser(transaction, userId));
   });
 }
 
