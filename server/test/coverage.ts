@@ -26,7 +26,6 @@ export function readCoverage(type: PolicyType, content: string | TestDocument[])
   const facts = {
     ...detectedFacts,
     subtype: null,
-
     documents: sources.map(({ kind, issueDate = null }, index) => ({
       documentId: `document-${index}`,
       kinds: [kind],

@@ -56,6 +56,8 @@ export const DETAIL_REWRITES: Rewrite[] = [
   [/(?<!^| is )\bas (?:a|the) (?:direct )?result of\b/g, "due to"],
   [/^(?:the|any) (?=costs?\b|reasonable|necessary|accidental|legal)/i, ""],
   [/^(?:and|or|to:|for:) /i, ""],
+  [/^we(?:['’]ll| will) \w+(?: or \w+)? your \w+ (?=if )/i, ""],
+  [/\b(being): (?=[a-z][^;]*$)/, "$1 "],
   [/^in the event that\b/i, "If"],
   [/\bupto\b/gi, "up to"],
   [/(?:,? (?:of|if|including|the|by|that))+$/, "…"],

@@ -29,7 +29,7 @@ export const INLINE_EXCLUSION =
 
 /** Words that can't end a title. */
 export const DANGLING_ENDING =
-  /(?:[\s,;:(./–—-]|\b(?:a|an|the|any|all|and|or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|other|between|so|we|\w+n't))+$/i;
+  /(?:[\s,;:(./–—-]|\b(?:a|an|the|any|all|and|or|of|to|for|by|in|on|at|with|from|as|is|are|was|were|be|been|being|has|have|had|your|our|their|its|that|which|if|not|directly|indirectly|either|both|such|following|will|may|must|only|than|other|between|so|we|\w+n't)){1,24}$/i;
 
 /** A company registration, a web address, an issue date, a masthead or a form code. */
 export const IMPRINT = joinPatterns([

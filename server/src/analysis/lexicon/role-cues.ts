@@ -63,7 +63,6 @@ export const OPTIONAL_WORDING = compileCues(
     "(?:is|are) optional",
     "if (?:selected|chosen|purchased|added)",
     "if you(?: have|['’]ve)? (?:chosen|selected|purchased|bought|added|picked) (?:this|the|our)",
-    "only if you(?: have|['’]ve)? (?:chosen|selected|purchased|bought|added)",
     "if you (?:pay|have paid) (?:the|a) premium for this",
     "(?:additional|extra|appropriate) premium (?:has been|is) paid",
     "(?:paid|pay|for|payment of) (?:an|the) (?:additional|extra|appropriate) premium",

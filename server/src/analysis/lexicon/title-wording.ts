@@ -26,6 +26,7 @@ const COVER_PREDICATE =
 
 /** Applied in order to the start of a statement to make a title of it. */
 export const TITLE_REWRITES: Rewrite[] = [
+  [/^(?:yes|no|sorry)[.,!] (?!\d)/i, ""],
   [SCOPE_OPENING, ""],
   [CEILING_OPENING, ""],
   [/^to (replac|repair)e? (?!or )/i, "$1ing "],

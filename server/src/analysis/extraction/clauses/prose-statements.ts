@@ -43,6 +43,8 @@ function groupSentences(span: Span, inherited: InheritedRole): SentenceGroup[] {
 function mergeLabelSentence(groups: SentenceGroup[], label: string | null): SentenceGroup[] {
   const [labelGroup, nextGroup, ...laterGroups] = groups;
   if (!nextGroup || labelGroup?.sentences.length !== 1) return groups;
+  // "Tyres." in a list of exclusions is an exclusion, whatever follows it.
+  if (labelGroup.role === "exclusion") return groups;
   const { first } = labelGroup;
   const sentences = [first, ...nextGroup.sentences];
   const fits = sentences.every(

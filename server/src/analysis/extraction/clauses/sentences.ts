@@ -1,9 +1,9 @@
 import { sliceSpan } from "../../layout/spans.ts";
 import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 
-/** The space after a sentence, but not after an abbreviation, an initial or a list number. */
+/** The space after a sentence, but not after an abbreviation, an initial, a list number or a bare "Yes". */
 const SENTENCE_END =
-  / (?=[A-Z“"‘])(?<=[.!?][”"’)]? )(?<!\b(?:e\.g|i\.e|eg|ie|etc|[Nn]o|Mrs?|Ms|Dr|St|Co|Inc|Ltd|Rs|approx|incl|max|vs|[ap]\.m|[A-Za-z]|^\d+)\. )/;
+  / (?=[A-Z“"‘])(?<=[.!?][”"’)]? )(?<!\b(?:e\.g|i\.e|eg|ie|etc|[Nn]o|^Yes|Mrs?|Ms|Dr|St|Co|Inc|Ltd|Rs|approx|incl|max|vs|[ap]\.m|[A-Za-z]|^\d+)\. )/;
 /** The space before a turn to the opposite promise inside one sentence. */
 const PROMISE_TURN = / (?=(?:but|however),? we (?:will not|won['’]t|do not|don['’]t) )(?<=[,;] )/;
 const SENTENCE_BOUNDARY = new RegExp(`${SENTENCE_END.source}|${PROMISE_TURN.source}`);

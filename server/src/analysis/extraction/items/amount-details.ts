@@ -1,5 +1,6 @@
 import { FIGURE_PREAMBLE } from "../../lexicon/detail-wording.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
+import { applyRewrites, type Rewrite } from "../../lexicon/rewrites.ts";
 import { BASIS_LABEL } from "../../lexicon/table-cues.ts";
 import type { Clause, ClauseAmount } from "../clauses/clauses.types.ts";
 import { cleanLabel } from "../clauses/labels.ts";
@@ -23,9 +24,13 @@ const FIGURE_INTRODUCTION =
   /\b(?:up to|a maximum of|not (?:more than|exceeding)|limited to|an? (?:\w+ ){0,2}(?:limit|excess|deductible) of|the first) $/i;
 const LAST_PHRASE = /(?:[,;:]| or| and| for) (.{15,})$/;
 const MAXIMUM_WITH_OBJECT = /^the most .{2,20}? (?:pay|claim) ((?:for|under|in|on) .+) is $/i;
+const FIGURE_LABEL = /^([^:]{3,40}): $/;
 const FIGURE_NOUN = /^ (?:excess|deductible|limit)(?: (?:that )?applies(?! to))?/i;
 const FIGURE_BASIS = /^(?:$| (?:per|an?|for|of|on|in|if|when|where|towards|to|following|each)\b)/i;
-const OF_EACH = /^ of each/;
+const MONEY_BASIS_REWRITES: Rewrite[] = [
+  [/^ of (?!th)/, " for "],
+  [/^ an? (?=day|night|week|month|year|item)/, " per "],
+];
 const TOTAL_COLUMN = /^total\b/i;
 /** A header that says when its column's figure applies. */
 const BASIS_COLUMN =
@@ -103,10 +108,12 @@ function removeFigure(detail: string, { text, kind }: ClauseAmount): string {
   if (offset < 0) return detail;
   const before = detail.slice(0, offset);
   const after = detail.slice(offset + text.length).replace(FIGURE_NOUN, "");
-  const object = MAXIMUM_WITH_OBJECT.exec(before)?.[1];
+  const object = (MAXIMUM_WITH_OBJECT.exec(before) ?? FIGURE_LABEL.exec(before))?.[1];
   if (object && after === "") return capitalize(object);
   if (!FIGURE_PREAMBLE.test(before) || !FIGURE_BASIS.test(after)) return detail;
-  return capitalize((kind === "money" ? after.replace(OF_EACH, " for each") : after).trimStart());
+  return capitalize(
+    (kind === "money" ? applyRewrites(after, MONEY_BASIS_REWRITES) : after).trimStart(),
+  );
 }
 
 /** Returns the detail of a limit or an excess. It is empty when it would only repeat the figure. */

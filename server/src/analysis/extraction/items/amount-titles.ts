@@ -24,6 +24,7 @@ const MAX_MENTION_DISTANCE = 120;
 
 const NAMED_EXCESS = /(?<!\b(?:your|an|the|of)) (?:excess|deductible)$/i;
 const CONDITIONAL_EXCESS = /\b(?:additional|extra|further)\b/i;
+const REDUCED_LIMIT = /^if .* only pay $/i;
 const FIGURE = /[$£€]|\d{3}/;
 const FIRST_PHRASE = /^[^,]{0,60}/;
 
@@ -76,7 +77,9 @@ function findContextTitle(
   const { clause, product } = passage;
   const isNarrow =
     amount.meaning === "limit" &&
-    countContentWords(before + (FIRST_PHRASE.exec(after)?.[0] ?? "")) > MAX_PLAIN_LIMIT_WORD_COUNT;
+    (REDUCED_LIMIT.test(before) ||
+      countContentWords(before + (FIRST_PHRASE.exec(after)?.[0] ?? "")) >
+        MAX_PLAIN_LIMIT_WORD_COUNT);
   const benefit =
     findMainBenefit(after, product, clause.headingPath) ??
     findMainBenefit(before, product, clause.headingPath);

@@ -74,6 +74,15 @@ The amount is based on their age.`,
     expect(getItems("covered")).toMatchObject([{ isOptional: false }]);
   });
 
+  it("marks a list as optional when its benefit is called optional elsewhere", () => {
+    const { findClause } = readCoverage(
+      "life",
+      "## Major Illness Cover (optional)\nWe will pay a lump sum.\n## Covered Major Illness\n- Stroke",
+    );
+
+    expect(findClause("Stroke")?.isOptional).toBe(true);
+  });
+
   it("does not widen a narrow cover to its category", () => {
     const markup = "## What is insured?\n✓ Accidental damage to hobs";
 

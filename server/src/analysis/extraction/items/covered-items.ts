@@ -172,10 +172,12 @@ function chooseTitle(
 }
 
 function createCoveredItem(passage: Passage, title: ItemTitle): ItemDraft {
-  const { label, subject } = passage.clause;
+  const { label, subject, quote } = passage.clause;
+  // The item that holds the whole list already shows the lead-in.
+  const text = passage.isAbsorbed ? quote.text : passage.text;
   return createItemDraft(passage, title, {
     kind: "covered",
-    detail: formatDetail(getDescription(passage.text, label ?? title.title)),
+    detail: formatDetail(getDescription(text, label ?? title.title)),
     scopes: subject && TIER_NAME.test(subject) ? [toSentenceCase(subject)] : [],
   });
 }

@@ -12,6 +12,8 @@ const DETACHABLE_TAIL =
 /** A preposition or a participle, which goes on from a title without an ellipsis. */
 const MODIFIER_TAIL =
   /^,? (?:for|in|on|at|by|to|from|with|without|within|after|before|during|following|through|due to|as a|not|\w+(?:ed|ing) (?:by|to|from|in|out of|or))\b/;
+/** A promise that starts like this says the opposite of the title, so the detail keeps it. */
+const CONTRAST_OPENING = /^(?:but|however|excluding)\b/i;
 const LIST_TAIL = /^(?:, (?:or |and )?| or )/;
 const TITLE_AFFIX = /^some (?:claims for )?|(?: and more|…)$/g;
 const LINKING_VERB = /^ (?:is defined as|is|are|means|provides):? /;
@@ -44,7 +46,8 @@ function removeTitle(text: string, title: string): string {
   const words = tail.replace(LEADING_PUNCTUATION, "");
   if (title.endsWith("…")) return `…${words}`;
   if (DETACHABLE_TAIL.test(tail)) {
-    return removePromise(words.replace(LEADING_PARENTHESIS, "$1:"));
+    const rest = words.replace(LEADING_PARENTHESIS, "$1:");
+    return CONTRAST_OPENING.test(rest) ? rest : removePromise(rest);
   }
   if (LINKING_VERB.test(tail)) return tail.replace(LINKING_VERB, "");
   if (MODIFIER_TAIL.test(tail)) return words;

@@ -29,6 +29,12 @@ describe("buildDetailLine", () => {
     expect(buildDetailLine(`${TOOLS} ${phrase}`, []).split("… ")[1]).toBe(phrase);
   });
 
+  it("keeps a qualifier that stands in a late parenthesis", () => {
+    const detail = `${TOOLS}, seeds, compost or flower pots (unless the shed was locked)`;
+
+    expect(buildDetailLine(detail, [])).toMatch(/… unless the shed was locked$/);
+  });
+
   it("cuts a long list between two entries", () => {
     expect(buildDetailLine(`${TOOLS}, seeds, compost or flower pots`, [])).toBe(
       "Theft of ladders, mowers, hedge trimmers, wheelbarrows, spades, rakes…",

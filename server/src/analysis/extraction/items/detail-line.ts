@@ -15,6 +15,10 @@ const MAX_SCOPE_LIST_LENGTH = 32;
 
 const PARENTHESIS = / \([^()]*\)/g;
 const NEGATION_OR_FIGURE = /\b(?:not|only|but)\b|[$£€₹%]/i;
+const STATEMENT_QUALIFIER =
+  /^ \((?:unless|up to|provid|as long as|but|except (?:as|if|when|where|to))/i;
+/** Captures the two parts of "If, after a fire, you must move out", so that they can swap places. */
+const INTERRUPTED_CONDITION = /^If,( [^,]{3,45}),( .{20,}?)(?=,? we\b|$)/;
 const EXTRA_COMMA = /,(?=[,.;:])/g;
 
 /** Puts a statement in plain words, without shortening what it says. */
@@ -25,10 +29,12 @@ export function formatDetail(text: string): string {
   );
 }
 
-/** A phrase in a late parenthesis qualifies only the words beside it, which the cut drops. */
+/** A late "(other than…)" qualifies only the words beside it, which the cut drops. */
 function findEssentialOffset(text: string): number {
   const mainText = text.replace(PARENTHESIS, (aside, offset: number) =>
-    offset > MAX_LINE_LENGTH + MIN_SAVED_LENGTH ? " ".repeat(aside.length) : aside,
+    offset > MAX_LINE_LENGTH + MIN_SAVED_LENGTH && !STATEMENT_QUALIFIER.test(aside)
+      ? " ".repeat(aside.length)
+      : aside,
   );
   for (const { pattern, maxOffset = Infinity } of ESSENTIAL_PHRASES) {
     const offset = mainText.search(pattern);
@@ -62,7 +68,9 @@ function unwrapParenthesis(text: string, offset: number): string {
 
 function shortenDetail(detail: string, maxLength: number): string {
   if (detail.length <= maxLength) return detail;
-  const statement = trimListEnding(removeInessentialParentheses(detail));
+  const statement = trimListEnding(
+    removeInessentialParentheses(detail).replace(INTERRUPTED_CONDITION, "If$2$1"),
+  );
   const offset = findEssentialOffset(statement);
   if (offset < 0) return shortenPhrase(statement, maxLength);
   if (statement.length <= maxLength + MIN_SAVED_LENGTH) return statement;
@@ -75,7 +83,7 @@ function shortenDetail(detail: string, maxLength: number): string {
     text.slice(0, offset).trimEnd(),
     Math.max(MIN_HEAD_LENGTH, maxLength + MIN_SAVED_LENGTH - essential.length),
   );
-  return `${head} ${essential}`.trimStart();
+  return head === "" || head === "…" ? head + essential : `${head} ${essential}`;
 }
 
 function listScopes(scopes: string[]): string {

@@ -98,6 +98,15 @@ describe("excluded items", () => {
     ]);
   });
 
+  it("does not title an exclusion by its exception", () => {
+    const { getTitles } = readCoverage(
+      "car",
+      "## Exclusions\n1. Tyres. This exclusion does not apply to damage caused by vandals.",
+    );
+
+    expect(getTitles("excluded")).toEqual(["Tyres"]);
+  });
+
   it("leaves out a reference to the general exclusions", () => {
     const { getItems } = readCoverage(
       "travel",

@@ -32,7 +32,7 @@ function describeExclusion({ clause, text, leadIn }: Passage, title: ItemTitle):
   // The lead-in narrows the entry: "Smoke damage caused by smog".
   const isRepeated =
     description === "" && text.length > MAX_REPEATED_LENGTH && PREPOSITION_ENDING.test(leadIn);
-  return leadIn.replace(PREPOSITION_ENDING, "$1 ") + (isRepeated ? "this" : text);
+  return removeCausation(leadIn).replace(PREPOSITION_ENDING, "$1 ") + (isRepeated ? "this" : text);
 }
 
 /** A long section name gives way to the plain titles of the benefits that it names. */
@@ -73,8 +73,9 @@ function statesExclusion({ clause, text, isListOpener }: Passage): boolean {
 
 function isWorthListing(
   { clause, text, isAbsorbed }: Passage,
-  { categories, titleSource }: ItemDraft,
+  { title, categories, titleSource }: ItemDraft,
 ): boolean {
+  if (title === "") return false;
   // An entry of another item's list is an item too when it is a well-known exclusion.
   if (isAbsorbed) {
     return (

@@ -17,6 +17,7 @@ const MAX_CIRCUMSTANCE_OFFSET = 190;
 const VERB_OPENING =
   /^(?:being )?(?:\w+ed|driven|taken|left|made) (?:by|for|as|in|to|on|with|without)\b|^\w+ed$|^(?:left|suffers|participates|takes|acts|rides|travels|engages|fails|commits|uses|drives)\b/i;
 const DEFINITION_VERB = /\bmeans\b/;
+const EXCEPTION_OPENING = /^(?:unless|except|but|however|this exclusion)\b/i;
 const EXCEPTION_WORD = /\b(?:unless|except)\b/i;
 
 /** An exclusion of one case of a benefit must not read as an exclusion of the whole benefit. */
@@ -62,11 +63,12 @@ export function nameExclusion(passage: Passage): { title: ItemTitle; scope: stri
   const isBenefitLabel =
     statement !== "" &&
     !DEFINITION_VERB.test(text) &&
+    !EXCEPTION_OPENING.test(statement) &&
     nameTitle?.categories[0]?.isCircumstance === false;
   if (nameTitle && !isBenefitLabel) return { title: nameTitle, scope: subject };
   const scope = name ?? subject;
   const title = findOwnTitle(passage, statement) ?? {
-    title: getOpeningWords(statement),
+    title: getOpeningWords(statement || text),
     titleSource: "fallback",
     categories: matchCategories(scope ?? "", passage.product, clause.headingPath),
     isBroad: false,

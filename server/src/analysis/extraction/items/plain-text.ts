@@ -11,7 +11,7 @@ const HARM_WORD =
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
 const CONDITIONAL_OPENING = /^if\b/i;
 const BRAND_OPENING = /^[a-z][A-Z]/;
-const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
+const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b){1,12}$/;
 
 export function capitalize(text: string): string {
   return BRAND_OPENING.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
