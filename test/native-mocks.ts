@@ -25,6 +25,14 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => true,
   LayoutAnimationConfig: ({ children }) => children,
 }));
+// Sentry starts an interval when it is imported, which would outlive a short test file.
+jest.mock("@sentry/react-native", () => {
+  const setIntervalSpy = jest.spyOn(globalThis, "setInterval").mockImplementation();
+  const sentry = jest.requireActual("@sentry/react-native");
+  setIntervalSpy.mockRestore();
+  return sentry;
+});
+
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
 jest.mock("expo-application", () => ({ applicationId: "app.coverlight.mobile" }));

@@ -5,7 +5,6 @@ import type { Account } from "@/api/generated";
 import { createFakeBilling, type FakeOutcome } from "@/dev/billing.fake";
 import { LIMIT_MESSAGES } from "@/libs/error-messages";
 import { setAppState, setNetworkConnected } from "@/test/device";
-import { createFakeAccount } from "@/test/fake-api/account-handlers";
 import { fakeApi, recordRequests } from "@/test/fake-api/fake-api";
 import { fakePolicies } from "@/test/fake-api/policy-handlers";
 import { createErrorResponse } from "@/test/fake-api/responses";
