@@ -54,7 +54,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "^(?!.*(?:rental|hired?) (?:car|vehicle)).*(?:excess|excesses|deductibles?)(?! baggage| luggage)",
       "(?:do|will|would) (?:i|we) (?:have to |need to )?pay anything",
       "copays?|copayments?|co pay|coinsurance",
-      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|pocket|(?:i|we) owe|my share|chip in|cough up|fork out|kicks in)",
+      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|pocket|(?:i|we) owe|my share|(?:i|we) (?:have to )?chip in|cough up|fork out|kicks in)",
       "(?:how much|what) (?:\\w+ ){1,4}(?:i|we) (?:have to |need to )?pay .*(?:claim|claims)",
     ]),
   ],
@@ -88,7 +88,8 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "how (?:do|can|should|would) (?:i|we) (?:\\w+ ){0,4}claim(?:ing)?|how to (?:\\w+ ){0,2}claim",
       "(?:how (?:long|soon|quickly|many days)|when) (?:do|have|must|should) (?:i|we) .*(?:claims?|report|notify|tell (?:you|them)|let (?:you|them) know|send|submit)",
       "(?:deadline|time limit) .*(?:claims?|claiming|report|reporting)|claims? (?:deadline|process|procedure|line|number|form|phone)",
-      "(?:who|where|what number|which number|phone number) .*(?:claims?|report)",
+      "(?:(?:who|where) (?:do|should|can|to)|what number|which number|phone number) .*(?:claims?|report)",
+      "(?:stolen|broken into|burgled|robbed|crash|crashed|accident|fire|flooded|damaged) .*what (?:do|should|must) (?:i|we) (?:need to |have to )?do(?: now| next| first)?$",
     ]),
   ],
   [
@@ -96,9 +97,9 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     compileCues([
       "how much(?! (?:time|notice|warning|longer))",
       "^(?:the )?(?:max|maximum|limit|cap) (?:for|on|per|payout)|what .* (?:cost|charge) (?:me|us)|what (?:discount|fee|amount)",
-      `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge|(?:total|annual) cover(?:age)?)(?! (?:age|trip|number|length|duration))`,
-      "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
-      "^(?:\\w+ ){0,3}(?<!age |time )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
+      `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time |day )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge|(?:total|annual) cover(?:age)?)(?! (?:age|trip|number|length|duration))`,
+      "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time |day )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
+      "^(?:\\w+ ){0,3}(?<!age |time |day )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
       `what (?:do|will|would) (?:i|we|my \\w+) get|what (?:does|do|will|would) ${INSURER} pay`,
     ]),
   ],
@@ -128,7 +129,9 @@ export const INTENT_CUES: [Intent, RegExp][] = [
 export const FIGURE_CUES: [FigureKind, RegExp][] = [
   [
     "age",
-    compileCues(["how old|what age|age limit|(?:maximum|minimum|max) age|too (?:old|young)"]),
+    compileCues([
+      "how old|oldest|youngest|what age|age limit|(?:maximum|minimum|max) age|too (?:old|young)",
+    ]),
   ],
   [
     "duration",
@@ -136,7 +139,7 @@ export const FIGURE_CUES: [FigureKind, RegExp][] = [
       "how (?:long|soon|quickly|fast|late|early|far (?:ahead|in advance))|the wait",
       "how many (?:\\w+ )?(?:hours|days|nights|weeks|months|years)",
       "how much (?:time|notice|warning|longer)",
-      "deadline|time limit|(?:waiting|cooling off|grace|notice|free look) period|by when|longest",
+      "deadline|(?:time|day) limit|(?:waiting|cooling off|grace|notice|free look) period|by when|longest",
       "(?:maximum|max) (?:trip|length|duration)|when (?:do|must) i (?:have|need) to",
     ]),
   ],

@@ -16,7 +16,7 @@ export const STOP_WORDS = createWordSet(`a about above after again against all a
 
 /** Words that frame an insurance question and are not its subject. */
 export const QUESTION_FILLER_WORDS =
-  createWordSet(`able actually anywhere somewhere anymore basically bloke claimable coming count counts eaten fancy gotta honestly idiot literally lol   nope obviously okey omg pretty probably putting quick stupid tight totally wanna work works yeah affect affects automatically awful guy heavy mess place problem since allow allowed already amount
+  createWordSet(`able actually cause cos couple everyone everywhere fun helping mines thinking thru anywhere somewhere anymore basically bloke claimable coming count counts eaten fancy gotta honestly idiot literally lol   nope obviously okey omg pretty probably putting quick stupid tight totally wanna work works yeah affect affects automatically awful guy heavy mess place problem since allow allowed already amount
   anybody anyone anything anyway apply applies around ask away back bad badly big bit came case
   claim claimed claiming claims come comes cost costs cover coverage covered covering covers
   currently entitled etc even ever every everything exactly explain find found get gets getting give

@@ -45,9 +45,9 @@ function findOwnFacets({ question, facets }: Search): Facet[] {
   );
 }
 
-/** The user's premium and excess come only from the fields: another amount near those words is not theirs. */
+/** These values come only from the fields: another figure near the same words is not the user's. */
 function asksForOwnFigure({ question }: Search): boolean {
-  return question.intent === "price" || question.intent === "excess";
+  return ["price", "excess", "policy_number"].includes(question.intent);
 }
 
 function draftCover(search: Search): Draft | null {

@@ -85,7 +85,17 @@ export function describeFigures(candidate: Candidate, search: Search): string[] 
       ),
     ),
   );
-  // A count means nothing without its sentence, which says what is counted.
+  // A count means nothing without its row or sentence, which says what is counted.
+  if (
+    expectedFigure === "count" &&
+    values.size > 0 &&
+    clause.form === "table_row" &&
+    clause.label
+  ) {
+    return [
+      `${search.policyLabel} lists ${toPlainLanguage(clause.quote.text.slice(clause.label.length))} ${describeLocation(clause, search)}`,
+    ];
+  }
   if (
     !expectedFigure ||
     expectedFigure === "count" ||

@@ -1,4 +1,5 @@
-import { getConceptKey } from "../policy-index.ts";
+import { findFigures } from "../figures.ts";
+import { getConceptIds } from "../policy-index.ts";
 import type { Facet } from "../question/question.types.ts";
 import { isDirect, isEvidence, namesOtherObject, sumBestMatches } from "./match-clauses.ts";
 import { getEvidenceStrength, getMatchedShare, getSubjectFacets } from "./matched-share.ts";
@@ -8,14 +9,15 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** Fitted by logistic regression on answerable and unanswerable questions. */
 const EVIDENCE_WEIGHTS = {
-  rankingScore: 0.41,
-  matchedRarity: 2.9,
-  missingFocus: -3.7,
-  missingConcept: -2.9,
-  unexpectedRole: -2.1,
+  rankingScore: 0.4,
+  matchedRarity: 2.4,
+  missingFocus: -3.8,
+  missingConcept: -1.9,
+  missingFigure: -2.2,
+  unexpectedRole: -1.7,
 };
 /** The score at which the odds that the policy answers the question are about 2 to 1. */
-const MIN_EVIDENCE_SCORE = 4.5;
+const MIN_EVIDENCE_SCORE = 4.4;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
 export const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
@@ -60,6 +62,7 @@ function asksForAbsentBenefit(candidates: Candidate[], { facets }: Search): bool
 
 function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search): number {
   const { clause, matches } = best;
+  const { expectedFigure } = search.question;
   const statedFacets = getSubjectFacets(search.facets).filter((facet) => facet.text !== "");
   const nearbyMatches = candidates
     .filter((other) => Math.abs(other.clause.index - clause.index) <= NEARBY_CLAUSE_COUNT)
@@ -77,6 +80,9 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
     missingConcept: getLargestGap(
       statedFacets.filter((facet) => facet.kind !== "word"),
       candidates.flatMap((other) => other.matches),
+    ),
+    missingFigure: Number(
+      expectedFigure !== null && findFigures(clause, expectedFigure).length === 0,
     ),
     unexpectedRole: Number(
       search.asksForVerdict &&
@@ -103,7 +109,7 @@ export function selectEvidence(rankedCandidates: Candidate[], search: Search): C
     return [];
 
   const excessCandidates = candidates.filter(({ clause }) =>
-    clause.keys.body.includes(getConceptKey("excess")),
+    getConceptIds(clause.keys.body).some((id) => id === "excess" || id === "copayment"),
   );
   return search.question.intent === "excess" && excessCandidates.length > 0
     ? excessCandidates

@@ -170,8 +170,15 @@ export function assessCover(
   const cover = selectCover(standingCovers, search);
   if (!cover && exclusion) return assessExclusion(exclusion, covers.length > 0, search);
 
+  const isContested =
+    cover &&
+    exclusion &&
+    exclusion.score > cover.score &&
+    findExclusionScope(exclusion, search) === "full" &&
+    exclusion.clause.sectionIndex !== cover.clause.sectionIndex;
   const isSettled =
     cover &&
+    !isContested &&
     getMatchedShare(search.facets, cover.matches) >= MIN_COVER_SHARE &&
     !hasUnresolvedFacet(covers, contenders, search);
   if (!isSettled) return { verdict: null, primary: best };

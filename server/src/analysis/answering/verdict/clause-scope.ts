@@ -1,4 +1,5 @@
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { splitSentenceTexts } from "../../extraction/clauses/sentences.ts";
 import { isFormulaic, removePromise } from "../../extraction/items/plain-text.ts";
 import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
@@ -106,6 +107,15 @@ function hasRelevantException(text: string, subjectMentions: Mention[]): boolean
   );
 }
 
+/** True for "your passport, if left unattended" when the question doesn't say how it was lost. */
+function hasLaterCircumstance(text: string, subjectMentions: Mention[], search: Search): boolean {
+  const [restOfSentence = ""] = splitSentenceTexts(text.slice(subjectMentions.at(-1)?.endOffset));
+  return findUnaskedConcepts(
+    findMentions(restOfSentence.slice(0, MAX_EXCEPTION_DISTANCE), search),
+    search,
+  ).some((conceptId) => getConcept(conceptId).kind === "circumstance");
+}
+
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
   const { text } = clause.quote;
   const subjectMentions = findSubjectMentions(text, search);
@@ -114,8 +124,13 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
   const isForOtherObject =
     subjectMentions.every(({ facets }) => facets.every(isGenericEvent)) &&
     namesOtherObject(clause, search);
+  const needsCircumstance =
+    subjectMentions.every(({ facets }) =>
+      facets.every((facet) => facet.kind === "object" || isGenericEvent(facet)),
+    ) && hasLaterCircumstance(text, subjectMentions, search);
   const isNarrow =
     isForOtherObject ||
+    needsCircumstance ||
     RESTRICTING_LEAD_IN.test(text) ||
     isNarrowerThanQuestion(text, subjectMentions, search);
   if (isNarrow && clause.form !== "table_row") return "narrow";

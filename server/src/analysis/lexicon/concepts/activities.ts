@@ -141,7 +141,7 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   caving: {
     kind: "circumstance",
     label: "caving",
-    terms: "caving, potholing",
+    terms: "caving, =potholing",
     triggers: "spelunking",
     broader: ["hazardous_activity"],
   },

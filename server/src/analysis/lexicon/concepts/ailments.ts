@@ -191,7 +191,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
   congenital_condition: {
     kind: "circumstance",
     label: "conditions present from birth",
-    terms: "congenital, hereditary, birth defect, genetic, inherited",
+    terms: "congenital, hereditary, birth defect, genetic, inherited, present at birth",
     triggers: "born with, from birth, since birth, runs in the family",
   },
   pre_existing_condition: {

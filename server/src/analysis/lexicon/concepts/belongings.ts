@@ -124,7 +124,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "data and downloads",
     terms: "data, software, downloads, digital content, digital assets, electronic files",
-    triggers: "photos, pictures on, apps, music files, =contacts, =files, backup",
+    triggers: "photos, pictures on, music files, =contacts, =files, backup, =apps",
   },
   screen: {
     kind: "object",
@@ -168,7 +168,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "bank cards",
     terms: "credit card, debit card, bank card, payment card, charge card, fund transfer card",
-    triggers: "visa card, mastercard, amex, atm card, card",
+    triggers: "visa card, mastercard, amex, atm card, card, my visa",
   },
   documents: {
     kind: "object",
@@ -384,7 +384,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     label: "gifts",
     terms: `gifts, =presents, special events, religious festival, celebration, wedding gifts,
       seasonal increase`,
-    triggers: "christmas, xmas, birthday, diwali, eid, hanukkah",
+    triggers: "christmas, xmas, diwali, eid, hanukkah, birthday present",
   },
   perishables: {
     kind: "object",

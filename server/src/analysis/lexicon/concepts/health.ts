@@ -62,8 +62,8 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     terms: `emergency room, accident and emergency, emergency department, emergency care,
       emergency treatment, emergency services, casualty`,
     triggers: "er, a e, a and e, rushed to hospital",
-    broader: ["medical_expenses"],
-    policyTypes: ["health", "travel", "life", "pet"],
+    broader: ["medical_expenses", "hospital"],
+    policyTypes: ["home", "contents", "car", "health", "travel", "life", "pet", "liability"],
   },
   urgent_care: {
     kind: "benefit",

@@ -142,7 +142,7 @@ export const HOME_CONCEPTS: ConceptTable = {
       water escapes, water that escapes`,
     triggers: `burst pipe, pipe burst, leaky, water everywhere, water came through,
       water coming through, through the ceiling, sprang a leak, gushing, overflowed,
-      flooded the kitchen, flooded the bathroom, =soaked, drenched, leak`,
+      flooded the kitchen, flooded the bathroom, =soaked, drenched, leak, leaked`,
     impliedBy: [
       ["plumbing", "flood"],
       ["appliance", "flood"],

@@ -199,4 +199,24 @@ export const LIFE_CONCEPTS: ConceptTable = {
     triggers: "cash",
     policyTypes: ["life", "health", "pet"],
   },
+  creditors: {
+    kind: "administration",
+    label: "creditors",
+    terms: "creditor, debts, trust",
+    triggers: "owe money, debt collectors, bailiffs",
+  },
+  charity: {
+    kind: "administration",
+    label: "leaving money to charity",
+    terms: "charity, charitable, donation",
+    triggers: "good cause, donate",
+    broader: ["beneficiary"],
+  },
+  payout_form: {
+    kind: "administration",
+    label: "how the money is paid",
+    terms: "lump sum, single payment, instalments",
+    triggers: "all in one go, one payment",
+    policyTypes: ["life"],
+  },
 };

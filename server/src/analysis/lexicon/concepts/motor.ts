@@ -102,7 +102,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "tyres",
     terms: "tyre, puncture, punctures cuts or bursts",
-    triggers: "flat tyre, blowout, blow out, a flat, nail in, alloys, rims",
+    triggers: "flat tyre, blowout, blow out, a flat, nail in, rims",
     policyTypes: ["car", "other"],
   },
   pothole: {
@@ -194,9 +194,9 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "breakdowns at home",
     terms: "home start, at home, homestart, home assist",
-    triggers: "on my drive, on the driveway, outside my house",
+    triggers: "on my drive, on the driveway, outside my house, on my driveway",
     broader: ["roadside_assistance"],
-    policyTypes: ["other"],
+    policyTypes: ["car", "other"],
   },
   onward_travel: {
     kind: "benefit",
@@ -216,7 +216,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       hire vehicle, temporary substitute, guaranteed hire`,
     triggers: `loaner, another car while, car while mine, car to use, car to drive while,
       something to drive, spare car, lend me a car, give me a car, get around, without a car,
-      temporary car, rental, keep me on the road, replacement car`,
+      temporary car, rental, keep me on the road, replacement car, in the garage, in the shop`,
     policyTypes: ["car"],
   },
   new_car_replacement: {
@@ -373,7 +373,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       alterations`,
     triggers: `=mods, modded, =tuned, remap, remapped, spoiler, body kit, tinted, =lowered,
       new alloys, tow bar, wrap, jailbroken, souped up, towbar, roof rack, exhaust upgrade,
-      signwriting`,
+      signwriting, lowering, alloys, lowered suspension`,
   },
   roadworthiness: {
     kind: "circumstance",

@@ -75,7 +75,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
       stood on, trod on, spill, snapped, bust, busted, by accident, by mistake, accidentally,
       clumsy, put my foot through, drilled through, drilled into, kicked a ball, threw a, knocked,
       toppled, tipped over, fell off, ripped, stain, stained, drew on, drawn on, crayon, paint on,
-      red wine, smash, crack, drop, hole in, crushed, ran over my`,
+      red wine, smash, crack, drop, hole in, crushed, ran over my, bent, buckled, bend`,
     broader: ["damage"],
     impliedBy: [
       ["breaking", "belongings"],
@@ -209,8 +209,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "flooding",
     terms: "flood, floodwater, inundation, surface water",
-    triggers: `river burst, burst its banks, river overflowed, river overflows, creek, deluge,
-      flash flood, under water, underwater, swamped, water rose, rising water`,
+    triggers: "deluge, flash flood, under water, underwater, swamped, water rose, rising water",
   },
   tidal_water: {
     kind: "event",
@@ -234,6 +233,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: "earthquake, tremor, seismic",
     triggers: "quake, aftershock",
     broader: ["earth_movement", "natural_disaster"],
+    overrides: ["subsidence"],
   },
   volcano: {
     kind: "event",
@@ -535,8 +535,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
   fighting: {
     kind: "circumstance",
     label: "fights",
-    terms: "fighting, fight, self defence, brawl",
-    triggers: "punch up, scuffle, bar fight",
+    terms: "fighting, self defence, brawl",
+    triggers: "punch up, scuffle, bar fight, a fight",
   },
   alcohol: {
     kind: "circumstance",
@@ -617,5 +617,13 @@ export const PERIL_CONCEPTS: ConceptTable = {
     kind: "setting",
     label: "being locked up",
     terms: "=locked, securely locked, =secured, security devices",
+  },
+  river_flood: {
+    kind: "event",
+    label: "flooding",
+    terms: "river, watercourse",
+    triggers: "creek, stream, canal, its banks",
+    broader: ["flood"],
+    overrides: ["escape_of_water", "accidental_damage"],
   },
 };
