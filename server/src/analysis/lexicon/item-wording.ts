@@ -36,10 +36,10 @@ export const IMPRINT = joinPatterns([
   /\bregistered (?:in (?:england|scotland|ireland)|office|no)\b/,
   /^\S+\.(?:com|co\.\w\w)\S*$/,
   /^\w+ 20\d\d$/,
-  /\bregulated by the\b/,
+  /\b(?:is|and) regulated by the\b/,
   /^(?:product|company):/,
   /^\S*\d{4}\S* /,
-  /^(?:\S+ ){1,4}(?:limited|ltd|plc|inc)\.?$/,
+  /^(?:\S+ ){1,4}(?<!\b(?:is|are|be) )(?:limited|ltd|plc|inc)\.?$/,
 ]);
 
 /** A statement that only points to another part of the document, or is its imprint. */

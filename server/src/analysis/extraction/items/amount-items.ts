@@ -36,14 +36,18 @@ function isListedExcess({ amounts, role }: Clause, amount: ClauseAmount): boolea
 }
 
 /** In "£1,500 (£300 an item)" the later figure qualifies the first and is no item of its own. */
-function isListedLimit({ amounts, quote }: Clause, amount: ClauseAmount): boolean {
+function isListedLimit(
+  { amounts }: Clause,
+  amount: ClauseAmount,
+  statedLimits: Set<ClauseAmount>,
+): boolean {
   const { kind, cell, value } = amount;
   if (value === 0) return false;
-  if (isStatedLimit(quote.text, amount)) return true;
+  if (statedLimits.has(amount)) return true;
   const neighbours = amounts.filter(
     (other) => other.meaning === "limit" && (kind === "percentage" || other.cell === cell),
   );
-  if (!cell && neighbours.some((other) => isStatedLimit(quote.text, other))) return false;
+  if (!cell && neighbours.some((other) => statedLimits.has(other))) return false;
   return amount === (neighbours.find((other) => other.kind !== "percentage") ?? neighbours[0]);
 }
 
@@ -97,10 +101,15 @@ function findScopes(passage: Passage, { titleSource, categories }: ItemTitle): s
 
 function buildPassageItems(passage: Passage, options: AmountItemOptions): ItemDraft[] {
   const { clause } = passage;
+  const statedLimits = new Set(
+    clause.amounts.filter(
+      (amount) => amount.meaning === "limit" && isStatedLimit(clause.quote.text, amount),
+    ),
+  );
   const amounts = clause.amounts.filter((amount) =>
     amount.meaning === "excess"
       ? isListedExcess(clause, amount)
-      : amount.meaning === "limit" && isListedLimit(clause, amount),
+      : amount.meaning === "limit" && isListedLimit(clause, amount, statedLimits),
   );
   return amounts.flatMap((amount) => {
     const title = findTitle(passage, amount, options);

@@ -68,7 +68,7 @@ The amount is based on their age.`,
   it("does not mark the policy's main section as optional", () => {
     const { getItems } = readCoverage(
       "contents",
-      "## Section 1: Contents\nThis section only applies when shown on your schedule.\nWe will pay for damage to your things.",
+      "## Section 1: Contents\nThis section only applies when listed in the plan details.\nWe will pay for damage to your things.",
     );
 
     expect(getItems("covered")).toMatchObject([{ isOptional: false }]);

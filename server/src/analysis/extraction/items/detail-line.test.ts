@@ -6,7 +6,7 @@ const TOOLS =
 
 describe("formatDetail", () => {
   it.each([
-    ["up to the sum insured shown in Your Schedule in respect of lost keys.", "Lost keys"],
+    ["up to the limit listed on Your Certificate towards lost keys.", "Lost keys"],
     ["costs: • towing • storage; or", "Costs: towing; storage"],
     ["up to £2 million)", "Up to £2 million"],
     ["up to a maximum of £90 (see page 4)", "Up to £90"],
