@@ -5,6 +5,8 @@ import { splitSentenceTexts } from "../clauses/sentences.ts";
 import { isFormulaic, removeFormulaicWording, removePromise } from "./plain-text.ts";
 
 const MIN_DESCRIPTION_LENGTH = 25;
+/** A longer text always adds something to its title. */
+const MAX_REDUNDANT_LENGTH = 160;
 
 /** Text that reads on its own after the title that it follows. */
 const DETACHABLE_TAIL =
@@ -66,9 +68,10 @@ function selectSentences(text: string): string {
 /** Returns what `text` adds to `title`. It is empty when the title says it all. */
 export function getDescription(text: string, title: string): string {
   const rest = removeTitle(text, title);
+  if (rest.length > MAX_REDUNDANT_LENGTH) return selectSentences(rest);
+  const wordCount = countContentWords(rest);
   const addsNothing =
-    countContentWords(rest) === 0 ||
-    (rest.toLowerCase().includes(title.toLowerCase()) &&
-      countContentWords(rest) === countContentWords(title));
+    wordCount === 0 ||
+    (wordCount === countContentWords(title) && rest.toLowerCase().includes(title.toLowerCase()));
   return addsNothing && !DIGIT.test(rest) && !QUALIFIER.test(rest) ? "" : selectSentences(rest);
 }

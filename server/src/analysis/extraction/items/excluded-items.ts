@@ -45,9 +45,8 @@ function shortenScope(scope: string, { product, clause }: Passage): string {
   return names.length < scope.length ? toSentenceCase(names) : scope;
 }
 
-function buildProseItem(passage: Passage): ItemDraft {
+function buildProseItem(passage: Passage, title: ItemTitle, scope: string | null): ItemDraft {
   const { text, product } = passage;
-  const { title, scope } = nameExclusion(passage);
   const isScoped =
     scope !== null &&
     scope !== title.title &&
@@ -73,7 +72,7 @@ function statesExclusion({ clause, text, isListOpener }: Passage): boolean {
 
 function isWorthListing(
   { clause, text, isAbsorbed }: Passage,
-  { title, categories, titleSource }: ItemDraft,
+  { title, categories, titleSource }: ItemTitle,
 ): boolean {
   if (title === "") return false;
   // An entry of another item's list is an item too when it is a well-known exclusion.
@@ -144,7 +143,8 @@ export function buildExcludedItems(passages: Passage[], coveredDrafts: ItemDraft
     (passage) => findInlineExclusion(passage, coveredDrafts) ?? [],
   );
   return [...passages, ...inlineExclusions].filter(statesExclusion).flatMap((passage) => {
-    const draft = buildProseItem(passage);
-    return isWorthListing(passage, draft) ? reconcileWithCover(draft, coveredDrafts) : [];
+    const { title, scope } = nameExclusion(passage);
+    if (!isWorthListing(passage, title)) return [];
+    return reconcileWithCover(buildProseItem(passage, title, scope), coveredDrafts);
   });
 }

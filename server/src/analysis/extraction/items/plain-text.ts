@@ -4,6 +4,7 @@ import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
 import { applyRewrites } from "../../lexicon/rewrites.ts";
 import { TITLE_REWRITES } from "../../lexicon/title-wording.ts";
 
+const MAX_LIST_ENDING_LENGTH = 24;
 const MAX_FORMULAIC_OPENING_LENGTH = 200;
 
 const HARM_WORD =
@@ -11,7 +12,7 @@ const HARM_WORD =
 const CAPITALIZED_WORD = /\b[A-Z][a-z]+\b|\bA(?= [A-Z])/g;
 const CONDITIONAL_OPENING = /^if\b/i;
 const BRAND_OPENING = /^[a-z][A-Z]/;
-const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b){1,12}$/;
+const LIST_ENDING = /(?:[\s,;:.]|\b(?:and\/or|and|or)\b)+$/;
 
 export function capitalize(text: string): string {
   return BRAND_OPENING.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
@@ -27,7 +28,9 @@ export function toSentenceCase(text: string): string {
 }
 
 export function trimListEnding(text: string): string {
-  return text.replace(LIST_ENDING, "");
+  // An end-anchored pattern is tried at every offset, so it gets only the end of the text.
+  const ending = LIST_ENDING.exec(text.slice(-MAX_LIST_ENDING_LENGTH))?.[0] ?? "";
+  return text.slice(0, text.length - ending.length);
 }
 
 export function removePromise(text: string): string {

@@ -36,8 +36,10 @@ function findHead(text: string, boundary: RegExp, maxLength: number): string | n
   const cut = [...text.slice(0, maxLength + MAX_BOUNDARY_LENGTH).matchAll(boundary)].findLast(
     ({ index }) => index <= maxLength,
   );
-  const head = cut ? trimCut(text.slice(0, cut.index)) : "";
-  return head.length >= maxLength * MIN_KEPT_SHARE ? head : null;
+  const minLength = maxLength * MIN_KEPT_SHARE;
+  if (!cut || cut.index < minLength) return null;
+  const head = trimCut(text.slice(0, cut.index));
+  return head.length >= minLength ? head : null;
 }
 
 /** Returns the longest opening of `text` that needs no ellipsis, or null. */
