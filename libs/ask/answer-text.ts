@@ -16,13 +16,15 @@ const FIGURE_PATTERN = new RegExp(
 /** The space between two sentences. A full stop after one or two letters ends an abbreviation. */
 const SENTENCE_BOUNDARY_PATTERN = /(?<=(?:[^\s.]{3}|\d)\.)\s+(?=[A-Z])/;
 /** About six lines on a phone. */
-const MAX_SINGLE_PARAGRAPH_LENGTH = 240;
+const MAX_PARAGRAPH_LENGTH = 240;
+const MAX_PARAGRAPH_SENTENCE_COUNT = 3;
 
 /** A long answer, as across several policies, gets one paragraph for each sentence. */
 export function splitParagraphs(answer: string): string[] {
-  return answer.length > MAX_SINGLE_PARAGRAPH_LENGTH
-    ? answer.split(SENTENCE_BOUNDARY_PATTERN)
-    : [answer];
+  const sentences = answer.split(SENTENCE_BOUNDARY_PATTERN);
+  const isLong =
+    answer.length > MAX_PARAGRAPH_LENGTH || sentences.length > MAX_PARAGRAPH_SENTENCE_COUNT;
+  return isLong ? sentences : [answer];
 }
 
 export function removeNotice(answer: string): string {
