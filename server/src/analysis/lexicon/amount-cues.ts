@@ -12,7 +12,7 @@ const EXCESS_BENEFIT =
   /\b(?:vehicle|car|hire|rental|rental vehicle insurance) excess|\bexcess (?:waiver|protect\w*|cover|reimburs\w*|buy.?(?:back|out))/i;
 
 export const EXCESS_WORD =
-  /(?<!\bin )\b(?:excess(?:es)?|deductibles?|ded|compulsory|voluntary|co-?insurance|co-?pay(?:ment)?s?|first amount payable)\b/i;
+  /(?<!\b(?:in|no) )\b(?:excess(?:es)?|deductibles?|ded|compulsory|voluntary|co-?insurance|co-?pay(?:ment)?s?|first amount payable)\b/i;
 
 export const LIMIT_WORD =
   /\b(?:limits?|limited|max(?:imum)?|sums? (?:insured|assured)|up to|(?:cover(?:age)?|benefit|insured) amount|amount of (?:cover|insurance)|most we)\b/i;

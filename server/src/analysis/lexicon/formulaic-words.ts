@@ -22,6 +22,6 @@ const CONTRACTION_ENDING = /'(?:t|ll|re|ve)$/;
 export function countContentWords(text: string): number {
   const words = text.toLowerCase().replaceAll("’", "'").match(WORD) ?? [];
   return words.filter(
-    (word) => word.length > 2 && !CONTRACTION_ENDING.test(word) && !FORMULAIC_WORDS.has(word),
+    (word) => word.length > 2 && !FORMULAIC_WORDS.has(word) && !CONTRACTION_ENDING.test(word),
   ).length;
 }

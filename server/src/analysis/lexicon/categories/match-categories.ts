@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import { FORMULAIC_WORDS } from "../formulaic-words.ts";
 import { COVERAGE_CATEGORIES } from "./categories.ts";
 import type { CoverageCategory, Product } from "./categories.types.ts";
@@ -7,6 +8,7 @@ import { type Token, tokenizeText } from "../tokens.ts";
 const MAX_LIST_LENGTH = 60;
 const WORD_BONUS = 4;
 const MAX_RATED_WORD_COUNT = 3;
+const MAX_CACHED_TEXT_COUNT = 200;
 
 const LIST_SEPARATOR = /^(?:, |,? (?:and|or) )$/;
 const INSURED_THING =
@@ -43,6 +45,25 @@ function findMatches(tokens: Token[], product: Product): PhraseMatch<CoverageCat
     );
 }
 
+interface MatchedText {
+  tokens: readonly Token[];
+  matches: readonly PhraseMatch<CoverageCategory>[];
+}
+
+/** Each title is matched several times, and each heading once per item under it. */
+const matchedTextCache = new LRUCache<string, MatchedText & { product: Product }>({
+  max: MAX_CACHED_TEXT_COUNT,
+});
+
+function matchText(text: string, product: Product): MatchedText {
+  const cached = matchedTextCache.get(text);
+  if (cached?.product === product) return cached;
+  const tokens = tokenizeText(text);
+  const matchedText = { product, tokens, matches: findMatches(tokens, product) };
+  matchedTextCache.set(text, matchedText);
+  return matchedText;
+}
+
 /** A home policy lists the same perils twice, and the headings say which list this is. */
 function findIrrelevantPrefix(product: Product, headingPath: string[]): string | null {
   if (product !== "home") return null;
@@ -59,7 +80,7 @@ export function matchCategories(
   product: Product,
   headingPath: string[] = [],
 ): CoverageCategory[] {
-  const matches = findMatches(tokenizeText(text), product);
+  const { matches } = matchText(text, product);
   const irrelevantPrefix = findIrrelevantPrefix(product, headingPath);
   const relevantMatches = matches.filter(
     (match) =>
@@ -75,8 +96,7 @@ export function matchCategories(
 
 /** Returns true for "Storm or flood", and false for "Storm damage to fences", which is narrower. */
 export function namesOnlyCategories(name: string, product: Product): boolean {
-  const tokens = tokenizeText(name);
-  const matches = findMatches(tokens, product);
+  const { tokens, matches } = matchText(name, product);
   return (
     matches.length > 0 &&
     tokens.every(
@@ -98,7 +118,7 @@ export function findNamedCategory(
   headingPath: string[] = [],
 ): CoverageCategory | null {
   if (!namesOnlyCategories(name, product)) return null;
-  const matches = findMatches(tokenizeText(name), product);
+  const { matches } = matchText(name, product);
   const [category] = matchCategories(name, product, headingPath);
   const isOnlyCategory = matches.every(({ startIndex }) =>
     matches.some((match) => match.startIndex === startIndex && match.value === category),
@@ -131,9 +151,9 @@ export function findMainBenefit(
   product: Product,
   headingPath: string[],
 ): MainBenefit | null {
-  const tokens = tokenizeText(text);
+  const { tokens, matches: allMatches } = matchText(text, product);
   const categories = matchCategories(text, product, headingPath);
-  const matches = findMatches(tokens, product).filter(
+  const matches = allMatches.filter(
     ({ value }) => !value.isCircumstance && categories.includes(value),
   );
   const [main] = matches.toSorted((left, right) => rateMatch(right) - rateMatch(left));
