@@ -19,3 +19,15 @@ export function getLeadInText({ quote }: Clause): string {
     .map((span) => span.text)
     .join(" ");
 }
+
+/** True when a cover clause has the same words, so the exclusion must depend on something outside its quote. */
+export function isAlsoGranted(
+  { role, keys: { body } }: IndexedClause,
+  index: PolicyIndex,
+): boolean {
+  const otherClauses = index.postings.body.get(body[0] ?? "") ?? [];
+  return (
+    role === "exclusion" &&
+    otherClauses.some((other) => other.role === "cover" && other.keys.body.join() === body.join())
+  );
+}

@@ -78,7 +78,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       `${POLICY} (?:period|dates|term)|period of (?:insurance|cover)`,
       `how long (?:does|is) ${THE_POLICY} (?:last|run|valid|good|for)`,
       "(?:until|till) when|when am i (?:covered|insured) (?:until|till|from|to)|what dates",
-      `when(?: is)? (?:my|the) renewal|when (?:do|must) i (?:need to |have to )?renew`,
+      `(?:when|what date)(?: is)? (?:my|the) renewal|when (?:do|must) i (?:need to |have to )?renew`,
       `is ${THE_POLICY} still (?:valid|active|in force)|has ${THE_POLICY} (?:expired|ended|started)`,
     ]),
   ],
@@ -96,7 +96,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "limit",
     compileCues([
       "how much(?! (?:time|notice|warning|longer))",
-      "^(?:the )?(?:max|maximum|limit|cap) (?:for|on|per|payout)|what .* (?:cost|charge) (?:me|us)|what (?:discount|fee|amount)",
+      "^(?:the )?(?:max|maximum|limit|cap) (?:for|on|per|payout)|what .* (?:cost|costing|charge) (?:me|us)|what (?:discount|fee|amount)",
       `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time |day )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge|(?:total|annual) cover(?:age)?)(?! (?:age|trip|number|length|duration))`,
       "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time |day )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
       "^(?:\\w+ ){0,3}(?<!age |time |day )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
@@ -136,11 +136,11 @@ export const FIGURE_CUES: [FigureKind, RegExp][] = [
   [
     "duration",
     compileCues([
-      "how (?:long|soon|quickly|fast|late|early|far (?:ahead|in advance))|the wait",
+      "how (?:long|soon|quick|quickly|often|fast|late|early|far (?:ahead|in advance))|the wait",
       "how many (?:\\w+ )?(?:hours|days|nights|weeks|months|years)",
       "how much (?:time|notice|warning|longer)",
       "deadline|(?:time|day) limit|(?:waiting|cooling off|grace|notice|free look) period|by when|longest",
-      "(?:maximum|max) (?:trip|length|duration)|when (?:do|must) i (?:have|need) to",
+      "(?:maximum|max) (?:trip|length|duration)|when do i (?:have|need) to|when (?:must|should) (?:i|we)",
     ]),
   ],
   [
@@ -150,7 +150,7 @@ export const FIGURE_CUES: [FigureKind, RegExp][] = [
       "who (?:do|should|can) (?:i|we) (?:call|ring|phone|contact)|how (?:do|can) i (?:contact|reach|get in touch)",
     ]),
   ],
-  ["count", compileCues(["how (?:many|far|deep|high|often)|(?:maximum|max) number"])],
+  ["count", compileCues(["how (?:many|far|deep|high)|(?:maximum|max) number"])],
 ];
 
 /** A request for an opinion on buying, keeping or changing insurance. */

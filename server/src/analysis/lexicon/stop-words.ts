@@ -16,12 +16,12 @@ export const STOP_WORDS = createWordSet(`a about above after again against all a
 
 /** Words that frame an insurance question and are not its subject. */
 export const QUESTION_FILLER_WORDS =
-  createWordSet(`able actually cause cos couple everyone everywhere fun helping mines thinking thru anywhere somewhere anymore basically bloke claimable coming count counts eaten fancy gotta honestly idiot literally lol   nope obviously okey omg pretty probably putting quick stupid tight totally wanna work works yeah affect affects automatically awful guy heavy mess place problem since allow allowed already amount
+  createWordSet(`able across actually along ate due insuring ye cause cos couple everyone everywhere fun helping mines thinking thru anywhere somewhere anymore basically bloke claimable coming count counts eaten fancy gotta honestly idiot literally lol   nope obviously okey omg pretty probably putting quick stupid tight totally wanna work works yeah affect affects automatically awful guy heavy mess place problem since allow allowed already amount
   anybody anyone anything anyway apply applies around ask away back bad badly big bit came case
   claim claimed claiming claims come comes cost costs cover coverage covered covering covers
   currently entitled etc even ever every everything exactly explain find found get gets getting give
   given gives go goes going gone gonna good got guys happen happened happens hello help hey hi
-  include included includes insurance insure insured kind know last let like limit limits little
+  include included including includes insurance insure insured kind know last let like limit limits little
   long look lot lots made make many max maximum maybe mean means much need needed needs new now ok
   okay paid pay paying pays people plan please pls policies policy possible protected put quite
   really right said say says see somebody someone something sort still sure take taken takes taking

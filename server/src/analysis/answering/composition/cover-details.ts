@@ -5,13 +5,14 @@ import { isSubjectFacet } from "../question/facets.ts";
 import { getMatchedShare } from "../retrieval/matched-share.ts";
 import { findUnaskedKinds, isDirect, namesOtherObject } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import type { CoverAssessment } from "../verdict/assess-cover.ts";
+import type { CoverAssessment } from "../verdict/weigh-clauses.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
 import { describeClause } from "./main-sentences.ts";
 import { rewordClause } from "./reword-clause.ts";
 import { selectAmounts } from "./table-rows.ts";
 
 const MAX_DETAIL_COUNT = 2;
+const MAX_OPPOSITE_RANK = 5;
 /** Stating the first of more exclusions than this would make it look like the only one. */
 const MAX_SHORT_LIST_LENGTH = 2;
 const MAX_EXCLUSION_WORD_COUNT = 28;
@@ -155,12 +156,28 @@ function describeExclusion(cover: Candidate, evidence: Candidate[], search: Sear
   ];
 }
 
+/** Without a verdict, a lone "covers" or "doesn't cover" would read as one, so the other side follows it. */
+function describeOtherSide({ clause }: Candidate, evidence: Candidate[], search: Search): Detail[] {
+  if (clause.role !== "cover" && clause.role !== "exclusion") return [];
+  const oppositeRole = clause.role === "cover" ? "exclusion" : "cover";
+  const opposite = evidence
+    .slice(0, MAX_OPPOSITE_RANK)
+    .find((other) => other.clause.role === oppositeRole)?.clause;
+  const predicate = opposite && describeClause(opposite, search);
+  return [
+    ...(opposite && predicate ? [{ sentence: `but it ${predicate}`, clause: opposite }] : []),
+    { sentence: "that may not settle your case, so check the quotes", clause },
+  ];
+}
+
 /** Finds the limit, excess and exclusion that narrow the cover that an answer rests on. */
 export function findDetails(
   { verdict, primary }: CoverAssessment,
   evidence: Candidate[],
   search: Search,
 ): Detail[] {
+  if (verdict === null && search.asksForVerdict)
+    return describeOtherSide(primary, evidence, search);
   if (deniesCover(primary, search)) return [];
   if (verdict === null)
     return search.question.intent === "limit" && primary.clause.role === "cover"

@@ -1,11 +1,11 @@
-import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { toSentenceCase } from "../../extraction/items/plain-text.ts";
 import { QUALIFIER } from "../../lexicon/item-wording.ts";
 import { isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import { findFigures } from "../figures.ts";
+import type { IndexedClause } from "../policy-index.ts";
 import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import type { CoverAssessment } from "../verdict/assess-cover.ts";
+import type { CoverAssessment } from "../verdict/weigh-clauses.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
 import { findCoverScope } from "../verdict/clause-scope.ts";
 import { describeFigures } from "./figure-sentences.ts";
@@ -16,7 +16,7 @@ import { describeRow } from "./table-rows.ts";
 import { findBenefitName, findSharedTopic } from "./topics.ts";
 
 /** Says what a clause states, to follow "Your policy" or "It". */
-export function describeClause(clause: Clause, search: Search): string | null {
+export function describeClause(clause: IndexedClause, search: Search): string | null {
   return clause.form === "table_row" && clause.role !== "exclusion"
     ? describeRow(clause, search)
     : rewordClause(clause, search);
@@ -110,10 +110,7 @@ export function describeAssessment(
   if (verdict !== null) return describeGrant(primary, search);
 
   const sentences = describeFact(primary, search);
-  if (sentences && isOptional)
-    return [...sentences, "this applies only if you added this optional cover"];
-  const soundsLikeVerdict = search.asksForVerdict && (role === "cover" || role === "exclusion");
-  return sentences && soundsLikeVerdict
-    ? [...sentences, "that may not settle your case, so check the quotes"]
+  return sentences && isOptional
+    ? [...sentences, "this applies only if you added this optional cover"]
     : sentences;
 }

@@ -2,6 +2,8 @@ import type { Clause, ClauseRole } from "../../extraction/clauses/clauses.types.
 import { isFormulaic, removePromise } from "../../extraction/items/plain-text.ts";
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
+import { isAlsoGranted } from "../clause-relations.ts";
+import type { IndexedClause } from "../policy-index.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import { toPlainLanguage } from "./plain-language.ts";
 import { CONDITION_CLAUSE, readStatement } from "./statement.ts";
@@ -69,9 +71,11 @@ function rewordStatement(statement: string, { role, form }: Clause): string | nu
  * Rewords a clause to follow "Your policy": "covers …", "doesn't cover …", "pays …" or "says that …".
  * Returns null when the clause is too long or too fragmentary to reword safely.
  */
-export function rewordClause(clause: Clause, search: Search): string | null {
+export function rewordClause(clause: IndexedClause, search: Search): string | null {
   const statement = readStatement(clause, search);
-  if (statement === null || RECOMMENDATION.test(statement)) return null;
+
+  if (statement === null || isAlsoGranted(clause, search.index) || RECOMMENDATION.test(statement))
+    return null;
   const predicate = rewordStatement(statement, clause);
   return predicate !== null && predicate.split(" ").length <= MAX_WORD_COUNT ? predicate : null;
 }

@@ -5,7 +5,7 @@ const AUXILIARY_VERBS = new Set("am is are do does can could will would should m
 /** Words after an auxiliary verb that show that it comes before its subject. */
 const SUBJECT_OPENINGS = new Set("i we you they it he she there that this my our the".split(" "));
 const SUBORDINATORS = new Set(
-  "if when while whilst after because since as but cos cause once before".split(" "),
+  "due if when while whilst after because since as but cos cause once before".split(" "),
 );
 
 /**

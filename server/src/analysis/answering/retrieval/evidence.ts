@@ -9,15 +9,15 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** Fitted by logistic regression on answerable and unanswerable questions. */
 const EVIDENCE_WEIGHTS = {
-  rankingScore: 0.4,
-  matchedRarity: 2.4,
-  missingFocus: -3.8,
-  missingConcept: -1.9,
-  missingFigure: -2.2,
-  unexpectedRole: -1.7,
+  rankingScore: 0.41,
+  matchedRarity: 2.8,
+  missingFocus: -3.6,
+  missingConcept: -1.8,
+  missingFigure: -2.1,
+  unexpectedRole: -1.2,
 };
 /** The score at which the odds that the policy answers the question are about 2 to 1. */
-const MIN_EVIDENCE_SCORE = 4.4;
+const MIN_EVIDENCE_SCORE = 5;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
 export const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
@@ -60,6 +60,19 @@ function asksForAbsentBenefit(candidates: Candidate[], { facets }: Search): bool
   );
 }
 
+function excludesCause({ clause, matches }: Candidate): boolean {
+  return (
+    clause.role === "exclusion" &&
+    matches.some(
+      (match) =>
+        isDirect(match) &&
+        match.field === "body" &&
+        match.facet.kind === "circumstance" &&
+        !match.facet.isFocus,
+    )
+  );
+}
+
 function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search): number {
   const { clause, matches } = best;
   const { expectedFigure } = search.question;
@@ -73,10 +86,13 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
       matches.filter(isEvidence),
       ({ term, rarity }) => term.strength * rarity,
     ),
-    missingFocus: getLargestGap(
-      statedFacets.filter((facet) => facet.isFocus),
-      nearbyMatches,
-    ),
+    // An exclusion of how it happened answers whatever the user asks to be paid for.
+    missingFocus: excludesCause(best)
+      ? 0
+      : getLargestGap(
+          statedFacets.filter((facet) => facet.isFocus),
+          nearbyMatches,
+        ),
     missingConcept: getLargestGap(
       statedFacets.filter((facet) => facet.kind !== "word"),
       candidates.flatMap((other) => other.matches),

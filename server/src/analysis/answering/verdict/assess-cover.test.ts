@@ -64,6 +64,17 @@ describe("the verdict", () => {
     expect(findVerdict("Are storms covered?", clause)).toBeNull();
   });
 
+  it("is not excluded by words that the policy also grants", () => {
+    const lines = [
+      "## What is covered",
+      "- Escape of oil.",
+      "## What is not covered",
+      "- Escape of oil.",
+    ];
+
+    expect(findVerdict("Is an oil leak covered?", ...lines)).toBe("conditional");
+  });
+
   it("is not taken from a flood exclusion when a burst pipe floods a room", () => {
     expect(askQuestion("A pipe burst and the hall flooded", home).verdict).not.toBe("excluded");
   });

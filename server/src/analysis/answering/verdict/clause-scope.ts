@@ -5,8 +5,8 @@ import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
 
 import type { TextRange } from "../../quote.types.ts";
-import { findChildren, getLeadInText } from "../clause-relations.ts";
-import { getConceptKey } from "../policy-index.ts";
+import { findChildren, getLeadInText, isAlsoGranted } from "../clause-relations.ts";
+import { getConceptKey, type IndexedClause } from "../policy-index.ts";
 import { GENERIC_EVENTS, isGenericEvent } from "../retrieval/evidence.ts";
 import { isSpecialBenefit, namesOtherObject } from "../retrieval/match-clauses.ts";
 import { findMentions, findSubjectMentions, type Mention } from "../retrieval/mentions.ts";
@@ -116,20 +116,43 @@ function hasLaterCircumstance(text: string, subjectMentions: Mention[], search: 
   ).some((conceptId) => getConcept(conceptId).kind === "circumstance");
 }
 
+/** True for "tyres, for damage or theft" when it shares only the theft with the question. */
+function isForOtherObject(clause: IndexedClause, search: Search): boolean {
+  return (
+    namesOtherObject(clause, search) &&
+    findSubjectMentions(clause.quote.text, search).every(({ facets }) =>
+      facets.every(isGenericEvent),
+    )
+  );
+}
+
+/** "Buildings doesn't include carpets" says nothing on a carpet that the Contents section names. */
+function isObjectCoveredElsewhere(subjectMentions: Mention[], { index }: Search): boolean {
+  const facets = subjectMentions.flatMap((mention) => mention.facets);
+  const namingClauses = facets
+    .flatMap((facet) => facet.conceptIds)
+    .flatMap((conceptId) => index.postings.body.get(getConceptKey(conceptId)) ?? []);
+  return (
+    facets.every(({ kind }) => kind === "object") &&
+    namingClauses.some(
+      ({ role, keys }) => role === "definition" && keys.title.includes(getConceptKey("contents")),
+    )
+  );
+}
+
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
   const { text } = clause.quote;
   const subjectMentions = findSubjectMentions(text, search);
   if (clause.role !== "exclusion") return "full";
-  // "Tyres, for damage or theft" excludes only tyres, whichever entry of its list names the event.
-  const isForOtherObject =
-    subjectMentions.every(({ facets }) => facets.every(isGenericEvent)) &&
-    namesOtherObject(clause, search);
+
   const needsCircumstance =
     subjectMentions.every(({ facets }) =>
       facets.every((facet) => facet.kind === "object" || isGenericEvent(facet)),
     ) && hasLaterCircumstance(text, subjectMentions, search);
   const isNarrow =
-    isForOtherObject ||
+    isAlsoGranted(clause, search.index) ||
+    mentionsObjectIncidentally(clause, subjectMentions, search) ||
+    isForOtherObject(clause, search) ||
     needsCircumstance ||
     RESTRICTING_LEAD_IN.test(text) ||
     isNarrowerThanQuestion(text, subjectMentions, search);

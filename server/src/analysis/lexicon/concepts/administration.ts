@@ -32,7 +32,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       percentage excess, reimbursement rate, benefit percentage, reimbursement percentage,
       bill share, no charge, our share, your share, reimbursement level`,
     triggers: `what percentage, what percent, what share, share of the bill, portion of the bill,
-      part of the bill, proportion`,
+      part of the bill, proportion, cut of each bill, what cut, of each bill`,
     broader: ["excess"],
   },
   out_of_pocket_limit: {
@@ -60,7 +60,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       auto billing, automatic payment, recurring payment, continuous payment`,
     triggers: `spread the cost, pay by card, how do I pay, how can I pay, ways to pay, in one go,
       pay by month, pay yearly, pay each month, split the payments, all at once, pay every,
-      pay weekly, pay quarterly, pay upfront, pay in full, standing order, auto pay`,
+      pay weekly, pay quarterly, pay upfront, pay in full, standing order, auto pay,
+      split up the payments, split it up`,
   },
   missed_payment: {
     kind: "administration",
@@ -119,7 +120,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     label: "your no-claims bonus",
     terms: "no claim discount, no claim bonus, cumulative bonus, ncd, ncb, claim free years",
     triggers: `my bonus, do not claim, never claim, not made a claim, lose my no claims,
-      lose my bonus, lose my discount, lose my ncd, lose my ncb, affect my no claims, no claims`,
+      lose my bonus, lose my discount, lose my ncd, lose my ncb, affect my no claims, no claims,
+      have not claimed, never claimed, not claimed`,
     overrides: ["loss", "driving_mishap", "damage"],
   },
   fees: {
@@ -227,7 +229,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "proof for a claim",
     terms: `receipts, proof of purchase, proof of ownership, evidence, proof, valuation,
-      documentation, invoices, original bills, supporting documents, proof of loss`,
+      documentation, invoices, original bills, supporting documents, proof of loss,
+      documentary evidence, required information`,
     triggers: `prove, paperwork, what documents, which documents, what do I need to send,
       need to show`,
   },
@@ -240,8 +243,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   claim_settlement: {
     kind: "administration",
     label: "how claims are paid",
-    terms: `settle, settlement, basis of settlement, repair or replace, loss settlement,
-      how we settle, cash settlement, our option`,
+    terms: `settlement, basis of settlement, repair or replace, loss settlement, how we settle,
+      cash settlement, our option, settle your claim, settling claims`,
     triggers: "cash instead, voucher, how will I be paid, how do you pay",
   },
   claim_payment_time: {
@@ -319,12 +322,12 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "complaints",
     terms: `complaint, complain, ombudsman, dispute resolution, grievance, appeal, afca,
-      =dissatisfied, not satisfied`,
+      =dissatisfied, not satisfied, fail to agree, disagreement`,
     triggers: `unhappy, not happy, disagree, refused my claim, refuse my claim, escalate, unfair,
       bad service, knocked back, claim is denied, claim was denied, claim gets denied,
       deny my claim, claim is rejected, claim was rejected, claim gets rejected, reject my claim,
       turn down my claim, claim is turned down, claim was refused, claim is refused,
-      challenge a decision`,
+      challenge a decision, lowball, lowballing, offer is too low`,
   },
   contact: {
     kind: "administration",
@@ -378,7 +381,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   subrogation: {
     kind: "administration",
     label: "the insurer recovering costs",
-    terms: "subrogation, recover from, right of recovery, in your name, rights of recovery",
+    terms: "subrogation, recover from, right of recovery, rights of recovery",
     triggers: "chase the other, go after",
   },
   age_limit: {
@@ -469,7 +472,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "your job",
     terms: "occupation, employment, profession",
-    triggers: "job, career, new job, change jobs",
+    triggers: "job, career, new job, change jobs, office work, oil rig",
   },
   lifetime_limit: {
     kind: "administration",
@@ -614,5 +617,11 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     triggers: `wrong birthday, wrong age, wrong date of birth, wrong details, mistake on the form,
       mistake on my application, typo`,
     broader: ["disclosure"],
+  },
+  future_tense: {
+    kind: "setting",
+    label: "plans",
+    terms: "will be",
+    triggers: "ill be, ill have, ill get, ill need",
   },
 };

@@ -175,7 +175,7 @@ export const AILMENT_CONCEPTS: ConceptTable = {
   dementia: {
     kind: "event",
     label: "dementia",
-    terms: "dementia, alzheimer, parkinson, multiple sclerosis, motor neurone",
+    terms: "dementia, alzheimer",
     triggers: "memory loss",
     broader: ["critical_illness", "chronic_condition"],
   },
@@ -243,5 +243,26 @@ export const AILMENT_CONCEPTS: ConceptTable = {
     terms: "leg, arm, wrist, ankle, rib, bone",
     triggers: `finger, toe, nose, jaw, collarbone, shoulder, elbow, knee, hip, foot, skull, neck,
       thumb, pelvis`,
+  },
+  multiple_sclerosis: {
+    kind: "event",
+    label: "multiple sclerosis",
+    terms: "multiple sclerosis",
+    triggers: "ms",
+    broader: ["critical_illness", "chronic_condition"],
+  },
+  parkinsons: {
+    kind: "event",
+    label: "Parkinson's disease",
+    terms: "parkinson",
+    triggers: "parkinsons",
+    broader: ["critical_illness", "chronic_condition"],
+  },
+  motor_neurone_disease: {
+    kind: "event",
+    label: "motor neurone disease",
+    terms: "motor neurone, motor neuron",
+    triggers: "mnd, als",
+    broader: ["critical_illness", "chronic_condition"],
   },
 };

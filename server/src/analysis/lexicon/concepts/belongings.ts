@@ -308,7 +308,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   curtains: {
     kind: "object",
     label: "curtains and blinds",
-    terms: "curtains, =blinds, window coverings",
+    terms: "curtains, =blinds",
     triggers: "drapes",
     broader: ["furniture"],
   },

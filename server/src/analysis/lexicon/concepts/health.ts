@@ -23,7 +23,8 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     label: "hospital stays",
     terms: `hospital, hospitalisation, inpatient, in patient, =admitted, admission, hospital stay,
       confinement, hospitalise`,
-    triggers: "kept in, overnight stay, stay overnight, ward, hospitalised, laid up",
+    triggers: `kept in, overnight stay, stay overnight, ward, hospitalised, laid up,
+      stay at the vets, kept in overnight`,
     broader: ["medical_expenses"],
   },
   hospital_room: {
@@ -289,7 +290,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     label: "pregnancy",
     terms: "pregnancy, pregnant, maternity, prenatal, antenatal, obstetric, postnatal",
     triggers: `=expecting, having a baby, have a baby, weeks gone, morning sickness, midwife,
-      baby bump, trimester`,
+      baby bump, trimester, weeks along, months along`,
     broader: ["childbirth"],
   },
   childbirth: {

@@ -219,8 +219,10 @@ export const HOME_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "home emergencies",
     terms: `home emergency, emergency repairs, emergency assistance, temporary repairs, call out,
-      tradesman, home assistance, reasonable repairs, make safe`,
-    triggers: "emergency plumber, board up, tarp, urgent repair, handyman",
+      tradesman, home assistance, reasonable repairs, make safe, plumbing assistance,
+      electrical assistance`,
+    triggers: `emergency plumber, board up, tarp, urgent repair, handyman, send someone,
+      send a plumber`,
     policyTypes: ["home", "contents", "other"],
   },
   aquarium: {
@@ -262,7 +264,8 @@ export const HOME_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "clearing debris",
     terms: "debris, removal of debris, demolition, clearing the site, site clearance",
-    triggers: "rubble, clean up, cleanup, clear up, haul away",
+    triggers: `rubble, clean up, cleanup, clear up, haul away, haul it away, take it away,
+      cart away`,
   },
   professional_fees: {
     kind: "benefit",

@@ -229,7 +229,8 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
     label: "people who live with you",
     terms: `household, living with you, live with you, reside with, lives in your home,
       living in your home, lives with you, members of your family, who normally live`,
-    triggers: "lives with me, live with me, living with me, moved in",
+    triggers: `lives with me, live with me, living with me, moved in, lives with us, live with us,
+      living with us`,
   },
   insured_person: {
     kind: "administration",

@@ -7,7 +7,8 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "death",
     terms: "death, die, deceased, loss of life, fatal",
     triggers: `pass away, passed away, passes away, dead, killed, kick the bucket, when I am gone,
-      not survive, pass on, lose my life, drop dead, bereavement`,
+      not survive, pass on, lose my life, drop dead, bereavement, husband passed, wife passed,
+      dad passed, mum passed, mom passed, has passed`,
   },
   death_benefit: {
     kind: "benefit",
@@ -58,7 +59,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "losing a limb or sight",
     terms: `loss of limb, loss of sight, limb, loss of an eye, amputation, loss of hearing,
-      loss of speech, sight`,
+      loss of speech, sight, loss of hand, loss of foot, severance`,
     triggers: `lose a leg, lose an arm, lose an eye, lose a hand, lose a foot, lose a finger,
       go blind, =blinded, blind, amputated, lose my sight, lose a toe, lost an eye, lose both`,
     broader: ["personal_accident", "disability"],
@@ -129,6 +130,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "premiums being waived",
     terms: "waiver of premium, premium waiver, waive, premium holiday, payment holiday",
     triggers: "pause payments, pause my payments, freeze payments, break from paying",
+    impliedBy: [["disability", "missed_payment"]],
   },
   cover_increase: {
     kind: "administration",

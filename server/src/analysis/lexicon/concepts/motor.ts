@@ -94,7 +94,7 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   windscreen: {
     kind: "object",
     label: "windscreens",
-    terms: "windscreen, windshield, glass, window, sunroof",
+    terms: "windscreen, windshield, glass, window",
     triggers: "chip, =chipped, stone chip, rock chip, autoglass, =screen",
     policyTypes: ["car"],
   },
@@ -226,6 +226,8 @@ export const MOTOR_CONCEPTS: ConceptTable = {
       replace your car with a new, new car of the same, new for old`,
     triggers: "brand new car, brand new one, nearly new",
     broader: ["write_off"],
+    impliedBy: [["new_for_old", "write_off"]],
+    overrides: ["new_for_old"],
     policyTypes: ["car"],
   },
   write_off: {
@@ -369,11 +371,11 @@ export const MOTOR_CONCEPTS: ConceptTable = {
   modification: {
     kind: "circumstance",
     label: "modifications",
-    terms: `modification, modified, modify, non standard, customised, custom equipment,
-      alterations`,
+    terms: `modification, modified, modify, non standard, customised, custom equipment, alterations,
+      custom options`,
     triggers: `=mods, modded, =tuned, remap, remapped, spoiler, body kit, tinted, =lowered,
       new alloys, tow bar, wrap, jailbroken, souped up, towbar, roof rack, exhaust upgrade,
-      signwriting, lowering, alloys, lowered suspension`,
+      signwriting, lowering, alloys, lowered suspension, custom`,
   },
   roadworthiness: {
     kind: "circumstance",
@@ -598,5 +600,13 @@ export const MOTOR_CONCEPTS: ConceptTable = {
     terms: "drain, flush",
     triggers: "empty the tank, pump out",
     policyTypes: ["car", "other"],
+  },
+  sunroof: {
+    kind: "object",
+    label: "sunroofs",
+    terms: "sunroof, sun roof, glass roof, panoramic roof",
+    triggers: "moonroof",
+    broader: ["windscreen"],
+    policyTypes: ["car"],
   },
 };

@@ -5,7 +5,7 @@ export const PET_CONCEPTS: ConceptTable = {
   pet: {
     kind: "object",
     label: "pets",
-    terms: "pet, domestic animal, animal",
+    terms: "pet, domestic animal, animal, animals",
     triggers: "furry friend, fur baby, rabbit, bunny, hamster, parrot, guinea pig, tortoise",
   },
   dog: {
@@ -179,7 +179,7 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: `holiday cancellation, cancel your holiday, vacation cancellation,
       cut short your holiday`,
     impliedBy: [["cancelling", "trip"]],
-    overrides: ["cancellation_request"],
+    overrides: ["cancellation_request", "refund", "cooling_off"],
     policyTypes: ["pet"],
   },
   pet_travel: {

@@ -389,8 +389,10 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
   already_travelling: {
     kind: "circumstance",
     label: "buying after you have left",
-    terms: "already started, already begun, already overseas, already departed, already travelling",
-    triggers: "already abroad, already left, already on holiday, after I left",
+    terms: `already started, already begun, already overseas, already departed, already travelling,
+      already commenced`,
+    triggers: `already abroad, already left, already on holiday, after I left, already in,
+      already there, already away`,
     policyTypes: ["travel"],
   },
   jury_service: {
@@ -410,7 +412,8 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "cancelled leave",
     terms: `leave is cancelled, leave being cancelled, withdrawal of leave, posted overseas,
-      cancels your leave, arranged leave, annual leave`,
+      cancels your leave, arranged leave, annual leave, requirement of an employer,
+      by your employer, work commitments`,
     triggers: "boss, time off, called into work",
     policyTypes: ["travel"],
   },
@@ -541,5 +544,15 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       ["unattended", "public_transport"],
     ],
     policyTypes: ["travel", "home", "other"],
+  },
+  invalid_documents: {
+    kind: "circumstance",
+    label: "not having valid documents",
+    terms: `valid passport, failure to obtain, fail to obtain, required passport, correct documents,
+      necessary travel documents`,
+    triggers: `passport had run out, passport has run out, passport ran out, passport expired,
+      passport has expired, passport had expired, expired passport, out of date,
+      forgot my passport`,
+    policyTypes: ["travel"],
   },
 };
