@@ -126,18 +126,19 @@ function isForOtherObject(clause: IndexedClause, search: Search): boolean {
   );
 }
 
-/** "Buildings doesn't include carpets" says nothing on a carpet that the Contents section names. */
-function isObjectCoveredElsewhere(subjectMentions: Mention[], { index }: Search): boolean {
-  const facets = subjectMentions.flatMap((mention) => mention.facets);
-  const namingClauses = facets
-    .flatMap((facet) => facet.conceptIds)
-    .flatMap((conceptId) => index.postings.body.get(getConceptKey(conceptId)) ?? []);
-  return (
-    facets.every(({ kind }) => kind === "object") &&
-    namingClauses.some(
-      ({ role, keys }) => role === "definition" && keys.title.includes(getConceptKey("contents")),
-    )
+/** A list entry that names only the question's object excludes it, but a sentence needs its event too. */
+function mentionsObjectIncidentally(
+  { form }: Clause,
+  subjectMentions: Mention[],
+  search: Search,
+): boolean {
+  const sharesOnlyObject = subjectMentions.every(({ facets }) =>
+    facets.every(({ kind }) => kind === "object"),
   );
+  const hasSpecificEvent = search.facets.some(
+    (facet) => facet.kind === "event" && !isGenericEvent(facet),
+  );
+  return sharesOnlyObject && hasSpecificEvent && form !== "list_item";
 }
 
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
