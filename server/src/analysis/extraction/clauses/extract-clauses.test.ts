@@ -191,4 +191,15 @@ describe("structure", () => {
       expect(pages[0]?.text.slice(quote.startOffset, quote.endOffset)).toBe(quote.text);
     }
   });
+
+  it("bounds the context of the parts of a sentence that does not end", () => {
+    const { clauses } = readCoverage(
+      "contents",
+      `We do not cover ${"rugs and mats, ".repeat(900)}`,
+    );
+
+    const contextLengths = clauses.map(({ quote }) => quote.context.length);
+
+    expect(Math.max(...contextLengths)).toBeLessThan(10);
+  });
 });

@@ -19,6 +19,8 @@ import { readProseStatements } from "./prose-statements.ts";
 import { findSeparator, toContextSpan } from "./quote-context.ts";
 import { findInlineRow, isDataRow, readTableStatements } from "./table-statements.ts";
 
+const MAX_ANCESTOR_COUNT = 6;
+
 function readStatements(block: Block, surroundings: Surroundings, product: Product): Statement[] {
   const label =
     block.continuesIndex === null && block.kind !== "table_row" ? findRunInLabel(block) : null;
@@ -49,6 +51,12 @@ function findPrevious(clauses: Clause[], { headingPath }: Scope): Clause | null 
   return last?.headingPath === headingPath ? last : null;
 }
 
+/** Each clause quotes all its ancestors, so a sentence that never ends would take quadratic space. */
+function limitNesting(parent: Clause | null): Clause | null {
+  const leadIns = parent?.quote.context.filter(({ role }) => role === "lead_in") ?? [];
+  return leadIns.length < MAX_ANCESTOR_COUNT ? parent : null;
+}
+
 /** Appends a block's statements to `clauses`, and links each to the clause that it depends on. */
 function appendStatements(
   clauses: Clause[],
@@ -64,7 +72,9 @@ function appendStatements(
     const name = findNamingClause(statement, previous);
     if (name) name.label ??= readBareName(name.quote.text);
     const isContinuation = statement.form === "continuation";
-    const parent = isContinuation && statementIndex > 0 ? previous : (name ?? surroundings.parent);
+    const parent = limitNesting(
+      isContinuation && statementIndex > 0 ? previous : (name ?? surroundings.parent),
+    );
     if (isContinuation) parent?.quote.context.push(toContextSpan(statement.quote, "continuation"));
     clauses.push({
       index: clauses.length,
