@@ -8,6 +8,7 @@ import { waitForShutdownSignal } from "./shutdown.ts";
 const config = loadConfig(process.env);
 const logger = createLogger(config.logLevel);
 const dependencies = await createDependencies(config, logger);
+dependencies.parser.keepWarm("request");
 const server = await startHttpServer(createApp(dependencies), { port: config.port });
 logger.info({ port: server.port }, "API started");
 

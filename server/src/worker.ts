@@ -7,6 +7,7 @@ import { waitForShutdownSignal } from "./shutdown.ts";
 const config = loadConfig(process.env);
 const logger = createLogger(config.logLevel);
 const dependencies = await createDependencies(config, logger);
+dependencies.parser.keepWarm("textLayer");
 const jobRunner = await startJobRunner(dependencies);
 logger.info("worker started");
 

@@ -73,7 +73,7 @@ async function planPages(
 
   const pageCount = await pool.runTask("countPdfPages", file.filePath, signal);
   const batches = await pMap(
-    splitPages(file.filePath, pageCount),
+    splitPages(file.filePath, pageCount, pool.maxProcessCount),
     (range) => pool.runTask("readTextLayer", range, signal),
     { concurrency: pool.maxProcessCount },
   );
@@ -82,8 +82,10 @@ async function planPages(
   return pages.map((textLayer) => ({ file, textLayer, needsOcr: ocrPages.has(textLayer) }));
 }
 
-function splitPages(filePath: string, pageCount: number): PageRange[] {
-  const rangeCount = Math.ceil(pageCount / MAX_PAGE_COUNT_PER_TASK);
+/** A PDF that needs several tasks gives each process the same number, so that they finish together. */
+function splitPages(filePath: string, pageCount: number, processCount: number): PageRange[] {
+  const roundCount = Math.ceil(pageCount / (MAX_PAGE_COUNT_PER_TASK * processCount));
+  const rangeCount = pageCount > MAX_PAGE_COUNT_PER_TASK ? roundCount * processCount : 1;
   const getLastPage = (index: number): number => Math.round((pageCount * (index + 1)) / rangeCount);
   return Array.from({ length: rangeCount }, (_, index) => ({
     filePath,

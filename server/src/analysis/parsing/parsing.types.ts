@@ -88,6 +88,8 @@ export interface PageRenderRequest extends DocumentFile {
 
 /** Reads files off the caller's event loop. Methods throw `DocumentRejectedError` for bad input. */
 export interface DocumentParser {
+  /** Keeps a process of the pool running, so that no upload waits for one to start. */
+  keepWarm(poolName: "request" | "textLayer"): void;
   inspectDocument(filePath: string): Promise<DocumentInspection>;
   /** Parses all files of one policy and returns them in the same order. */
   parseDocuments(

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { EXTRACTOR_VERSION } from "../../analysis/extraction/extract-policy.ts";
 import type { PolicyExtraction } from "../../analysis/extraction/extraction.types.ts";
 import { SUMMARY_FIELD_NAMES } from "../../analysis/policy.types.ts";
@@ -37,6 +37,14 @@ function getExtractedColumns(policy: PolicyRow, extraction: PolicyExtraction): P
   };
 }
 
+/** LZ4 compresses a booklet's JSON several times faster than the default. Not every build has it. */
+async function preferLz4Compression(transaction: Database): Promise<void> {
+  await transaction.execute(sql`
+    select set_config(name, 'lz4', true) from pg_settings
+    where name = 'default_toast_compression' and 'lz4' = any(enumvals)
+  `);
+}
+
 async function insertExtraction(
   transaction: Database,
   policyId: string,
@@ -44,6 +52,7 @@ async function insertExtraction(
 ): Promise<void> {
   const documentIds = [...new Set(pages.map((page) => page.documentId))];
   await transaction.delete(documentPages).where(inArray(documentPages.documentId, documentIds));
+  await preferLz4Compression(transaction);
   await transaction.insert(documentPages).values(pages);
 
   const { clauses, items, tiers, scheduledTier, ...facts } = extraction;

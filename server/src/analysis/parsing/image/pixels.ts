@@ -1,5 +1,5 @@
 import type { Box } from "../../quote.types.ts";
-import type { Raster } from "../image/raster.ts";
+import type { Raster } from "./raster.ts";
 import { getQuantile } from "../statistics.ts";
 
 /** On a cleaned page, a pixel at or below this grey level is ink. */

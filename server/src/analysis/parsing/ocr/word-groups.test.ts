@@ -24,4 +24,12 @@ describe("readWordGroups", () => {
   ])("reads an amount again that was %s", async (_, lines) => {
     expect(await readWordGroups(lines, raster, [patch])).toMatchObject([[{ text: "$100,000" }]]);
   });
+
+  it.each(["-", "+", "*", "•"])("does not read a line again for a doubtful %s", async (text) => {
+    const line = [createWord(text, 20, 15, 40), createWord("first", 36, 109)];
+
+    expect(await readWordGroups([line], raster, [patch])).toMatchObject([
+      [{ text }, { text: "first" }],
+    ]);
+  });
 });

@@ -16,6 +16,8 @@ const MAX_RETRY_COUNT_PER_PAGE = 30;
 const MIN_SKIPPED_CONFIDENCE = 90;
 const INK_MARGIN_PX = 1;
 const BLANK_MARGIN_PX = 10;
+/** Tesseract is never confident of a lone bullet or dash, so a second reading gains nothing. */
+const BULLET_OR_DASH_PATTERN = /^[-+*«»•]$/;
 
 /** The adjacent words of one line within one column or cell. */
 export type WordGroup = RecognizedWord[];
@@ -40,13 +42,17 @@ export async function readWordGroups(
   const results: WordGroup[] = [];
   for (const parts of collectTouchingGroups([...groups, ...skippedGroups])) {
     const group = parts.flat();
-    const isDoubtful = parts.length > 1 || !group.every(isConfident);
+    const isDoubtful = parts.length > 1 || group.some(isDoubtfulWord);
     const needsRetry = isDoubtful && retryCount < MAX_RETRY_COUNT_PER_PAGE;
     if (needsRetry) retryCount += 1;
     const result = needsRetry ? await retryGroup(group, page, textPatches) : group;
     results.push(result.filter(({ text }) => text !== ""));
   }
   return results;
+}
+
+function isDoubtfulWord(word: RecognizedWord): boolean {
+  return !isConfident(word) && !BULLET_OR_DASH_PATTERN.test(word.text);
 }
 
 function isCovered(patch: Box, words: RecognizedWord[]): boolean {

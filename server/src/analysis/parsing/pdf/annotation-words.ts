@@ -15,11 +15,7 @@ const LINE_BREAK_PATTERN = /\r\n?|\n/;
  * Returns the text of filled form fields and typed-on text boxes that is missing from `pageWords`.
  * PDFium gives their text and outline only, so the word boxes inside the outline are estimates.
  */
-export function readAnnotationWords(
-  page: PdfPage,
-
-  pageWords: Word[],
-): Word[] {
+export function readAnnotationWords(page: PdfPage, pageWords: Word[]): Word[] {
   const fields = (page.formFields ?? [])
     .filter(({ type }) => TEXT_FIELD_TYPES.has(type))
     .map(({ value, rect }) => ({ text: value, rect }));

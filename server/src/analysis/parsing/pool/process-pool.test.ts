@@ -1,4 +1,4 @@
-import { setImmediate } from "node:timers/promises";
+import { setImmediate, setTimeout as sleep } from "node:timers/promises";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createProcessPool } from "./process-pool.ts";
 
@@ -76,6 +76,16 @@ describe("createProcessPool", () => {
     const processId = await createPool({ idleTimeoutMs: 10 }).runTask("getProcessId");
 
     await vi.waitFor(() => expect(isRunning(processId)).toBe(false), { timeout: 20_000 });
+  });
+
+  it("keeps the last process past idleTimeoutMs after keepWarm", async () => {
+    const pool = createPool({ idleTimeoutMs: 1 });
+    pool.keepWarm();
+    const processId = await pool.runTask("getProcessId");
+
+    await sleep(20);
+
+    expect(await pool.runTask("getProcessId")).toBe(processId);
   });
 
   it("leaves no process after close", async () => {

@@ -25,6 +25,8 @@ interface ProcessPoolOptions {
 
 export interface ProcessPool<Tasks extends TaskTable> {
   maxProcessCount: number;
+  /** Starts a process now, and from then on exempts the last process from the idle timeout. */
+  keepWarm(): void;
   /** A task that crashes, times out or is aborted ends only its own process. */
   runTask<Name extends keyof Tasks & string>(
     name: Name,
@@ -44,12 +46,21 @@ export function createProcessPool<Tasks extends TaskTable>(
   const children = new Set<ChildProcess>();
   const idleTimers = new Map<ChildProcess, NodeJS.Timeout>();
   let isClosed = false;
+  let isKeptWarm = false;
 
   function acquireChild(): ChildProcess {
     if (isClosed) throw new Error("The process pool is closed");
     const [child = startChild()] = idleTimers.keys();
     clearIdleTimer(child);
     return child;
+  }
+
+  function releaseChild(child: ChildProcess): void {
+    const expireChild = (): void => {
+      const isLastChild = [...children].every((other) => other === child || other.killed);
+      if (!isKeptWarm || !isLastChild) killChild(child);
+    };
+    idleTimers.set(child, setTimeout(expireChild, options.idleTimeoutMs).unref());
   }
 
   function startChild(): ChildProcess {
@@ -85,7 +96,7 @@ export function createProcessPool<Tasks extends TaskTable>(
         throw error;
       },
     );
-    idleTimers.set(child, setTimeout(killChild, options.idleTimeoutMs, child).unref());
+    releaseChild(child);
 
     if (response.status === "completed") return response.output;
     throw response.status === "rejected"
@@ -95,6 +106,10 @@ export function createProcessPool<Tasks extends TaskTable>(
 
   return {
     maxProcessCount: options.maxProcessCount,
+    keepWarm() {
+      isKeptWarm = true;
+      if (children.size === 0) releaseChild(acquireChild());
+    },
     runTask: (name, input, signal) => limitConcurrency(() => runRequest({ name, input }, signal)),
     async close() {
       isClosed = true;

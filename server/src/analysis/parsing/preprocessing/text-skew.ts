@@ -22,9 +22,8 @@ export function findLevelFrame(inkPoints: Point[], size: Size): Quad {
   if (inkPoints.length < MIN_POINT_COUNT) return FULL_FRAME;
   const stride = Math.ceil(inkPoints.length / SAMPLE_COUNT);
   const points = inkPoints.filter((_, index) => index % stride === 0);
-  const skew = findBestAngle(SKEW_SEARCH, (angle) =>
-    measureSharpness(points, size, Math.tan(angle), 0),
-  );
+  const measureSharpness = createSharpnessMeasure(points, size);
+  const skew = findBestAngle(SKEW_SEARCH, (angle) => measureSharpness(Math.tan(angle), 0));
 
   const frame = getBoundingQuad(
     FULL_FRAME.map(({ x, y }) => rotatePoint({ x: x * size.width, y: y * size.height }, -skew)),
@@ -51,8 +50,7 @@ function fitLineSlopes(points: Point[], centerX: number, size: Size): (y: number
   const isSpread =
     sumBy(offsets, ({ y }) => Math.abs(y)) / points.length >= size.height * MIN_TEXT_SPREAD_SHARE;
 
-  const getScore = (tilt: number, convergence: number): number =>
-    measureSharpness(offsets, size, tilt, convergence);
+  const getScore = createSharpnessMeasure(offsets, size);
   if (!isSpread) {
     const slope = findBestAngle(FINE_SEARCH, (angle) => getScore(angle, 0));
     return () => slope;
@@ -85,23 +83,32 @@ function findBestAngle(
 }
 
 /**
- * Scores how distinctly the points fall into lines whose slope is `slope` at y = 0 and grows by
- * `convergence` over the page's height.
+ * The result scores how distinctly the points fall into lines whose slope is `slope` at y = 0 and
+ * grows by `convergence` over the page's height. A search calls it hundreds of times.
  */
-function measureSharpness(points: Point[], size: Size, slope: number, convergence: number): number {
+function createSharpnessMeasure(
+  points: Point[],
+  size: Size,
+): (slope: number, convergence: number) => number {
+  const xValues = new Float64Array(points.map(({ x }) => x));
+  const yValues = new Float64Array(points.map(({ y }) => y));
   const radius = size.width + size.height;
-  const gradient = convergence / size.height;
   const rowCounts = new Int32Array(2 * radius);
-  for (const { x, y } of points) {
-    const row = ((y - x * slope) / (1 + x * gradient) + radius + 0.5) | 0;
-    rowCounts[row] = (rowCounts[row] ?? 0) + 1;
-  }
-  let sharpness = 0;
-  for (let row = 2; row < rowCounts.length; row++) {
-    const difference = (rowCounts[row] ?? 0) - (rowCounts[row - 2] ?? 0);
-    sharpness += difference * difference;
-  }
-  return sharpness;
+  return (slope, convergence) => {
+    const gradient = convergence / size.height;
+    rowCounts.fill(0);
+    for (let index = 0; index < xValues.length; index++) {
+      const x = xValues[index] ?? 0;
+      const row = (((yValues[index] ?? 0) - x * slope) / (1 + x * gradient) + radius + 0.5) | 0;
+      rowCounts[row] = (rowCounts[row] ?? 0) + 1;
+    }
+    let sharpness = 0;
+    for (let row = 2; row < rowCounts.length; row++) {
+      const difference = (rowCounts[row] ?? 0) - (rowCounts[row - 2] ?? 0);
+      sharpness += difference * difference;
+    }
+    return sharpness;
+  };
 }
 
 function rotatePoint({ x, y }: Point, angle: number): Point {
