@@ -45,7 +45,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "insurer",
     compileCues([
       "whos?(?: is)? (?:my|the) (?:\\w+ )?(?:insurer|underwriter|insurance company|provider)",
-      "who (?:insures|underwrites)|who am i insured (?:with|by)",
+      "who (?:insures|underwrites)|which company is|who am i insured (?:with|by)",
     ]),
   ],
   [
@@ -66,7 +66,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "^(?:and )?(?:my |the )?(?:premium|price)$",
       "(?:how much|what) (?:goes|comes|is taken|do (?:you|they) take) (?:out|from)",
       "(?:how much|what) (?:do|am|are|did|will|would) (?:i|we) (?:have to |be )?(?:pay|paying|charged|spend|spending)",
-      `(?:how much|what) (?:does|do|is|did|will) ${THE_POLICY} (?:all )?(?:cost|costing)`,
+      `(?:how much|what) (?:does|do|is|did|will) ${THE_POLICY} (?:all )?(?:cost|costing|come to)`,
       `how much (?:is|was) ${THE_POLICY}(?: (?:a|per|each) (?:month|year))?$`,
     ]),
   ],
@@ -74,6 +74,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "dates",
     compileCues([
       `(?:when|what date|what day) (?:does|do|did|will|is) ${THE_POLICY} (?:\\w+ ){0,2}(?:start|begin|end|expire|finish|run out|renew|renewal|stop|kick in|take effect)`,
+      `when (?:does|did|will) \\w+ ${POLICY} (?:start|begin|end|expire)`,
       "(?:start|end|expiry|expiration|renewal|effective|commencement) dates?",
       `${POLICY} (?:period|dates|term)|period of (?:insurance|cover)`,
       `how long (?:does|is) ${THE_POLICY} (?:last|run|valid|good|for)`,

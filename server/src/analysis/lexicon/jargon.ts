@@ -1,7 +1,7 @@
 import { buildAlternation } from "../regular-expressions.ts";
 
 /** Formal phrases and everyday ones that can replace them in any sentence with the same meaning. */
-export const PLAIN_EQUIVALENTS: Record<string, string> = {
+const PLAIN_EQUIVALENTS: Record<string, string> = {
   "and/or": "or",
   "arising directly or indirectly from": "linked to",
   "caused directly or indirectly by": "linked to",

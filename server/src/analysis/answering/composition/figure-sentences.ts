@@ -21,6 +21,8 @@ const ADDITIONAL_AMOUNT = /\b(?:additional|extra|further) (?:excess|deductible|\
 /** The unit of "a 14-day period", which is plural when the period stands alone. */
 const ATTRIBUTIVE_PERIOD = /(?<=\d\d|[2-9])[ -](hour|day|week|month|year)$/;
 
+const AGE_LABEL = /^aged?(?: of| is|:)? /i;
+
 type NamedFigureKind = Exclude<FigureKind, "count">;
 
 const FIGURE_NAMES: Record<NamedFigureKind, string> = {
@@ -41,7 +43,10 @@ function findAskedFigures(clause: Clause, search: Search): Figure[] {
   if (!expectedFigure) return [];
   const figures =
     expectedFigure === "money"
-      ? selectAskedAmounts(clause, search)
+      ? // A percentage with no known meaning may measure anything, such as the area of a burn.
+        selectAskedAmounts(clause, search).filter(
+          ({ kind, meaning }) => kind !== "percentage" || meaning !== "other",
+        )
       : findFigures(clause, expectedFigure);
   const sentence = selectSentence(clause.quote.text, clause, search);
   return figures.filter((figure) => sentence.includes(figure.text));
@@ -80,7 +85,7 @@ export function describeFigures(candidate: Candidate, search: Search): string[] 
   const values = new Set(
     findAskedFigures(clause, search).map(({ text, endOffset }) =>
       toPlainLanguage(
-        text.replace(ATTRIBUTIVE_PERIOD, " $1s") +
+        text.replace(ATTRIBUTIVE_PERIOD, " $1s").replace(AGE_LABEL, "") +
           (AMOUNT_BASIS.exec(clause.quote.text.slice(endOffset))?.[0] ?? ""),
       ),
     ),

@@ -1,11 +1,10 @@
 import { capitalize, trimListEnding } from "../../extraction/items/plain-text.ts";
-import { JARGON_EXPLANATIONS, PLAIN_EQUIVALENTS } from "../../lexicon/jargon.ts";
+import { JARGON_EXPLANATIONS, replaceFormalPhrases } from "../../lexicon/jargon.ts";
 import { restoreProperNouns } from "../../lexicon/proper-nouns.ts";
 import { buildAlternation } from "../../regular-expressions.ts";
 import { SPELLED_OUT_NUMBER } from "../figures.ts";
 import { convertToThirdPerson } from "./third-person.ts";
 
-const FORMAL_PHRASE = new RegExp(`\\b${buildAlternation(Object.keys(PLAIN_EQUIVALENTS))}\\b`, "g");
 /** A term that ends its noun phrase, so that an explanation in brackets can follow it. */
 const JARGON_TERM = new RegExp(
   `(?<![“-]|\\bin )\\b${buildAlternation(Object.keys(JARGON_EXPLANATIONS))}(?=[.,;]| (?:of|or|and|if|for|is|to|from|after|at|on)\\b)`,
@@ -32,9 +31,7 @@ export function toPlainLanguage(text: string): string {
   const lowerCased = isUpperCase
     ? bareText.toLowerCase()
     : bareText.replace(EMPHASISED_WORD, (word) => word.toLowerCase());
-  const plainText = lowerCased
-    .replace(SPELLED_OUT_NUMBER, "$1$2")
-    .replace(FORMAL_PHRASE, (phrase) => PLAIN_EQUIVALENTS[phrase] ?? phrase);
+  const plainText = replaceFormalPhrases(lowerCased.replace(SPELLED_OUT_NUMBER, "$1$2"));
   return restoreProperNouns(convertToThirdPerson(plainText));
 }
 

@@ -10,14 +10,19 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 /** Fitted by logistic regression on answerable and unanswerable questions. */
 const EVIDENCE_WEIGHTS = {
   rankingScore: 0.41,
-  matchedRarity: 2.8,
+  matchedRarity: 2.5,
   missingFocus: -3.6,
-  missingConcept: -1.8,
-  missingFigure: -2.1,
-  unexpectedRole: -1.2,
+  missingConcept: -2.6,
+  missingFigure: -1.9,
+  unexpectedRole: -1,
+  storyLength: 1.9,
+  policyLength: -1.5,
 };
 /** The score at which the odds that the policy answers the question are about 2 to 1. */
-const MIN_EVIDENCE_SCORE = 5;
+const MIN_EVIDENCE_SCORE = 3.7;
+
+const LONG_STORY_FACET_COUNT = 5;
+const SHORT_POLICY_CLAUSE_COUNT = 30;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
 export const GENERIC_EVENTS = ["theft", "loss", "accidental_damage", "breakdown", "delay"];
@@ -67,7 +72,8 @@ function excludesCause({ clause, matches }: Candidate): boolean {
       (match) =>
         isDirect(match) &&
         match.field === "body" &&
-        match.facet.kind === "circumstance" &&
+        (match.facet.kind === "circumstance" || match.facet.kind === "event") &&
+        !isGenericEvent(match.facet) &&
         !match.facet.isFocus,
     )
   );
@@ -97,6 +103,9 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
       statedFacets.filter((facet) => facet.kind !== "word"),
       candidates.flatMap((other) => other.matches),
     ),
+    // A long story has details that no clause needs, and a long policy has more chance matches.
+    storyLength: Math.min(1, search.facets.length / LONG_STORY_FACET_COUNT),
+    policyLength: Math.max(0, Math.log10(search.index.clauses.length / SHORT_POLICY_CLAUSE_COUNT)),
     missingFigure: Number(
       expectedFigure !== null && findFigures(clause, expectedFigure).length === 0,
     ),

@@ -29,6 +29,7 @@ const MAX_SHORT_CLAUSE_WORD_COUNT = 15;
 const MIN_INCIDENTAL_CONCEPT_COUNT = 2;
 /** In characters. */
 const MAX_EXCEPTION_DISTANCE = 80;
+const MAX_LIST_ENTRY_LENGTH = 30;
 const REQUIREMENT_KINDS: ConceptKind[] = ["event", "object", "circumstance", "benefit"];
 
 const EXCEPTION =
@@ -40,6 +41,8 @@ const NEGATION =
 const RESTRICTION = /^[^.;]*\b(?:if|when|whenever|while|whilst|where|without)\b/i;
 /** A lead-in whose list says when it applies, as opposed to one that lists examples. */
 const RESTRICTING_LEAD_IN = /(?<!\b(?:means|includes?|including|limited to|such as)):$/;
+/** The end of a sentence whose start, and with it the condition, is in another clause. */
+const SENTENCE_TAIL = /^(?:or|and) /;
 const ENTRY_SEPARATOR = /[,;:.()]\s|\sor\s|\sand\s/g;
 
 /** Returns the concepts among `mentions` that the question lacks. */
@@ -128,7 +131,7 @@ function isForOtherObject(clause: IndexedClause, search: Search): boolean {
 
 /** A list entry that names only the question's object excludes it, but a sentence needs its event too. */
 function mentionsObjectIncidentally(
-  { form }: Clause,
+  { quote: { text } }: Clause,
   subjectMentions: Mention[],
   search: Search,
 ): boolean {
@@ -138,7 +141,10 @@ function mentionsObjectIncidentally(
   const hasSpecificEvent = search.facets.some(
     (facet) => facet.kind === "event" && !isGenericEvent(facet),
   );
-  return sharesOnlyObject && hasSpecificEvent && form !== "list_item";
+  const isListEntry = subjectMentions
+    .map((mention) => findEntry(text, mention))
+    .some(({ startOffset, endOffset }) => endOffset - startOffset <= MAX_LIST_ENTRY_LENGTH);
+  return sharesOnlyObject && hasSpecificEvent && !isListEntry;
 }
 
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {
@@ -156,6 +162,7 @@ export function findExclusionScope({ clause }: Candidate, search: Search): Exclu
     isForOtherObject(clause, search) ||
     needsCircumstance ||
     RESTRICTING_LEAD_IN.test(text) ||
+    SENTENCE_TAIL.test(text) ||
     isNarrowerThanQuestion(text, subjectMentions, search);
   if (isNarrow && clause.form !== "table_row") return "narrow";
 

@@ -118,7 +118,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "accessories",
     terms: "accessories, accessory",
-    triggers: "charger, phone case, cable, screen protector, helmet, pannier, bike lights, saddle",
+    triggers: `charger, phone case, cable, screen protector, helmet, pannier, bike lights, saddle,
+      lights`,
   },
   data: {
     kind: "object",
@@ -152,9 +153,9 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
   cash: {
     kind: "object",
     label: "cash",
-    terms: `cash, money, personal money, bank notes, banknotes, currency, coins,
-      travellers cheques`,
-    triggers: "euros, spending money, holiday money, =notes",
+    terms: `cash, money, personal money, bank notes, banknotes, currency, coins, travellers cheques,
+      electronic currency, cryptocurrency`,
+    triggers: "euros, spending money, holiday money, =notes, bitcoin, crypto",
     broader: ["valuables"],
     policyTypes: ["home", "contents", "car", "travel", "other", "liability"],
   },
@@ -181,8 +182,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "object",
     label: "clothes",
     terms: "clothing, clothes, garments, footwear, apparel",
-    triggers: `coat, jacket, dress, suit, shoes, =trainers, sneakers, =boots, jeans, shirt, outfit,
-      underwear, wardrobe, uniform, hat, scarf`,
+    triggers: `coat, jacket, dress, shoes, =trainers, sneakers, =boots, jeans, shirt, outfit,
+      underwear, wardrobe, uniform, hat, scarf, my suit`,
     broader: ["belongings"],
   },
   furs: {
@@ -411,7 +412,8 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "matching sets",
     terms: `pair or set, pairs and sets, matching set, matching items, set or suite,
-      undamaged parts, undamaged items, suite, pairs sets, pair set, part of a set, part of a pair`,
+      undamaged parts, undamaged items, pairs sets, pair set, part of a set, part of a pair,
+      =suite`,
     triggers: "one earring, =matching, rest of the set, no longer match, the set, a set, whole set",
   },
   single_item_limit: {

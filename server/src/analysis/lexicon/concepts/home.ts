@@ -19,7 +19,7 @@ export const HOME_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "rebuilding",
     terms: "rebuild, rebuilding cost, reinstatement, reconstruct, buildings sum insured",
-    triggers: "build it again, from scratch, to the ground",
+    triggers: "build it again, from scratch, to the ground, rebuilt",
     broader: ["buildings"],
     policyTypes: ["home", "contents"],
   },
@@ -241,7 +241,7 @@ export const HOME_CONCEPTS: ConceptTable = {
     triggers: `somewhere to stay, somewhere to live, somewhere else, place to stay, stay elsewhere,
       live elsewhere, can not live, can not stay, put us up, put me up, rehouse, hotel, motel,
       have to move out, had to move out, where do we live, where would we live, where will I live,
-      homeless, unlivable, airbnb while`,
+      homeless, unlivable, airbnb while, rent elsewhere`,
     impliedBy: [
       ["staying", "fire"],
       ["staying", "flood"],

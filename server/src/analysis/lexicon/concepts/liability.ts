@@ -25,7 +25,8 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
       someone is injured, someone gets injured, run someone over, knock someone, hit a pedestrian,
       hit a cyclist, hit someone, kill someone, bites someone, bites somebody, someone slips,
       someone trips, someone falls, bit someone, knocked over a, ran over, run over, knocked down,
-      attacked another, attacks another, bit another, bites another, attacked someone`,
+      attacked another, attacks another, bit another, bites another, attacked someone,
+      put someone in`,
     broader: ["liability"],
     impliedBy: [
       ["injury", "stranger"],

@@ -137,9 +137,9 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "changing the amount of cover",
     terms: `increase your cover, increase the amount, guaranteed insurability, life event,
       changing your policy, increase cover, reduce your cover, change the amount,
-      increase or decrease, option to increase`,
+      increase or decrease, option to increase, level of benefits`,
     triggers: `more cover, top up, raise my cover, bigger mortgage, up my cover, lower my cover,
-      upgrade, downgrade`,
+      upgrade, downgrade, better plan, higher plan, change plan`,
   },
   indexation: {
     kind: "administration",

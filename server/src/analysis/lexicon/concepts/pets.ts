@@ -80,7 +80,7 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "benefit",
     label: "special food",
     terms: "food, diet, prescription diet, diet food, pet food",
-    triggers: "kibble, special diet",
+    triggers: "kibble, special diet, prescription kibble, prescription food",
     policyTypes: ["pet"],
   },
   breeding: {

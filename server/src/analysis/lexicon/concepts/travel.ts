@@ -71,8 +71,10 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "trips in your own country",
     terms: `domestic, within your home country, in your home country, within the uk, uk trips,
-      trips in the uk, within australia, country of residence, home area`,
-    triggers: "staycation, own country, not going abroad, interstate",
+      trips in the uk, within australia, country of residence, home area,
+      within the united kingdom`,
+    triggers: `staycation, own country, not going abroad, interstate, cornwall, devon,
+      lake district`,
     policyTypes: ["travel"],
   },
   flight: {
