@@ -11,6 +11,7 @@ describe("toPlainLanguage", () => {
     ["We do not pay unless You tell Us.", "the insurer does not pay unless you tell them"],
     ["We also apply our limit", "the insurer also applies their limit"],
     ["We'll pay them if they ask us", "the insurer will pay them if they ask the insurer"],
+    ["caused by A Storm under Coverage A only", "caused by a storm under Coverage A only"],
     ["The Company may refuse", "the insurer may refuse"],
   ])("turns %j into %j", (text, expectedText) => {
     expect(toPlainLanguage(text)).toBe(expectedText);

@@ -12,7 +12,7 @@ const JARGON_TERM = new RegExp(
 );
 /** A capital that marks a defined term or emphasis. "Section 4" and acronyms keep theirs. */
 const EMPHASISED_WORD =
-  /\b(?!(?:Section|Part|Coverage|Plan) [A-Z\d])[A-Z][a-z]+\b|^A\b|\b(?:[A-Z]{6,}|OR|AND|NOT|ONLY|YOU|YOUR|WE|OUR)\b/g;
+  /\b(?!(?:Section|Part|Coverage|Plan) [A-Z\d])[A-Z][a-z]+\b|(?<!(?:Section|Part|Coverage|Plan) )\bA(?= \w\w)|\b(?:[A-Z]{6,}|OR|AND|NOT|ONLY|YOU|YOUR|WE|OUR)\b/g;
 const DECORATION = /["“”*†^✓✗]|(?<!\w)['‘](?=\w)|(?<=[^s\s])['’](?!\w)/g;
 const INSURER_TITLE = /\b[Tt]he Company\b/g;
 const LOWER_CASE_OR_DIGIT = /[a-z\d]/;

@@ -86,22 +86,19 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
   const nearbyMatches = candidates
     .filter((other) => Math.abs(other.clause.index - clause.index) <= NEARBY_CLAUSE_COUNT)
     .flatMap((other) => other.matches);
+  const policyMatches = candidates.flatMap((other) => other.matches);
+  const focusFacets = statedFacets.filter((facet) => facet.isFocus);
   return sumWeightedSignals(EVIDENCE_WEIGHTS, {
     rankingScore: best.score,
     matchedRarity: sumBestMatches(
       matches.filter(isEvidence),
       ({ term, rarity }) => term.strength * rarity,
     ),
-    // An exclusion of how it happened answers whatever the user asks to be paid for.
-    missingFocus: excludesCause(best)
-      ? 0
-      : getLargestGap(
-          statedFacets.filter((facet) => facet.isFocus),
-          nearbyMatches,
-        ),
+    // An exclusion of how it happened needs the asked benefit only somewhere in the policy.
+    missingFocus: getLargestGap(focusFacets, excludesCause(best) ? policyMatches : nearbyMatches),
     missingConcept: getLargestGap(
       statedFacets.filter((facet) => facet.kind !== "word"),
-      candidates.flatMap((other) => other.matches),
+      policyMatches,
     ),
     // A long story has details that no clause needs, and a long policy has more chance matches.
     storyLength: Math.min(1, search.facets.length / LONG_STORY_FACET_COUNT),

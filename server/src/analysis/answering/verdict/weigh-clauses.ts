@@ -193,6 +193,7 @@ export function weighClauses(
   const cover = selectCover(standingCovers, search);
   if (!cover && exclusion) return assessExclusion(exclusion, covers.length > 0, search);
 
+  // An outright exclusion from another section that outranks the cover leaves the question open.
   const isContested =
     cover &&
     exclusion &&
