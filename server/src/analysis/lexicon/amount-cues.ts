@@ -20,6 +20,10 @@ export const LIMIT_WORD =
 export const PRICE_WORD =
   /\b(?:premiums?|cost|price|minimum|discounts?|refunds?|tax|vehicle \d|veh\.? ?\d|auto \d|^from$|^to$)\b/i;
 
+/** The source of a pattern for the verb in "Your excess has increased to". */
+export const CHANGE_VERB =
+  "(?:has|is|will) (?:been |be )?(?:(?:increas|reduc|decreas|chang|ris)(?:e[dn]?|ing)|go(?:ne|ing)? (?:up|down))";
+
 /** The first matching cue gives a figure its meaning. */
 export const AMOUNT_CUES: AmountCue[] = [
   {
@@ -32,7 +36,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "other",
     side: "before",
     pattern:
-      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|(?<!agent\S* )cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|last year:?|(?:increased|reduced|decreased) from) (?:\S+\d\/)?$/,
+      /\b(?:state minimum|minimum limits?(?: of)?|(?:admin\w*|(?<!agent\S* )cancellation|late|handling) (?:fee|charge)s?(?: of| is)?(?: up to)?|(?:a fee|a charge|savings?|discount|premium|income|interest|commission|refund|rate)(?: of| is|:)?(?: up to)?|charged?(?: you)?(?: up to)?|changed(?: from)?|was|previously|last year:?|(?:(?:increas|reduc|decreas|chang|ris)(?:e[dsn]?|ing)|up|down) from) (?:\S+\d\/)?$/,
   },
   {
     meaning: "other",
@@ -41,10 +45,31 @@ export const AMOUNT_CUES: AmountCue[] = [
       /^ (?:(?:admin\w*|cancellation) )?(?:fee|charge|surcharge|discount|premium|apr|interest|commission|chance|last year|per hour)\b/,
   },
   {
+    meaning: "other",
+    side: "before",
+    pattern: /\b(?:increas|reduc|decreas|chang|rais|lower)(?:ed|ing)\b[^.\d]{0,80} from $/,
+  },
+  {
     meaning: "excess",
     side: "before",
     pattern:
-      /\b(?:excess|deductible) has (?:been )?(?:increased|reduced|changed) (?:from \S+ )?to $/,
+      /\bwe (?:have|are) \w+ (?:the|your) [^.\d]{0,40}(?:excess|deductible)\b[^.\d]{0,60}(?: from \S+)? to $/,
+  },
+  {
+    meaning: "limit",
+    side: "before",
+    pattern:
+      /\bwe (?:have|are) \w+ (?:the|your) [^.\d]{0,40}limit\b[^.\d]{0,60}(?: from \S+)? to $/,
+  },
+  {
+    meaning: "excess",
+    side: "before",
+    pattern: new RegExp(`\\b(?:excess|deductible) ${CHANGE_VERB} (?:from \\S+ )?to $`),
+  },
+  {
+    meaning: "limit",
+    side: "before",
+    pattern: new RegExp(`\\b(?:limit|sum insured) ${CHANGE_VERB} (?:from \\S+ )?to $`),
   },
   {
     meaning: "excess",
@@ -62,7 +87,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "limit",
     side: "before",
     pattern:
-      /\b(?:up ?to|maximum|max\.?|limit(?:ed)?|capped|restricted|(?:not|no|never|nor)\b[^.;]{0,40}\b(?:(?:more|greater) than|exceed(?:ing)?|paid (?:above|over))|to (?:a|the) (?:total|value|sum)|benefit amount)(?: (?:of|to|at|is|a|an|the|total|value|amount|sum|limit|overall|in|all|aggregate|benefit))*:? \(?$/,
+      /\b(?:up ?to|maximum|max\.?|limit(?:ed)?|capped|restricted|(?:not|no|never|nor)\b[^.;]{0,40}\b(?:(?:more|greater) than|exceed(?:ing)?|paid (?:above|over))|to (?:a|the) (?:total|value|sum)|benefit amount)(?: (?:of|to|at|is|a|an|the|total|value|amount|sum|limit|overall|in|all|aggregate|benefit|additional|extra|further|combined|indemnity|liability))*:? \(?$/,
   },
   {
     meaning: "limit",
@@ -73,7 +98,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "limit",
     side: "before",
     pattern:
-      /(?:(?<!\byou (?:must |will |have to )?)\b(?:pay|pays|advance|contribute|contribution of|reimburse|cover|covered for|insured for|benefit of|payment of|lump sum of|allowance of)(?: you| your estate| the sum of)?|\bsum (?:insured|assured)(?: of| is)?:?|\bany amount (?:over|above|exceeding|in excess of|more than)) $/,
+      /(?:(?<!\byou (?:must |will |have to )?)\b(?:pay|pays|advance|contribute|contribution of|reimburse|cover|covered for|insured for|benefit of|payment of|pay-?out of|lump sum of|allowance of)(?: you|(?: to)? your estate| the sum of)?|\bsum (?:insured|assured)(?: of| is)?:?|\bany amount (?:over|above|exceeding|in excess of|more than)) $/,
   },
   {
     meaning: "limit",
@@ -84,7 +109,7 @@ export const AMOUNT_CUES: AmountCue[] = [
     meaning: "limit",
     side: "after",
     pattern:
-      /^ (?:limit|maximum|max|in total|in all|cover|sub-?limit|(?:for each|per|a) (?:night|day)\b.{0,20}\bhospital)\b/,
+      /^ (?:(?:annual |yearly |lifetime |aggregate )?(?:limit|maximum|max)|in total|in all|cover|sub-?limit|(?:for each|per|a) (?:night|day)\b.{0,20}\bhospital)\b/,
   },
   {
     meaning: "other",

@@ -1,5 +1,6 @@
 import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
 import { compileCues, normalizeCueText } from "./cue-text.ts";
+import { findRoleByWords } from "./heading-words.ts";
 
 /** The first matching entry wins, so a negative form precedes its positive one. */
 const HEADING_CUES: [ClauseRole, RegExp][] = [
@@ -36,6 +37,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "^other covered services",
       "(?<!\\b(?:not|non).)eligible (?:\\w+ )?(?:expenses|costs|treatments?|services|benefits)$",
       "(?:critical illness|trauma|medical) (?:event )?definitions",
+      "^(?:illnesses|conditions|expenses|services|treatments) (?:eligible for|that qualify)",
     ]),
   ],
   [
@@ -60,6 +62,21 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "^but not",
       "(?:is|are) not$",
       "uninsured (?:risks|perils|events|property)",
+      "(?:services?|benefits?|cover|coverages?|assistance|items?|expenses|costs?|charges|treatments?|what is) not (?:provided|offered|available|eligible|allowed|paid|funded|claimable|recoverable|reimbursable)",
+      "(?:we|insurers?|company) (?:(?:do|does|will|can) not|(?:are|is) (?:unable|not able) to) (?:accept|assume|fund|indemnify|compensate|cover|insure|pay|(?:offer|provide|give) (?:any )?(?:cover|coverage|benefits?))",
+      "(?:we|insurers?|company) (?:are|is|will|shall) not (?:be )?(?:liable|responsible)",
+      "no (?:payments?|pay.?outs?|benefits?|indemnity|compensation|liability)(?= (?:is|are|will|shall|for|if|when)\\b|$)",
+      "(?:claims?|benefits?|payments?) (?:is|are|(?:will|may|can|could|might|shall) be) (?:repudiated|declined|rejected|refused|denied|forfeited|turned down)",
+      "(?:reasons|grounds) for (?:claims? )?(?:repudiat|declin|reject|refus|deni|deny)\\w+",
+      "(?:outside|beyond|out of|not within) (?:of )?(?:the |your |this |our )?(?:scope|purview|ambit|insurance|coverage)",
+      "(?:costs?|expenses|things|what) you (?:will )?(?:have to |need to |must )?(?:meet|pay|cover|bear|fund)(?: for)? yourself",
+      "at your own (?:cost|expense|risk)",
+      "you are on your own",
+      "not.so.good|bad news",
+      "(?:what is|we have|we) (?:left|leave) out",
+      "what (?:you do not get|does not (?:count|qualify)|is not in(?= |$))",
+      "(?:inadmissible|disallowed|non.?reimbursable|non.?claimable) \\w+",
+      "uninsured (?:items|expenses|costs|causes)",
     ]),
   ],
   [
@@ -82,6 +99,9 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?:i|you) pay towards",
       "first amounts? payable",
       "your (?:share of|contribution)",
+      "amounts? you (?:must |will )?contribute",
+      "cost.shar(?:e|ing)$",
+      "^co-?pay(?:ment)?s?$",
     ]),
   ],
   [
@@ -165,6 +185,21 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?:supplementary|additional) payments",
       "features and benefits",
       "key features",
+      "(?:salient|main|product|plan|policy|standard|special) (?:features|highlights)$",
+      "(?:benefits?|cover|coverage) (?:highlights|at a glance|provided|offered)$",
+      "^what (?:does|do) [a-z ]{2,40} (?:cover|include|offer|provide)$",
+      "what (?:this|the|your) (?:plan|policy|insurance) does$",
+      "what is in (?:(?:your|the|this) (?:plan|policy|cover)|it for (?:you|me))$",
+      "(?:things|what) we (?:will )?do for you$",
+      "(?:is|are) (?:covered|insured|protected) (?:for|against)$",
+      "^(?:also|always|automatically) (?:covered|included|insured)",
+      "(?:included|covered|comes) (?:as standard|automatically|at no extra)",
+      "^included (?:\\w+ )?(?:services|categories|treatments|features)",
+      "^(?:services?|assistance|protection) (?:provided|included)$",
+      "(?:base|basic|core|standard|automatic|inbuilt|in-built|complimentary|supplementary|ancillary|value.added) (?:covers|coverages|benefits|services|coverage clauses)$",
+      "^(?:\\w+[.)] )?(?:the |your )?(?:indemnity|cover|coverages?|benefits|insured perils)$",
+      "(?:contingencies|losses|illnesses|causes of loss|property) (?:covered|insured)$",
+      "^the good (?:stuff|news|bits)$",
     ]),
   ],
 ];
@@ -204,9 +239,20 @@ export const ILLUSTRATION_HEADING = compileCues(
   "i",
 );
 
+/** Headings over advice, paperwork, declarations and offers, from which no role may be inferred. */
+export const NON_COVER_HEADING = compileCues(
+  [
+    "tips?|advice|checklist|prevent\\w*|how to|what to do|steps?",
+    "documents? (?:required|needed)|documentation|evidence|need",
+    "tell(?:ing)? us|told us|disclos\\w+|declar(?:e|ation)|statements? of fact|assumptions?|changes?",
+    "premiums?|price|contacts?|(?:phone|useful) numbers|other (?:products|insurances?)|available|add",
+  ],
+  "i",
+);
+
 /** Returns the role of the text under a heading, or null for a heading that only names a subject. */
 export function findHeadingRole(text: string): ClauseRole | null {
   const cueText = normalizeCueText(text).replace(/[:?.\s]+$/, "");
   if (MIXED_HEADING.test(cueText)) return null;
-  return HEADING_CUES.find(([, pattern]) => pattern.test(cueText))?.[0] ?? null;
+  return HEADING_CUES.find(([, pattern]) => pattern.test(cueText))?.[0] ?? findRoleByWords(cueText);
 }

@@ -14,10 +14,10 @@ const CONNECTIVE = joinSources([
   "to the extent permi\\w+ by law",
 ]);
 const AUXILIARY =
-  "(?:['’]ll| will| shall| do| does| can| agrees? to| undertakes to)?(?: also)?(?: not|n['’]t| won['’]t| can['’]t| cannot| never)?(?: also| still)?";
+  "(?:['’]ll| will| shall| do| does| can| agrees? to| undertakes to)?(?: also)?(?: not|n['’]t| won['’]t| can['’]t| cannot| never| no longer)?(?: also| still)?";
 const PAYING_VERB = joinSources([
   "pays?|covers?|insures?|reimburses?|indemnify|compensate|protects?|bear|includes?|excludes?",
-  "apply to",
+  "apply to|responds? to|provides for",
   "be liable(?: to (?:pay|make any payment))?",
   "be responsible",
   "(?:provides?|gives) (?:[\\w/]+ ){0,4}cover(?:age)?",
@@ -29,6 +29,8 @@ const PROMISE = joinSources([
   `${INSURER} (?:are|is) not (?:liable|responsible)`,
   "you(?:['’]re| are| will| aren['’]t| won['’]t|['’]ll)(?: also)?(?: not)?(?: be)? (?:covered|insured)",
   "you can(?:not|['’]t)? claim",
+  "we(?: have|['’]ve) (?:added|removed|withdrawn)(?: cover(?:age)?(?= for))?",
+  "(?:indemnity|cover(?:age)?|benefits?) (?:is|are) (?:not )?(?:granted|available|payable|paid)(?= for)",
   "you (?:(?:will|do) not )?have cover",
   "(?:there(?: is|['’]s| will be) )?no cover(?:age)?(?: (?:is|will be) (?:provided|given|available))?",
   "no (?:benefit|compensation|payment)s? (?:is|are|(?:will|shall) be) (?:paid|payable|made)",

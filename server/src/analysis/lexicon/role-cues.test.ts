@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { EXCLUSION_ENTRY, findSentenceRole, OPTIONAL_WORDING } from "./role-cues.ts";
+import { EXCLUSION_ENTRY } from "./entry-cues.ts";
+import { findSentenceRole, OPTIONAL_WORDING } from "./role-cues.ts";
 
 describe("findSentenceRole", () => {
   it.each([
@@ -12,6 +13,19 @@ describe("findSentenceRole", () => {
     ["Northlark will pay for a lost ticket.", "cover"],
     ["Your garden cover also extends to ponds.", "cover"],
     ["You have cover for a stolen mower.", "cover"],
+    ["Hydrotherapy is eligible for reimbursement.", "cover"],
+    ["The Insured Person shall be reimbursed for crutches.", "cover"],
+    ["Indemnity is granted for hired marquees.", "cover"],
+    ["We'll help with the cost of posters.", "cover"],
+    ["Hedges are now covered.", "cover"],
+    ["We no longer cover kayaks.", "exclusion"],
+    ["We've removed cover for kayaks.", "exclusion"],
+    ["Cover for theft ceases once the shop is empty.", "exclusion"],
+    ["Veneers are not a covered benefit.", "exclusion"],
+    ["The Company shall not entertain claims for toiletries.", "exclusion"],
+    ["Ferry fares are at your own expense.", "exclusion"],
+    ["We won't pay more than our legal minimum if the driver is drunk.", "exclusion"],
+    ["Your excess is going up to £300.", "excess"],
     ["The proceeds will be paid to your estate.", "cover"],
     ["Northlark will not pay for a lost ticket.", "exclusion"],
     ["Coverage under this Part will not apply to trailers.", "exclusion"],

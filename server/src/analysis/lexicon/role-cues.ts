@@ -50,10 +50,6 @@ const ANSWER_CUES: [ClauseRole, RegExp][] = [
 const COVER_QUESTION =
   /^(?:am|is|are|do|does|can|will|what (?:if|about))\b.*\b(?:covered|(?<!sum )insured|(?:it|this|you|have|policy|plan|insurance) cover|claim (?:for|if)|pay (?:for|if|out))\b.*\?$/i;
 
-/** Wording that entries of an exclusion list have, and entries of a cover list don't. */
-export const EXCLUSION_ENTRY =
-  /^(?:any (?:\w+ )?(?:claims?|costs?|expenses?|loss(?:es)?|liability)\b|your failure|claims (?:arising|where|for|caused)|anything (?:mentioned|listed))|\bwear and tear\b|\bdeliberate|\bleft unattended\b|\bpre-existing\b/i;
-
 /** Wording that makes cover depend on having bought it. */
 export const OPTIONAL_WORDING = compileCues(
   [

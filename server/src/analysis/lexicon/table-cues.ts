@@ -8,7 +8,7 @@ const CELL_STATUS_CUES: [CellStatus, RegExp][] = [
     compileCues(
       [
         "^(?:no|off|x)\\.?$",
-        "^not (?:covered|included|insured|selected|purchased|taken|chosen|added|available|operative|in force|required|requested|elected|provided)",
+        "^not (?:covered|included|insured|selected|purchased|taken|chosen|added|available|operative|in force|required|requested|elected|provided|payable|offered|eligible|an? (?:covered )?benefit)",
         "^(?:insured )?(?:rejects?|rejected|declined)",
         "^excluded$",
         "^no (?:cover|coverage|benefit)\\.?$",
@@ -28,7 +28,8 @@ const CELL_STATUS_CUES: [CellStatus, RegExp][] = [
         "^(?:on|insured|standard|in force|operative)$",
         "^(?:included|covered|selected|purchased|added|chosen)",
         "^(?:up to )?\\d+ (?:days|nights|sessions|visits|weeks) (?:a|per|each) ?\\w*",
-        "^(?:(?:paid |covered )?in full|no (?:\\w+ )?limit|(?:up to (?:the )?)?sum insured$|actuals|full (?:cover|refund)|no charge|as charged|actual cash value|acv|market value|agreed value|replacement cost|actual loss sustained|reasonable costs?|non.ded)",
+        "^(?:up to )?\\d+ (?:sessions|visits|treatments|consultations|call.?outs)$",
+        "^(?:(?:paid |covered )?in full|no (?:\\w+ )?limit|(?:up to (?:the )?)?sum insured$|actuals|full (?:cover|refund)|no charge|as charged|actual cash value|acv|market value|agreed value|replacement cost|actual loss sustained|reasonable costs?|non.ded|at cost|as incurred|actual (?:costs?|expenses)|fully covered|new for old|retail value)",
         "co-?insurance",
         "co-?pay(?:ment)?",
       ],
@@ -110,6 +111,10 @@ export const TIER_NAME =
 
 /** The header of the column that names a table's benefits. */
 export const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?|events?)\b/i;
+
+/** The header of a column that gives the share of a bill that the insurer pays. */
+export const INSURER_SHARE_COLUMN =
+  /\b(?:(?:plan|we|policy|insurer) (?:pays?|covers?)|reimburse\w*|you get back|covered at)\b/i;
 
 /** A row header that says whom a benefit's figure is for, and names no benefit itself. */
 export const BASIS_LABEL =

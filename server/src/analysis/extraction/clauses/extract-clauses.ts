@@ -8,11 +8,12 @@ import { applySchedule, getProduct } from "./apply-schedule.ts";
 import { buildClause, type Surroundings } from "./build-clause.ts";
 import type { Clause, Statement } from "./clauses.types.ts";
 import { restoreDisplacedHeadings } from "./displaced-headings.ts";
-import { resolveExclusionLists } from "./exclusion-lists.ts";
 import { findNamingClause, findUnindentedLeadIn } from "./implicit-parents.ts";
 import { resolveImpliedCover } from "./implied-cover.ts";
 import { getInheritedRole } from "./inherited-role.ts";
 import { findRunInLabel, readBareName } from "./labels.ts";
+import { resolveListRoles } from "./list-roles.ts";
+import { resolveNamedSections } from "./named-sections.ts";
 import { markOptionalSections } from "./optional-sections.ts";
 import { createScopeReader, type Scope } from "./outline.ts";
 import { readProseStatements } from "./prose-statements.ts";
@@ -129,6 +130,7 @@ export function extractClauses(layouts: DocumentLayout[], facts: PolicyFacts): C
   const product = getProduct(facts);
   const clauses: Clause[] = [];
   for (const layout of layouts) appendDocument(clauses, layout, product);
-  const resolvedClauses = resolveImpliedCover(resolveExclusionLists(clauses), product);
+  const inferredClauses = resolveNamedSections(resolveListRoles(clauses), product);
+  const resolvedClauses = resolveImpliedCover(inferredClauses, product);
   return applySchedule(markOptionalSections(resolvedClauses, product), facts);
 }

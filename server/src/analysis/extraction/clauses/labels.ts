@@ -20,7 +20,7 @@ const LABEL_SUFFIX =
   /(?:\s*[–-]?\s*\(?(?:continued|cont['’]?d|cont\.)\)?| section$| \((?:pg|page)\.? ?[\d -]+\)|[\s*^†#:.,;–—-])+$/i;
 /** A heading that names the document or a part of it, and no benefit. */
 const GENERIC_HEADING =
-  /^\(|\b(?:^extensions?$|policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|included with|remember|warning|details?|table of|hotline|^items? \d|things|options|types? of|guide|benefits of|product|company|version|faqs?|^key$)\b|\?$/i;
+  /^\(|\b(?:^extensions?$|policy|insurance|document|booklet|wording|schedule|declarations?|statement|pds|information|introduction|important|notes?|summary|key facts|overview|general|^changes|included with|remember|warning|details?|table of|hotline|^items? \d|things|options|types? of|guide|benefits of|product|company|version|faqs?|^key$)\b|\?$/i;
 const ONE_WORD_BENEFIT = /^(?:loss|damage|liability|accident)(?: cover(?:age)?s?)?$/i;
 const LETTER_SUFFIX = / A$/;
 const RUN_IN_LABEL = /^([A-Z][^:.;–—]{2,60}?)(?::| [–—-]) +(?=\S)/;

@@ -19,6 +19,9 @@ const POLICY_WIDE_HEADING =
   /\b(?:general|all (?:\w+ )?sections|whole|entire|policy|definitions|glossary)\b/i;
 const DOCUMENT_TITLE = /\b(?:insurance|policy|schedule|certificate|summary|plan)\b/i;
 const SECTION_WORD = /(?<!sub-?)\bsection\b/i;
+/** In "Applies to: Contents" under a benefit's heading, "Contents" is not the benefit's name. */
+const APPLICABILITY_CAPTION =
+  /^(?:included|optional|available|applies|applicable) (?:for|to|with):$/i;
 const BARE_OPTIONAL_HEADING = /^optional(?: (?:additional|extras?|covers?|benefits?))*:?$/i;
 
 interface OutlineHeading {
@@ -97,6 +100,10 @@ function isNear({ span }: OutlineHeading, path: OutlineHeading[]): boolean {
   return (path.at(-1)?.span.page ?? 0) - span.page <= MAX_HEADING_REACH_PAGES;
 }
 
+function followsCaption(heading: OutlineHeading, path: OutlineHeading[]): boolean {
+  return APPLICABILITY_CAPTION.test(path[path.indexOf(heading) - 1]?.span.text ?? "");
+}
+
 /** Returns the index in `path` of the innermost heading whose role reaches the text, or -1. */
 function findRoleIndex(path: OutlineHeading[]): number {
   return path.findLastIndex((heading, index) => {
@@ -132,7 +139,9 @@ function findSubjectHeadings(
   previous: Scope | null,
 ): Record<"outer" | "inner", OutlineHeading[]> {
   const isNamed = (heading: OutlineHeading): boolean =>
-    heading.subject !== null && (isNear(heading, path) || isSection(heading));
+    heading.subject !== null &&
+    !followsCaption(heading, path) &&
+    (isNear(heading, path) || isSection(heading));
   const policyWideIndex = path.findLastIndex(isPolicyWide);
   const outer = path.slice(policyWideIndex + 1, Math.max(roleIndex, 0)).filter(isNamed);
   // Under "General exclusions", "War" names an exclusion even when "What is not covered" follows it.

@@ -4,6 +4,7 @@ import {
   type CellStatus,
   DESCRIPTIVE_HEADER,
   findCellStatus,
+  INSURER_SHARE_COLUMN,
   NON_COVER_LABEL,
   TIER_WORD,
 } from "../../lexicon/table-cues.ts";
@@ -22,6 +23,7 @@ const BARE_FIGURE = /^\d{1,3}(?:,\d{3})+(?![\d.%]| (?:miles|km))|^\d{2,3}0(?=$| 
 /** An extra's price, as in "Legal cover £30.00". */
 const SMALL_PRICE = /^\D*\d{1,3}\.\d\d$/;
 const BARE_ANSWER = /^(?:yes|no|on|off|x|standard)\b/i;
+const BARE_PERCENTAGE = /^[1-9]\d{1,2}%/;
 const CURRENCY_HEADER = /^[A-Z]{0,2}[$£€/]+$/;
 const ROUND_FIGURE = /^[1-9][\d,]{0,8}0(?:$| per\b)/;
 const REFERENCE_COLUMN = /\b(?:page|section|clause)\b/i;
@@ -153,6 +155,8 @@ function getCellStatus(
   if (!isBenefit && BARE_ANSWER.test(cell.span.text)) return null;
   const statedStatus = findCellStatus(cell.span.text);
   if (statedStatus) return statedStatus;
+  if (BARE_PERCENTAGE.test(cell.span.text) && INSURER_SHARE_COLUMN.test(getHeaderText(cell)))
+    return "included";
   const limits = amounts.filter(({ meaning }) => meaning === "limit");
   // Outside a column of limits, "Nil" is as likely an excess as a limit.
   if (limits.length > 0 && limits.every(({ value }) => value === 0))

@@ -23,7 +23,7 @@ import { readValueRow } from "./value-rows.ts";
 
 const MAX_VALUE_CELL_LENGTH = 60;
 const MAX_INLINE_ROW_LENGTH = 100;
-const MAX_ROLE_HEADER_LENGTH = 40;
+const MAX_ROLE_HEADER_LENGTH = 70;
 /** A long cell is still a value when a figure or a status starts within this many characters. */
 const MAX_LEADING_VALUE_OFFSET = 30;
 
@@ -31,6 +31,8 @@ const LABELLED_VALUE = /^[A-Z][^:]{2,40}: \S/;
 const INLINE_ROW =
   /^([A-Z][^\d:.]{2,60}?)((?::| [–-])? )(?=(?:[A-Z]{0,3}[$£€₹]|Rs?\.?|RM|[A-Z]{3}) ?\d[^.]*(?:\.\d\d)?$|(?:Not )?(?:[Ii]ncluded|[Cc]overed|[Ss]elected)$)/;
 const FORM_NUMBER = /^[A-Z]{1,4}[ -]?\d[\d /()-]*[A-Z]{0,2}$/;
+/** A column of "Exceptions and other information" holds more than exclusions. */
+const NOTES_COLUMN = /\b(?:information|notes?|comments|remarks)\b/i;
 const SITUATION = /^if you/i;
 const BARE_VALUE = /^(?:unlimited|nil)$/i;
 const LETTERS = /^(?![IVX]+\.?$).*[A-Za-z]{2}/;
@@ -39,7 +41,8 @@ const NOTE_ROLE: InheritedRole = { role: "condition", roleSource: "table", isBin
 
 function findColumnRole(cell: TableCell): InheritedRole | null {
   const header = getHeaderText(cell);
-  const role = header && header.length <= MAX_ROLE_HEADER_LENGTH ? findHeadingRole(header) : null;
+  if (!header || header.length > MAX_ROLE_HEADER_LENGTH || NOTES_COLUMN.test(header)) return null;
+  const role = findHeadingRole(header);
   const isStated = role === "exclusion" || (role === "cover" && !BENEFIT_COLUMN.test(header));
   return role && isStated ? { role, roleSource: "table", isBinding: true } : null;
 }

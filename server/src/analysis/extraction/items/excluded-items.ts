@@ -71,7 +71,7 @@ function statesExclusion({ clause, text, isListOpener }: Passage): boolean {
 }
 
 function isWorthListing(
-  { clause, text, isAbsorbed }: Passage,
+  { clause, text, isAbsorbed, documentKind }: Passage,
   { title, categories, titleSource }: ItemTitle,
 ): boolean {
   if (title === "") return false;
@@ -83,6 +83,7 @@ function isWorthListing(
     );
   }
   if (titleSource !== "fallback") return true;
+  if (documentKind === "summary" && clause.roleSource === "wording") return true;
   if (clause.headingRole === "condition") return false;
   if (clause.form === "list_item") return true;
   return clause.roleSource === "heading"

@@ -1,6 +1,6 @@
 import { COST_SHARE, LIMIT_WORD, namesExcess } from "../../lexicon/amount-cues.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
-import { BASIS_LABEL, findCellStatus } from "../../lexicon/table-cues.ts";
+import { BASIS_LABEL, findCellStatus, INSURER_SHARE_COLUMN } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { cleanLabel } from "../clauses/labels.ts";
 import {
@@ -26,6 +26,11 @@ const LIMIT_SUFFIX = / (?:sum insured|limit)$/i;
 
 /** Describes a row without a limit: "Market value", or what the member pays under a health plan. */
 function describeStatus({ cells, label }: Clause): string {
+  const insurerShares = cells.filter(
+    ({ header, text }) => INSURER_SHARE_COLUMN.test(header) && text.includes("%"),
+  );
+  if (insurerShares.length > 0)
+    return insurerShares.map(({ header, text }) => `${header} ${text}`).join(". ");
   const [status = "", secondStatus] = cells
     .slice(1)
     .map(({ text }) => text)

@@ -7,7 +7,8 @@ const THEFT =
   "theft, stolen, stealing, burglary, robbery, housebreaking, attempted theft, attempted stealing";
 const WATER =
   "escape of water, escape of liquid, water escaping, water leaking, burst pipe, water damage, bursting, discharge or overflow of water, water or oil leaking, leaking water, water leak, leaks";
-const OIL = "escape of oil, leakage of oil, oil leaking, oil escaping, oil leak";
+const OIL =
+  "heating fuel leaking, escape of fuel, escape of oil, leakage of oil, oil leaking, oil escaping, oil leak";
 const VANDALISM =
   "vandalism, vandals, malicious damage, malicious acts, malicious mischief, malicious people, malicious persons";
 const RIOT = "riot, civil commotion, civil unrest, labour disturbance";
