@@ -40,6 +40,8 @@ app.use(cors({ origin: previewOrigin }));
 app.use("/dev", createDevRouter(dependencies, mailCatcher));
 app.use(createApp(dependencies));
 
+dependencies.parser.keepWarm("request");
+dependencies.parser.keepWarm("textLayer");
 const server = await startHttpServer(app, { port: config.port });
 const jobRunner = await startJobRunner(dependencies);
 console.log(`API: http://localhost:${server.port}`);

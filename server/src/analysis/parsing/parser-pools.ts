@@ -5,7 +5,7 @@ import type { PreprocessingTasks } from "./processes/preprocessing-process.ts";
 import type { RequestTasks } from "./processes/request-process.ts";
 import type { TextLayerTasks } from "./processes/text-layer-process.ts";
 
-const FOREGROUND_OPTIONS = { maxProcessCount: 2, taskTimeoutMs: 20_000, idleTimeoutMs: 600_000 };
+const FOREGROUND_OPTIONS = { maxProcessCount: 2, taskTimeoutMs: 20_000, idleTimeoutMs: 60_000 };
 const BACKGROUND_OPTIONS = {
   maxProcessCount: 2,
   taskTimeoutMs: 120_000,

@@ -231,8 +231,11 @@ describe("the result mail", () => {
 
     await server.runJobs();
 
-    const { rows } = await server.pool.query("select last_error from graphile_worker.jobs");
-    expect(rows).toContainEqual({ last_error: "task send_processing_mail failed" });
+    // The queue does not await the write of a job's result.
+    await vi.waitFor(async () => {
+      const { rows } = await server.pool.query("select last_error from graphile_worker.jobs");
+      expect(rows).toContainEqual({ last_error: "task send_processing_mail failed" });
+    });
   });
 
   it("keeps markup in the policy's name as text", async () => {

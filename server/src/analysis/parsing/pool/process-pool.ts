@@ -145,7 +145,8 @@ function sendRequest<Output>(
   return new Promise<TaskResponse<Output>>((resolve, reject) => {
     const failTask = (cause: string): void => reject(new Error(`Task ${request.name} ${cause}`));
     timer = setTimeout(failTask, timeoutMs, `timed out after ${timeoutMs} ms`);
-    signal?.addEventListener("abort", () => reject(signal.reason), untilSettled);
+    // Node 20 can leak a listener that `addEventListener` should remove through its `signal` option.
+    if (signal) once(signal, "abort", untilSettled).then(() => reject(signal.reason), reject);
     once(child, "message", untilSettled).then(([response]) => resolve(response), reject);
     once(child, "exit", untilSettled).then(
       ([exitCode, signalName]) => failTask(`ended its process (${signalName ?? exitCode})`),
