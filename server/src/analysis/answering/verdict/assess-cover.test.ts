@@ -75,6 +75,15 @@ describe("the verdict", () => {
     expect(findVerdict("Is an oil leak covered?", ...lines)).toBe("conditional");
   });
 
+  it("is withheld when only a special benefit mentions the subject", () => {
+    const policy = createAnswerablePolicy(
+      "travel",
+      "# Ski slope closure\nWe will pay £20 a day if you can't ski.",
+    );
+
+    expect(askQuestion("Can I go skiing?", policy).verdict).toBeNull();
+  });
+
   it("is not taken from a flood exclusion when a burst pipe floods a room", () => {
     expect(askQuestion("A pipe burst and the hall flooded", home).verdict).not.toBe("excluded");
   });

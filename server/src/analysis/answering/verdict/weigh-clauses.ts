@@ -203,6 +203,7 @@ export function weighClauses(
   const isSettled =
     cover &&
     !isContested &&
+    !isSpecialBenefit(cover.clause, search) &&
     getMatchedShare(search.facets, cover.matches) >= MIN_COVER_SHARE &&
     !hasUnresolvedFacet(covers, contenders, search);
   if (!isSettled)

@@ -44,7 +44,8 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
   piste_closure: {
     kind: "benefit",
     label: "closed slopes",
-    terms: "piste closure, lack of snow, resort closure, not enough snow, insufficient snow",
+    terms: `piste closure, lack of snow, resort closure, not enough snow, insufficient snow,
+      ski run closure, slope closure`,
     triggers: "no snow, slopes are closed, slopes close, lifts closed, lifts are shut",
     broader: ["winter_sports"],
   },
