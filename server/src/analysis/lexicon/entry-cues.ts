@@ -57,4 +57,4 @@ export const PAYMENT_PREDICATE = compileCues(
   "i",
 );
 
-export const NEGATION = /\b(?:no|not|never|cannot|without|unless|except|outside)\b|n['’]t\b/i;
+export const NEGATION = /\b(?:no|not|never|cannot|without|unless|except)\b|n['’]t\b/i;

@@ -1,5 +1,10 @@
 import { describe, expect, it } from "vitest";
-import { findHeadingRole, ILLUSTRATION_HEADING, OPTIONAL_HEADING } from "./heading-cues.ts";
+import {
+  findHeadingRole,
+  ILLUSTRATION_HEADING,
+  NON_COVER_HEADING,
+  OPTIONAL_HEADING,
+} from "./heading-cues.ts";
 
 describe("findHeadingRole", () => {
   it.each([
@@ -15,6 +20,9 @@ describe("findHeadingRole", () => {
     ["Illnesses eligible for a payout", "cover"],
     ["The cover we provide", "cover"],
     ["You also get", "cover"],
+    ["Eligible expenses include:", "cover"],
+    ["What could stop the plan paying out?", "exclusion"],
+    ["Your commitment", "condition"],
     ["Events that don't qualify", "exclusion"],
     ["Losses your plan never responds to", "exclusion"],
     ["Service not provided", "exclusion"],
@@ -72,5 +80,15 @@ describe("ILLUSTRATION_HEADING", () => {
     ["Vet fees", false],
   ])("on %j gives %s", (heading, expected) => {
     expect(ILLUSTRATION_HEADING.test(heading)).toBe(expected);
+  });
+});
+
+describe("NON_COVER_HEADING", () => {
+  it.each([
+    ["Tips for winter", true],
+    ["Documents required", true],
+    ["The small print", false],
+  ])("on '%s' is %s", (heading, expected) => {
+    expect(NON_COVER_HEADING.test(heading)).toBe(expected);
   });
 });

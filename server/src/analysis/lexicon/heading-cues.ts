@@ -1,6 +1,9 @@
+import { LRUCache } from "lru-cache";
 import type { ClauseRole } from "../extraction/clauses/clauses.types.ts";
 import { compileCues, normalizeCueText } from "./cue-text.ts";
 import { findRoleByWords } from "./heading-words.ts";
+
+const MAX_CACHED_HEADING_COUNT = 1000;
 
 /** The first matching entry wins, so a negative form precedes its positive one. */
 const HEADING_CUES: [ClauseRole, RegExp][] = [
@@ -35,7 +38,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
     "cover",
     compileCues([
       "^other covered services",
-      "(?<!\\b(?:not|non).)eligible (?:\\w+ )?(?:expenses|costs|treatments?|services|benefits)$",
+      "(?<!\\b(?:not|non).)eligible (?:\\w+ )?(?:expenses|costs|charges|treatments?|services|benefits)(?: include| are)?$",
       "(?:critical illness|trauma|medical) (?:event )?definitions",
       "^(?:illnesses|conditions|expenses|services|treatments) (?:eligible for|that qualify)",
     ]),
@@ -54,7 +57,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?:cover|coverage|benefits?|insurance|policy|section|plan) (?:is|are|does|do|will|shall) not (?:be )?(?:apply|available|provided|afforded|operate|extend)",
       "non.?(?:covered|payable|eligible|admissible|insured)",
       "(?:ineligible|uninsurable|uncovered|excepted) \\w+",
-      "outside (?:of )?(?:the|your|this|our) (?:plan|policy|cover|scope)",
+      "outside (?:of )?(?:the|your|this|our) (?:plan|policy|cover|section|scope)",
       "exclusions?",
       "exceptions",
       "excludes?|excluded",
@@ -62,6 +65,8 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "^but not",
       "(?:is|are) not$",
       "uninsured (?:risks|perils|events|property)",
+      "^when (?:will|is|are|do|does) not [a-z ]{2,30} (?:paid|payable|pay|apply|covered)",
+      "(?:stop|prevent) [a-z ]{2,20} (?:paying|being paid)",
       "(?:services?|benefits?|cover|coverages?|assistance|items?|expenses|costs?|charges|treatments?|what is) not (?:provided|offered|available|eligible|allowed|paid|funded|claimable|recoverable|reimbursable)",
       "(?:we|insurers?|company) (?:(?:do|does|will|can) not|(?:are|is) (?:unable|not able) to) (?:accept|assume|fund|indemnify|compensate|cover|insure|pay|(?:offer|provide|give) (?:any )?(?:cover|coverage|benefits?))",
       "(?:we|insurers?|company) (?:are|is|will|shall) not (?:be )?(?:liable|responsible)",
@@ -125,7 +130,7 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?<!(?:medical|existing|health|chronic|covered|congenital|hereditary|weather|terms and|terms &) )conditions",
       "(?:general|special|other|policy|contract) (?:provisions|terms$)",
       "obligations",
-      "your (?:duty|duties|responsibilit(?:y|ies))",
+      "your (?:commitments?|duty|duties|responsibilit(?:y|ies))",
       "you (?:must|need to|have to)",
       "duty (?:of|to)",
       "eligib(?:le|ility)",
@@ -185,6 +190,9 @@ const HEADING_CUES: [ClauseRole, RegExp][] = [
       "(?:supplementary|additional) payments",
       "features and benefits",
       "key features",
+      "^(?:its aims|claim events)$",
+      "^what (?:other |extra |additional )?benefits (?:come|are|do|does|will|can)",
+      "(?:we automatically (?:accept|include)|automatically (?:covered|included))$",
       "(?:salient|main|product|plan|policy|standard|special) (?:features|highlights)$",
       "(?:benefits?|cover|coverage) (?:highlights|at a glance|provided|offered)$",
       "^what (?:does|do) [a-z ]{2,40} (?:cover|include|offer|provide)$",
@@ -250,9 +258,19 @@ export const NON_COVER_HEADING = compileCues(
   "i",
 );
 
-/** Returns the role of the text under a heading, or null for a heading that only names a subject. */
-export function findHeadingRole(text: string): ClauseRole | null {
+function matchHeadingCues(text: string): ClauseRole | null {
   const cueText = normalizeCueText(text).replace(/[:?.\s]+$/, "");
   if (MIXED_HEADING.test(cueText)) return null;
   return HEADING_CUES.find(([, pattern]) => pattern.test(cueText))?.[0] ?? findRoleByWords(cueText);
+}
+
+/** A heading is read by the layout, and again for each clause and item under it. */
+const roleCache = new LRUCache<string, { role: ClauseRole | null }>({
+  max: MAX_CACHED_HEADING_COUNT,
+  memoMethod: (text) => ({ role: matchHeadingCues(text) }),
+});
+
+/** Returns the role of the text under a heading, or null for a heading that only names a subject. */
+export function findHeadingRole(text: string): ClauseRole | null {
+  return roleCache.memo(text).role;
 }

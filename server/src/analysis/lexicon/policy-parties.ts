@@ -11,4 +11,4 @@ export const INSURER = `(?:we|${INSURER_IN_THIRD_PERSON})`;
 
 /** "This policy", "your buildings cover", "the indemnity". */
 export const CONTRACT =
-  "(?:this|the|your|our) (?:[\\w-]+ ){0,2}?(?:policy|insurance|section|plan|contract|cover|coverage|benefit|extension|option|indemnity|rider|endorsement|peril)";
+  "(?:this|the|your|our) (?:[\\w-]+ ){0,3}?(?:policy|insurance|section|plan|contract|cover|coverage|benefit|extension|option|indemnity|rider|endorsement|peril)";

@@ -16,9 +16,9 @@ const WE = excludeAfter(SUBORDINATOR, "we");
 const YOU = excludeAfter(SUBORDINATOR, "you");
 const THIS_POLICY = excludeAfter(SUBORDINATOR, CONTRACT);
 
-const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate)";
+const PAYING_VERB = "(?:pay|cover|insure|reimburse|indemnify|compensate|make good)";
 const UNDER_SECTION = "(?: (?:provided )?(?:under|by|in) (?:this |the )?(?:\\w+ ){0,2}?\\w+)?";
-const COVER_NOUN = `(?:cover|coverages?(?: [a-f](?: and [a-f])?)?|insurance|policy|plan|section|benefit|extension|indemnity|peril)${UNDER_SECTION}`;
+const COVER_NOUN = `(?:cover|coverages?(?: [a-f](?: and [a-f])?)?|insurance|policy|plan|section|benefit|extension|indemnity|peril)(?: granted| afforded)?${UNDER_SECTION}`;
 const NOT_PAPERWORK =
   "(?! (?:an? |your |the )?(?:\\w+ )?(?:refund|letter|notice|email|confirmation|renewal|discount|response|written|copy|explanation|quote|decision|reference|form))";
 
@@ -45,6 +45,9 @@ const LIMIT_CUES = [
 
 const EXCLUSION_CUES = [
   // The insurer refuses.
+  "we (?:will|shall) (?:in no (?:case|event|circumstances)|under no circumstances|never) (?:be liable|pay|cover)(?! (?:for )?more than)",
+  "we (?:are|is|(?:will|shall)) not (?:be )?(?:obliged|obligated|required|bound) to (?:pay|cover|indemnify|defend) (?:for|any)",
+  "no liability (?:will|shall) (?:attach|be accepted)",
   "we (?:(?:will )?no longer (?:cover|insure|pay for)|have (?:removed|withdrawn) (?:\\w+ ){0,3}cover(?:age)?|have added an? (?:\\w+ )?exclusion)",
   `${WE} (?:also )?(?:will|shall|do|does|can|would) (?:also )?not,? (?:however,? )?(?:${PAYING_VERB}|(?:provide|extend) (?:[\\w/]+ ){0,4}(?:cover|coverage|benefits?)|make any payment|(?:accept|entertain|admit|honou?r|consider) (?:any |a )?(?:claims?|liability)|repair|replace|meet the costs?|contribute)`,
   "we (?:(?:will|shall) not be|are not|is not) (?:liable|responsible)",
@@ -60,6 +63,12 @@ const EXCLUSION_CUES = [
     "(?:is|are|will be|shall be) (?:also |specifically |expressly )?excluded",
   ),
   "can not be (?:covered|insured|claimed)",
+  `${excludeAfter("that|which|who|it", "(?:is|are|do|does) not (?:form )?part of")} (?:this|your) (?:cover|coverage|policy|plan|insurance)(?=\\.?$)`,
+  "(?:payment|reimbursement) (?:will|shall) not be made for",
+  "following(?: \\w+)? (?:is|are) not eligible",
+  "(?:is|are|will be|shall be) (?:for the account|at the (?:sole )?expense) of the (?:member|insured|policyholder)",
+  "(?:requires?|needs?) (?:a )?separate (?:policy|insurance)",
+  "^you (?:will not qualify|(?:will )?lose (?:your |all )?cover(?:age)?) (?:if|when|while)",
   `${excludeAfter("that|which|who|you|they|it", "(?:is|are) (?:ineligible|inadmissible|non-?payable|not an? (?:covered|insured|eligible) (?:benefit|service|expense|event|loss))")}`,
   "(?:stands?|remains?) excluded",
   "(?:is|are|will be) (?:at your own (?:cost|expense|risk)|for your own account)",
@@ -69,13 +78,13 @@ const EXCLUSION_CUES = [
 
   // The cover doesn't reach.
   `${excludeAfter("that|which|you", "(?:does|do|will|shall) not|never")} (?:cover|insure|pay for|reimburse|provide (?:any )?(?:cover|coverage))`,
-  `${COVER_NOUN} (?:does|do|will|shall) not (?:apply|include|extend|operate|pay|respond|exist)`,
+  `${COVER_NOUN} (?:does|do|will|shall) not (?:apply|include|extend|operate|pay|respond|exist|stretch|be (?:construed|deemed) to cover)`,
   `(?:cover|coverage|benefits?)${UNDER_SECTION} (?:(?:is|are) not|(?:will|shall) not be) (?:provided|available|afforded|given|offered|extended|granted)`,
   `(?:^|${CONTRACT} |this |it |we )exclud(?:es?|ing)`,
   "no (?:cover|coverage)",
   "there (?:is|will be) no (?:insurance|(?:payment|pay-?out|benefit|indemnity) (?:for|if|when))",
   "^cover(?:age)? (?:for|against) [a-z ,]{3,60}? (?:ceases|stops|is suspended|will (?:cease|stop|be suspended))",
-  "no (?:\\w+ ){0,2}(?:benefits?|claims?|payments?|compensation|indemnity|reimbursement) (?:is|are|will|shall|can)",
+  "no (?:\\w+ ){0,2}(?:benefits?|claims?|payments?|amount(?= (?:is|will be|shall be) (?:payable|paid) for)|compensation|indemnity|reimbursement) (?:is|are|will|shall|can)",
   "(?:liability|benefit|amount payable) (?:is|will be|shall be) limited to (?:an? |the )?(?:(?:refund|return) of (?:the |all )?)?premiums",
 
   // A claim fails.
@@ -113,7 +122,7 @@ const COVER_CUES = [
   `${WE} can (?:arrange|organi[sz]e) (?:an?|your) (?:hire|rental|courtesy|replacement|tow|temporary)`,
   "you may (?:use|apply) up to \\S+ of",
   "^we provides? (?:\\w+ ){0,3}cover(?:age)?(?! to no)",
-  "we will(?: either)?(?=:$)",
+  "we will(?: either| provide)?(?=:$)",
   "we (?:can|may|will) (?:choose|decide|elect) to(?=:| either| repair| replace)",
 
   // The policy gives.
@@ -131,6 +140,11 @@ const COVER_CUES = [
   "^(?:(?:provides )?cover(?:age)? (?:for|against)(?!: )|reimbursement (?:of|for))",
 
   // The user gets.
+  "we have (?:got )?you covered (?:for|if|when)",
+  "^you (?:will )?qualify for an? (?:\\w+ )?(?:pay-?out|benefit|lump sum)",
+  "^(?:members?|the (?:member|insured(?: person)?)) (?:may avail|(?:is|are|shall be) entitled to (?:an? )?(?:\\w+ )?(?:benefits?|reimbursement|up to))",
+  "^your (?:\\w+ )?(?:remains?|stays?|continues? to be) (?:covered|insured)",
+  "^(?:your |all |future )+premiums (?:will be|shall be|are) waived",
   `${YOU} (?:(?:are|will be) (?:also |automatically |still )?(?:covered|insured|protected)|(?:also )?have (?:cover|coverage) (?:for|against|if|when))`,
   `${YOU} (?:are|will be) (?:entitled to|eligible for) (?:an? )?(?:\\w+ )?(?:benefit|reimbursement|payment|up to)`,
   "you can (?:also )?claim(?!.* (?:from (?:anyone|someone|another|any other)|elsewhere))",

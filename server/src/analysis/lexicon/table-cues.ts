@@ -110,7 +110,8 @@ export const TIER_NAME =
   /^(?:(?:fully )?comp(?:rehensive)?(?: plus|\+)?|tpft|third party(?: only|,? fire (?:and|&) theft)|bronze|silver|gold|platinum|essentials?|standard|premier|basic)(?: (?:cover|policy))?$|(?<!\b(?:this|the|your) )\bplans?$|^plans? [a-h]\b/i;
 
 /** The header of the column that names a table's benefits. */
-export const BENEFIT_COLUMN = /^(?:cover|coverages?|benefits?|services?|events?)\b/i;
+export const BENEFIT_COLUMN =
+  /^(?:cover|coverages?|benefits?|services?|events?|insured (?:items?|events?|benefits?))\b/i;
 
 /** The header of a column that gives the share of a bill that the insurer pays. */
 export const INSURER_SHARE_COLUMN =

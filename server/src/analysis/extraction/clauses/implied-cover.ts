@@ -11,7 +11,8 @@ import { deniesCover, getListRole } from "./resolve-role.ts";
 const MIN_GRANT_WORD_COUNT = 2;
 const TERM_ROLES: ClauseRole[] = ["cover", "exclusion", "limit", "excess"];
 
-const CEILING = /[a-z],? \(?(?:up to|(?:subject )?to (?:a|the) (?:value|total|maximum|limit) of) /;
+const CEILING =
+  /[a-z],? \(?(?:up to|limited to|(?:subject )?to (?:a|the) (?:value|total|maximum|limit) of) /;
 const STATEMENT_ENDING = /[.:]$/;
 const CONDITIONAL_OPENING = /^(?:if|when|where|in the event)\b/i;
 

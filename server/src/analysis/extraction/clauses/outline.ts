@@ -1,4 +1,5 @@
 import type { Block } from "../../layout/layout.types.ts";
+import { NEGATION } from "../../lexicon/entry-cues.ts";
 import {
   findHeadingRole,
   ILLUSTRATION_HEADING,
@@ -22,6 +23,8 @@ const SECTION_WORD = /(?<!sub-?)\bsection\b/i;
 /** In "Applies to: Contents" under a benefit's heading, "Contents" is not the benefit's name. */
 const APPLICABILITY_CAPTION =
   /^(?:included|optional|available|applies|applicable) (?:for|to|with):$/i;
+const NEGATED_CHARGE =
+  /\b(?:no|not|without)[ -](?:claims?|excess|deductible|(?:at[ -])?fault|extra|cost|charge)/i;
 const BARE_OPTIONAL_HEADING = /^optional(?: (?:additional|extras?|covers?|benefits?))*:?$/i;
 
 interface OutlineHeading {
@@ -104,11 +107,17 @@ function followsCaption(heading: OutlineHeading, path: OutlineHeading[]): boolea
   return APPLICABILITY_CAPTION.test(path[path.indexOf(heading) - 1]?.span.text ?? "");
 }
 
+/** Text under "When is there no payout?" is not cover, whatever heading stands above both. */
+function interruptsCover({ span }: OutlineHeading): boolean {
+  return NEGATION.test(span.text.replace(NEGATED_CHARGE, ""));
+}
+
 /** Returns the index in `path` of the innermost heading whose role reaches the text, or -1. */
 function findRoleIndex(path: OutlineHeading[]): number {
   return path.findLastIndex((heading, index) => {
     if (heading.role === null) return false;
     const innerHeadings = path.slice(index + 1);
+    if (heading.role === "cover" && innerHeadings.some(interruptsCover)) return false;
     const precedesSection = innerHeadings.some(
       (inner) => isSection(inner) && inner.span.page > heading.span.page + 1,
     );

@@ -13,7 +13,7 @@ import { isFullSentence, isNounPhrase } from "../../lexicon/sentence-shape.ts";
 import type { ClauseRole, RoleEvidence } from "./clauses.types.ts";
 
 const ELABORATION =
-  /^(?:you|your claim (?:is|arises)|(?:your|the) \w+ (?:was|were)|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
+  /^(?:you|your claim (?:is|arises)|(?:your|the) \w+ (?:was|were)|the (?:driver|rider) (?:is|has|did)|this (?:also )?(?:includes|means))\b(?! (?:may|can|will)\b)|\b(?:means|includes)\b|:$/i;
 const FIGURE_WITH_OBJECT = /^\S{0,3}[$£€][\d,]+ (?:for|on) (?!each|every|any one)/;
 const SUBORDINATE_CLAUSE =
   / \(| (?:if|when|where|while|that|which|who|because|but|provided|as long as|unless)\b/i;

@@ -41,8 +41,9 @@ const NOTE_ROLE: InheritedRole = { role: "condition", roleSource: "table", isBin
 
 function findColumnRole(cell: TableCell): InheritedRole | null {
   const header = getHeaderText(cell);
-  if (!header || header.length > MAX_ROLE_HEADER_LENGTH || NOTES_COLUMN.test(header)) return null;
-  const role = findHeadingRole(header);
+  if (!header || NOTES_COLUMN.test(header)) return null;
+  const role =
+    header.length > MAX_ROLE_HEADER_LENGTH ? findSentenceRole(header) : findHeadingRole(header);
   const isStated = role === "exclusion" || (role === "cover" && !BENEFIT_COLUMN.test(header));
   return role && isStated ? { role, roleSource: "table", isBinding: true } : null;
 }

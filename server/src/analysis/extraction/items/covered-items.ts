@@ -8,6 +8,7 @@ import { isFullSentence } from "../../lexicon/sentence-shape.ts";
 import { TIER_NAME } from "../../lexicon/table-cues.ts";
 import type { Clause } from "../clauses/clauses.types.ts";
 import { readSubject } from "../clauses/labels.ts";
+import { splitSentenceTexts } from "../clauses/sentences.ts";
 import {
   findBenefitTitle,
   findSituationTitle,
@@ -52,7 +53,7 @@ function findOpening(passages: Passage[]): Passage | undefined {
   const isGrant = ({ clause, text }: Passage): boolean =>
     clause.roleSource !== "heading" ||
     text.includes(":") ||
-    (countContentWords(text) > 1 && !isFullSentence(text));
+    (countContentWords(text) > 1 && !isFullSentence(splitSentenceTexts(text)[0] ?? ""));
   return (
     candidates.find(
       ({ clause }) => clause.roleSource === "wording" && isUnderCoverHeading(clause),

@@ -38,6 +38,21 @@ describe("a benefit table", () => {
     expect(readCoverage("other", markup).findClause("Ladders")?.role).toBe("exclusion");
   });
 
+  it("reads a column of exclusions under a header that is a sentence", () => {
+    const markup = `**A: We cover loss by** | **B: We do not cover loss**
+      Bush fire | from burning stubble
+      Rockslide | from blasting`;
+
+    expect(readCoverage("home", markup).findClause("stubble")?.role).toBe("exclusion");
+  });
+
+  it("keeps the headers of numbered rows", () => {
+    const markup =
+      "**No.** | **Benefit** | **Maximum**\n1 | Crutches | 4,000\n2 | Wigs | 2,000\n3 | Taxis | 1,000";
+
+    expect(readCoverage("health", markup).findClause("Wigs")?.cells.at(-1)?.header).toBe("Maximum");
+  });
+
   it("reads the insurer's share of a bill as cover", () => {
     const markup = "**Type of work** | **Plan pays**\nInlays | 80%\nOnlays | 50%";
 
@@ -45,6 +60,25 @@ describe("a benefit table", () => {
       expect.objectContaining({ title: "Inlays", detail: "Plan pays 80%" }),
     );
   });
+});
+
+describe("a heading of cover", () => {
+  it("does not reach the text under a negated subheading", () => {
+    const markup = "# Key features\n## Not for everyone\n- Kayaks on a roof";
+
+    expect(readCoverage("home", markup).getItems("covered")).toEqual([]);
+  });
+});
+
+describe("a heading of exclusions", () => {
+  it.each(["Your van was overloaded.", "The driver is overloading the van."])(
+    "makes the circumstance '%s' an exclusion",
+    (text) => {
+      expect(readCoverage("car", `## Exclusions\n${text}`).findClause(text)?.role).toBe(
+        "exclusion",
+      );
+    },
+  );
 });
 
 describe("a benefit's heading", () => {

@@ -34,7 +34,7 @@ function linkGroupHeaders(upperHeaders: DraftCell[], lowerHeaders: DraftCell[]):
 /** Links each cell to the headers above it. Returns false when `row` is of another table. */
 export function assignColumnHeaders(row: DraftBlock, headers: DraftCell[]): boolean {
   const headersByCell = row.cells.map((cell, index) =>
-    findColumnHeaders(cell, headers, index === 0),
+    index === 0 ? findLabelHeaders(cell, headers) : findColumnHeaders(cell, headers, false),
   );
   const [labelHeaders = [], ...valueHeaders] = headersByCell;
   const hasOwnHeader = valueHeaders.flat().some((header) => !labelHeaders.includes(header));
@@ -74,6 +74,13 @@ function widenMergedCell(
     }
   }
   return widest;
+}
+
+/** A row's number is read as the marker of its label, which then spans the "No." column too. */
+function findLabelHeaders(cell: DraftCell, headers: DraftCell[]): DraftCell[] {
+  const spannedHeaders = findColumnHeaders(cell, headers, true);
+  const spansNumberColumn = cell.lines[0]?.marker?.kind === "number" && spannedHeaders.length === 2;
+  return spansNumberColumn ? spannedHeaders.slice(1) : spannedHeaders;
 }
 
 function findColumnHeaders(cell: DraftCell, headers: DraftCell[], isLabel: boolean): DraftCell[] {

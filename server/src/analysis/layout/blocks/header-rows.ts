@@ -1,3 +1,4 @@
+import { findSentenceRole } from "../../lexicon/role-cues.ts";
 import { isAccentColor } from "../colors.ts";
 import { getHorizontalOverlap } from "../geometry.ts";
 import { isLargerFont, isValueLine } from "../lines/text-line.ts";
@@ -8,7 +9,7 @@ const MAX_MEAN_HEADER_WORD_COUNT = 12;
 const DIGIT = /\d/;
 const STATEMENT = /: |\p{Ll}{5}\.$/u;
 const COLUMN_NAME =
-  /^(?:sections?|benefits?|cover(?:ages?)?|covered|not covered|description|items?|events?|limits?|sums? insured|excess(?:es)?|deductibles?|premiums?|amounts?|cost|(?:this|last|previous|next) year)\W*$/i;
+  /^(?:(?:s[lr]?\.? ?)?no\.|sections?|benefits?|cover(?:ages?)?|covered|not covered|description|items?|events?|limits?|sums? insured|excess(?:es)?|deductibles?|premiums?|amounts?|cost|(?:this|last|previous|next) year)(?: \(\S{1,4}\))?\W*$/i;
 
 /**
  * Decides whether `cells` name the columns of `nextCells`, the row below them. `isFirstRow` is
@@ -20,7 +21,9 @@ export function isHeaderRow(
   isFirstRow: boolean,
 ): boolean {
   const [firstCell, nextFirstCell] = [cells[0], nextCells[0]];
-  if (!firstCell || !nextFirstCell || !canBeHeaderRow(cells)) return false;
+  if (!firstCell || !nextFirstCell) return false;
+  if (isFirstRow && contrastsCoverWithExclusions(cells)) return true;
+  if (!canBeHeaderRow(cells)) return false;
   if (cells.every((cell) => COLUMN_NAME.test(cell.text))) return true;
   const isAboveAmounts = nextCells.every((cell) => containsMoney(cell.lines[0]?.text ?? ""));
   if (isAboveAmounts && cells.length === nextCells.length) return true;
@@ -47,6 +50,13 @@ export function isHeaderRow(
   }
   const isAboveHeaders = nextCells.length > cells.length && canBeHeaderRow(nextCells);
   return isSetApart || isAboveValues || isAboveHeaders || (isBoldRow && cells.length > 2);
+}
+
+/** "We cover damage caused by | We do not cover damage that is" is a header row at any length. */
+function contrastsCoverWithExclusions(cells: DraftCell[]): boolean {
+  if (!cells.every(isBoldCell)) return false;
+  const roles = cells.map(({ text }) => findSentenceRole(text));
+  return roles.includes("cover") && roles.includes("exclusion");
 }
 
 function pairWithCellsBelow(
