@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { buildDetailLine, formatDetail } from "./detail-line.ts";
 
 const TOOLS =
-  "Theft of ladders, mowers, hedge trimmers, wheelbarrows, spades, rakes, hoses or paint";
+  "Theft of ladders, mowers, hedge trimmers, wheelbarrows, spades, rakes, sprinklers, watering cans, bird tables, deckchairs, parasols, trampolines, barbecues, paddling pools, hammocks, hoses or paint";
 
 describe("formatDetail", () => {
   it.each([
@@ -23,16 +23,36 @@ describe("buildDetailLine", () => {
   it.each([
     ["a qualifier", "unless the shed was locked"],
     ["a ceiling", "up to £300 for each break-in"],
-    ["a period", "for more than 30 days in a row"],
-    ["a negation", "that you had not marked"],
   ])("keeps %s that comes after the cut", (_name, phrase) => {
     expect(buildDetailLine(`${TOOLS} ${phrase}`, []).split("… ")[1]).toBe(phrase);
+  });
+
+  it.each([
+    ["a period", "for more than 30 days in a row"],
+    ["a negation", "that you had not marked"],
+  ])("keeps %s that comes soon after the cut", (_name, phrase) => {
+    const detail = `Theft of ladders, mowers, hedge trimmers, wheelbarrows, spades, rakes, sprinklers, watering cans, bird tables or hoses ${phrase}`;
+
+    expect(buildDetailLine(detail, []).split("… ")[1]).toBe(phrase);
   });
 
   it("keeps a qualifier that stands in a late parenthesis", () => {
     const detail = `${TOOLS}, seeds, compost or flower pots (unless the shed was locked)`;
 
     expect(buildDetailLine(detail, [])).toMatch(/… unless the shed was locked$/);
+  });
+
+  it.each([
+    [
+      "a condition",
+      "Up to £9,000 for a rescue boat, a crew and a tow to the nearest harbour with a repair yard, if your engine fails at sea",
+    ],
+    [
+      "a list of causes",
+      "Up to £700 for unused lessons, exam fees and instrument hire that you lose because of illness, injury, jury service, redundancy or a fire at your home",
+    ],
+  ])("keeps a sentence with %s whole", (_name, detail) => {
+    expect(buildDetailLine(detail, [])).toBe(detail);
   });
 
   it("cuts a long list between two entries", () => {

@@ -7,6 +7,10 @@ import { findCompleteOpening, truncateAtPhrase } from "./truncate-phrase.ts";
 const MAX_LINE_LENGTH = 76;
 /** A whole statement reads better than a cut one, so a cut must save more than this. */
 const MIN_SAVED_LENGTH = 24;
+/** A statement of up to this length is never cut with an ellipsis. */
+const MAX_UNCUT_LENGTH = 140;
+/** The same for a statement with a condition or a list of causes, which a cut would falsify. */
+const MAX_UNCUT_CONDITIONAL_LENGTH = 220;
 const MAX_ESSENTIAL_LENGTH = 54;
 const MIN_HEAD_LENGTH = 46;
 /** The names of sections take at most this much from the length of the statement after them. */
@@ -19,6 +23,8 @@ const STATEMENT_QUALIFIER =
   /^ \((?:unless|up to|provid|as long as|but|except (?:as|if|when|where|to))/i;
 /** Captures the two parts of "If, after a fire, you must move out", so that they can swap places. */
 const INTERRUPTED_CONDITION = /^If,( [^,]{3,45}),( .{20,}?)(?=,? we\b|$)/;
+const CONDITION_OR_CAUSE =
+  /\b(?:if|when|while|whilst|unless|as long as|provided that|because of|caused by|due to)\b/i;
 const EXTRA_COMMA = /,(?=[,.;:])/g;
 
 /** Puts a statement in plain words, without shortening what it says. */
@@ -49,10 +55,15 @@ function removeInessentialParentheses(detail: string): string {
   );
 }
 
+function getMaxUncutLength(text: string): number {
+  return CONDITION_OR_CAUSE.test(text) ? MAX_UNCUT_CONDITIONAL_LENGTH : MAX_UNCUT_LENGTH;
+}
+
 function shortenPhrase(text: string, maxLength: number): string {
   return (
     findCompleteOpening(text, maxLength) ??
     findCompleteOpening(text, maxLength + MIN_SAVED_LENGTH) ??
+    findCompleteOpening(text, getMaxUncutLength(text)) ??
     truncateAtPhrase(text, maxLength)
   );
 }
@@ -73,7 +84,7 @@ function shortenDetail(detail: string, maxLength: number): string {
   );
   const offset = findEssentialOffset(statement);
   if (offset < 0) return shortenPhrase(statement, maxLength);
-  if (statement.length <= maxLength + MIN_SAVED_LENGTH) return statement;
+  if (statement.length <= getMaxUncutLength(statement)) return statement;
   const text = trimListEnding(unwrapParenthesis(statement, offset)).replace(EXTRA_COMMA, "");
   const rest = text.slice(offset);
   const maxRestLength = Math.max(MAX_ESSENTIAL_LENGTH, maxLength + MIN_SAVED_LENGTH - offset);
