@@ -4,6 +4,7 @@ import { ADMINISTRATION_CONCEPTS } from "./administration.ts";
 import { AILMENT_CONCEPTS } from "./ailments.ts";
 import { BELONGINGS_CONCEPTS } from "./belongings.ts";
 import type { Concept } from "./concepts.types.ts";
+import { DENTAL_CONCEPTS } from "./dental.ts";
 import { HEALTH_CONCEPTS } from "./health.ts";
 import { HOME_CONCEPTS } from "./home.ts";
 import { LIABILITY_CONCEPTS } from "./liability.ts";
@@ -19,6 +20,7 @@ export const CONCEPTS: ReadonlyMap<string, Concept> = new Map(
     ADMINISTRATION_CONCEPTS,
     AILMENT_CONCEPTS,
     BELONGINGS_CONCEPTS,
+    DENTAL_CONCEPTS,
     HEALTH_CONCEPTS,
     HOME_CONCEPTS,
     LIABILITY_CONCEPTS,

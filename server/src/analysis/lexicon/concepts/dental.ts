@@ -1,0 +1,86 @@
+import type { ConceptTable } from "./concepts.types.ts";
+
+/** Kinds of dental treatment, which dental plans limit separately. */
+export const DENTAL_CONCEPTS: ConceptTable = {
+  dental_check_up: {
+    kind: "benefit",
+    label: "dental check-ups",
+    terms: `dental check up, dental examination, routine dental, preventive dental,
+      preventative dental, general dental, scale and polish, scale and clean, hygienist, scaling,
+      fluoride, dental cleaning, teeth cleaning, prophylaxis`,
+    triggers: "teeth cleaned, dental checkup, teeth checked, descale, tartar, plaque",
+    broader: ["dental"],
+  },
+  dental_filling: {
+    kind: "benefit",
+    label: "fillings",
+    terms: "=filling, amalgam, restorative, composite",
+    triggers: "cavity, tooth decay, hole in my tooth",
+    broader: ["dental"],
+  },
+  root_canal: {
+    kind: "benefit",
+    label: "root canal treatment",
+    terms: "root canal, endodontic, endodontics",
+    triggers: "endodontist",
+    broader: ["major_dental"],
+  },
+  dental_crown: {
+    kind: "benefit",
+    label: "crowns and bridges",
+    terms: "crown, bridgework, inlay, onlay, dental bridge, crowns and bridges",
+    triggers: "tooth capped, cap on my tooth",
+    broader: ["major_dental"],
+  },
+  major_dental: {
+    kind: "benefit",
+    label: "major dental work",
+    terms: "major dental, complex dental, major restorative, prosthodontic",
+    broader: ["dental"],
+  },
+  tooth_extraction: {
+    kind: "benefit",
+    label: "tooth extractions",
+    terms: "extraction, wisdom tooth, wisdom teeth, oral surgery, impacted teeth",
+    triggers: `tooth out, teeth out, tooth pulled, teeth pulled, tooth removed, teeth removed,
+      pull a tooth, tooth taken out`,
+    broader: ["dental"],
+  },
+  dental_implant: {
+    kind: "benefit",
+    label: "dental implants",
+    terms: "dental implant, tooth implant",
+    triggers: "new tooth, screw in tooth",
+    broader: ["major_dental", "prosthesis"],
+  },
+  cosmetic_dentistry: {
+    kind: "benefit",
+    label: "cosmetic dentistry",
+    terms: "whitening, bleaching, veneers, cosmetic dentistry, cosmetic dental",
+    triggers: "teeth whitened, whiter teeth, smile makeover",
+    broader: ["dental", "cosmetic_surgery"],
+  },
+  gum_disease: {
+    kind: "event",
+    label: "gum disease",
+    terms: "gum disease, periodontal, periodontics, gingivitis, dental disease",
+    triggers: "bleeding gums, bad gums, rotten teeth, bad teeth, bad breath",
+    broader: ["dental"],
+  },
+  dental_emergency: {
+    kind: "benefit",
+    label: "emergency dental treatment",
+    terms: `emergency dental, dental emergency, dental injury, dental accident, relief of pain,
+      natural teeth, dental pain`,
+    triggers: `toothache, tooth ache, chipped tooth, broken tooth, cracked tooth, knocked out tooth,
+      tooth knocked out, lost a filling, filling fell out`,
+    broader: ["dental"],
+  },
+  mouthguard: {
+    kind: "object",
+    label: "mouthguards",
+    terms: "mouthguard, mouth guard, night guard, occlusal splint",
+    triggers: "teeth grinding, bruxism, gum shield",
+    broader: ["dental"],
+  },
+};
