@@ -7,6 +7,7 @@ import { compileCues } from "./cue-text.ts";
 const POLICY = "(?:policy|policies|insurance|cover|coverage|plan|contract|membership)";
 const THE_POLICY = `(?:it|this|(?:my|the|this|our) (?:\\w+ )?${POLICY})`;
 const WHAT_IS = "(?:whats|what(?: is| are)?)";
+const TIME_NOUN = "(?:time|notice|warning|heads up|longer)";
 const INSURER = "(?:you|they|it|(?:my|the|this) (?:\\w+ )?(?:policy|insurance|plan|insurer))";
 
 /** The first cue that matches gives the intent. A question without one asks about cover. */
@@ -54,7 +55,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
       "^(?!.*(?:rental|hired?) (?:car|vehicle)).*(?:excess|excesses|deductibles?)(?! baggage| luggage)",
       "(?:do|will|would) (?:i|we) (?:have to |need to )?pay anything",
       "copays?|copayments?|co pay|coinsurance",
-      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|pocket|(?:i|we) owe|my share|(?:i|we) (?:have to )?chip in|cough up|fork out|kicks in)",
+      "(?:how much|what) .*(?:pay (?:myself|ourselves|first)|i (?:\\w+ ){0,2}pay towards?|pocket|(?:i|we) owe|my (?:share|cut|part|portion)|(?:i|we) (?:have to )?chip in|cough up|fork out|kicks in)",
       "(?:how much|what) (?:\\w+ ){1,4}(?:i|we) (?:have to |need to )?pay .*(?:claim|claims)",
     ]),
   ],
@@ -96,8 +97,8 @@ export const INTENT_CUES: [Intent, RegExp][] = [
   [
     "limit",
     compileCues([
-      "how much(?! (?:time|notice|warning|longer))",
-      "^(?:the )?(?:max|maximum|limit|cap) (?:for|on|per|payout)|what .* (?:cost|costing|charge) (?:me|us)|what (?:discount|fee|amount)",
+      `how much(?! ${TIME_NOUN})`,
+      "^(?:the )?(?:max|maximum|limit|cap) (?:for|on|per|payout)|what .* (?:cost|costing|charge) (?:me|us)|what (?:discount|fee|amount|(?:hourly|daily) rate)",
       `${WHAT_IS} (?:the|my) (?:\\w+ ){0,4}(?:most|max|maximum|(?<!age |time |day )limits?|cap|payout|sum insured|sum assured|amount|allowance|fee|charge|(?:total|annual) cover(?:age)?)(?! (?:age|trip|number|length|duration))`,
       "is there (?:a|an|any) (?:\\w+ ){0,2}(?:(?<!age |time |day )limit|cap|maximum)(?! (?:age|trip|number|on how (?:long|many)|to how (?:long|many)))",
       "^(?:\\w+ ){0,3}(?<!age |time |day )limits?$|up to what (?:amount|value)|what (?:percentage|percent)",
@@ -119,7 +120,7 @@ export const INTENT_CUES: [Intent, RegExp][] = [
     "general",
     compileCues([
       "^(?:and |so |but |up to |by |at |until |from |in |for )?(?:what|whats|who|whos|whose|where|when(?! (?:i|we|my) )|why|which|how)",
-      "(?:who|where|when|what|how) (?:do|does|should|must|can|will) (?:i|we|you|they|it)",
+      "(?:who|where|when|what|how|which \\w+) (?:do|does|should|must|can|will) (?:i|we|you|they|it)",
       "how (?:long|many|soon|often|old|far|quickly|much)",
       "do (?:i|we) (?:need|have to)|must (?:i|we)|should (?:i|we)",
     ]),
@@ -139,7 +140,7 @@ export const FIGURE_CUES: [FigureKind, RegExp][] = [
     compileCues([
       "how (?:long|soon|quick|quickly|often|fast|late|early|far (?:ahead|in advance))|the wait",
       "how many (?:\\w+ )?(?:hours|days|nights|weeks|months|years)",
-      "how much (?:time|notice|warning|longer)",
+      `how much ${TIME_NOUN}`,
       "deadline|(?:time|day) limit|(?:waiting|cooling off|grace|notice|free look) period|by when|longest",
       "(?:maximum|max) (?:trip|length|duration)|when do i (?:have|need) to|when (?:must|should) (?:i|we)",
     ]),

@@ -1,5 +1,5 @@
 function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.split(/\s+/));
+  return new Set(words.trim().split(/\s+/));
 }
 
 export const DETERMINERS = createWordSet("a an the my our your his her their its this");
@@ -15,18 +15,24 @@ export const STOP_WORDS = createWordSet(`a about above after again against all a
   whom whos whose why will with within without would you your yours yourself`);
 
 /** Words that frame an insurance question and are not its subject. */
-export const QUESTION_FILLER_WORDS =
-  createWordSet(`able across actually along ate due insuring ye cause cos couple everyone everywhere fun helping mines thinking thru anywhere somewhere anymore basically bloke claimable coming count counts eaten fancy gotta honestly idiot literally lol   nope obviously okey omg pretty probably putting quick stupid tight totally wanna work works yeah affect affects automatically awful guy heavy mess place problem since allow allowed already amount
-  anybody anyone anything anyway apply applies around ask away back bad badly big bit came case
-  claim claimed claiming claims come comes cost costs cover coverage covered covering covers
-  currently entitled etc even ever every everything exactly explain find found get gets getting give
-  given gives go goes going gone gonna good got guys happen happened happens hello help hey hi
-  include included including includes insurance insure insured kind know last let like limit limits little
-  long look lot lots made make many max maximum maybe mean means much need needed needs new now ok
-  okay paid pay paying pays people plan please pls policies policy possible protected put quite
-  really right said say says see somebody someone something sort still sure take taken takes taking
-  tell terrible thank thanks thing things think till today told tomorrow took try trying turn turned
-  use used using want wanted wants way well went wondering yes yesterday yet`);
+export const QUESTION_FILLER_WORDS = createWordSet(`
+  able across actually affect affects allow allowed along already amount anybody anymore anyone
+  anything anyway anywhere apparently applies apply around ask ate automatically available away
+  awful back bad badly basically big bit bloke came case cause cheers claim claimable claimed
+  claiming claims come comes coming cos cost costs count counts couple cover coverage covered
+  covering covers currently definitely due dunno eaten entitled etc even ever every everyone
+  everything everywhere exactly explain fancy find found fun get gets getting give given gives go
+  goes going gone gonna good got gotta guy guys happen happened happens heavy hello help helping hey
+  hi hiya honestly idiot include included includes including instead insurance insure insured
+  insuring kind kinda know last let like limit limits literally little lol long look lot lots made
+  make many max maximum maybe mean means mess mines much need needed needs new nope now obviously ok
+  okay okey omg paid pay paying pays people perhaps place plan please pls policies policy possible
+  pretty probably problem protected put putting quick quite really reckon right said say says see
+  seeing seem seems since somebody somehow someone something somewhere sort still stupid supposed
+  sure take taken takes taking tell terrible thank thanks thing things think thinking thru tight
+  till today told tomorrow took totally try trying turn turned unfortunately use used using wanna
+  want wanted wants way well went whatever wonder wondering work works ye yeah yes yesterday yet
+`);
 
 /** Words for time, quantity and position, which help to rank clauses but are never a question's subject. */
 export const BACKGROUND_WORDS =
@@ -35,6 +41,15 @@ export const BACKGROUND_WORDS =
   minute minutes month monthly months morning near never next night nights often old outside overall
   past quickly recently second several small soon summer three time times total towards twice two
   week weekend weekly weeks whole winter year yearly years`);
+
+/**
+ * Comma-separated phrases whose words lose their own meaning in a question: "chip in" is no chipped
+ * windscreen, and "ill need" is "I'll need" without its apostrophe.
+ */
+export const IDIOMS = `and ill, but ill, so ill, think ill, ill be, ill get, ill have, ill lose, ill miss,
+  ill need, by the way, chip in, drop off, drop by, end up, fall under, fall within, fed up,
+  for good, give up, go up to, going up in, hit my account, hit the limit, in charge, in case,
+  in the end, left with, left over, lost track, on top of, pick up, sick of, up in the air, wind up`;
 
 export function isSubjectWord(word: string): boolean {
   return !STOP_WORDS.has(word) && !QUESTION_FILLER_WORDS.has(word);

@@ -7,14 +7,18 @@ import {
 import { IMPLICIT_CONCEPTS } from "../../lexicon/concepts/implicit-concepts.ts";
 import { findConcepts } from "../../lexicon/find-concepts.ts";
 import { INTENT_CONCEPTS, INTENT_WORDS } from "../../lexicon/intent-cues.ts";
-import { BACKGROUND_WORDS, isSubjectWord, STOP_WORDS } from "../../lexicon/stop-words.ts";
+import { splitPhrases } from "../../lexicon/phrase-list.ts";
+import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
+import { BACKGROUND_WORDS, IDIOMS, isSubjectWord, STOP_WORDS } from "../../lexicon/stop-words.ts";
 import type { Token } from "../../lexicon/tokens.ts";
 import type { PolicyProfile } from "../../policy.types.ts";
 import { getConceptKey } from "../policy-index.ts";
 import type { WordVectors } from "../word-vectors.ts";
 import { findFocusTokens } from "./focus.ts";
 import type { Facet, ParsedQuestion, SearchTerm } from "./question.types.ts";
+import { getWordRarity } from "./word-rarity.ts";
 
+/** A circumstance weighs most, because it is what an exclusion turns on. */
 const IMPORTANCE: Record<Facet["kind"], number> = {
   event: 1,
   benefit: 1,
@@ -29,14 +33,17 @@ const IMPORTANCE: Record<Facet["kind"], number> = {
 const IMPLIED_IMPORTANCE_RATIO = 0.75;
 /** Applied once for each step to a broader concept. */
 const BROADER_STRENGTH = 0.6;
+/** The strength of one word of a phrase. */
 const PARTIAL_STRENGTH = 0.35;
-/** From this frequency rank in general English, a word has its full importance. */
-const RARE_WORD_RANK = 8000;
 const MIN_WORD_RARITY = 0.3;
 
+/** Settings that any question about an amount mentions, so they don't narrow it. */
 const MONEY_CONCEPTS = ["payout", "paying", "money", "claim"];
 
 const NUMBER_OR_LETTER = /^(?:[\d.]+|\w)$/;
+
+const idiomMatcher = createPhraseMatcher([{ phrases: splitPhrases(IDIOMS), value: null }]);
+const IMPLIED_CONCEPTS = [...CONCEPTS].filter(([, { impliedBy }]) => impliedBy !== undefined);
 
 type Product = Pick<PolicyProfile, "type" | "subtype">;
 
@@ -95,10 +102,10 @@ function createWordFacet(token: Token, wordVectors: WordVectors): Facet {
     return { ...facet, kind: "setting", importance: IMPORTANCE.word * MIN_WORD_RARITY };
   }
   // A word outside the lexicon matters more the rarer it is in general English.
-  const rank = Math.min(wordVectors.findRank(token.word) ?? RARE_WORD_RANK, RARE_WORD_RANK);
-  const importance = IMPORTANCE.word * Math.max(MIN_WORD_RARITY, Math.sqrt(rank / RARE_WORD_RANK));
+  const rarity = getWordRarity(token.word, wordVectors);
+  const importance = IMPORTANCE.word * Math.max(MIN_WORD_RARITY, rarity);
   // "Windscreen" is still an object when it is put to a health policy, whose lexicon lacks it.
-  const [foreignMatch] = rank === RARE_WORD_RANK ? findConcepts([token], "policy", null) : [];
+  const [foreignMatch] = rarity === 1 ? findConcepts([token], "policy", null) : [];
   return {
     ...facet,
     kind: foreignMatch ? getConcept(foreignMatch.value).kind : "word",
@@ -106,7 +113,26 @@ function createWordFacet(token: Token, wordVectors: WordVectors): Facet {
   };
 }
 
-function findStatedFacets(tokens: Token[], product: Product, wordVectors: WordVectors): Facet[] {
+/** Drops the tokens of each idiom, unless it is part of a concept's phrase: "chip in for petrol". */
+function removeIdioms(tokens: Token[], product: Product): Token[] {
+  const idioms = idiomMatcher
+    .findMatches(tokens)
+    .filter(({ startIndex, endIndex }) =>
+      findConcepts(tokens, "question", product.type).every(
+        (concept) => concept.startIndex > startIndex || concept.endIndex < endIndex,
+      ),
+    );
+  return tokens.filter((_, index) =>
+    idioms.every(({ startIndex, endIndex }) => index < startIndex || index >= endIndex),
+  );
+}
+
+function findStatedFacets(
+  questionTokens: Token[],
+  product: Product,
+  wordVectors: WordVectors,
+): Facet[] {
+  const tokens = removeIdioms(questionTokens, product);
   const matches = findConcepts(tokens, "question", product.type);
   const focusTokens = findFocusTokens(tokens);
   return tokens.flatMap((token, index) => {
@@ -130,8 +156,9 @@ function findStatedFacets(tokens: Token[], product: Product, wordVectors: WordVe
 function findImpliedFacets(facets: Facet[], product: Product): Facet[] {
   const statedIds = facets.flatMap((facet) => facet.conceptIds);
   const mentioned = findBroaderConcepts(statedIds);
-  return [...CONCEPTS]
-    .filter(([, { impliedBy }]) => impliedBy?.some((pair) => pair.every((id) => mentioned.has(id))))
+  return IMPLIED_CONCEPTS.filter(([, { impliedBy }]) =>
+    impliedBy?.some((pair) => pair.every((id) => mentioned.has(id))),
+  )
     .filter(
       ([conceptId]) =>
         !statedIds.includes(conceptId) && appliesToPolicyType(conceptId, product.type),

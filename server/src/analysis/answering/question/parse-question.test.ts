@@ -24,6 +24,8 @@ const INTENT_CASES = [
   ["what's my deductible", "excess"],
   ["how much do I have to pay myself", "excess"],
   ["is the hire car excess covered", "coverage"],
+  ["what's my share of a scan", "excess"],
+  ["how much heads up do I get", "general"],
   ["how much does it cost", "price"],
   ["when does my policy run out", "dates"],
   ["who is my insurer", "insurer"],
@@ -117,5 +119,16 @@ describe("buildFacets", () => {
     ["a cracked window", "car", ["accidental_damage", "cracking", "windscreen"]],
   ])("reads %j for a %s policy as %j", (question, type, expectedIds) => {
     expect(findConceptIds(question, type).sort()).toEqual(expectedIds.sort());
+  });
+
+  it.each(["will you chip in", "what if I end up there", "ill need it"])(
+    "finds no concept in the idiom of %j",
+    (question) => {
+      expect(findConceptIds(question, "car")).toEqual([]);
+    },
+  );
+
+  it("keeps an idiom that is part of a concept's phrase", () => {
+    expect(findConceptIds("they chip in for petrol", "car")).toEqual(["car_sharing"]);
   });
 });

@@ -67,5 +67,6 @@ export function createSearch(
     profile,
     policyLabel,
     index,
+    wordVectors,
   };
 }

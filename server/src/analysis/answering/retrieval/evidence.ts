@@ -7,21 +7,23 @@ import { sumWeightedSignals } from "./rank-clauses.ts";
 import { NEARBY_CLAUSE_COUNT } from "./ranking-signals.ts";
 import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
-/** Fitted by logistic regression on answerable and unanswerable questions. */
+/** Fitted together, as docs/answering.md describes, so the sum is the log odds of an answer. */
 const EVIDENCE_WEIGHTS = {
-  rankingScore: 0.41,
-  matchedRarity: 2.5,
-  missingFocus: -3.6,
-  missingConcept: -2.6,
-  missingFigure: -1.9,
-  unexpectedRole: -1,
-  storyLength: 1.9,
-  policyLength: -1.5,
+  intercept: -5.2,
+  rankingScore: 0.56,
+  askedConceptShare: 3.1,
+  sharedBigrams: 3.3,
+  matchedRarity: 1.8,
+  missingFocus: -1.9,
+  missingConcept: -3.8,
+  opensWithStory: 1.9,
+  policyLength: -1.6,
+  missingFigure: -1.2,
+  unexpectedRole: -1.4,
 };
-/** The score at which the odds that the policy answers the question are about 2 to 1. */
-const MIN_EVIDENCE_SCORE = 3.7;
+const MIN_ANSWER_LOG_ODDS = 0;
 
-const LONG_STORY_FACET_COUNT = 5;
+/** `policyLength` is 0 up to this length, and grows by 1 for each tenfold increase. */
 const SHORT_POLICY_CLAUSE_COUNT = 30;
 
 /** Events that can happen to anything, so that only their object tells one clause from another. */
@@ -45,7 +47,7 @@ function isAboutAnotherObject({ clause, matches }: Candidate, search: Search): b
   );
 }
 
-/** Returns, from 0 to 1, how much `matches` lack of the most neglected of `facets`. */
+/** Returns, from 0 to 1, the largest importance among `facets` that `matches` leave without evidence. */
 function getLargestGap(facets: Facet[], matches: TermMatch[]): number {
   return Math.max(
     0,
@@ -65,6 +67,7 @@ function asksForAbsentBenefit(candidates: Candidate[], { facets }: Search): bool
   );
 }
 
+/** True when the clause excludes a cause that the story tells, such as drinking. */
 function excludesCause({ clause, matches }: Candidate): boolean {
   return (
     clause.role === "exclusion" &&
@@ -80,7 +83,8 @@ function excludesCause({ clause, matches }: Candidate): boolean {
 }
 
 function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search): number {
-  const { clause, matches } = best;
+  const { clause, matches, signals } = best;
+  const [firstFacet] = search.facets;
   const { expectedFigure } = search.question;
   const statedFacets = getSubjectFacets(search.facets).filter((facet) => facet.text !== "");
   const nearbyMatches = candidates
@@ -89,7 +93,10 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
   const policyMatches = candidates.flatMap((other) => other.matches);
   const focusFacets = statedFacets.filter((facet) => facet.isFocus);
   return sumWeightedSignals(EVIDENCE_WEIGHTS, {
+    intercept: 1,
     rankingScore: best.score,
+    askedConceptShare: signals.askedConceptShare,
+    sharedBigrams: signals.sharedBigrams,
     matchedRarity: sumBestMatches(
       matches.filter(isEvidence),
       ({ term, rarity }) => term.strength * rarity,
@@ -100,8 +107,11 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
       statedFacets.filter((facet) => facet.kind !== "word"),
       policyMatches,
     ),
-    // A long story has details that no clause needs, and a long policy has more chance matches.
-    storyLength: Math.min(1, search.facets.length / LONG_STORY_FACET_COUNT),
+    // A story has details that no clause needs.
+    opensWithStory: Number(
+      firstFacet !== undefined && firstFacet.text !== "" && !firstFacet.isFocus,
+    ),
+    // A long policy has more chance matches.
     policyLength: Math.max(0, Math.log10(search.index.clauses.length / SHORT_POLICY_CLAUSE_COUNT)),
     missingFigure: Number(
       expectedFigure !== null && findFigures(clause, expectedFigure).length === 0,
@@ -115,6 +125,27 @@ function scoreEvidence(best: Candidate, candidates: Candidate[], search: Search)
   });
 }
 
+/** True when the clause has every subject of the question in the question's own words. */
+function matchesLiterally({ matches, signals }: Candidate, { facets, question }: Search): boolean {
+  return (
+    (question.expectedFigure === null || signals.askedFigure > 0) &&
+    facets.some((facet) => facet.text !== "") &&
+    facets
+      .filter((facet) => facet.text !== "" && facet.kind !== "implicit")
+      .every((facet) =>
+        matches.some((match) => match.facet === facet && match.term.relation === "literal"),
+      )
+  );
+}
+
+function isAnswered(best: Candidate, candidates: Candidate[], search: Search): boolean {
+  if (matchesLiterally(best, search)) return true;
+  return (
+    !asksForAbsentBenefit(candidates, search) &&
+    scoreEvidence(best, candidates, search) >= MIN_ANSWER_LOG_ODDS
+  );
+}
+
 /** Keeps the candidates that are about the question's subject, and none if the policy is silent on it. */
 export function selectEvidence(rankedCandidates: Candidate[], search: Search): Candidate[] {
   const candidates = rankedCandidates.filter(
@@ -123,12 +154,7 @@ export function selectEvidence(rankedCandidates: Candidate[], search: Search): C
       !isAboutAnotherObject(candidate, search),
   );
   const [best] = candidates;
-  if (
-    !best ||
-    asksForAbsentBenefit(candidates, search) ||
-    scoreEvidence(best, candidates, search) < MIN_EVIDENCE_SCORE
-  )
-    return [];
+  if (!best || !isAnswered(best, candidates, search)) return [];
 
   const excessCandidates = candidates.filter(({ clause }) =>
     getConceptIds(clause.keys.body).some((id) => id === "excess" || id === "copayment"),

@@ -11,16 +11,20 @@ import {
 import type { Facet, SearchTerm } from "../question/question.types.ts";
 import type { Search, TermMatch } from "./retrieval.types.ts";
 
+/** A shorter policy counts as this long, or a term in two of its few clauses would seem common. */
+const MIN_RARITY_CLAUSE_COUNT = 30;
+
 function findClauses(term: SearchTerm, field: ClauseField, index: PolicyIndex): IndexedClause[] {
   const [firstKey = "", ...otherKeys] = term.keys;
   const clauses = index.postings[field].get(firstKey) ?? [];
+  if (otherKeys.length === 0) return clauses;
   return clauses.filter((clause) => otherKeys.every((key) => clause.keys[field].includes(key)));
 }
 
 /** Returns every clause that has a search term, with the terms that it has. */
 export function matchClauses(facets: Facet[], index: PolicyIndex): Map<IndexedClause, TermMatch[]> {
   const matchesByClause = new Map<IndexedClause, TermMatch[]>();
-  const clauseCount = index.clauses.length;
+  const clauseCount = Math.max(index.clauses.length, MIN_RARITY_CLAUSE_COUNT);
   for (const facet of facets) {
     for (const term of facet.terms) {
       const frequency = Math.max(1, findClauses(term, "body", index).length);
@@ -48,26 +52,33 @@ export function isDirect({ term }: Pick<TermMatch, "term">): boolean {
 }
 
 /**
- * Sums each facet's importance times its highest value. Synonyms of one facet count once, and so
- * does one term that is the best match of several facets.
+ * Returns the match with the highest value for each facet, so that its synonyms count once. A term
+ * that is the best match of several facets counts for the most important of them only.
  */
+export function selectBestMatches(
+  matches: TermMatch[],
+  getValue: (match: TermMatch) => number,
+): TermMatch[] {
+  if (matches.length <= 1) return matches;
+  const getWeightedValue = (match: TermMatch): number => match.facet.importance * getValue(match);
+  const best = matches.reduce((left, right) =>
+    getWeightedValue(right) > getWeightedValue(left) ? right : left,
+  );
+  const otherMatches = matches.filter(
+    ({ facet, term }) => facet !== best.facet && term.keys[0] !== best.term.keys[0],
+  );
+  return [best, ...selectBestMatches(otherMatches, getValue)];
+}
+
+/** Sums each facet's importance times the value of its best match. */
 export function sumBestMatches(
   matches: TermMatch[],
   getValue: (match: TermMatch) => number,
 ): number {
-  const valuedMatches = matches
-    .map((match) => ({
-      facet: match.facet,
-      key: match.term.keys[0],
-      value: match.facet.importance * getValue(match),
-    }))
-    .sort((left, right) => right.value - left.value);
-  const countedMatches: typeof valuedMatches = [];
-  for (const match of valuedMatches) {
-    if (countedMatches.every(({ facet, key }) => facet !== match.facet && key !== match.key))
-      countedMatches.push(match);
-  }
-  return countedMatches.reduce((sum, { value }) => sum + value, 0);
+  return selectBestMatches(matches, getValue).reduce(
+    (sum, match) => sum + match.facet.importance * getValue(match),
+    0,
+  );
 }
 
 /** Returns the kinds of the concepts among `keys` that the question doesn't mention. */

@@ -14,8 +14,10 @@ export interface Mention extends TextRange {
   facets: Facet[];
 }
 
-/** Returns the words and concepts of `text`, each with the facets that it matches. */
-export function findMentions(text: string, { facets, index }: Search): Mention[] {
+/** Weighing and composing one answer read the same few clauses many times. */
+const mentionCache = new WeakMap<Facet[], Map<string, Mention[]>>();
+
+function computeMentions(text: string, { facets, askedKeys, index }: Search): Mention[] {
   const tokens = tokenizeText(text);
   const stems = new Set(tokens.map((token) => token.stem));
   const findFacets = (key: string): Facet[] =>
@@ -32,7 +34,7 @@ export function findMentions(text: string, { facets, index }: Search): Mention[]
     startOffset,
     endOffset,
     conceptId: null,
-    facets: findFacets(stem),
+    facets: askedKeys.has(stem) ? findFacets(stem) : [],
   }));
   const conceptMentions = findConcepts(tokens, "policy", index.policyType).map((match) => ({
     startOffset: tokens[match.startIndex]?.startOffset ?? 0,
@@ -43,6 +45,14 @@ export function findMentions(text: string, { facets, index }: Search): Mention[]
   return [...wordMentions, ...conceptMentions].sort(
     (left, right) => left.startOffset - right.startOffset,
   );
+}
+
+/** Returns the words and concepts of `text`, each with the facets that it matches. */
+export function findMentions(text: string, search: Search): Mention[] {
+  const mentionsByText = mentionCache.get(search.facets) ?? new Map<string, Mention[]>();
+  const mentions = mentionsByText.get(text) ?? computeMentions(text, search);
+  mentionCache.set(search.facets, mentionsByText.set(text, mentions));
+  return mentions;
 }
 
 /** Returns the mentions in `text` of what the question is about. */

@@ -1,36 +1,37 @@
-import { findCandidateSignals, type Signals } from "./ranking-signals.ts";
-import type { Candidate, Search } from "./retrieval.types.ts";
+import { findCandidateSignals } from "./ranking-signals.ts";
+import type { Candidate, Search, Signals } from "./retrieval.types.ts";
 
-/** Fitted by softmax regression on labelled questions, so a score difference is a log odds ratio. */
+/** Fitted together, as docs/answering.md describes, so a score difference is a log odds ratio. */
 const SIGNAL_WEIGHTS: Signals = {
-  askedFigure: 5.7,
-  expectedRole: 2.8,
-  sharedPhrasing: 3.2,
-  rarestMatch: 2,
-  concentration: 1.6,
-  earlyMatch: 1,
-  noRole: -0.7,
-  tableRow: -2.4,
-  optional: -0.4,
-  unaskedTitle: -1.1,
-  rivalSubject: -0.5,
-  opensSection: 0.8,
-  position: -0.3,
-  relevance: 4.5,
-  heading: 2.2,
-  literal: 0.3,
-  indirect: 2.1,
-  nearby: 2.3,
+  askedFigure: 5.4,
+  expectedRole: 2.5,
+  sharedPhrasing: 1.5,
+  sharedBigrams: 2.4,
+  rarestMatch: 0.9,
+  askedConceptShare: 1.4,
+  fragment: -1.0,
+  optional: -0.7,
+  unaskedTitle: -1.0,
+  otherSubject: -0.5,
+  relevance: 1.4,
+  relativeRelevance: 2.6,
+  heading: 2.5,
+  firstFacet: 1.3,
+  eventFacets: -1.8,
+  focusFacets: -1.6,
+  nearby: 1.3,
+  section: 1.3,
+  firstInSection: 1.2,
+  wordSimilarity: 3.0,
 };
 
-export function sumWeightedSignals<Values extends Record<string, number>>(
-  weights: Values,
-  signals: Values,
+export function sumWeightedSignals<Name extends string>(
+  weights: Record<Name, number>,
+  signals: Record<NoInfer<Name>, number>,
 ): number {
-  return Object.entries(weights).reduce(
-    (score, [name, weight]) => score + weight * (signals[name] ?? 0),
-    0,
-  );
+  let score = 0;
+  for (const name in weights) score += weights[name] * signals[name];
+  return score;
 }
 
 /** Returns the clauses that match the question, best first. */
@@ -39,6 +40,7 @@ export function rankClauses(search: Search): Candidate[] {
     .map(({ clause, matches, signals }) => ({
       clause,
       matches,
+      signals,
       score: sumWeightedSignals(SIGNAL_WEIGHTS, signals),
     }))
     .sort((left, right) => right.score - left.score);

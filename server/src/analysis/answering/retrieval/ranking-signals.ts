@@ -1,176 +1,115 @@
-import type { ClauseRole } from "../../extraction/clauses/clauses.types.ts";
-
+import { groupBy } from "../../group-by.ts";
 import { STOP_WORDS } from "../../lexicon/stop-words.ts";
-import { findFigures } from "../figures.ts";
-import { type ClauseField, getConceptIds, type IndexedClause } from "../policy-index.ts";
-import type { FigureKind, Intent } from "../question/question.types.ts";
-import { getEvidenceStrength } from "./matched-share.ts";
-import {
-  findUnaskedKinds,
-  isDirect,
-  isEvidence,
-  matchClauses,
-  sumBestMatches,
-} from "./match-clauses.ts";
-import type { Search, TermMatch } from "./retrieval.types.ts";
+import type { ClauseField, IndexedClause } from "../policy-index.ts";
+import { computeClauseSignals } from "./clause-signals.ts";
+import { isEvidence, matchClauses, selectBestMatches, sumBestMatches } from "./match-clauses.ts";
+import { getSubjectFacets } from "./matched-share.ts";
+import type { Candidate, MatchedClause, Search, Signals, TermMatch } from "./retrieval.types.ts";
+import { createSimilarityScorer } from "./word-similarity.ts";
 
-const MAX_CANDIDATE_COUNT = 50;
+const MAX_CANDIDATE_COUNT = 40;
 const FIELD_WEIGHTS: Record<ClauseField, number> = { body: 1, context: 0.7, heading: 0.8 };
 /** This many clauses on each side read as one passage with a clause, as a lead-in and its list do. */
 export const NEARBY_CLAUSE_COUNT = 2;
-/** A first match at this word of a clause gets half of the `earlyMatch` signal. */
-const EARLY_MATCH_WORD_COUNT = 5;
 
-const SCHEDULED_AMOUNT_SCORE = 0.6;
-const SCHEDULED_AMOUNT =
-  /\b(?:amounts?|limits?|sums? insured) (?:as )?(?:shown|stated|specified|set out) (?:in|on)\b/i;
-
-const VERDICT_ROLES: ClauseRole[] = ["cover", "exclusion"];
-const EXPECTED_ROLES: Partial<Record<Intent, ClauseRole[]>> = {
-  limit: ["limit", "cover"],
-  excess: ["excess"],
-  claiming: ["claims"],
-  definition: ["definition"],
-  overview: ["cover"],
-  exclusions: ["exclusion"],
-};
-
-/** How well a clause matches, as ratios of the relevance of the search's most relevant clause. */
-type MatchSignal = "relevance" | "heading" | "literal" | "indirect" | "nearby";
-/** What kind of clause it is, given the question. Each is from 0 to about 1. */
-type ClauseSignal =
-  | "askedFigure"
-  | "expectedRole"
-  | "sharedPhrasing"
-  | "concentration"
-  | "rarestMatch"
-  | "earlyMatch"
-  | "noRole"
-  | "tableRow"
-  | "optional"
-  | "unaskedTitle"
-  | "rivalSubject"
-  | "opensSection"
-  | "position";
-
-export type Signals = Record<MatchSignal | ClauseSignal, number>;
-
-interface MatchedClause {
-  clause: IndexedClause;
-  matches: TermMatch[];
+interface RelevantClause extends MatchedClause {
+  /** The one match of each facet that counts towards `relevance`. */
+  bestMatches: TermMatch[];
+  relevance: number;
 }
 
-function getRelevance(matches: TermMatch[]): number {
-  return sumBestMatches(
-    matches,
-    ({ term, field, rarity }) => term.strength * rarity * FIELD_WEIGHTS[field],
+function getMatchValue({ term, field, rarity }: TermMatch): number {
+  return term.strength * rarity * FIELD_WEIGHTS[field];
+}
+
+function sumMatchValues(matches: TermMatch[]): number {
+  return matches.reduce((sum, match) => sum + match.facet.importance * getMatchValue(match), 0);
+}
+
+/** Returns the relevance of `clauses` when they are read as one text. */
+function getJointRelevance(clauses: RelevantClause[]): number {
+  const matches: TermMatch[] = [];
+  for (const { bestMatches } of clauses) matches.push(...bestMatches);
+  return sumBestMatches(matches, getMatchValue);
+}
+
+function findRelevantClauses({ facets, index }: Search): Map<IndexedClause, RelevantClause> {
+  const relevantClauses = new Map<IndexedClause, RelevantClause>();
+  for (const [clause, matches] of matchClauses(facets, index)) {
+    const bestMatches = selectBestMatches(matches, getMatchValue);
+    relevantClauses.set(clause, {
+      clause,
+      matches,
+      bestMatches,
+      relevance: sumMatchValues(bestMatches),
+    });
+  }
+  return relevantClauses;
+}
+
+/** A section states its rule first, so a later clause that matches no better is usually a detail. */
+function isFirstInSection(
+  { clause, relevance }: RelevantClause,
+  section: RelevantClause[],
+): boolean {
+  return section.every(
+    (other) => other.clause.index >= clause.index || other.relevance < relevance,
   );
-}
-
-function computeMatchSignals(
-  matches: TermMatch[],
-  nearbyMatches: TermMatch[],
-  bestRelevance: number,
-): Record<MatchSignal, number> {
-  const getRatio = (subset: TermMatch[]): number => getRelevance(subset) / bestRelevance;
-  return {
-    relevance: getRatio(matches),
-    heading: getRatio(matches.filter((match) => match.field === "heading" && isEvidence(match))),
-    literal: getRatio(matches.filter((match) => match.term.relation === "literal")),
-    indirect: getRatio(matches.filter((match) => !isDirect(match))),
-    nearby: getRatio(nearbyMatches),
-  };
-}
-
-/** A booklet that leaves an amount to the schedule answers "how much?" in part. */
-function scoreFigure(clause: IndexedClause, expectedFigure: FigureKind | null): number {
-  if (expectedFigure === null) return 0;
-  if (findFigures(clause, expectedFigure).length > 0) return 1;
-  return expectedFigure === "money" && SCHEDULED_AMOUNT.test(clause.quote.text)
-    ? SCHEDULED_AMOUNT_SCORE
-    : 0;
-}
-
-/** True when the quote lacks the question's object or event, and names another one. */
-function hasRivalSubject({ clause, matches }: MatchedClause, search: Search): boolean {
-  const bodyMatches = matches.filter((match) => match.field === "body");
-  const unmatchedKinds = search.facets
-    .filter((facet) => facet.text !== "" && getEvidenceStrength(facet, bodyMatches) === 0)
-    .map((facet) => facet.kind);
-  return findUnaskedKinds(clause.keys.body, search).some(
-    (kind) => (kind === "object" || kind === "event") && unmatchedKinds.includes(kind),
-  );
-}
-
-function computeClauseSignals(
-  { clause, matches }: MatchedClause,
-
-  search: Search,
-): Record<ClauseSignal, number> {
-  const { intent, expectedFigure, tokens } = search.question;
-  const { body, heading, title } = clause.keys;
-  const { askedKeys } = search;
-  const stems = tokens.filter((token) => !STOP_WORDS.has(token.word)).map((token) => token.stem);
-
-  const askedBodyKeys = body.filter((key) => askedKeys.has(key));
-  const expectedRoles = search.asksForVerdict ? VERDICT_ROLES : (EXPECTED_ROLES[intent] ?? []);
-
-  return {
-    askedFigure: scoreFigure(clause, expectedFigure),
-    expectedRole: Number(
-      expectedRoles.includes(clause.role) ||
-        clause.amounts.some(({ meaning }) => meaning === intent),
-    ),
-    sharedPhrasing:
-      stems.filter((stem) => !askedKeys.has(stem) && body.includes(stem)).length /
-      Math.max(1, stems.length),
-    rarestMatch: Math.max(
-      0,
-      ...matches
-        .filter((match) => isDirect(match) && match.field === "body")
-        .map(({ facet, rarity }) => facet.importance * rarity),
-    ),
-    concentration: getConceptIds(askedBodyKeys).length / (1 + getConceptIds(body).length),
-    earlyMatch:
-      1 /
-      (1 +
-        Math.max(
-          0,
-          body.findIndex((key) => askedKeys.has(key)),
-        ) /
-          EARLY_MATCH_WORD_COUNT),
-    noRole: Number(clause.role === "other"),
-    tableRow: Number(clause.form === "table_row" && expectedFigure === null),
-    optional: Number(clause.isOptional),
-    unaskedTitle: Number(findUnaskedKinds(title, search).some((kind) => kind !== "setting")),
-    rivalSubject: Number(hasRivalSubject({ clause, matches }, search)),
-    opensSection: Number(search.index.clauses[clause.index - 1]?.keys.heading !== heading),
-    position: clause.index / search.index.clauses.length,
-  };
 }
 
 /** Returns the most relevant clauses with their ranking signals. */
-export function findCandidateSignals(search: Search): (MatchedClause & { signals: Signals })[] {
-  const matchesByClause = matchClauses(search.facets, search.index);
-  const matchedClauses = [...matchesByClause]
-    .map(([clause, matches]) => ({ clause, matches, relevance: getRelevance(matches) }))
+export function findCandidateSignals(search: Search): Omit<Candidate, "score">[] {
+  const relevantClauses = findRelevantClauses(search);
+  const candidates = [...relevantClauses.values()]
     .sort((left, right) => right.relevance - left.relevance)
     .slice(0, MAX_CANDIDATE_COUNT);
-  const bestRelevance = matchedClauses[0]?.relevance ?? 1;
+  const maxRelevance = candidates[0]?.relevance ?? 1;
+  const [firstFacet] = getSubjectFacets(search.facets);
+  const scoreSimilarity = createSimilarityScorer(search);
+  const stems = search.question.tokens
+    .filter((token) => !STOP_WORDS.has(token.word))
+    .map((token) => token.stem);
 
-  return matchedClauses.map(({ clause, matches }) => {
-    const nearbyMatches: TermMatch[] = [];
-    for (const nearbyClause of search.index.clauses.slice(
-      Math.max(0, clause.index - NEARBY_CLAUSE_COUNT),
-      clause.index + NEARBY_CLAUSE_COUNT + 1,
-    )) {
-      nearbyMatches.push(...(matchesByClause.get(nearbyClause) ?? []));
-    }
-    // Object.assign is several times faster here than spreading both objects into a third.
-    const signals = Object.assign(
-      computeClauseSignals({ clause, matches }, search),
-      computeMatchSignals(matches, nearbyMatches, bestRelevance),
+  function computeSignals(
+    candidate: RelevantClause,
+    section: RelevantClause[],
+    sectionRelevance: number,
+  ): Signals {
+    const { clause, matches, bestMatches, relevance } = candidate;
+    const getFacetRatio = (isIncluded: (match: TermMatch) => boolean): number =>
+      sumMatchValues(bestMatches.filter(isIncluded)) / maxRelevance;
+    const headingMatches = matches.filter(
+      (match) => match.field === "heading" && isEvidence(match),
     );
-    return { clause, matches, signals };
+    const nearbyClauses = search.index.clauses
+      .slice(
+        Math.max(0, clause.index - NEARBY_CLAUSE_COUNT),
+        clause.index + NEARBY_CLAUSE_COUNT + 1,
+      )
+      .map((nearbyClause) => relevantClauses.get(nearbyClause))
+      .filter((nearbyClause) => nearbyClause !== undefined);
+    // Object.assign is several times faster here than spreading into a new object.
+    return Object.assign(computeClauseSignals(candidate, stems, search), {
+      relevance,
+      relativeRelevance: relevance / maxRelevance,
+      heading: sumBestMatches(headingMatches, getMatchValue) / maxRelevance,
+      firstFacet: getFacetRatio(({ facet }) => facet === firstFacet),
+      eventFacets: getFacetRatio(({ facet }) => facet.kind === "event"),
+      focusFacets: getFacetRatio(({ facet }) => facet.isFocus),
+      nearby: getJointRelevance(nearbyClauses) / maxRelevance,
+      section: sectionRelevance / maxRelevance,
+      firstInSection: Number(isFirstInSection(candidate, section)),
+      wordSimilarity: scoreSimilarity(clause),
+    });
+  }
+
+  const sections = groupBy(candidates, ({ clause }) => clause.sectionIndex);
+  return [...sections.values()].flatMap((section) => {
+    const sectionRelevance = getJointRelevance(section);
+    return section.map((candidate) => ({
+      clause: candidate.clause,
+      matches: candidate.matches,
+      signals: computeSignals(candidate, section, sectionRelevance),
+    }));
   });
 }

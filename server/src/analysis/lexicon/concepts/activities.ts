@@ -7,9 +7,9 @@ export const ACTIVITY_CONCEPTS: ConceptTable = {
     label: "sports and activities",
     terms: `sport, sports and activities, =activities, leisure activities, sporting activities,
       recreational, sporting, amateur sport`,
-    triggers: `exercise, hobby, working out, workout, weightlifting, crossfit, gymnastics,
-      skateboarding, rollerblading, roller skating, archery, bowling, dancing, badminton, padel,
-      pickleball, baseball, fishing, angling, trampolining, paintball, paintballing`,
+    triggers: `exercise, hobby, workout, weightlifting, crossfit, gymnastics, skateboarding,
+      rollerblading, roller skating, archery, bowling, dancing, badminton, padel, pickleball,
+      baseball, fishing, angling, trampolining, paintball, paintballing`,
   },
   hazardous_activity: {
     kind: "circumstance",

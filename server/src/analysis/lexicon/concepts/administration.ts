@@ -71,7 +71,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       split up the payments, split it up, once a year, every month, pay by cheque,
       pay by credit card, pay with a card, pay with my card, card to pay, bank transfer, paypal,
       bank details, new card, payment date, billing date, pay in parts, pay fortnightly,
-      spread the payments, spread it`,
+      spread the payments, spread it, how often do I pay, how often can I pay,
+      how often can premiums, how often are premiums`,
   },
   missed_payment: {
     kind: "administration",
@@ -130,8 +131,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     label: "discounts",
     terms: `discount, rebate, discounted, lower premium, reduce your premium, multi policy,
       multi pet, multi car, loyalty`,
-    triggers: `cheaper, get money off, any money off, money off, save money, bundle, promo code,
-      special offer, bring the price down`,
+    triggers: `get money off, any money off, money off, save money, bundle, promo code,
+      special offer, bring the price down, =cheaper, refer a friend, referring a friend`,
   },
   no_claims_bonus: {
     kind: "administration",
@@ -155,7 +156,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "setting",
     label: "cancelling",
     terms: "cancel, cancellation, terminate, termination",
-    triggers: "call off, scrap",
+    triggers: "call off, scrap, call it off, call the trip off, call the holiday off",
   },
   policy_cancellation: {
     kind: "administration",
@@ -303,8 +304,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     label: "new-for-old replacement",
     terms: `new for old, replacement cost, replacement value, as new, full replacement,
       new equivalent, without deduction, replace as new`,
-    triggers: `brand new, full price, what I paid, what a new, cost of a new, price of a new,
-      buy new, new price, replacement price`,
+    triggers: `brand new, full price, what a new, cost of a new, price of a new, buy new, new price,
+      replacement price`,
     broader: ["claim_settlement"],
   },
   market_value: {
@@ -368,7 +369,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     terms: `complaint, complain, ombudsman, dispute resolution, grievance, appeal, afca,
       =dissatisfied, not satisfied, fail to agree, disagreement, financial ombudsman,
       final response, independent review, external review, mediation, insurance department,
-      department of insurance, fidrec`,
+      department of insurance, fidrec, dispute`,
     triggers: `unhappy, not happy, disagree, refused my claim, refuse my claim, escalate, unfair,
       bad service, knocked back, claim is denied, claim was denied, claim gets denied,
       deny my claim, claim is rejected, claim was rejected, claim gets rejected, reject my claim,
@@ -376,7 +377,8 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       challenge a decision, lowball, lowballing, offer is too low, denied my claim,
       rejected my claim, declined my claim, claim was declined, claim is declined, turned me down,
       turned down, fight the decision, dispute the decision, contest the decision, will not pay out,
-      refuse to pay, fobbed off, poor service, regulator, watchdog, take it further`,
+      refuse to pay, fobbed off, poor service, regulator, watchdog, take it further, fight it,
+      can not agree, do not agree, handled my claim, turned my claim down`,
   },
   contact: {
     kind: "administration",
@@ -690,12 +692,6 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       mistake on my application, typo`,
     broader: ["disclosure"],
   },
-  future_tense: {
-    kind: "setting",
-    label: "plans",
-    terms: "will be",
-    triggers: "ill be, ill have, ill get, ill need",
-  },
   policy_documents: {
     kind: "administration",
     label: "policy documents",
@@ -708,7 +704,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     kind: "administration",
     label: "commission",
     terms: "commission, remuneration, remunerated",
-    triggers: "kickback, broker get, broker earn, broker make",
+    triggers: "kickback, broker get, broker earn, broker make, bank cut, their cut, broker cut",
   },
   financial_hardship: {
     kind: "administration",
@@ -727,7 +723,9 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
   claim_currency: {
     kind: "administration",
     label: "the currency of payments",
-    terms: "exchange rate, rate of exchange, currency conversion",
+    terms: `exchange rate, rate of exchange, currency conversion, currency, pound sterling,
+      pounds sterling, ringgit, hong kong dollars, australian dollars, singapore dollars,
+      us dollars, indian rupees`,
     triggers: "what currency, which currency, local currency",
   },
   translation: {
@@ -753,5 +751,18 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
     triggers: "own the policy, take over the policy, take over",
     broader: ["assignment"],
     policyTypes: ["life"],
+  },
+  proof_of_identity: {
+    kind: "administration",
+    label: "proof of identity",
+    terms: "proof of identity, identity card, identification",
+    triggers: "what id, photo id, any id",
+  },
+  change_of_terms: {
+    kind: "administration",
+    label: "changes to the terms",
+    terms: `amend or vary, change the terms, vary the terms, amend the terms, changes to the terms,
+      alter the terms`,
+    triggers: "change the rules, change the small print",
   },
 };

@@ -169,8 +169,9 @@ export const AILMENT_CONCEPTS: ConceptTable = {
   back_problem: {
     kind: "event",
     label: "back problems",
-    terms: "back pain, spinal, spine, disc, musculoskeletal, back neck",
-    triggers: "bad back, slipped disc, sciatica, sore back, backache, neck pain, hurt my back",
+    terms: "back pain, spinal, spine, disc, musculoskeletal, back neck, lumbar, sciatica",
+    triggers: `bad back, slipped disc, sore back, backache, neck pain, hurt my back,
+      slipped a disc`,
     broader: ["illness"],
   },
   allergy: {

@@ -288,8 +288,10 @@ export const LIABILITY_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "prosecution",
     terms: "prosecution, prosecuted, criminal proceedings, manslaughter, inquest, motoring offence",
-    triggers: "charged with, facing charges, dangerous driving, careless driving",
+    triggers: `charged with, facing charges, dangerous driving, careless driving,
+      taken to court for, court summons, my defence`,
     broader: ["legal_expenses"],
+    impliedBy: [["convictions", "legal_expenses"]],
     policyTypes: ["car", "other", "liability", "home", "contents"],
   },
   uninsured_losses: {

@@ -10,7 +10,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
       not survive, pass on, lose my life, drop dead, bereavement, dad passed, mum passed,
       mom passed, has passed, croak, snuff it, pop my clogs, something happens to me,
       anything happens to me, no longer around, not around, after I am gone, if I am gone, murdered,
-      drowned, widow, widowed`,
+      drowned, widow, widowed, husband passed, wife passed, partner passed`,
   },
   death_benefit: {
     kind: "benefit",

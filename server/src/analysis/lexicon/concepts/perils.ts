@@ -447,7 +447,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
       engine fails, engine dies, not turning on, keeps crashing, glitch, not turn on, not switch on,
       not boot, not charging, frozen screen, bricked, stalled, cut out, cuts out, went dead,
       is dead, stopped charging, quit working, acting up, on the fritz, given up, does not work,
-      will not work, gone wrong, goes wrong`,
+      will not work, car died, car dies, van died, it died`,
     impliedBy: [
       ["appliance", "death"],
       ["boiler", "death"],
@@ -649,7 +649,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
     label: "things you already knew about",
     terms: `circumstances known, aware of, known event, knew about, foreseeable,
       reasonably have been expected, known to you`,
-    triggers: "already knew, already announced, saw it coming",
+    triggers: `already knew, already announced, saw it coming, on the news, in the news,
+      already forecast, already planned, already been announced, already known`,
   },
   kitchen_or_room: {
     kind: "setting",

@@ -125,8 +125,8 @@ export const PET_CONCEPTS: ConceptTable = {
     kind: "event",
     label: "swallowing something",
     terms: "foreign body, foreign object, ingestion, swallow, ingest",
-    triggers: `ate something, eats something, ate a, eats a, eaten a, ate my, ate some, gulped,
-      stuck in his throat, stuck in her throat, choked, choking, obstruction`,
+    triggers: `ate something, eats something, gulped, stuck in his throat, stuck in her throat,
+      choked, choking, obstruction, ate a sock, ate a toy, ate a stone, ate a ball, ate a bone`,
     broader: ["injury"],
   },
   vaccine_preventable_disease: {
@@ -277,6 +277,13 @@ export const PET_CONCEPTS: ConceptTable = {
     terms: "neglect, mistreatment, abuse, cruelty",
     triggers: "mistreated, hot car, starved",
     broader: ["negligence"],
+    policyTypes: ["pet"],
+  },
+  pet_transport: {
+    kind: "benefit",
+    label: "transport",
+    terms: "transport, transportation, travel expenses, travelling expenses",
+    triggers: "pet taxi, pet ambulance, taxi",
     policyTypes: ["pet"],
   },
 };
