@@ -53,6 +53,28 @@ describe("a question about cover", () => {
     expect(askQuestion("Is ski equipment covered?", travel).text).toContain("only if you added");
   });
 
+  it("answers from the optional cover when its benefits rank higher", () => {
+    const policy = createAnswerablePolicy(
+      "travel",
+      "# Ski slope closure\nWe will pay £20 a day if you can't go skiing.\n# Winter sports (optional)\nWe will pay for injuries during winter sports.",
+    );
+
+    expect(askQuestion("Can I go skiing?", policy).text).toContain("optional cover");
+  });
+
+  it("does not quote the cover for another object", () => {
+    const policy = createAnswerablePolicy(
+      "travel",
+      "# Belongings\n- We will pay up to £900 if your baggage is stolen.\n- We will pay up to £100 if your cash is stolen.",
+    );
+
+    const { citations } = askQuestion("My bag was stolen. Am I covered?", policy);
+
+    expect(citations.map(({ quote }) => quote.text)).toEqual([
+      "We will pay up to £900 if your baggage is stolen.",
+    ]);
+  });
+
   it("explains jargon that the question doesn't use", () => {
     expect(askQuestion("a pipe burst, am I covered?", home).text).toContain(
       "escape of water (water leaking",

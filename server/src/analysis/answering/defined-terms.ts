@@ -1,3 +1,4 @@
+import type { Clause } from "../extraction/clauses/clauses.types.ts";
 import {
   createPhraseMatcher,
   type PhraseMatch,
@@ -5,7 +6,6 @@ import {
 } from "../lexicon/phrase-matcher.ts";
 import { isSubjectWord } from "../lexicon/stop-words.ts";
 import { removeInflection, type Token, tokenizeText } from "../lexicon/tokens.ts";
-import type { Clause } from "../extraction/clauses/clauses.types.ts";
 
 /** Separates the spellings of one term: "Injury/Injuries", "We, us, our". */
 const VARIANT_SEPARATOR = /[/,]/;

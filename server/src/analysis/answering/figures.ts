@@ -24,7 +24,6 @@ const FIGURE_PATTERNS: Record<Exclude<FigureKind, "money" | "phone">, RegExp> = 
     "gi",
   ),
   age: /\b(?:(?:\d+|[a-z-]+ \(\d+\)) (?:weeks|years?) (?:old|of age)|(?:aged?|age of|under|over)(?: of| under| over| is|:)? \d{1,3}\b(?! ?(?:%|hours?|days?|months?|met|[,.]\d))|\d+(?:st|nd|rd|th) birthday)/gi,
-
   count: new RegExp(
     `(?<![$£€,.\\d])${NUMBER} ?(?:[a-z]+ )?(?:claims?|visits?|sessions?|passengers?|people|persons|drivers|children|pets|items|times|call.?outs|treatments|trips|met(?:re|er)s?|miles|km|kilomet(?:re|er)s|feet)\\b`,
     "gi",

@@ -34,7 +34,6 @@ export function selectNamedPolicies(
   );
   const matches = matcher
     .findLongestMatches(question.tokens)
-
     // "Is my phone covered?" and "is my car insured?" have the same stems as a policy's name.
     .filter(
       ({ startIndex, endIndex }) =>

@@ -12,6 +12,9 @@ const PLAIN_EQUIVALENTS: Record<string, string> = {
   "as a consequence of": "because of",
   "as soon as practicable": "as soon as possible",
   "as soon as reasonably practicable": "as soon as reasonably possible",
+  "caused by or arising from": "caused by",
+  "caused by or arising out of": "caused by",
+  "arising from or caused by": "caused by",
   "by reason of": "because of",
   commence: "start",
   commenced: "started",
@@ -33,7 +36,6 @@ const PLAIN_EQUIVALENTS: Record<string, string> = {
   "residence premises": "home",
   "reserve the right to": "may",
   "subsequent to": "after",
-
   thereafter: "after that",
   whilst: "while",
 };

@@ -7,7 +7,7 @@ import { findFigures } from "../figures.ts";
 import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import type { Source } from "./composition.types.ts";
-import { createSources, overlaps } from "./sources.ts";
+import { createSources, hasOverlap } from "./sources.ts";
 
 const MAX_DEFINED_TERM_COUNT = 4;
 
@@ -47,7 +47,7 @@ function findDefinedTerms(quote: Quote, { index }: Search): DefinedTerm[] {
       (earlier) => earlier.term === value.term || earlier.endOffset > startOffset,
     );
     const [source] = createSources([value.clause], [], index);
-    if (source && !isRedundant && !overlaps(source.quote, quote)) {
+    if (source && !isRedundant && !hasOverlap(source.quote, quote)) {
       definedTerms.push({ term: value.term, definition: source.quote, startOffset, endOffset });
     }
   }

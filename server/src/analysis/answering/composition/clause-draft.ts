@@ -1,16 +1,40 @@
+import { findFigures } from "../figures.ts";
 import { getEvidenceStrength, getMatchedShare } from "../retrieval/matched-share.ts";
 import { selectEvidence } from "../retrieval/evidence.ts";
 import { rankClauses } from "../retrieval/rank-clauses.ts";
-import type { Search } from "../retrieval/retrieval.types.ts";
+import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { assessCover } from "../verdict/assess-cover.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
-import { findCoverScope } from "../verdict/clause-scope.ts";
+import { findCoverScope } from "../verdict/cover-scope.ts";
 import type { Draft } from "./composition.types.ts";
 import { findDetails } from "./cover-details.ts";
 import { describeAssessment } from "./main-sentences.ts";
 import { explainJargon, toSentence } from "./plain-language.ts";
 import { selectSources } from "./sources.ts";
-import { describeLocation } from "./topics.ts";
+import { describeLocation, isForOtherObject } from "./topics.ts";
+
+/** A clause that scores this far below the best one may still supply the figure that the best one lacks. */
+const MAX_FIGURE_SCORE_GAP = 3;
+const MIN_RELATIVE_FIGURE_SHARE = 0.75;
+
+/** Finds the best clause that has the asked kind of figure and matches about as much as `best`. */
+function findFigureClause(
+  best: Candidate,
+  evidence: Candidate[],
+  search: Search,
+): Candidate | undefined {
+  const { intent, expectedFigure } = search.question;
+  if (expectedFigure === null) return undefined;
+  return evidence.find(
+    (candidate) =>
+      best.score - candidate.score <= MAX_FIGURE_SCORE_GAP &&
+      findFigures(candidate.clause, expectedFigure).length > 0 &&
+      !(intent === "limit" && candidate.clause.role === "excess") &&
+      !isForOtherObject(candidate, search) &&
+      getMatchedShare(search.facets, candidate.matches) >=
+        getMatchedShare(search.facets, best.matches) * MIN_RELATIVE_FIGURE_SHARE,
+  );
+}
 
 /** Answers from the best-ranked clauses. Returns null when none is about the question's subject. */
 export function draftFromClauses(search: Search): Draft | null {
@@ -20,7 +44,7 @@ export function draftFromClauses(search: Search): Draft | null {
 
   const assessment = search.asksForVerdict
     ? assessCover(best, evidence, search)
-    : { verdict: null, primary: best };
+    : { verdict: null, primary: findFigureClause(best, evidence, search) ?? best };
   const { clause, matches } = assessment.primary;
   const mainSentences = describeAssessment(assessment, search);
   const details = mainSentences ? findDetails(assessment, evidence, search) : [];
@@ -29,7 +53,7 @@ export function draftFromClauses(search: Search): Draft | null {
       clause,
       details.map((detail) => detail.clause),
       evidence,
-      search.index,
+      search,
     ),
     matchedShare: getMatchedShare(search.facets, matches),
     unmatchedFacets: search.facets.filter((facet) => getEvidenceStrength(facet, matches) === 0),

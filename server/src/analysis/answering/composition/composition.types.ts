@@ -1,7 +1,7 @@
 import type { AnswerCitation, Verdict } from "../answering.types.ts";
 import type { Facet } from "../question/question.types.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
-import type { CoverScope } from "../verdict/clause-scope.ts";
+import type { CoverScope } from "../verdict/cover-scope.ts";
 
 /** A quote that supports an answer, before its highlights are found. */
 export type Source = Pick<AnswerCitation, "quote" | "role">;

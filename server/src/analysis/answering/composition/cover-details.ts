@@ -5,7 +5,7 @@ import { isSubjectFacet } from "../question/facets.ts";
 import { getMatchedShare } from "../retrieval/matched-share.ts";
 import { findUnaskedKinds, isDirect, namesOtherObject } from "../retrieval/match-clauses.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import type { CoverAssessment } from "../verdict/weigh-clauses.ts";
+import type { CoverAssessment } from "../verdict/assess-cover.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
 import { describeClause } from "./main-sentences.ts";
 import { rewordClause } from "./reword-clause.ts";
@@ -164,8 +164,11 @@ function describeOtherSide({ clause }: Candidate, evidence: Candidate[], search:
     .slice(0, MAX_OPPOSITE_RANK)
     .find((other) => other.clause.role === oppositeRole)?.clause;
   const predicate = opposite && describeClause(opposite, search);
+  const pointer =
+    opposite?.role === "exclusion" && `but an exclusion on page ${opposite.quote.page} may apply`;
+  const sentence = predicate ? `but it ${predicate}` : pointer;
   return [
-    ...(opposite && predicate ? [{ sentence: `but it ${predicate}`, clause: opposite }] : []),
+    ...(opposite && sentence ? [{ sentence, clause: opposite }] : []),
     { sentence: "that may not settle your case, so check the quotes", clause },
   ];
 }

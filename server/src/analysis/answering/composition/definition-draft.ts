@@ -12,7 +12,7 @@ import type { Search } from "../retrieval/retrieval.types.ts";
 import { draftFromClauses } from "./clause-draft.ts";
 import type { Draft } from "./composition.types.ts";
 import { createFactDraft } from "./field-drafts.ts";
-import { toPlainLanguage } from "./plain-language.ts";
+import { toLowerCaseText, toPlainLanguage } from "./plain-language.ts";
 import { createSources } from "./sources.ts";
 
 const MAX_MEANING_WORD_COUNT = 50;
@@ -64,7 +64,7 @@ export function draftDefinition(search: Search): Draft | null {
   const definition = findAskedTerm(findDefinitions(tokens, search.index.definitions), tokens);
   if (!definition) return draftUndefinedTerm(search);
   const { clause } = definition;
-  const term = `“${toPlainLanguage(definition.term)}”`;
+  const term = `“${toLowerCaseText(definition.term)}”`;
   const meaning = readMeaning(definition, search);
   const termClauses = search.index.clauses.filter(
     (other) => other.definedTerm === clause.definedTerm,

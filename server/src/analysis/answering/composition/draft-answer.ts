@@ -83,6 +83,8 @@ function draftForSubject(
   if (isPhrasing) return generalDraft ?? (asksForOwnFigure(search) ? null : draft);
   if (!draft || !generalDraft || !GENERAL_RULE_INTENTS.includes(search.question.intent))
     return draft;
+  if (search.question.intent === "excess" && search.profile.excessAmount === null)
+    return draft.isDirect ? draft : generalDraft;
   return {
     ...generalDraft,
     sentences: [

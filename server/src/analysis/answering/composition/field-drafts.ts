@@ -2,7 +2,6 @@ import { formatDate, formatMoney } from "../../format.ts";
 import type { PremiumPeriod, SummaryFieldName } from "../../policy.types.ts";
 import type { Search } from "../retrieval/retrieval.types.ts";
 import type { Draft, Source } from "./composition.types.ts";
-
 import { toSentence } from "./plain-language.ts";
 import { removeRepeatedSources } from "./sources.ts";
 

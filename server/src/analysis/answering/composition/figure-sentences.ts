@@ -1,20 +1,27 @@
 import { formatList } from "../../comparison/phrasing.ts";
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
-import { toSentenceCase } from "../../extraction/items/plain-text.ts";
+import { toSentenceCase, trimListEnding } from "../../extraction/items/plain-text.ts";
 import { type Figure, findFigures } from "../figures.ts";
 import type { FigureKind } from "../question/question.types.ts";
 import { isSpecialBenefit, namesOtherObject } from "../retrieval/match-clauses.ts";
+import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { toPlainLanguage } from "./plain-language.ts";
 import { selectSentence } from "./statement.ts";
 import { selectAskedAmounts } from "./table-rows.ts";
-import { describeLocation, findBenefitName, findSharedTopic } from "./topics.ts";
+import { describeLocation, findBenefitName, findSharedTopic, isForOtherObject } from "./topics.ts";
 
 const MAX_FIGURE_COUNT = 4;
+const MAX_FIGURE_LINE_CHARS = 110;
+
+/** A label followed by its figure: "Claims allowed: 2 a year". */
+const FIGURE_LINE = /^[A-Z]\D+ [$£€]?\d/;
 
 /** What an amount is counted by: "per person, per trip", "in total". */
 const AMOUNT_BASIS =
-  /^(?:,? (?:in total|a (?:day|night|week|month|year)|(?:per|for (?:each|every|any one)|each|in any one) (?:(?:insured|policy|calendar|single|full|complete|\d+) )*(?:period of insurance|[a-z]+)))+/i;
+  /^(?:,? (?:in total|a (?:day|night|week|month|year)|(?:per|for (?:each|every|any one)|each|in any one) (?:(?:insured|claiming|policy|calendar|single|full|complete|\d+) )*(?:period of insurance|[a-z]+)))+/i;
+/** What a percentage is taken of: "of the sum insured". */
+const PERCENTAGE_BASIS = /^ of [^,.;:()]{1,60}?(?=[,.;]| for | if |$)/;
 
 const ADDITIONAL_AMOUNT = /\b(?:additional|extra|further) (?:excess|deductible|\S*\d)/i;
 
@@ -82,11 +89,14 @@ function describeTopic(candidate: Candidate, search: Search): string {
 export function describeFigures(candidate: Candidate, search: Search): string[] | null {
   const { clause } = candidate;
   const { expectedFigure } = search.question;
+  if (expectedFigure === "money" && isForOtherObject(candidate, search)) return null;
   const values = new Set(
     findAskedFigures(clause, search).map(({ text, endOffset }) =>
       toPlainLanguage(
         text.replace(ATTRIBUTIVE_PERIOD, " $1s").replace(AGE_LABEL, "") +
-          (AMOUNT_BASIS.exec(clause.quote.text.slice(endOffset))?.[0] ?? ""),
+          ((text.endsWith("%") ? PERCENTAGE_BASIS : AMOUNT_BASIS).exec(
+            clause.quote.text.slice(endOffset),
+          )?.[0] ?? ""),
       ),
     ),
   );
@@ -120,4 +130,16 @@ export function describeFigures(candidate: Candidate, search: Search): string[] 
     (expectedFigure === "phone" ? "" : describeTopic(candidate, search));
   const sentence = `the ${name} in ${search.policyLabel} is ${formatList([...values])}`;
   return expectedFigure === "phone" ? [sentence] : [sentence, "the quote has the exact terms"];
+}
+
+/** Quotes a short schedule line whole, for a figure whose kind or meaning is unknown. */
+export function quoteFigureLine(
+  { quote: { text }, label }: Clause,
+  search: Search,
+): string[] | null {
+  const isFigureLine =
+    label !== null && text.length <= MAX_FIGURE_LINE_CHARS && FIGURE_LINE.test(text);
+  return isFigureLine && !search.asksForVerdict && findSubjectMentions(label, search).length > 0
+    ? [`${search.policyLabel} lists “${trimListEnding(text.replaceAll("\n", " "))}”`]
+    : null;
 }

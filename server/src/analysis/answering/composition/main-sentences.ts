@@ -5,10 +5,11 @@ import { findFigures } from "../figures.ts";
 import type { IndexedClause } from "../policy-index.ts";
 import { findSubjectMentions } from "../retrieval/mentions.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import type { CoverAssessment } from "../verdict/weigh-clauses.ts";
+import type { CoverAssessment } from "../verdict/assess-cover.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
-import { findCoverScope } from "../verdict/clause-scope.ts";
-import { describeFigures } from "./figure-sentences.ts";
+import { findCoverScope } from "../verdict/cover-scope.ts";
+import { hasException } from "../verdict/exceptions.ts";
+import { describeFigures, quoteFigureLine } from "./figure-sentences.ts";
 import { toPlainLanguage } from "./plain-language.ts";
 import { rewordClause } from "./reword-clause.ts";
 import { createSources } from "./sources.ts";
@@ -36,6 +37,11 @@ function describeGrant(cover: Candidate, search: Search): string[] | null {
     : title && `has cover for this under “${toSentenceCase(title)}”`;
   const predicate = describeClause(clause, search) ?? summary;
   if (!predicate) return null;
+  if (clause.isOptional && name && predicate.startsWith("says that"))
+    return [
+      `${search.policyLabel} lists ${name} as optional cover, so check that you added it`,
+      `it ${predicate}`,
+    ];
 
   const isTierUnknown = search.profile.selectedTier === null && clause.excludedTiers.length > 0;
   const tierCondition = isTierUnknown ? `, but not on ${clause.excludedTiers.join(" or ")}` : "";
@@ -43,11 +49,7 @@ function describeGrant(cover: Candidate, search: Search): string[] | null {
   return [`${search.policyLabel} ${predicate}${optionalCondition}${tierCondition}`];
 }
 
-function describeDenial(
-  exclusion: Candidate,
-  hasException: boolean,
-  search: Search,
-): string[] | null {
+function describeDenial(exclusion: Candidate, search: Search): string[] | null {
   const { clause } = exclusion;
   const { policyLabel, profile } = search;
   const topic = findSharedTopic(exclusion, search);
@@ -68,7 +70,7 @@ function describeDenial(
   if (!predicate) return null;
 
   const isExceptionUnstated =
-    hasException &&
+    hasException(clause, search) &&
     !QUALIFIER.test(predicate) &&
     findFigures(clause, "duration").every(({ text }) => !predicate.includes(toPlainLanguage(text)));
   return [
@@ -84,9 +86,10 @@ function describeFact(candidate: Candidate, search: Search): string[] | null {
     // A lead-in often leaves its figures to its list: "The waiting period is: 90 days for…".
     const isListed = clause.quote.text.endsWith(":") && search.question.expectedFigure !== "money";
     const [source] = isListed ? createSources([clause], [], search.index) : [];
-    return describeFigures(
-      { ...candidate, clause: { ...clause, quote: source?.quote ?? clause.quote } },
-      search,
+    const listedClause = { ...clause, quote: source?.quote ?? clause.quote };
+    return (
+      describeFigures({ ...candidate, clause: listedClause }, search) ??
+      quoteFigureLine(clause, search)
     );
   }
 
@@ -105,7 +108,7 @@ export function describeAssessment(
 ): string[] | null {
   const { role, isOptional } = primary.clause;
   if (deniesCover(primary, search) && (verdict !== null || role !== "exclusion")) {
-    return describeDenial(primary, verdict === "conditional", search);
+    return describeDenial(primary, search);
   }
   if (verdict !== null) return describeGrant(primary, search);
 

@@ -18,20 +18,24 @@ const INSURER_TITLE = /\b[Tt]he Company\b/g;
 const LOWER_CASE_OR_DIGIT = /[a-z\d]/;
 const MIN_UPPER_CASE_LENGTH = 5;
 
-/**
- * Fits a policy's words into a sentence of ours. It only swaps words for equivalents and never
- * removes one, so negations, qualifiers and figures all survive.
- */
-export function toPlainLanguage(text: string): string {
+/** Removes decoration and the capitals that mark emphasis or a defined term. */
+export function toLowerCaseText(text: string): string {
   const bareText = trimListEnding(
     text.replace(DECORATION, "").replace(INSURER_TITLE, "the insurer").replace(/\s+/g, " ").trim(),
   );
   const isUpperCase =
     bareText.length >= MIN_UPPER_CASE_LENGTH && !LOWER_CASE_OR_DIGIT.test(bareText);
-  const lowerCased = isUpperCase
+  return isUpperCase
     ? bareText.toLowerCase()
     : bareText.replace(EMPHASISED_WORD, (word) => word.toLowerCase());
-  const plainText = replaceFormalPhrases(lowerCased.replace(SPELLED_OUT_NUMBER, "$1$2"));
+}
+
+/**
+ * Fits a policy's words into a sentence of ours. It only swaps words for equivalents and never
+ * removes one, so negations, qualifiers and figures are all kept.
+ */
+export function toPlainLanguage(text: string): string {
+  const plainText = replaceFormalPhrases(toLowerCaseText(text).replace(SPELLED_OUT_NUMBER, "$1$2"));
   return restoreProperNouns(convertToThirdPerson(plainText));
 }
 

@@ -39,6 +39,10 @@ describe("rewordClause", () => {
       "## General exclusions\n- Your claim arises from frost.",
       "doesn't pay if your claim arises from frost",
     ],
+    [
+      "We will not pay for all the costs of frost damage.",
+      "doesn't cover any costs of frost damage",
+    ],
     ["Cold weather - We will pay for frost damage to pipes.", "covers frost damage to pipes"],
     [
       "You must tell us about frost damage.",

@@ -22,6 +22,8 @@ const MAXIMUM_STATEMENT =
 const UNFINISHED_MAXIMUM = /^the (?:most|maximum)\b(?!.* (?:is|be) )/i;
 const NAMES_COVER =
   /^(?:\S+ ){1,5}(?:benefit|protection|cover|coverage)$|^(?:\S+ ){0,2}cover(?:age)? /;
+/** After "doesn't cover", "all" would read as "only some". */
+const UNIVERSAL_OPENING = /^all (?:(?:of )?the )?/;
 const TITLE_LIKE = /^[^,]{0,40}:|\bexclusions?$/;
 
 function rewordObject(object: string, role: ClauseRole | null, hasPromise: boolean): string | null {
@@ -33,7 +35,7 @@ function rewordObject(object: string, role: ClauseRole | null, hasPromise: boole
   if (!isObject || isFormulaic(object) || (!hasPromise && TITLE_LIKE.test(phrase))) return null;
 
   if (role === "exclusion")
-    return `doesn't ${statesAmount ? "pay" : "cover"} ${phrase.replace(/^all /, "any ")}`;
+    return `doesn't ${statesAmount ? "pay" : "cover"} ${phrase.replace(UNIVERSAL_OPENING, "any ")}`;
   if (role !== "cover") return null;
   if (statesAmount) return `pays ${phrase}`;
   return `${NAMES_COVER.test(phrase) ? "includes" : "covers"} ${phrase}`;

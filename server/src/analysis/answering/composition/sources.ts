@@ -3,8 +3,9 @@ import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
 import { findChildren } from "../clause-relations.ts";
 import type { PolicyIndex } from "../policy-index.ts";
 import { NEARBY_CLAUSE_COUNT } from "../retrieval/ranking-signals.ts";
-import type { Candidate } from "../retrieval/retrieval.types.ts";
+import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import type { Source } from "./composition.types.ts";
+import { isForOtherObject } from "./topics.ts";
 
 const RANKED_SOURCE_COUNT = 3;
 /** More than the sources shown, because neighbouring clauses share a quote. */
@@ -12,7 +13,7 @@ const MAX_RUNNER_UP_COUNT = 10;
 /** A clause that scores this far below the best one is not worth showing beside it. */
 const MAX_RUNNER_UP_SCORE_GAP = 6;
 
-export function overlaps(left: Span, right: Span): boolean {
+export function hasOverlap(left: Span, right: Span): boolean {
   return (
     left.documentId === right.documentId &&
     left.page === right.page &&
@@ -27,7 +28,7 @@ export function removeRepeatedSources(sources: Source[]): Source[] {
     (left, right) => right.quote.text.length - left.quote.text.length,
   );
   return sources.filter(
-    (source) => longestFirst.find(({ quote }) => overlaps(quote, source.quote)) === source,
+    (source) => longestFirst.find(({ quote }) => hasOverlap(quote, source.quote)) === source,
   );
 }
 
@@ -74,10 +75,10 @@ function createSource(
     const startIndex = Math.min(firstIndex, companionIndex);
     const endIndex = Math.max(lastIndex, companionIndex);
     const widerSpan = joinClauses(index.clauses.slice(startIndex, endIndex + 1));
-    if (!widerSpan || earlierSources.some(({ quote }) => overlaps(quote, widerSpan))) continue;
+    if (!widerSpan || earlierSources.some(({ quote }) => hasOverlap(quote, widerSpan))) continue;
     [span, firstIndex, lastIndex] = [widerSpan, startIndex, endIndex];
   }
-  const context = clause.quote.context.filter((contextSpan) => !overlaps(contextSpan, span));
+  const context = clause.quote.context.filter((contextSpan) => !hasOverlap(contextSpan, span));
   return { quote: { ...span, context }, role: clause.role };
 }
 
@@ -93,22 +94,27 @@ export function createSources(
   const sources: Source[] = [];
   for (const clause of citedClauses) {
     const isShown = sources.some(
-      ({ quote }) => overlaps(quote, clause.quote) || quote.text === clause.quote.text,
+      ({ quote }) => hasOverlap(quote, clause.quote) || quote.text === clause.quote.text,
     );
     if (!isShown) sources.push(createSource(clause, relevantClauses, sources, index));
   }
   return sources;
 }
 
-/** Quotes the primary clause and its closest rivals, and then whatever else the answer's text rests on. */
+/** Quotes the primary clause and the next best clauses, and then whatever else the answer's text rests on. */
 export function selectSources(
   primary: Clause,
   supportingClauses: Clause[],
   evidence: Candidate[],
-  index: PolicyIndex,
+  search: Search,
 ): Source[] {
   const minScore = (evidence[0]?.score ?? 0) - MAX_RUNNER_UP_SCORE_GAP;
-  const runnersUp = evidence.filter(({ score }) => score >= minScore).map(({ clause }) => clause);
+  const runnersUp = evidence
+    .filter(({ score }) => score >= minScore)
+    .filter(
+      (candidate) => candidate.clause.role !== "cover" || !isForOtherObject(candidate, search),
+    )
+    .map(({ clause }) => clause);
   const supportingRunnersUp = runnersUp.filter((clause) => supportingClauses.includes(clause));
   const citedClauses = [
     primary,
@@ -116,11 +122,11 @@ export function selectSources(
     ...runnersUp.slice(0, MAX_RUNNER_UP_COUNT),
     ...supportingClauses,
   ];
-  return createSources(citedClauses, runnersUp, index).filter(
+  return createSources(citedClauses, runnersUp, search.index).filter(
     ({ quote }, rank) =>
       rank < RANKED_SOURCE_COUNT ||
       supportingClauses.some(
-        (clause) => overlaps(clause.quote, quote) || clause.quote.text === quote.text,
+        (clause) => hasOverlap(clause.quote, quote) || clause.quote.text === quote.text,
       ),
   );
 }

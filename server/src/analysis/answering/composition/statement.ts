@@ -36,7 +36,7 @@ const TRANSITIVE_ENDING =
   /\b(?:covers?|pay|insure|reimburse|includes?|including|excludes?|against|involving|towards)$/i;
 const LABEL_SEPARATOR = /^\s*[:.–—-]+\s+(?=(?:\S+ ){4})/;
 const REFERENCE =
-  /\b(?:paragraphs?|clauses?|exclusions? [A-Z\d]|(?:described|shown|listed|defined|out|the|\d\.|\)) (?:above|below))\b|\s\(?[a-z\d][.)](?:\s|$)/i;
+  /\b(?:paragraphs?|clauses?|exclusions? [A-Z\d]|item \d+|\d+\.\d+\.\d|above (?:for|if|when)|(?:described|shown|listed|defined|out|the|\d\.|\)) (?:above|below))\b|\s\(?[a-z\d][.)](?:\s|$)/i;
 
 /** Returns the sentence of `text` that has the asked figure and most of the question's subject. */
 export function selectSentence(text: string, clause: Clause, search: Search): string {

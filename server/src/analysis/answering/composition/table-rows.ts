@@ -17,6 +17,8 @@ const MAX_HEADER_LENGTH = 40;
 const BARE_NUMBER = /^[\d,.]+$/;
 /** Marks a figure that the user pays, which "pays up to" would turn around. */
 const COST_SHARE_WORD = /\b(?:ded\w*|excess|co-?pay\w*|pocket)\b/;
+/** The space between two amounts of one cell. */
+const AMOUNT_GAP = /(?<=[$£€][\d,.]*\d) (?=[$£€]\d)/g;
 const PARENTHESIS = / ?\([^()]*\)/g;
 
 /** Returns the clause's amounts with this meaning that apply to the user's cover level. */
@@ -56,9 +58,9 @@ function addCurrency({ kind, value, currency, text }: ClauseAmount, { profile }:
 function describeCell(amount: ClauseAmount, needsHeader: boolean, search: Search): string {
   const { cell, text, tiers } = amount;
   const cellText = cell && cell.text.length <= MAX_CELL_LENGTH ? cell.text : text;
-  const value = toPlainLanguage(
-    cellText.replace(text, () => addCurrency(amount, search)),
-  ).replaceAll(". ", "; ");
+  const value = toPlainLanguage(cellText.replace(text, () => addCurrency(amount, search)))
+    .replaceAll(". ", "; ")
+    .replace(AMOUNT_GAP, " or ");
   if (tiers.length > 0) return `${value} on ${search.profile.selectedTier ?? tiers.join(" or ")}`;
   const header = cell?.header.replace(PARENTHESIS, "") ?? "";
   const showsHeader = needsHeader && header !== "" && header.length <= MAX_HEADER_LENGTH;

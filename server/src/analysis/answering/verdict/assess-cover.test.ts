@@ -42,7 +42,7 @@ describe("the verdict", () => {
     expect(findVerdict("Is lightning covered?", clause)).toBe("conditional");
   });
 
-  it("is not covered when the policy names only a broader concept", () => {
+  it("is conditional when the policy names only a broader concept", () => {
     expect(findVerdict("Is my guitar covered?", "We will pay for damage to valuables.")).toBe(
       "conditional",
     );
@@ -94,5 +94,54 @@ describe("the verdict", () => {
     const policy = createAnswerablePolicy("travel", markup, { selectedTier: "Silver" });
 
     expect(askQuestion("Is my luggage covered?", policy).verdict).toBe("excluded");
+  });
+});
+
+describe("the verdict on the user's own case", () => {
+  const EMPTY_HOME_TERMS = [
+    "We will pay for theft of your contents.",
+    "We will not pay for theft after the home has been unoccupied for more than 30 days.",
+  ];
+
+  it("is excluded when its duration passes the exclusion's threshold", () => {
+    expect(
+      findVerdict("We were gone for 2 months and got burgled, am I covered?", ...EMPTY_HOME_TERMS),
+    ).toBe("excluded");
+  });
+
+  it("is not excluded when its duration is within the exclusion's threshold", () => {
+    expect(
+      findVerdict(
+        "The house was empty for 2 weeks and got burgled, am I covered?",
+        ...EMPTY_HOME_TERMS,
+      ),
+    ).not.toBe("excluded");
+  });
+
+  it.each([
+    ["fails", "The fence just fell over one night, am I covered?", "excluded"],
+    ["meets", "The fence was destroyed in a fire, am I covered?", "conditional"],
+  ])("follows an exception that it %s", (_, question, expectedVerdict) => {
+    expect(findVerdict(question, "We will not pay for fences, unless there is a fire.")).toBe(
+      expectedVerdict,
+    );
+  });
+
+  it("is excluded by its cause although the damaged object is covered", () => {
+    const lines = [
+      "We will pay for damage to carpets.",
+      "We will not pay for damage caused by vermin.",
+    ];
+
+    expect(findVerdict("Mice have ruined the hall carpet, am I covered?", ...lines)).toBe(
+      "excluded",
+    );
+  });
+
+  it.each([
+    "We will not pay for damage to fences caused by storm.",
+    "We will not pay for a storm claim not supported by a weather report.",
+  ])("is not excluded by a condition that it doesn't mention: %j", (clause) => {
+    expect(findVerdict("A storm hit us last night, am I covered?", clause)).not.toBe("excluded");
   });
 });

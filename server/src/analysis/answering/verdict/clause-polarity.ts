@@ -1,16 +1,13 @@
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
+import { CONDITION_WORDING, NEGATIVE_OPENING } from "../../lexicon/verdict-wording.ts";
 import { appliesToTier } from "../../policy-rules.ts";
 import { findSectionClauses, getLeadInText } from "../clause-relations.ts";
 import { getMatchedShare } from "../retrieval/matched-share.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
-import { findCoverScope, hasSubjectInTitle } from "./clause-scope.ts";
+import { findCoverScope, hasSubjectInTitle } from "./cover-scope.ts";
 
-/** In characters. A longer clause may mean the subject in another sense, such as a cause. */
-const MAX_UNCONDITIONAL_LENGTH = 100;
-
-const NEGATIVE_WORDING = /^[^,.]*(?:\b(?:no|not)|n['’]t)\b/i;
-const CONDITION_WORDING =
-  /\b(?:if|when|where|while|unless|except|exclud\w+|provided|providing|as long as|subject to|only|must|may|but|other than|more than|within)\b|:$/i;
+/** A longer clause may mean the subject in another sense, such as a cause. */
+const MAX_UNCONDITIONAL_CHARS = 100;
 
 export function deniesCover({ clause }: Candidate, { profile: { selectedTier } }: Search): boolean {
   const isOutsideTier = selectedTier !== null && clause.excludedTiers.includes(selectedTier);
@@ -25,7 +22,7 @@ function statesCover(clause: Clause, search: Search): boolean {
   return (
     amounts.some((amount) => amount.meaning === "limit") ||
     (hasSubjectInTitle(clause, search) &&
-      !NEGATIVE_WORDING.test(`${getLeadInText(clause)} ${quote.text}`))
+      !NEGATIVE_OPENING.test(`${getLeadInText(clause)} ${quote.text}`))
   );
 }
 
@@ -53,7 +50,7 @@ export function isUnconditional(cover: Candidate, evidence: Candidate[], search:
   ];
   return (
     clause.role === "cover" &&
-    text.length <= MAX_UNCONDITIONAL_LENGTH &&
+    text.length <= MAX_UNCONDITIONAL_CHARS &&
     getMatchedShare(search.facets, bodyMatches) === 1 &&
     !isQualified &&
     relatedClauses.every(({ role }) => role !== "exclusion" && role !== "condition")
