@@ -62,6 +62,12 @@ describe("a question about cover", () => {
     expect(askQuestion("Can I go skiing?", policy).text).toContain("optional cover");
   });
 
+  it("says when a duration is too short for the cover", () => {
+    expect(askQuestion("My flight was delayed 3 hours, can I claim?", travel).text).toContain(
+      "seems to fall outside this cover",
+    );
+  });
+
   it("does not quote the cover for another object", () => {
     const policy = createAnswerablePolicy(
       "travel",

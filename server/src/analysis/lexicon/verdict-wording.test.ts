@@ -8,6 +8,7 @@ describe.each([
   ["CARVE_OUT_PREFIX", "furniture, but not ", "including but not limited to "],
   ["RESTRICTING_SUFFIX", " while the shed is open", ". Call us when it happens"],
   ["CAUSE_SUFFIX", " resulting from a dare", " or loss caused by it"],
+  ["CAUSE_LEAD_IN", "damage caused by hail", "damage from any cause"],
   ["PROCEDURAL_CONDITION", "costs not supported by a bill", "shelves that are not supported"],
   ["OPENING_CONDITION", "If you have a lodger, theft is excluded", "Theft, if you have a lodger"],
   ["DAMAGED_OBJECT_PREFIX", "damage to your ", "damage caused by "],

@@ -20,6 +20,9 @@ export const RESTRICTING_SUFFIX = /^[^.;]*\b(?:if|when|whenever|while|whilst|whe
 /** Matches the text after a mention when it goes on to name a cause. */
 export const CAUSE_SUFFIX = /^ (?:caused by|due to|(?:resulting|arising) from|as a result of)\b/i;
 
+/** Introduces the only causes that a cover clause pays for. */
+export const CAUSE_LEAD_IN = /\b(?:caused by|because of|due to)\b/i;
+
 /** An exclusion for want of a document, or one that the policyholder opts into. */
 export const PROCEDURAL_CONDITION =
   /\b(?:not supported by|(?:report|certificate|receipts?) (?:is|are) not|(?:if|where) you have (?:elected|chosen))\b/i;

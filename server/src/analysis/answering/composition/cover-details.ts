@@ -7,6 +7,8 @@ import { findUnaskedKinds, isDirect, namesOtherObject } from "../retrieval/match
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import type { CoverAssessment } from "../verdict/assess-cover.ts";
 import { deniesCover } from "../verdict/clause-polarity.ts";
+import { compareExcludedThresholds } from "../verdict/exclusion-scope.ts";
+import { compareThresholds } from "../verdict/thresholds.ts";
 import { describeClause } from "./main-sentences.ts";
 import { rewordClause } from "./reword-clause.ts";
 import { selectAmounts } from "./table-rows.ts";
@@ -18,7 +20,7 @@ const MAX_SHORT_LIST_LENGTH = 2;
 const MAX_EXCLUSION_WORD_COUNT = 28;
 
 /** A sentence that adds to a cover answer, with the clause that it comes from. */
-export interface Detail {
+interface Detail {
   sentence: string;
   clause: IndexedClause;
 }
@@ -159,6 +161,18 @@ function describeExclusion(cover: Candidate, evidence: Candidate[], search: Sear
 /** Without a verdict, a lone "covers" or "doesn't cover" would read as one, so the other side follows it. */
 function describeOtherSide({ clause }: Candidate, evidence: Candidate[], search: Search): Detail[] {
   if (clause.role !== "cover" && clause.role !== "exclusion") return [];
+  const thresholdOutcome =
+    clause.role === "cover"
+      ? compareThresholds(search.question.tokens, clause.quote.text)
+      : compareExcludedThresholds(clause, search);
+  if (thresholdOutcome === "unmet")
+    return [
+      {
+        sentence: `the figure that you gave seems to fall outside this ${clause.role}, so check the quotes`,
+        clause,
+      },
+    ];
+
   const oppositeRole = clause.role === "cover" ? "exclusion" : "cover";
   const opposite = evidence
     .slice(0, MAX_OPPOSITE_RANK)

@@ -33,7 +33,7 @@ function describeGrant(cover: Candidate, search: Search): string[] | null {
   const name =
     findBenefitName(clause, search) ?? (grantsTopic ? findSharedTopic(cover, statedSearch) : null);
   const summary = name
-    ? `includes ${name.includes("cover") ? name : `cover for ${name}`}`
+    ? `includes ${name.includes("cover") || name.endsWith("benefit") ? name : `cover for ${name}`}`
     : title && `has cover for this under “${toSentenceCase(title)}”`;
   const predicate = describeClause(clause, search) ?? summary;
   if (!predicate) return null;
@@ -73,9 +73,10 @@ function describeDenial(exclusion: Candidate, search: Search): string[] | null {
     hasException(clause, search) &&
     !QUALIFIER.test(predicate) &&
     findFigures(clause, "duration").every(({ text }) => !predicate.includes(toPlainLanguage(text)));
-  return [
-    `${policyLabel} ${predicate}${isExceptionUnstated ? ", with exceptions that the quote sets out" : ""}`,
-  ];
+  const sentence = `${policyLabel} ${predicate}`;
+  if (isExceptionUnstated) return [`${sentence}, with exceptions that the quote sets out`];
+  // The summary alone would read as excluding the whole topic.
+  return predicate === summary ? [sentence, "the quote says when it applies"] : [sentence];
 }
 
 /** Reports a clause without a verdict. Its figure is stated alone where its wording would bury it. */

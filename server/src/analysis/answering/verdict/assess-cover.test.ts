@@ -127,6 +127,27 @@ describe("the verdict on the user's own case", () => {
     );
   });
 
+  it("takes the threshold from the definition of an excluded term", () => {
+    const lines = [
+      "We will not pay for theft while the home is unoccupied.",
+      "## Definitions",
+      "**Unoccupied** means not lived in for more than 30 days.",
+    ];
+
+    expect(
+      findVerdict("The house was empty for 2 weeks and got burgled, am I covered?", ...lines),
+    ).not.toBe("excluded");
+  });
+
+  it("is withheld when the cover names only other causes", () => {
+    expect(
+      findVerdict(
+        "I spilt wine on the carpet, am I covered?",
+        "We will pay for damage to carpets caused by fire or flood.",
+      ),
+    ).toBeNull();
+  });
+
   it("is excluded by its cause although the damaged object is covered", () => {
     const lines = [
       "We will pay for damage to carpets.",

@@ -1,22 +1,16 @@
 import type { Verdict } from "../answering.types.ts";
-import { isGenericEvent } from "../retrieval/evidence.ts";
-import { isDirect, isSpecialBenefit } from "../retrieval/match-clauses.ts";
-import {
-  getEvidenceStrength,
-  getMatchedShare,
-  getSubjectFacets,
-} from "../retrieval/matched-share.ts";
-import { countFacets, findSubjectMentions } from "../retrieval/mentions.ts";
+import { isDirect } from "../retrieval/match-clauses.ts";
+import { getEvidenceStrength, getSubjectFacets } from "../retrieval/matched-share.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { deniesCover, grantsCover, isUnconditional } from "./clause-polarity.ts";
 import { MAX_STORY_SCORE_DEFICIT } from "./compare-candidates.ts";
 import { conflictsWithCover, conflictsWithExclusion } from "./conflicts.ts";
+import { appliesToQuestion } from "./cover-applicability.ts";
 import { hasSubjectInTitle } from "./cover-scope.ts";
 import { testException } from "./exceptions.ts";
 import { findExclusionScope } from "./exclusion-scope.ts";
 import { isStory } from "./question-shape.ts";
 import { selectCover } from "./select-cover.ts";
-import { compareThresholds } from "./thresholds.ts";
 import {
   excludesCause,
   findLeadingExclusion,
@@ -30,11 +24,6 @@ const MAX_SCORE_GAP = 6;
 const MIN_EXCEPTION_SCORE_LEAD = 2.5;
 /** How far an exclusion of the cause may score below the best cover, and still decide. */
 const MAX_CAUSE_SCORE_DEFICIT = 4.5;
-const MIN_COVER_SHARE = 0.3;
-/** For a cover that shares only a generic event, such as theft, with the question. */
-const MIN_GENERIC_COVER_SHARE = 0.55;
-/** A special benefit that names this many facets is the one that the question describes. */
-const MIN_SPECIAL_BENEFIT_FACET_COUNT = 2;
 
 export interface CoverAssessment {
   verdict: Verdict | null;
@@ -96,23 +85,6 @@ function hasUnresolvedFacet(
   });
 }
 
-function appliesToQuestion({ clause, matches }: Candidate, search: Search): boolean {
-  const { text } = clause.quote;
-  const namedFacetCount = countFacets(
-    findSubjectMentions(`${clause.subject ?? ""}\n${text}`, search),
-  );
-  const directFacets = getSubjectFacets(matches.filter(isDirect).map(({ facet }) => facet));
-  const isGenericMatch = directFacets.length > 0 && directFacets.every(isGenericEvent);
-  const isOtherBenefit =
-    isSpecialBenefit(clause, search) && namedFacetCount < MIN_SPECIAL_BENEFIT_FACET_COUNT;
-  return (
-    !isOtherBenefit &&
-    getMatchedShare(search.facets, matches) >=
-      (isGenericMatch ? MIN_GENERIC_COVER_SHARE : MIN_COVER_SHARE) &&
-    compareThresholds(search.question.tokens, text) !== "unmet"
-  );
-}
-
 /** Finds the optional cover that is named after the subject: "Snow sports" for skiing. */
 function findOptionalCover(evidence: Candidate[], search: Search): Candidate | undefined {
   return evidence.find(
@@ -164,7 +136,12 @@ export function assessCover(
   const covers = candidates.filter((candidate) => grantsCover(candidate, search));
   const exclusions = candidates.filter((candidate) => deniesCover(candidate, search));
   const assessment = weighClauses({ best, candidates, covers, exclusions }, evidence, search);
-  if (assessment.verdict !== null || isStory(search)) return assessment;
+  // The benefits of an optional activity often have sections of their own, which don't repeat that.
+  const isActivityBenefit =
+    assessment.verdict === "conditional" &&
+    !assessment.primary.clause.isOptional &&
+    getSubjectFacets(search.facets).every(({ kind }) => kind === "circumstance");
+  if (isStory(search) || (assessment.verdict !== null && !isActivityBenefit)) return assessment;
 
   const optionalCover = findOptionalCover(evidence, search);
   return optionalCover ? { verdict: "conditional", primary: optionalCover } : assessment;

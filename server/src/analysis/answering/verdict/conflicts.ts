@@ -1,3 +1,4 @@
+import type { Facet } from "../question/question.types.ts";
 import { getEvidenceStrength } from "../retrieval/matched-share.ts";
 import type { Candidate, Search } from "../retrieval/retrieval.types.ts";
 import { deniesCover } from "./clause-polarity.ts";
@@ -14,6 +15,8 @@ import { isStory } from "./question-shape.ts";
 
 /** A clause that scores this far below a cover clause never conflicts with it. */
 const MAX_CONFLICT_SCORE_GAP = 4;
+/** A narrow exclusion can mention these without being about them. */
+const INCIDENTAL_KINDS: Facet["kind"][] = ["object", "benefit"];
 
 /** True when `other` denies cover, and fits the question too well for `cover` to settle it. */
 export function conflictsWithCover(other: Candidate, cover: Candidate, search: Search): boolean {
@@ -30,11 +33,12 @@ export function conflictsWithCover(other: Candidate, cover: Candidate, search: S
 
   const hasExtraFacet = findSubjectMatches(other, search).some(
     ({ facet }) =>
-      (isFull || facet.kind !== "object") && getEvidenceStrength(facet, cover.matches) === 0,
+      (isFull || !INCIDENTAL_KINDS.includes(facet.kind)) &&
+      getEvidenceStrength(facet, cover.matches) === 0,
   );
   return (
     scoreGap < (isFull ? 0 : -MAX_TIE_SCORE_GAP) ||
-    (isAsSpecific && scoreGap <= MAX_TIE_SCORE_GAP) ||
+    (isAsSpecific && scoreGap <= MAX_TIE_SCORE_GAP && !hasExactWord(cover, other, search)) ||
     hasExtraFacet
   );
 }
@@ -65,6 +69,6 @@ export function conflictsWithExclusion(
   return (
     !definesExcludedTerm &&
     !matchesMore(exclusion, other, search) &&
-    (scoreGap < 0 || hasAllExactWords(other, exclusion, search))
+    hasAllExactWords(other, exclusion, search)
   );
 }

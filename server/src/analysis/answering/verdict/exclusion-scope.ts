@@ -1,6 +1,7 @@
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
 import { splitSentenceTexts } from "../../extraction/clauses/sentences.ts";
 import { getConcept } from "../../lexicon/concepts/concepts.ts";
+import { tokenizeText } from "../../lexicon/tokens.ts";
 import {
   CAUSE_SUFFIX,
   DAMAGED_OBJECT_PREFIX,
@@ -12,6 +13,7 @@ import {
   SENTENCE_TAIL,
 } from "../../lexicon/verdict-wording.ts";
 import { isAlsoGranted } from "../clause-relations.ts";
+import { findDefinitions } from "../defined-terms.ts";
 import type { IndexedClause } from "../policy-index.ts";
 import { isGenericEvent } from "../retrieval/evidence.ts";
 import { namesOtherObject } from "../retrieval/match-clauses.ts";
@@ -25,7 +27,7 @@ import { compareThresholds, type ThresholdOutcome } from "./thresholds.ts";
  * `full`: the exclusion applies to the question as asked. `excepted`: it has an exception that may
  * apply. `narrow`: it needs something that the question doesn't mention.
  */
-export type ExclusionScope = "full" | "excepted" | "narrow";
+type ExclusionScope = "full" | "excepted" | "narrow";
 
 const MAX_CIRCUMSTANCE_DISTANCE_CHARS = 80;
 const MAX_LIST_ENTRY_CHARS = 30;
@@ -145,13 +147,20 @@ function isNarrow(clause: IndexedClause, search: Search): boolean {
   );
 }
 
-/** Compares only the text before an exception, whose own thresholds have the opposite effect. */
-export function compareExcludedThresholds(
-  { quote }: Clause,
-  { question }: Search,
-): ThresholdOutcome {
+/**
+ * Compares the question with the clause's thresholds, or else with those of the defined terms that it
+ * uses ("unoccupied"). An exception is left out, because its thresholds have the opposite effect.
+ */
+export function compareExcludedThresholds({ quote }: Clause, search: Search): ThresholdOutcome {
+  const { question, index } = search;
   const [excludedText = ""] = quote.text.split(EXCEPTION);
-  return compareThresholds(question.tokens, excludedText);
+  const definitionTexts = findDefinitions(tokenizeText(excludedText), index.definitions)
+    .filter(({ value }) => findSubjectMentions(value.term, search).length > 0)
+    .map(({ value }) => value.clause.quote.text);
+  return (
+    compareThresholds(question.tokens, excludedText) ??
+    compareThresholds(question.tokens, definitionTexts.join("\n"))
+  );
 }
 
 export function findExclusionScope({ clause }: Candidate, search: Search): ExclusionScope {

@@ -15,6 +15,7 @@ describe("compareThresholds", () => {
   it.each([
     ["away for 2 weeks", "empty for more than 30 days"],
     ["a stove that is 14 years old", "stoves under ten years old"],
+    ["delayed 3 hours", "£20 for each full 12 hours"],
     ["a 600cc motorbike", "engines not exceeding 250cc"],
   ])("finds that %j fails %j", (question, clauseText) => {
     expect(compareThresholds(tokenizeText(question), clauseText)).toBe("unmet");

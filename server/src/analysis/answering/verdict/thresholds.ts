@@ -39,7 +39,7 @@ const UNIT_MODIFIERS = new Set(["consecutive", "continuous", "complete", "full",
 const PLURAL_ENDING = /s$/;
 const AGE_SUFFIX = /^(?:old|ago|of age)\b/;
 const LOWER_BOUND_PREFIX =
-  /\b(?:(?:more|longer|older|greater|deeper) than|over|exceed(?:s|ing)?|at least|excess of|beyond)$/;
+  /\b(?:(?:more|longer|older|greater|deeper) than|over|exceed(?:s|ing)?|at least|excess of|beyond|after|for each|for every)$/;
 const UPPER_BOUND_PREFIX =
   /\b(?:(?:less|shorter|younger|not? more|no longer) than|under|up to|not exceed(?:ing)?)$/;
 const LOWER_BOUND_SUFFIX = /\bor (?:more|longer|over|older)\b/;
