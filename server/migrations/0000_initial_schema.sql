@@ -138,7 +138,7 @@ CREATE TABLE "insights" (
 --> statement-breakpoint
 CREATE TABLE "pending_analyses" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"requested_at" timestamp (3) with time zone NOT NULL
+	"due_on" date DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "policies" (
@@ -165,6 +165,7 @@ CREATE TABLE "policies" (
 	"failure_reason" "failure_reason",
 	"unreadable_pages" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"skip_unreadable_pages" boolean DEFAULT false NOT NULL,
+	"needs_ocr" boolean DEFAULT false NOT NULL,
 	"page_count" integer DEFAULT 0 NOT NULL,
 	"processed_page_count" integer DEFAULT 0 NOT NULL,
 	"queued_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -200,7 +201,7 @@ CREATE TABLE "citations" (
 	"document_id" uuid NOT NULL,
 	"page" integer NOT NULL,
 	"quote" text NOT NULL,
-	"details" jsonb NOT NULL,
+	"details" json NOT NULL,
 	CONSTRAINT "citations_question_id_sort_index_pk" PRIMARY KEY("question_id","sort_index")
 );
 --> statement-breakpoint
@@ -209,6 +210,7 @@ CREATE TABLE "questions" (
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "questions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
 	"scope_policy_id" uuid,
+	"policy_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"idempotency_key" text,
 	"text" text NOT NULL,
 	"answer" text NOT NULL,
@@ -288,4 +290,5 @@ CREATE INDEX "citations_policy_id_index" ON "citations" USING btree ("policy_id"
 CREATE INDEX "citations_document_id_index" ON "citations" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "questions_user_id_sequence_index" ON "questions" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "questions_scope_policy_id_index" ON "questions" USING btree ("scope_policy_id");--> statement-breakpoint
+CREATE INDEX "questions_policy_ids_index" ON "questions" USING gin ("policy_ids");--> statement-breakpoint
 CREATE INDEX "users_plan_renews_at_index" ON "users" USING btree ("plan_renews_at");

@@ -1,1 +1,0 @@
-ALTER TABLE "policies" ADD COLUMN "needs_ocr" boolean DEFAULT false NOT NULL;
