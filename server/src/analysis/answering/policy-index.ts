@@ -6,7 +6,6 @@ import type { PhraseMatcher } from "../lexicon/phrase-matcher.ts";
 import { STOP_WORDS } from "../lexicon/stop-words.ts";
 import { stemWord, tokenizeText } from "../lexicon/tokens.ts";
 import type { PolicyType } from "../policy.types.ts";
-
 import { createDefinitionMatcher, type Definition } from "./defined-terms.ts";
 
 export const CLAUSE_FIELDS = ["body", "context", "heading"] as const;

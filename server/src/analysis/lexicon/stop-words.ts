@@ -46,10 +46,12 @@ export const BACKGROUND_WORDS =
  * Comma-separated phrases whose words lose their own meaning in a question: "chip in" is no chipped
  * windscreen, and "ill need" is "I'll need" without its apostrophe.
  */
-export const IDIOMS = `and ill, but ill, so ill, think ill, ill be, ill get, ill have, ill lose, ill miss,
-  ill need, by the way, chip in, drop off, drop by, end up, fall under, fall within, fed up,
-  for good, give up, go up to, going up in, hit my account, hit the limit, in charge, in case,
-  in the end, left with, left over, lost track, on top of, pick up, sick of, up in the air, wind up`;
+export const IDIOMS = `and ill, break the bank, but ill, by the way, chip in, cut my losses,
+  drop by, drop off, drop to, end up, fall under, fall within, fed up, for good, give up,
+  go up to, going up in, hit my account, hit the limit, ill be, ill get, ill have, ill lose,
+  ill miss, ill need, in case, in charge, in the end, left over, left with, lost track,
+  on top of, pick up, put down a deposit, put down as, sick of, so ill, think ill, up in the air,
+  wind up`;
 
 export function isSubjectWord(word: string): boolean {
   return !STOP_WORDS.has(word) && !QUESTION_FILLER_WORDS.has(word);

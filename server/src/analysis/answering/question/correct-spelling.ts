@@ -4,6 +4,7 @@ import { QUESTION_FILLER_WORDS, STOP_WORDS } from "../../lexicon/stop-words.ts";
 import { stemWord, type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import type { WordVectors } from "../word-vectors.ts";
 
+/** A shorter word is one edit away from too many others. */
 const MIN_WORD_LENGTH = 4;
 const MIN_TWO_EDIT_WORD_LENGTH = 8;
 const MAX_EDIT_DISTANCE = 2;
@@ -27,7 +28,7 @@ function findCorrection(word: string, wordVectors: WordVectors): string | undefi
   const candidates = [...dictionary.fuzzyGet(word, MAX_EDIT_DISTANCE)]
     .map(([candidate, [, distance]]) => ({
       candidate,
-      // Levenshtein distance counts swapped letters as two edits, but they are the likeliest slip.
+      // Levenshtein distance counts swapped letters as two edits, but they are the most common typing error.
       editCount: sortLetters(candidate) === sortLetters(word) ? 0 : distance,
       rank: wordVectors.findRank(candidate) ?? Number.MAX_SAFE_INTEGER,
     }))

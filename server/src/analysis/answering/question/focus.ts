@@ -4,6 +4,7 @@ const QUESTION_WORDS = new Set("what whats who whos how which where".split(" "))
 const AUXILIARY_VERBS = new Set("am is are do does can could will would should must".split(" "));
 /** Words after an auxiliary verb that show that it comes before its subject. */
 const SUBJECT_OPENINGS = new Set("i we you they it he she there that this my our the".split(" "));
+/** Words that open a subordinate clause, which ends the focus. */
 const SUBORDINATORS = new Set(
   "due if when while whilst after because since as but cos cause once before".split(" "),
 );

@@ -32,7 +32,7 @@ export interface ParsedQuestion {
  * How a search term relates to the question's words. `partial` is one word of a phrase, and
  * `neighbour` is a word with a similar vector.
  */
-export type TermRelation = "literal" | "concept" | "broader" | "partial" | "neighbour";
+type TermRelation = "literal" | "concept" | "broader" | "partial" | "neighbour";
 
 export interface SearchTerm {
   /** Index keys that must all be in one field of a clause. */

@@ -9,12 +9,12 @@ import type { Candidate, Search, TermMatch } from "./retrieval.types.ts";
 
 /** Fitted together, as docs/answering.md describes, so the sum is the log odds of an answer. */
 const EVIDENCE_WEIGHTS = {
-  intercept: -5.2,
-  rankingScore: 0.56,
+  intercept: -5.6,
+  rankingScore: 0.58,
   askedConceptShare: 3.1,
-  sharedBigrams: 3.3,
-  matchedRarity: 1.8,
-  missingFocus: -1.9,
+  sharedBigrams: 3.2,
+  matchedRarity: 2,
+  missingFocus: -2,
   missingConcept: -3.8,
   opensWithStory: 1.9,
   policyLength: -1.6,

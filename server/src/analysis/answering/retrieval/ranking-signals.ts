@@ -1,6 +1,6 @@
 import { groupBy } from "../../group-by.ts";
 import { STOP_WORDS } from "../../lexicon/stop-words.ts";
-import type { ClauseField, IndexedClause } from "../policy-index.ts";
+import type { ClauseField } from "../policy-index.ts";
 import { computeClauseSignals } from "./clause-signals.ts";
 import { isEvidence, matchClauses, selectBestMatches, sumBestMatches } from "./match-clauses.ts";
 import { getSubjectFacets } from "./matched-share.ts";
@@ -33,11 +33,12 @@ function getJointRelevance(clauses: RelevantClause[]): number {
   return sumBestMatches(matches, getMatchValue);
 }
 
-function findRelevantClauses({ facets, index }: Search): Map<IndexedClause, RelevantClause> {
-  const relevantClauses = new Map<IndexedClause, RelevantClause>();
+/** Returns the clauses that have a search term, keyed by clause index. */
+function findRelevantClauses({ facets, index }: Search): Map<number, RelevantClause> {
+  const relevantClauses = new Map<number, RelevantClause>();
   for (const [clause, matches] of matchClauses(facets, index)) {
     const bestMatches = selectBestMatches(matches, getMatchValue);
-    relevantClauses.set(clause, {
+    relevantClauses.set(clause.index, {
       clause,
       matches,
       bestMatches,
@@ -45,6 +46,19 @@ function findRelevantClauses({ facets, index }: Search): Map<IndexedClause, Rele
     });
   }
   return relevantClauses;
+}
+
+/** Returns the relevant clauses around `clauseIndex`, its own included. */
+function findNearbyClauses(
+  clauseIndex: number,
+  relevantClauses: Map<number, RelevantClause>,
+): RelevantClause[] {
+  const nearbyClauses: RelevantClause[] = [];
+  for (let offset = -NEARBY_CLAUSE_COUNT; offset <= NEARBY_CLAUSE_COUNT; offset += 1) {
+    const nearbyClause = relevantClauses.get(clauseIndex + offset);
+    if (nearbyClause) nearbyClauses.push(nearbyClause);
+  }
+  return nearbyClauses;
 }
 
 /** A section states its rule first, so a later clause that matches no better is usually a detail. */
@@ -81,13 +95,7 @@ export function findCandidateSignals(search: Search): Omit<Candidate, "score">[]
     const headingMatches = matches.filter(
       (match) => match.field === "heading" && isEvidence(match),
     );
-    const nearbyClauses = search.index.clauses
-      .slice(
-        Math.max(0, clause.index - NEARBY_CLAUSE_COUNT),
-        clause.index + NEARBY_CLAUSE_COUNT + 1,
-      )
-      .map((nearbyClause) => relevantClauses.get(nearbyClause))
-      .filter((nearbyClause) => nearbyClause !== undefined);
+    const nearbyClauses = findNearbyClauses(clause.index, relevantClauses);
     // Object.assign is several times faster here than spreading into a new object.
     return Object.assign(computeClauseSignals(candidate, stems, search), {
       relevance,

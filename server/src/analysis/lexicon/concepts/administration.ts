@@ -12,7 +12,7 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       deducted from my claim, I contribute, I have to contribute, my pocket, out of pocket,
       do I owe, will I owe, would I owe, I chip in, I have to chip in, comes off my claim,
       come off the payout, my bit, my part, my portion, put towards, pay out myself, shell out,
-      on the hook for, my end`,
+      on the hook for`,
   },
   voluntary_excess: {
     kind: "administration",
@@ -411,9 +411,9 @@ export const ADMINISTRATION_CONCEPTS: ConceptTable = {
       keep us informed, changes we need to know, must tell us, must notify`,
     triggers: `need to tell, have to tell, should I tell, forgot to mention, did not mention,
       did not tell, did not declare, declare, let them know, let you know, wrong information,
-      keep quiet, lied about, lie about, hid, never told, never mentioned, left out, left off,
-      forgot to tell, forgot to declare, failed to mention, not tell them, not tell you,
-      need to know about, have to mention, fibbed`,
+      keep quiet, lied about, lie about, hid, never told, never mentioned, forgot to tell,
+      forgot to declare, failed to mention, not tell them, not tell you, need to know about,
+      have to mention, fibbed, left it off the form, left off the form`,
   },
   fraud: {
     kind: "circumstance",

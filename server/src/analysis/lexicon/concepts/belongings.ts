@@ -575,7 +575,7 @@ export const BELONGINGS_CONCEPTS: ConceptTable = {
     kind: "circumstance",
     label: "lending to someone",
     terms: "entrusted, loaned, lent, hired out, someone other than you",
-    triggers: "lend, lent it, borrowed my, borrows my, using my",
+    triggers: "lend, lent it, borrowed my, borrows my",
     policyTypes: ["other"],
   },
   cleaning_damage: {

@@ -26,7 +26,9 @@ export const HEALTH_CONCEPTS: ConceptTable = {
     terms: `hospital, hospitalisation, inpatient, in patient, =admitted, admission, hospital stay,
       confinement, hospitalise`,
     triggers: `kept in, overnight stay, stay overnight, ward, hospitalised, laid up,
-      stay at the vets, kept in overnight, overnight in hospital, on a drip, in for a night`,
+      stay at the vets, kept in overnight, overnight in hospital, on a drip, in for a night,
+      was taken to hospital, got taken to hospital, been taken to hospital, is taken to hospital,
+      gets taken to hospital, were taken to hospital`,
     broader: ["medical_expenses"],
   },
   hospital_room: {

@@ -9,8 +9,8 @@ export const LIFE_CONCEPTS: ConceptTable = {
     triggers: `pass away, passed away, passes away, dead, killed, kick the bucket, when I am gone,
       not survive, pass on, lose my life, drop dead, bereavement, dad passed, mum passed,
       mom passed, has passed, croak, snuff it, pop my clogs, something happens to me,
-      anything happens to me, no longer around, not around, after I am gone, if I am gone, murdered,
-      drowned, widow, widowed, husband passed, wife passed, partner passed`,
+      anything happens to me, no longer around, after I am gone, if I am gone, murdered, drowned,
+      widow, widowed, husband passed, wife passed, partner passed`,
   },
   death_benefit: {
     kind: "benefit",
@@ -104,7 +104,7 @@ export const LIFE_CONCEPTS: ConceptTable = {
     label: "funeral costs",
     terms: `funeral, burial, cremation, cremate, bury, final expenses, funeral advancement,
       funeral benefit, bereavement benefit`,
-    triggers: "undertaker, headstone, wake, urn, casket, memorial service, send off",
+    triggers: "undertaker, headstone, urn, casket, memorial service, send off, the wake",
   },
   beneficiary: {
     kind: "administration",

@@ -87,7 +87,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
       smash, crack, drop, hole in, crushed, ran over my, bent, buckled, bend, football through,
       ball through, spilt, tore, squashed, fell out of my hand, slipped out of my hand,
       slipped from my hand, fell on the floor, knocked off, pulled down, scribbled, nail polish,
-      nail varnish, felt tip, ink, nail through, in pieces, in half, butterfingers`,
+      nail varnish, felt tip, ink, nail through, in pieces, butterfingers`,
     broader: ["damage"],
     impliedBy: [
       ["breaking", "belongings"],
@@ -446,8 +446,8 @@ export const PERIL_CONCEPTS: ConceptTable = {
       will not switch on, will not charge, playing up, faulty, =seized, blown engine, engine blows,
       engine fails, engine dies, not turning on, keeps crashing, glitch, not turn on, not switch on,
       not boot, not charging, frozen screen, bricked, stalled, cut out, cuts out, went dead,
-      is dead, stopped charging, quit working, acting up, on the fritz, given up, does not work,
-      will not work, car died, car dies, van died, it died`,
+      is dead, stopped charging, quit working, acting up, on the fritz, does not work,
+      will not work, car died, car dies, van died, it died, given up the ghost, gave up the ghost`,
     impliedBy: [
       ["appliance", "death"],
       ["boiler", "death"],
@@ -588,7 +588,7 @@ export const PERIL_CONCEPTS: ConceptTable = {
     terms: `drug abuse, drug use, drugs, narcotic, controlled substance, substance abuse, solvent,
       illegal substance`,
     triggers: `=stoned, high on, weed, cannabis, marijuana, cocaine, ecstasy, meth, overdose,
-      edibles, mushrooms, ketamine, heroin, mdma, lsd, a joint, spliff, got high, was high,
+      edibles, mushrooms, ketamine, heroin, mdma, lsd, a joint, spliff, got high,
       recreational drugs`,
   },
   unattended: {
