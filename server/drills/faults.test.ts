@@ -110,7 +110,7 @@ describe("while SMTP is down", () => {
 });
 
 describe("while the storage is unwritable", () => {
-  /** Permissions do not stop root, so a file takes the directory's name. Returns the repair. */
+  /** Permissions do not stop root, so a file takes the directory's name. Returns a function that undoes this. */
   async function breakStorage() {
     const directory = deployment.dependencies.storage.originalsDirectory;
     await rename(directory, `${directory}.moved`);

@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib";
 import { LiteParse } from "@llamaindex/liteparse";
 import sharp from "sharp";
 import { FULL_FRAME, mapQuad } from "../src/analysis/parsing/geometry.ts";
@@ -5,6 +6,8 @@ import { toSharp } from "../src/analysis/parsing/image/page-source.ts";
 import { createInverseProjection } from "../src/analysis/parsing/image/projection.ts";
 import { warpRaster } from "../src/analysis/parsing/image/warp.ts";
 import type { Quad } from "../src/analysis/parsing/parsing.types.ts";
+
+const PNG_HEADER_OFFSETS = { type: 12, width: 16, height: 20, checksum: 29 };
 
 /** Where the sheet lies in a photo: turned by a few degrees, and narrower at the top. */
 const SHEET_CORNERS: Quad = [
@@ -48,4 +51,14 @@ export async function createPhoto(
     .composite([{ input: Buffer.from(shadow) }])
     .jpeg()
     .toBuffer();
+}
+
+/** Returns a copy of `png` whose header declares a square of `sidePx`. */
+export function declarePngSize(png: Buffer, sidePx: number): Buffer {
+  const { type, width, height, checksum } = PNG_HEADER_OFFSETS;
+  const bytes = Buffer.from(png);
+  bytes.writeUInt32BE(sidePx, width);
+  bytes.writeUInt32BE(sidePx, height);
+  bytes.writeUInt32BE(crc32(bytes.subarray(type, checksum)), checksum);
+  return bytes;
 }

@@ -11,7 +11,7 @@ export const SCHEDULE_LINES = [
 ];
 export const SCHEDULE_TEXT = SCHEDULE_LINES.join(" ");
 
-export type DrawPdf = (pdf: PDFKit.PDFDocument) => void;
+type DrawPdf = (pdf: PDFKit.PDFDocument) => void;
 
 export function createPdf(
   draw: DrawPdf = drawSchedule,

@@ -1,7 +1,6 @@
-import { buffer } from "node:stream/consumers";
-import PdfDocument from "pdfkit";
 import sharp from "sharp";
 import { renderSampleDocument } from "../dev/samples/sample-documents.ts";
+import { createPdf } from "./pdf-files.ts";
 
 // Read before any test moves the clock, because all the tests of a worker share the rendered files.
 const today = new Date();
@@ -14,11 +13,14 @@ export async function createSampleFile(sampleName) {
 }
 
 export async function createPdfFile(text, { pageCount = 1, userPassword } = {}) {
-  const pdf = new PdfDocument({ userPassword });
-  pdf.text(text);
-  for (let page = 2; page <= pageCount; page++) pdf.addPage();
-  pdf.end();
-  return { name: "document.pdf", bytes: await buffer(pdf) };
+  const bytes = await createPdf(
+    (pdf) => {
+      pdf.text(text);
+      for (let page = 2; page <= pageCount; page++) pdf.addPage();
+    },
+    { size: "LETTER", margin: 72, userPassword },
+  );
+  return { name: "document.pdf", bytes };
 }
 
 /** A readable English PDF that is not about insurance, so its policy fails. */

@@ -41,7 +41,7 @@ const STATUS_BY_ERROR_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
-export const planLimitSchema = z
+const planLimitSchema = z
   .enum(["policies", "pdfs", "questions", "reminders", "household"])
   .meta({ id: "PlanLimit" });
 

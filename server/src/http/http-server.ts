@@ -6,7 +6,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Node.js allows 5 minutes, less than a large upload takes on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Refuses new connections and gives running requests `SHUTDOWN_TIMEOUT_MS` to finish. */
   stop(): Promise<void>;

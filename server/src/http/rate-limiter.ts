@@ -5,7 +5,7 @@ import { computeKeyedHash } from "../modules/auth/tokens.ts";
 import { ApiError } from "./api-error.ts";
 
 // Limits per IP address are generous, because a mobile carrier puts many users behind one address.
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   signInMailPerEmail: { points: 5, duration: 15 * secondsInMinute },
   dailySignInMailPerEmail: { points: 30, duration: secondsInDay },
   signInMailPerIp: { points: 100, duration: secondsInHour },

@@ -6,7 +6,7 @@ import { createTasks, CRONTAB } from "./tasks.ts";
 const GENERAL_JOB_CONCURRENCY = 8;
 const OCR_JOB_CONCURRENCY = 4;
 
-export interface JobRunner {
+interface JobRunner {
   /** Hands running policies back to the queue and waits for the other running jobs. */
   stop(): Promise<void>;
 }

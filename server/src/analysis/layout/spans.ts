@@ -1,4 +1,5 @@
 import type { Box, Span, TextRange } from "../quote.types.ts";
+import { clampValue } from "../statistics.ts";
 import { getBoundingBox, isOnSameLine } from "./geometry.ts";
 import type { PageText } from "./layout.types.ts";
 
@@ -6,8 +7,8 @@ const FRACTION_DECIMALS = 4;
 
 /** Returns a part of `span`. The offsets are relative to `span.text` and are clamped to it. */
 export function sliceSpan(span: Span, startOffset: number, endOffset: number): Span {
-  const start = Math.min(Math.max(startOffset, 0), span.text.length);
-  const end = Math.min(Math.max(endOffset, start), span.text.length);
+  const start = clampValue(startOffset, 0, span.text.length);
+  const end = clampValue(endOffset, start, span.text.length);
   return {
     documentId: span.documentId,
     page: span.page,
@@ -43,5 +44,5 @@ export function getHighlightBoxes(
 }
 
 function toFraction(length: number, pageLength: number): number {
-  return Number(Math.min(Math.max(length / pageLength, 0), 1).toFixed(FRACTION_DECIMALS));
+  return Number(clampValue(length / pageLength, 0, 1).toFixed(FRACTION_DECIMALS));
 }

@@ -1,4 +1,4 @@
-import { clampValue } from "./statistics.ts";
+import { clampValue } from "../statistics.ts";
 
 /**
  * Decides which of a line's consecutive words are bold. `evidence` is positive for bold and negative

@@ -1,4 +1,11 @@
-import { getHorizontalOverlap, isOnSameLine } from "../layout/geometry.ts";
+import {
+  getBottom,
+  getCenterX,
+  getCenterY,
+  getHorizontalOverlap,
+  getRight,
+  isOnSameLine,
+} from "../layout/geometry.ts";
 import type { Box } from "../quote.types.ts";
 import type { Point, Quad } from "./parsing.types.ts";
 
@@ -35,9 +42,9 @@ export function getWordTop(baseline: number, fontHeight: number): number {
 }
 
 export function containsCenter(outer: Box, inner: Box): boolean {
-  const x = inner.x + inner.width / 2;
-  const y = inner.y + inner.height / 2;
-  return x >= outer.x && x <= outer.x + outer.width && y >= outer.y && y <= outer.y + outer.height;
+  const x = getCenterX(inner);
+  const y = getCenterY(inner);
+  return x >= outer.x && x <= getRight(outer) && y >= outer.y && y <= getBottom(outer);
 }
 
 /** Relabels the corners of a page whose content appears turned clockwise by `quarterTurns`. */

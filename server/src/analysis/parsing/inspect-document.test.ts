@@ -1,7 +1,6 @@
-import { crc32 } from "node:zlib";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
-import { createScan } from "../../../test/image-files.ts";
+import { createScan, declarePngSize } from "../../../test/image-files.ts";
 import { setUpParser } from "../../../test/parser-harness.ts";
 import { createPdf } from "../../../test/pdf-files.ts";
 import { DocumentRejectedError } from "./document-rejected-error.ts";
@@ -11,12 +10,8 @@ const pdf = await createPdf();
 const png = await createScan(pdf);
 const jpeg = await sharp(png).jpeg().toBuffer();
 
-async function declarePngSize(width, height, pngOptions = {}) {
-  const bytes = await sharp(png).ensureAlpha().png(pngOptions).toBuffer();
-  bytes.writeUInt32BE(width, 16);
-  bytes.writeUInt32BE(height, 20);
-  bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
-  return bytes;
+async function createOversizedPng(sidePx, pngOptions = {}) {
+  return declarePngSize(await sharp(png).ensureAlpha().png(pngOptions).toBuffer(), sidePx);
 }
 
 describe("inspectDocument", () => {
@@ -52,13 +47,13 @@ describe("inspectDocument", () => {
     [
       "an interlaced image too large to decode",
       "image_too_large",
-      () => declarePngSize(10_500, 10_500, { progressive: true }),
+      () => createOversizedPng(10_500, { progressive: true }),
     ],
-    ["an image of 121 megapixels", "image_too_large", () => declarePngSize(11_000, 11_000)],
+    ["an image of 121 megapixels", "image_too_large", () => createOversizedPng(11_000)],
     [
       "a small file that declares 10 gigapixels",
       "image_too_large",
-      () => declarePngSize(100_000, 100_000),
+      () => createOversizedPng(100_000),
     ],
   ])("refuses %s with %s", async (_, code, createBytes) => {
     const inspection = parser.inspectDocument(await saveFile(await createBytes()));

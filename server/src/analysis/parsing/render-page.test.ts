@@ -3,8 +3,8 @@ import { describe, expect, it } from "vitest";
 import { createPhoto, createScan } from "../../../test/image-files.ts";
 import { findWord, setUpParser } from "../../../test/parser-harness.ts";
 import { createPdf, drawSchedule } from "../../../test/pdf-files.ts";
+import { getMedian } from "../statistics.ts";
 import { containsCenter } from "./geometry.ts";
-import { getMedian } from "./statistics.ts";
 
 const { parser, saveDocument } = setUpParser();
 

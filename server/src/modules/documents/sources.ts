@@ -1,10 +1,10 @@
 import { and, eq, getTableColumns, or } from "drizzle-orm";
 import type { PageText } from "../../analysis/layout/layout.types.ts";
 import { getHighlightBoxes } from "../../analysis/layout/spans.ts";
+import { getPageKey } from "../../analysis/page-key.ts";
 import type { Box, Quote, Span } from "../../analysis/quote.types.ts";
 import type { Database } from "../../db/database.ts";
 import { documentPages, documents } from "../../db/schema/documents.ts";
-import type { PageReference } from "../../db/schema/policies.ts";
 import type { Source } from "./sources.schemas.ts";
 
 type PolicyPage = PageText & { policyId: string };
@@ -13,10 +13,6 @@ type PolicyPage = PageText & { policyId: string };
 export interface SourceResolver {
   isVerbatim(span: Span): boolean;
   createSource(quote: Quote): Source;
-}
-
-export function getPageKey({ documentId, page }: PageReference): string {
-  return `${documentId}/${page}`;
 }
 
 export function createSourceResolver(pages: PolicyPage[]): SourceResolver {

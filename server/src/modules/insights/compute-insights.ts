@@ -13,7 +13,7 @@ import type { InsightDetails } from "./insights.schemas.ts";
 
 const RENEWAL_EVIDENCE_COUNT = 3;
 
-export interface ComputedInsight extends Pick<
+interface ComputedInsight extends Pick<
   InsightRow,
   "key" | "kind" | "policyIds" | "title" | "body" | "estSavingYearly" | "currency" | "details"
 > {

@@ -1,9 +1,9 @@
 import { extractPolicy } from "../../analysis/extraction/extract-policy.ts";
 import type { PolicyExtraction } from "../../analysis/extraction/extraction.types.ts";
 import type { PageText } from "../../analysis/layout/layout.types.ts";
+import { getPageKey } from "../../analysis/page-key.ts";
 import type { ImageCorrection, ParsedDocument } from "../../analysis/parsing/parsing.types.ts";
 import type { FailureReason, PageReference, PolicyRow } from "../../db/schema/policies.ts";
-import { getPageKey } from "../documents/sources.ts";
 import { MAX_AMOUNT } from "../policies/policies.schemas.ts";
 
 export interface ReadyOutcome {

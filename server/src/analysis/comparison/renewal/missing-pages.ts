@@ -1,4 +1,5 @@
 import { groupBy } from "../../group-by.ts";
+import { getPageKey } from "../../page-key.ts";
 import type { Provision } from "./provisions.ts";
 import { findMissingWords, isComparable, type VersionIndex } from "./version-index.ts";
 import { isContentWord } from "./wording.ts";
@@ -26,9 +27,7 @@ export function findMissingPageProvisions(
 
 function groupByPage(version: VersionIndex): Provision[][] {
   const provisions = version.provisions.filter((provision) => isComparable(version, provision));
-  return [
-    ...groupBy(provisions, ({ clause: { quote } }) => `${quote.documentId}/${quote.page}`).values(),
-  ];
+  return [...groupBy(provisions, ({ clause }) => getPageKey(clause.quote)).values()];
 }
 
 function isMissingPage(provisions: Provision[], otherVersion: VersionIndex): boolean {

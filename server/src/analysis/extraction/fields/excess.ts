@@ -9,7 +9,7 @@ import type { SourceDocument } from "./source-document.types.ts";
 /** Sections that all have one excess make it the general one, from this many up. */
 const MIN_AGREEING_SECTION_COUNT = 3;
 
-export interface Excess {
+interface Excess {
   amount: ExtractedValue<number>;
   parts: ExcessPart[];
 }

@@ -1,5 +1,6 @@
 import { groupBy } from "../../group-by.ts";
 import { INSURER_BRANDS } from "../../lexicon/insurer-brands.ts";
+import { sumBy } from "../../statistics.ts";
 import { splitSentences } from "../clauses/sentences.ts";
 import { getNameKey } from "./company-names.ts";
 import type { ExtractedValue } from "./fields.types.ts";
@@ -87,7 +88,7 @@ function scoreName(key: string, mentions: InsurerMention[], domains: string[]): 
       ? domain === key || domain === `${key}insurance`
       : domain.includes(key),
   );
-  const signalScore = [...signals].reduce((sum, signal) => sum + SIGNAL_SCORES[signal], 0);
+  const signalScore = sumBy([...signals], (signal) => SIGNAL_SCORES[signal]);
   return signalScore + Number(hasDomain) * DOMAIN_SCORE + Math.log(mentions.length);
 }
 

@@ -1,6 +1,7 @@
 import { type Market, MARKETS } from "../../lexicon/markets.ts";
 import { createPhraseMatcher } from "../../lexicon/phrase-matcher.ts";
 import type { Token } from "../../lexicon/tokens.ts";
+import { sumBy } from "../../statistics.ts";
 import { countValues } from "./ranking.ts";
 
 const CUE_SCORES = { strong: 4, address: 3, weak: 1, currency: 6 };
@@ -33,7 +34,7 @@ interface MarketEvidence {
 export function detectMarket({ text, tokens, mainCurrency }: MarketEvidence): Market | null {
   const cues = countValues(cueMatcher.findLongestMatches(tokens).map((match) => match.value));
   const scoreMarket = (market: Market): number =>
-    cues.reduce((sum, { value }) => sum + (value.market === market ? value.score : 0), 0) +
+    sumBy(cues, ({ value }) => (value.market === market ? value.score : 0)) +
     (market.addressPattern.test(text) ? CUE_SCORES.address : 0) +
     (market.currency === mainCurrency ? CUE_SCORES.currency : 0);
 

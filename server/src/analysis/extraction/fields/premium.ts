@@ -28,7 +28,7 @@ const TERM_PRICED_TYPES: PolicyType[] = ["car", "home", "contents", "travel", "l
 const FREQUENCY_LABEL_PATTERN =
   /\b(?:(?:payment|premium|billing|instal?lment) (?:frequency|mode|method|plan|interval|basis|type)|(?:frequency|mode|method) of (?:premium )?payments?|^frequency|^payable|premiums? (?:is |are )?(?:payable|paid|due)|how (?:often )?you pay)\b/i;
 
-export interface Premium {
+interface Premium {
   amount: Money;
   period: PremiumPeriod | null;
   quote: Quote;

@@ -1,3 +1,4 @@
+import { sumBy } from "../../statistics.ts";
 import type { Price } from "./prices.ts";
 import { filterHighest } from "./ranking.ts";
 
@@ -65,6 +66,6 @@ function isGrandTotal({ label, amount, isSubtotal, quote }: Price, parts: Price[
       .filter((part) => part.quote.page === quote.page && part.amount.value < amount.value)
       .map((part) => part.amount.value),
   );
-  const sum = [...values].reduce((total, value) => total + value, 0);
+  const sum = sumBy([...values], (value) => value);
   return amount.value <= sum * MAX_GRAND_TOTAL_RATIO;
 }

@@ -8,6 +8,7 @@ import {
 } from "../../lexicon/products.ts";
 import { type Token, tokenizeText } from "../../lexicon/tokens.ts";
 import type { PolicyType, PremiumPeriod } from "../../policy.types.ts";
+import { sumBy } from "../../statistics.ts";
 import { findTitles } from "./document-kinds.ts";
 import { findLabelledTexts } from "./labelled-text.ts";
 import { countValues, filterHighest } from "./ranking.ts";
@@ -41,7 +42,7 @@ export function detectProduct(
 ): Product {
   const scores = documents.flatMap(scoreCues);
   const getScore = (product: Product): number =>
-    scores.reduce((sum, cue) => sum + (cue.product === product ? cue.score : 0), 0);
+    sumBy(scores, (cue) => (cue.product === product ? cue.score : 0));
   const [best] = filterHighest(PRODUCTS, getScore);
   const product = best && getScore(best) >= MIN_PRODUCT_SCORE ? best : GENERIC_PRODUCT;
   const type =

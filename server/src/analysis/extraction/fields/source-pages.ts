@@ -1,4 +1,5 @@
 import type { Block, DocumentLayout } from "../../layout/layout.types.ts";
+import { getPageKey } from "../../page-key.ts";
 import type { Span } from "../../quote.types.ts";
 import { buildFragments, type Fragment } from "./fragments.ts";
 
@@ -30,8 +31,4 @@ export function buildSourcePages(layout: DocumentLayout): SourcePage[] {
       getHeading: (block) => layout.blocks[block.headingIndexes.at(-1) ?? -1]?.span ?? null,
     };
   });
-}
-
-function getPageKey({ documentId, page }: Pick<Span, "documentId" | "page">): string {
-  return `${documentId}/${page}`;
 }

@@ -1,4 +1,5 @@
 import { findSentenceRole } from "../../lexicon/role-cues.ts";
+import { sumBy } from "../../statistics.ts";
 import { isAccentColor } from "../colors.ts";
 import { getHorizontalOverlap } from "../geometry.ts";
 import { isLargerFont, isValueLine } from "../lines/text-line.ts";
@@ -70,7 +71,7 @@ function pairWithCellsBelow(
 }
 
 function canBeHeaderRow(cells: DraftCell[]): boolean {
-  const wordCount = cells.reduce((count, cell) => count + countWords(cell.text), 0);
+  const wordCount = sumBy(cells, (cell) => countWords(cell.text));
   return (
     wordCount <= MAX_MEAN_HEADER_WORD_COUNT * cells.length &&
     !cells[0]?.text.endsWith(":") &&

@@ -1,4 +1,5 @@
 import type { Box } from "../../quote.types.ts";
+import { sumBy } from "../../statistics.ts";
 import { getRight, type Interval } from "../geometry.ts";
 import { findGenericRole } from "../heading-text.ts";
 import { assignColumnHeaders, continuesTable, stackHeaders } from "./column-headers.ts";
@@ -43,9 +44,8 @@ export function interruptTable(table: OpenTable, blocks: DraftBlock[]): void {
   const hasNewHeader = blocks.some(
     (block) => block.kind === "heading" && block.box.x >= valueColumnX,
   );
-  const lineCount = blocks
-    .filter((block) => block.box.x < valueColumnX)
-    .reduce((count, block) => count + block.lines.length, 0);
+  const leftBlocks = blocks.filter((block) => block.box.x < valueColumnX);
+  const lineCount = sumBy(leftBlocks, (block) => block.lines.length);
   if (hasNewHeader || lineCount > MAX_TABLE_NOTE_LINE_COUNT) closeTable(table);
   else if (!isPairedTable(table)) table.proseColumns = [];
 }

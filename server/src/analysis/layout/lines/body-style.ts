@@ -1,3 +1,4 @@
+import { findDominantKey, sumBy } from "../../statistics.ts";
 import type { TextLine } from "./text-line.ts";
 
 /** A page with fewer words, such as a cover, shows no body text of its own. */
@@ -17,7 +18,7 @@ export function measureBodyStyle(lines: TextLine[]): BodyStyle {
 
 /** A page of small print doesn't turn text of the document's usual size into headings. */
 export function measurePageBodyStyle(lines: TextLine[], documentStyle: BodyStyle): BodyStyle {
-  const wordCount = lines.reduce((count, line) => count + line.words.length, 0);
+  const wordCount = sumBy(lines, (line) => line.words.length);
   if (wordCount < MIN_PAGE_WORD_COUNT) return documentStyle;
   const pageStyle = measureBodyStyle(lines);
   return { ...pageStyle, fontHeight: Math.max(pageStyle.fontHeight, documentStyle.fontHeight) };
@@ -31,10 +32,5 @@ function findMostFrequent<Value>(
   lines: TextLine[],
   getValue: (line: TextLine) => Value,
 ): Value | undefined {
-  const wordCounts = new Map<Value, number>();
-  for (const line of lines) {
-    const value = getValue(line);
-    wordCounts.set(value, (wordCounts.get(value) ?? 0) + line.words.length);
-  }
-  return [...wordCounts].sort((first, second) => second[1] - first[1])[0]?.[0];
+  return findDominantKey(lines, getValue, (line) => line.words.length);
 }

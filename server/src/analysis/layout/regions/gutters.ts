@@ -1,3 +1,4 @@
+import { sumBy } from "../../statistics.ts";
 import {
   getBottom,
   getBoundingBox,
@@ -54,9 +55,10 @@ export function findTallestGutter(strips: Strip[], separators: Separators): Gutt
       for (const gap of tracedGaps) visitedGaps.add(gap);
       if (!isSupported(gutter, tracedGaps, strips, separators)) continue;
       const trimmed = trimGutter(gutter, strips, separators);
-      const height = strips
-        .slice(trimmed.startIndex, trimmed.endIndex)
-        .reduce((sum, strip) => sum + strip.height, 0);
+      const height = sumBy(
+        strips.slice(trimmed.startIndex, trimmed.endIndex),
+        (strip) => strip.height,
+      );
       if (height > tallestHeight) [tallest, tallestHeight] = [trimmed, height];
     }
   }

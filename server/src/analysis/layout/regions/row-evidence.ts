@@ -1,3 +1,4 @@
+import { sumBy } from "../../statistics.ts";
 import { isAccentColor } from "../colors.ts";
 import { getCenterY, getVerticalOverlap, isOnSameLine } from "../geometry.ts";
 import {
@@ -147,7 +148,7 @@ function hasAlignedParagraphs(leftLines: TextLine[], rightLines: TextLine[]): bo
     return alignedStarts.length >= MIN_ALIGNED_RATIO * starts.length;
   };
   const labelStarts = findLinesAfterGap(leftLines, MAX_WRAP_GAP_EM);
-  const wordCount = leftLines.reduce((count, line) => count + line.words.length, 0);
+  const wordCount = sumBy(leftLines, (line) => line.words.length);
   const areLabels =
     wordCount <= MAX_LABEL_WORD_COUNT * labelStarts.length &&
     leftLines.filter((line) => line.text.endsWith(".")).length <=

@@ -1,5 +1,6 @@
 import { groupBy } from "../../group-by.ts";
 import type { Box } from "../../quote.types.ts";
+import { sumBy } from "../../statistics.ts";
 import { getBottom, getBoundingBox, getCenterX, getCenterY, getRight } from "../geometry.ts";
 import { isTitleLine, measureBodyStyle } from "../lines/body-style.ts";
 import {
@@ -86,7 +87,7 @@ function isRowRule(pieces: Separator[], columns: Box[], table: Box): boolean {
   if (coveredCount !== 1) return coveredCount > 1;
   const getOverlap = ({ start, end }: Separator, box: Box): number =>
     Math.max(Math.min(end, getRight(box)) - Math.max(start, box.x), 0);
-  const ruledWidth = pieces.reduce((sum, piece) => sum + getOverlap(piece, table), 0);
+  const ruledWidth = sumBy(pieces, (piece) => getOverlap(piece, table));
   return (
     pieces.some((piece) => columns.filter((column) => getOverlap(piece, column) > 0).length > 1) ||
     (pieces.length > 1 && ruledWidth >= MIN_INTERRUPTED_RULE_RATIO * table.width)

@@ -1,6 +1,6 @@
 import type { Box } from "../../quote.types.ts";
+import { getQuantile } from "../../statistics.ts";
 import type { Raster } from "./raster.ts";
-import { getQuantile } from "../statistics.ts";
 
 /** On a cleaned page, a pixel at or below this grey level is ink. */
 export const MAX_INK_LEVEL = 150;

@@ -1,5 +1,5 @@
 import type { Box } from "../../quote.types.ts";
-import { sumBy } from "../statistics.ts";
+import { sumBy } from "../../statistics.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
 const MIN_WORD_CONFIDENCE = 70;

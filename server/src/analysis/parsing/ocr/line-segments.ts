@@ -1,4 +1,4 @@
-import { getMedian, sumBy } from "../statistics.ts";
+import { getMedian, sumBy } from "../../statistics.ts";
 import type { RecognizedWord } from "./tesseract.ts";
 
 const ASCENDER_HEIGHT_EM = 0.73;

@@ -1,8 +1,8 @@
 import type { Box } from "../../quote.types.ts";
+import { getQuantile } from "../../statistics.ts";
 import { decodeBoldSequence } from "../bold-sequence.ts";
 import { padBox } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
-import { getQuantile } from "../statistics.ts";
 import type { LineSegment } from "./line-segments.ts";
 import { visitPixels } from "../image/pixels.ts";
 

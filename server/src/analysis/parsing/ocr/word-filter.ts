@@ -1,4 +1,4 @@
-import { sumBy } from "../statistics.ts";
+import { sumBy } from "../../statistics.ts";
 import { joinFragments } from "../word-text.ts";
 import { getMeanConfidence } from "./legibility.ts";
 import { hasAlphanumeric } from "./line-segments.ts";

@@ -1,8 +1,8 @@
 import { getBoundingBox, getHorizontalOverlap, getVerticalOverlap } from "../../layout/geometry.ts";
 import type { Box } from "../../quote.types.ts";
+import { getMedian, sumBy } from "../../statistics.ts";
 import { overlapsOnLine, padBox } from "../geometry.ts";
 import type { Raster } from "../image/raster.ts";
-import { getMedian, sumBy } from "../statistics.ts";
 import { trimToInk } from "./ink-box.ts";
 import { getMeanConfidence, isConfident } from "./legibility.ts";
 import { recognizeLines, type RecognizedWord } from "./tesseract.ts";

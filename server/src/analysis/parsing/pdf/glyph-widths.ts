@@ -1,5 +1,5 @@
+import { clampValue } from "../../statistics.ts";
 import type { Word } from "../parsing.types.ts";
-import { clampValue } from "../statistics.ts";
 
 /** Advance widths in em, indexed by character code. */
 export type GlyphWidths = Float64Array;

@@ -1,7 +1,7 @@
 import type { LiteParseConfig, ParsedPage as PdfPage } from "@llamaindex/liteparse";
+import { findDominantKey } from "../../statistics.ts";
 import { FULL_FRAME, rotateQuad, roundCoordinate } from "../geometry.ts";
 import type { ParsedPage } from "../parsing.types.ts";
-import { findDominantKey } from "../statistics.ts";
 import { readAnnotationWords } from "./annotation-words.ts";
 import { rejoinWords } from "./rejoin-words.ts";
 import { parsePdf } from "./pdfium.ts";

@@ -1,6 +1,6 @@
+import { clampValue, findDominantKey, getMedian } from "../../statistics.ts";
 import { decodeBoldSequence } from "../bold-sequence.ts";
 import { roundCoordinate } from "../geometry.ts";
-import { clampValue, findDominantKey, getMedian } from "../statistics.ts";
 import { isBoldFont, isSymbolFont } from "./fonts.ts";
 import { fitGlyphWidths, getWidthError, type GlyphWidths } from "./glyph-widths.ts";
 import type { RunWord, TextRun } from "./text-runs.ts";

@@ -1,6 +1,6 @@
 import type { Box } from "../../quote.types.ts";
+import { clampValue, getMedian, getQuantile, sumBy } from "../../statistics.ts";
 import type { Raster } from "../image/raster.ts";
-import { clampValue, getMedian, getQuantile, sumBy } from "../statistics.ts";
 import {
   applyMorphology,
   createMat,

@@ -1,8 +1,8 @@
 import type { Box } from "../../quote.types.ts";
+import { clampValue, sumBy } from "../../statistics.ts";
 import type { Raster } from "../image/raster.ts";
 import { createProjection } from "../image/projection.ts";
 import type { Quad } from "../parsing.types.ts";
-import { clampValue, sumBy } from "../statistics.ts";
 import { getChannelQuantiles, visitPixels } from "../image/pixels.ts";
 
 export type Rgb = [red: number, green: number, blue: number];

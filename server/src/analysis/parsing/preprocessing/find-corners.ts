@@ -1,9 +1,9 @@
+import { sumBy } from "../../statistics.ts";
 import { mapQuad, rotateQuad } from "../geometry.ts";
 import { createInverseProjection, createProjection } from "../image/projection.ts";
 import { getRasterSize, type Raster } from "../image/raster.ts";
 import { measureQuad, warpRaster } from "../image/warp.ts";
 import type { Quad } from "../parsing.types.ts";
-import { sumBy } from "../statistics.ts";
 import { findPageOutline } from "./page-outline.ts";
 import { findLevelFrame } from "./text-skew.ts";
 import { findWordBlobs, type WordBlob } from "./word-blobs.ts";

@@ -1,8 +1,8 @@
+import { getMedian } from "../../statistics.ts";
 import { FULL_FRAME, getBoundingQuad, mapQuad } from "../geometry.ts";
 import { createInverseProjection, createProjection } from "../image/projection.ts";
 import type { Raster } from "../image/raster.ts";
 import type { Point, Quad } from "../parsing.types.ts";
-import { getMedian } from "../statistics.ts";
 import { getSides, offsetQuad, sampleSides } from "./quad-sampling.ts";
 import {
   BORDER_OFFSET_SHARE,

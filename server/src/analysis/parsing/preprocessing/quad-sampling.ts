@@ -1,8 +1,8 @@
+import { clampValue } from "../../statistics.ts";
 import { FULL_FRAME, getBoundingQuad, mapQuad } from "../geometry.ts";
 import { createProjection } from "../image/projection.ts";
 import type { Raster } from "../image/raster.ts";
 import type { Point, Quad } from "../parsing.types.ts";
-import { clampValue } from "../statistics.ts";
 
 const SAMPLE_COUNT_PER_SIDE = 40;
 

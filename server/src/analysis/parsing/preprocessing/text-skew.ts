@@ -1,6 +1,6 @@
+import { sumBy } from "../../statistics.ts";
 import { FULL_FRAME, getBoundingQuad, mapQuad, type Size } from "../geometry.ts";
 import type { Point, Quad } from "../parsing.types.ts";
-import { sumBy } from "../statistics.ts";
 
 const DEGREE = Math.PI / 180;
 const SKEW_SEARCH = { limit: 44 * DEGREE, step: 0.5 * DEGREE };
