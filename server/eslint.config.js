@@ -3,12 +3,18 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import tseslint from "typescript-eslint";
 
 const devImports = {
-  group: ["**/dev/**", "**/test/**"],
-  message: "Production code must not import from dev/ or test/.",
+  group: ["**/dev/**", "**/test/**", "**/bench/**", "**/drills/**", "**/scripts/**"],
+  message: "Production code must import only from src/ and from packages.",
 };
 const routeImports = {
-  group: ["**/*.routes.ts"],
+  group: ["**/*.routes.ts", "**/routes.ts"],
   message: "Imports point from routes to services, never back.",
+};
+const moduleImports = {
+  group: ["**/modules/**"],
+  // A JSON column takes its type from the module that owns its content.
+  allowTypeImports: true,
+  message: "db/ must import only types from a feature module.",
 };
 const infrastructureImports = {
   group: [
@@ -16,9 +22,12 @@ const infrastructureImports = {
     "pg",
     "drizzle-orm",
     "drizzle-orm/*",
+    "graphile-worker",
     "**/db/**",
     "**/http/**",
+    "**/jobs/**",
     "**/modules/**",
+    "**/dependencies.ts",
   ],
   message: "analysis/ must not import Express, the database or a feature module.",
 };
@@ -43,7 +52,9 @@ export default defineConfig(
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
   },
-  restrictImports(["src/**"], [devImports]),
-  restrictImports(["src/**/*.service.ts"], [devImports, routeImports]),
-  restrictImports(["src/analysis/**"], [devImports, infrastructureImports]),
+  // The last entry that matches a file replaces the earlier ones.
+  restrictImports(["src/**"], [devImports, routeImports]),
+  restrictImports(["src/app.ts", "src/routes.ts"], [devImports]),
+  restrictImports(["src/db/**"], [devImports, routeImports, moduleImports]),
+  restrictImports(["src/analysis/**"], [devImports, routeImports, infrastructureImports]),
 );
