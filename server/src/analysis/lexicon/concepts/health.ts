@@ -12,7 +12,7 @@ export const HEALTH_CONCEPTS: ConceptTable = {
       medical cover, medical services, medical attention`,
     triggers: `hospital bill, doctor bill, doctors fees, treatment costs, health costs, healthcare,
       patched up, treatment abroad, see a doctor, medical help, doctor bills, get treated,
-      need treatment`,
+      need treatment, saw a doctor, see a doc, saw a doc`,
   },
   treatment: {
     kind: "setting",

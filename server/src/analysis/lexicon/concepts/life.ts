@@ -235,4 +235,11 @@ export const LIFE_CONCEPTS: ConceptTable = {
     triggers: "all in one go, one payment",
     policyTypes: ["life"],
   },
+  mortgage_payments: {
+    kind: "benefit",
+    label: "mortgage payments",
+    terms: "mortgage payments, mortgage repayments, loan repayments",
+    triggers: "pay my mortgage, pay off my mortgage, cover my mortgage",
+    policyTypes: ["home", "contents", "car", "travel", "health", "pet", "liability", "other"],
+  },
 };

@@ -114,7 +114,7 @@ export const TRAVEL_CONCEPTS: ConceptTable = {
       before I go, before the trip, scrap the trip, miss the holiday, stay home,
       can not make the trip, can not make it, not able to go, not able to travel, can not fly,
       unable to fly, have to miss, drop out, bail on, lose my deposit, deposit back, non refundable,
-      nonrefundable`,
+      nonrefundable, need to cancel`,
     impliedBy: [
       ["cancelling", "trip"],
       ["cancelling", "flight"],
