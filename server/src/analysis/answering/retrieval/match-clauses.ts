@@ -1,5 +1,6 @@
 import { getConcept } from "../../lexicon/concepts/concepts.ts";
 import type { ConceptKind } from "../../lexicon/concepts/concepts.types.ts";
+import { sumBy } from "../../statistics.ts";
 import {
   CLAUSE_FIELDS,
   type ClauseField,
@@ -75,9 +76,9 @@ export function sumBestMatches(
   matches: TermMatch[],
   getValue: (match: TermMatch) => number,
 ): number {
-  return selectBestMatches(matches, getValue).reduce(
-    (sum, match) => sum + match.facet.importance * getValue(match),
-    0,
+  return sumBy(
+    selectBestMatches(matches, getValue),
+    (match) => match.facet.importance * getValue(match),
   );
 }
 

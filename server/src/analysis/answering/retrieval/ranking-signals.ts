@@ -1,5 +1,6 @@
 import { groupBy } from "../../group-by.ts";
 import { STOP_WORDS } from "../../lexicon/stop-words.ts";
+import { sumBy } from "../../statistics.ts";
 import type { ClauseField } from "../policy-index.ts";
 import { computeClauseSignals } from "./clause-signals.ts";
 import { isEvidence, matchClauses, selectBestMatches, sumBestMatches } from "./match-clauses.ts";
@@ -23,7 +24,7 @@ function getMatchValue({ term, field, rarity }: TermMatch): number {
 }
 
 function sumMatchValues(matches: TermMatch[]): number {
-  return matches.reduce((sum, match) => sum + match.facet.importance * getMatchValue(match), 0);
+  return sumBy(matches, (match) => match.facet.importance * getMatchValue(match));
 }
 
 /** Returns the relevance of `clauses` when they are read as one text. */

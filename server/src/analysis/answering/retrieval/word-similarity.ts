@@ -1,4 +1,5 @@
 import { isSubjectWord } from "../../lexicon/stop-words.ts";
+import { sumBy } from "../../statistics.ts";
 import type { IndexedClause, PolicyIndex } from "../policy-index.ts";
 import { getWordRarity } from "../question/word-rarity.ts";
 import type { WordVectors } from "../word-vectors.ts";
@@ -35,7 +36,7 @@ export function createSimilarityScorer({
     if (rank === null || !isSubjectWord(word)) return [];
     return [{ rank, weight: getWordRarity(word, wordVectors) }];
   });
-  const totalWeight = questionWords.reduce((sum, { weight }) => sum + weight, 0);
+  const totalWeight = sumBy(questionWords, ({ weight }) => weight);
   // Candidates share most of their words, so each word is compared with the question once.
   const similaritiesByRank = new Map<number, number[]>();
 
