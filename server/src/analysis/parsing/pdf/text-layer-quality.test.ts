@@ -43,6 +43,12 @@ describe("assessTextLayer", () => {
       { complexity: { fullPageImage: true } },
     ],
     ["a page of glyph outlines", "sparse", "2", createOutlines(200, 5)],
+    [
+      "a back cover with a logo",
+      "complete",
+      "Harbourlight Mutual is registered in England and in Wales",
+      createOutlines(30, 5),
+    ],
     ["a few words alone", "complete", "Notes", {}],
     [
       "text on a letterhead image",

@@ -13,6 +13,7 @@ export type TextLayerQuality = "complete" | "partial" | "sparse" | "garbled";
 const MIN_COMPLETE_WORD_COUNT = 40;
 const MIN_SCAN_IMAGE_COVERAGE = 0.2;
 const MIN_GLYPH_OUTLINE_COUNT = 10;
+const MAX_LOGO_OUTLINE_COUNT = 60;
 const MIN_INSET_IMAGE_COVERAGE = 0.4;
 const OUTLINED_LINE_HEIGHT_RANGE_PT = { minimum: 5, maximum: 16 };
 const MIN_OUTLINED_LINE_WIDTH_PT = 50;
@@ -35,15 +36,18 @@ export function assessTextLayer(
 
   const imageCoverage = complexity?.imageCoverage ?? 0;
   const outlines = (vectorGraphics?.shapes ?? []).filter(({ fill, hasCurve }) => fill && hasCurve);
+  const hasOutlinedLines =
+    outlines.filter(({ bbox }) => isOutlinedLine(bbox, words)).length >= MIN_OUTLINED_LINE_COUNT;
   if (words.length < MIN_COMPLETE_WORD_COUNT) {
     const hasImage = complexity?.fullPageImage || imageCoverage >= MIN_SCAN_IMAGE_COVERAGE;
-    return hasImage || outlines.length >= MIN_GLYPH_OUTLINE_COUNT ? "sparse" : "complete";
+    const isLogoBesideText =
+      words.length >= MIN_ASSESSED_WORD_COUNT &&
+      outlines.length <= MAX_LOGO_OUTLINE_COUNT &&
+      !hasOutlinedLines;
+    const hasOutlinedText = outlines.length >= MIN_GLYPH_OUTLINE_COUNT && !isLogoBesideText;
+    return hasImage || hasOutlinedText ? "sparse" : "complete";
   }
-  const outlinedLines = outlines.filter(({ bbox }) => isOutlinedLine(bbox, words));
-  return imageCoverage >= MIN_INSET_IMAGE_COVERAGE ||
-    outlinedLines.length >= MIN_OUTLINED_LINE_COUNT
-    ? "partial"
-    : "complete";
+  return imageCoverage >= MIN_INSET_IMAGE_COVERAGE || hasOutlinedLines ? "partial" : "complete";
 }
 
 /** A rounded label has the same size, but has words on it. */
