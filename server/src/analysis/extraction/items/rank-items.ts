@@ -7,7 +7,7 @@ import { COVERAGE_ITEM_KINDS, type CoverageItem } from "./items.types.ts";
 
 const KEY_ITEM_COUNT = 10;
 /** A list that is barely longer than the key items is shown whole. */
-const MAX_UNSPLIT_ITEM_COUNT = 13;
+const MAX_UNSPLIT_ITEM_COUNT = 12;
 const UNCATEGORIZED_WEIGHT = 3.5;
 const NARROW_TITLE_FACTOR = 0.4;
 const GENERAL_EXCESS_WEIGHT = 12;
