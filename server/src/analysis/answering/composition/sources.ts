@@ -1,5 +1,5 @@
 import type { Clause } from "../../extraction/clauses/clauses.types.ts";
-import { MAX_QUOTE_LENGTH, type Span } from "../../quote.types.ts";
+import { MAX_QUOTE_LENGTH, type ContextSpan, type Span } from "../../quote.types.ts";
 import { findChildren } from "../clause-relations.ts";
 import type { PolicyIndex } from "../policy-index.ts";
 import { NEARBY_CLAUSE_COUNT } from "../retrieval/ranking-signals.ts";
@@ -22,14 +22,30 @@ export function hasOverlap(left: Span, right: Span): boolean {
   );
 }
 
-/** Of quotes that overlap, keeps the longest. */
+/** Returns the context of every quote that overlaps `span`, once and in reading order. */
+function collectContext(span: Span, sources: Source[]): ContextSpan[] {
+  return sources
+    .flatMap(({ quote }) => (hasOverlap(quote, span) ? quote.context : []))
+    .filter(
+      (context, index, contexts) =>
+        !contexts.slice(0, index).some((earlier) => hasOverlap(earlier, context)),
+    )
+    .sort((left, right) => left.page - right.page || left.startOffset - right.startOffset);
+}
+
+/** Of quotes that overlap, keeps the longest, with the column headers of them all. */
 export function removeRepeatedSources(sources: Source[]): Source[] {
   const longestFirst = sources.toSorted(
     (left, right) => right.quote.text.length - left.quote.text.length,
   );
-  return sources.filter(
-    (source) => longestFirst.find(({ quote }) => hasOverlap(quote, source.quote)) === source,
-  );
+  return sources
+    .filter(
+      (source) => longestFirst.find(({ quote }) => hasOverlap(quote, source.quote)) === source,
+    )
+    .map(({ quote, role }) => ({
+      quote: { ...quote, context: collectContext(quote, sources) },
+      role,
+    }));
 }
 
 /** Returns the page text from the first clause to the last, or null if it is not one short span. */
