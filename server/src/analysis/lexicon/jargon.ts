@@ -24,6 +24,7 @@ const PLAIN_EQUIVALENTS: Record<string, string> = {
   furnish: "provide",
   "in accordance with": "in line with",
   "in lieu of": "instead of",
+  "for in respect of": "for, relating to",
   "in respect of": "for",
   "in the event that": "if",
   inception: "start",

@@ -13,6 +13,10 @@ describe("toPlainLanguage", () => {
     ["We'll pay them if they ask us", "the insurer will pay them if they ask the insurer"],
     ["caused by A Storm under Coverage A only", "caused by a storm under Coverage A only"],
     ["The Company may refuse", "the insurer may refuse"],
+    [
+      "costs you are liable for in respect of injury",
+      "costs you are liable for, relating to injury",
+    ],
   ])("turns %j into %j", (text, expectedText) => {
     expect(toPlainLanguage(text)).toBe(expectedText);
   });
