@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { addPolicy, createAccount } from "./support/accounts";
-import { pickFiles } from "./support/add-policy";
+import { pickFiles, waitForCameraFrame } from "./support/add-policy";
 import { expect, openApp, test } from "./support/fixtures";
 import { failRequests } from "./support/network";
 import { renderPageImages } from "./support/page-images";
@@ -78,6 +78,7 @@ test("the camera adds one page for each photo", async ({ page, context }) => {
   await context.grantPermissions(["camera"]);
   await openApp(page, await createAccount(), "/add-policy");
   await getButton(page, "Take photos").click();
+  await waitForCameraFrame(page);
 
   await getButton(page, /^Take photo$/).click();
   await page.getByRole("heading", { name: "Page 2" }).waitFor();

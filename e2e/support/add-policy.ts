@@ -12,3 +12,10 @@ export async function pickFiles(
   ]);
   await fileChooser.setFiles(files);
 }
+
+/** In a browser, expo-camera reports that it is ready before its video has a frame to capture. */
+export async function waitForCameraFrame(page: Page) {
+  await page.waitForFunction(
+    () => document.querySelector("video")?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+}

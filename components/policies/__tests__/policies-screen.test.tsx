@@ -19,7 +19,7 @@ function addProcessingPolicy(elapsedMs = 0) {
 }
 
 describe("Policies", () => {
-  it("offers to add a policy when there is none", async () => {
+  it("shows the empty state to a new account (acceptance check 1)", async () => {
     await renderApp();
 
     expect(await screen.findByRole("heading", { name: "No policies yet" })).toBeOnTheScreen();
