@@ -49,7 +49,7 @@ End date: 31 December 2026
 Annual premium: £96.00
 Excess: £80`;
 
-export const TRAVEL_BOOKLET = `# Travel insurance policy wording
+const TRAVEL_BOOKLET = `# Travel insurance policy wording
 ## Definitions
 **Unattended** means out of your sight or beyond your reach.
 **Insurer** means Fernhollow Insurance Ltd.

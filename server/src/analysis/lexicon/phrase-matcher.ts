@@ -1,6 +1,6 @@
 import { type Token, tokenizeText } from "./tokens.ts";
 
-export interface PhraseEntry<Value> {
+interface PhraseEntry<Value> {
   phrases: readonly string[];
   value: Value;
 }

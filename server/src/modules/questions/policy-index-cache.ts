@@ -1,9 +1,8 @@
-import { inArray } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { buildPolicyIndex, type PolicyIndex } from "../../analysis/answering/policy-index.ts";
 import type { Database } from "../../db/database.ts";
-import { extractions } from "../../db/schema/extractions.ts";
 import type { PolicyRow } from "../../db/schema/policies.ts";
+import { loadExtractions } from "../policies/policy-extractions.ts";
 
 /** Bounds the cache's memory. A 50-page booklet has about 1,000 clauses. */
 const MAX_CACHED_CLAUSE_COUNT = 40_000;
@@ -30,25 +29,13 @@ export async function loadPolicyIndexes(
   }
   if (missingPolicies.length === 0) return indexes;
 
-  const rows = await db
-    .select({
-      policyId: extractions.policyId,
-      facts: extractions.facts,
-      coverage: extractions.coverage,
-      clauses: extractions.clauses,
-    })
-    .from(extractions)
-    .where(
-      inArray(
-        extractions.policyId,
-        missingPolicies.map((policy) => policy.id),
-      ),
-    );
+  const missingPolicyIds = missingPolicies.map((policy) => policy.id);
+  const extractions = await loadExtractions(db, missingPolicyIds);
   for (const policy of missingPolicies) {
-    const row = rows.find(({ policyId }) => policyId === policy.id);
-    if (!row) continue;
-    const index = buildPolicyIndex({ ...row.facts, ...row.coverage, clauses: row.clauses });
-    cache.set(policy.extractionId, index, { size: Math.max(row.clauses.length, 1) });
+    const extraction = extractions.get(policy.id);
+    if (!extraction) continue;
+    const index = buildPolicyIndex(extraction);
+    cache.set(policy.extractionId, index, { size: Math.max(extraction.clauses.length, 1) });
     indexes.set(policy.id, index);
   }
   return indexes;

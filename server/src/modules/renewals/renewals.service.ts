@@ -3,13 +3,14 @@ import { and, eq } from "drizzle-orm";
 import { compareRenewal } from "../../analysis/comparison/compare-renewal.ts";
 import type { ChangeSide, PolicyVersion } from "../../analysis/comparison/comparison.types.ts";
 import { SUMMARY_FIELD_NAMES } from "../../analysis/policy.types.ts";
-import { getFirstRow, type Database } from "../../db/database.ts";
-import { extractions, renewalComparisons } from "../../db/schema/extractions.ts";
+import type { Database } from "../../db/database.ts";
+import { renewalComparisons } from "../../db/schema/extractions.ts";
 import type { PolicyRow } from "../../db/schema/policies.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { loadSourceResolver } from "../documents/sources.ts";
 import { getVisiblePolicy } from "../policies/policy-access.ts";
 import { isReady, listEarlierVersions } from "../policies/policy-chains.ts";
+import { loadExtractions } from "../policies/policy-extractions.ts";
 import type { User } from "../users/users.service.ts";
 import type { HighlightedSource, RenewalChanges } from "./renewals.schemas.ts";
 
@@ -24,17 +25,9 @@ function hashInputs(versions: PolicyRow[]): string {
 }
 
 async function loadVersion(db: Database, policy: PolicyRow): Promise<PolicyVersion> {
-  const { facts, coverage, clauses } = getFirstRow(
-    await db
-      .select({
-        facts: extractions.facts,
-        coverage: extractions.coverage,
-        clauses: extractions.clauses,
-      })
-      .from(extractions)
-      .where(eq(extractions.policyId, policy.id)),
-  );
-  return { ...policy, facts, items: coverage.items, clauses };
+  const extraction = (await loadExtractions(db, [policy.id])).get(policy.id);
+  if (!extraction) throw new Error(`policy ${policy.id} has no stored extraction`);
+  return { ...policy, facts: extraction, items: extraction.items, clauses: extraction.clauses };
 }
 
 async function computeChanges(

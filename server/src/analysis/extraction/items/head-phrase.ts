@@ -1,3 +1,4 @@
+import { countWords } from "../../layout/text-patterns.ts";
 import { countContentWords } from "../../lexicon/formulaic-words.ts";
 import {
   CLAUSE_BOUNDARY,
@@ -38,10 +39,6 @@ interface HeadPhrase {
 
 function removeAsides(text: string): string {
   return text.replace(PARENTHESIS_OR_QUOTE_MARK, "").trim();
-}
-
-function countWords(text: string): number {
-  return text.split(" ").length;
 }
 
 /** Shortens "money, bank notes, bullion, gold, …" to its first entries. */
